@@ -1,0 +1,8 @@
+import { startPostgres } from '../../server/src/testing/postgres-cluster';
+
+/** Starts a throwaway cluster for the whole run; the workers inherit its address. */
+export async function setup() {
+  const cluster = await startPostgres();
+  process.env.TEST_DATABASE_URL = cluster.url;
+  return () => cluster.stop();
+}
