@@ -1,0 +1,104 @@
+import { STATES, stateName, type StateCode } from '@hjs/domain/catalog/states';
+import list from './cities.generated.json';
+import { splitPlace } from './place-text';
+import { abbreviatedKey, plainKey, townKey } from './town-key';
+
+export interface City {
+  name: string;
+  state: StateCode;
+  lat: number;
+  lng: number;
+}
+
+interface Entry {
+  city: City;
+  key: string;
+  abbreviated: string;
+}
+
+const MAX_SUGGESTIONS = 10;
+
+function once<T>(load: () => T): () => T {
+  let value: T | undefined;
+  return () => (value ??= load());
+}
+
+const rowsOf = (text: string) => text.split('\n').map((line) => line.split('|'));
+
+/** Largest first, which is the order of suggestions. */
+const entries = once(() =>
+  rowsOf(list.towns).map(([name = '', state, lat, lng]): Entry => {
+    const city = { name, state: state as StateCode, lat: Number(lat), lng: Number(lng) };
+    return { city, key: townKey(name), abbreviated: abbreviatedKey(name) };
+  }),
+);
+
+const byStateAndKey = once(
+  () => new Map(entries().map(({ city, key }) => [city.state + key, city])),
+);
+
+/** A ZIP code's town, at the ZIP code's own position, which is closer in a large city. */
+const byZip = once(() => {
+  const cities = new Map<string, City>();
+  for (const [zip = '', line, lat, lng] of rowsOf(list.zips)) {
+    const town = entries()[Number(line)];
+    if (town) cities.set(zip, { ...town.city, lat: Number(lat), lng: Number(lng) });
+  }
+  return cities;
+});
+
+function findByName(name: string, state: string): City | undefined {
+  const key = townKey(name);
+  // "New York City", "The Bronx" and "Clinton Township" are listed without their extra word.
+  const spellings = [key, key.replace(/^the|(city|township)$/, '')];
+  return spellings.map((spelling) => byStateAndKey().get(state + spelling)).find(Boolean);
+}
+
+/** The town of that name in that state or, failing that, the town of a ZIP code in that state. */
+export function findCity(place: { city: string; state: string; zip?: string | null }): City | null {
+  const state = place.state.toUpperCase();
+  const named = findByName(place.city, state);
+  const atZip = place.zip ? byZip().get(place.zip.slice(0, 5)) : undefined;
+  if (atZip?.state === state && (!named || named.name === atZip.name)) return atZip;
+  return named ?? null;
+}
+
+/** Towns in `states` that begin with `name`: the largest, then its namesakes, then the rest. */
+function townsStartingWith(name: string, states: readonly StateCode[]): City[] {
+  const key = townKey(name);
+  const typed = plainKey(name);
+  if (!key) return [];
+  const found = entries().filter(
+    (entry) =>
+      (entry.key.startsWith(key) ||
+        entry.key.startsWith(typed) ||
+        entry.abbreviated.startsWith(typed)) &&
+      states.includes(entry.city.state),
+  );
+  const largestIsExact = found[0]?.key === key;
+  // "San" starts large cities, but "Portland" and "Troy" are whole names.
+  const exact = largestIsExact || typed.length > 4 ? found.filter((e) => e.key === key) : [];
+  return [...found.slice(0, 1), ...exact, ...found].map((entry) => entry.city);
+}
+
+/** Suggestions for "Portland", "portland, or", a ZIP code or any half-typed name, best first. */
+export function searchCities(q: string): City[] {
+  const { city, state, zip } = splitPlace(q);
+  const atZip = zip ? byZip().get(zip) : undefined;
+  if (atZip) return [atZip];
+
+  const [name = '', afterComma = ''] = q.split(',');
+  const halfTypedStates = STATES.filter((code) =>
+    plainKey(stateName(code)).startsWith(plainKey(afterComma)),
+  );
+  const stated = state && findByName(city, state);
+  const candidates = [
+    ...(stated && afterComma ? [stated] : []),
+    // Without a comma, "Santa Ma" is the start of Santa Maria before it is a town in Massachusetts.
+    ...townsStartingWith(name, halfTypedStates),
+    ...halfTypedStates.flatMap((code) => findByName(name, code) ?? []),
+    ...(stated ? [stated] : []),
+    ...(state ? townsStartingWith(city, [state]) : []),
+  ];
+  return [...new Set(candidates)].slice(0, MAX_SUGGESTIONS);
+}
