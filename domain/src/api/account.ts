@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { profile } from '../schemas/profile';
+import { accountChanges, user } from '../schemas/user';
+import { endpoint } from './endpoint';
+
+/** `profile` is null for a recruiter, and for a candidate before onboarding. */
+const me = z.object({ user, profile: profile.nullable() });
+export type Me = z.infer<typeof me>;
+
+export const accountApi = {
+  me: endpoint({
+    method: 'get',
+    path: '/me',
+    access: 'user',
+    summary: 'Read the signed-in account',
+    answer: me,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    summary: 'Change the time zone or the private phone number',
+    body: accountChanges,
+    answer: me,
+  }),
+};

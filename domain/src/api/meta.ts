@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+
+export const metaApi = {
+  health: endpoint({
+    method: 'get',
+    path: '/health',
+    access: 'public',
+    summary: 'Answer 200 while the server and its database are ready',
+    answer: z.object({ status: z.literal('ok') }),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/meta',
+    access: 'public',
+    summary: 'Describe this installation to the app',
+    answer: z.object({
+      sampleData: z.boolean(),
+      /** The OpenID Connect issuers that the operator has configured. */
+      platformSignIn: z.array(
+        z.object({ name: z.string(), issuer: z.string(), clientId: z.string() }),
+      ),
+    }),
+  }),
+};

@@ -1,0 +1,23 @@
+import type { PayUnit } from '../catalog/work';
+import type { Job } from '../schemas/job';
+
+const PAY_SUFFIX: Record<PayUnit, string> = { hour: '/hr', week: '/wk', year: '/yr' };
+
+function dollars(amount: number) {
+  const digits = Number.isInteger(amount) ? 0 : 2;
+  return `$${amount.toLocaleString('en-US', { minimumFractionDigits: digits, maximumFractionDigits: digits })}`;
+}
+
+/** "$78–$96.50/hr": always in the posted unit, never converted. */
+export function formatPay({ payMin, payMax, payUnit }: Pick<Job, 'payMin' | 'payMax' | 'payUnit'>) {
+  const lowest = payMin ?? payMax;
+  if (lowest === null || payUnit === null) return 'Pay not stated';
+  const suffix = PAY_SUFFIX[payUnit];
+  if (payMax === null) return `From ${dollars(lowest)}${suffix}`;
+  if (payMin === null) return `Up to ${dollars(payMax)}${suffix}`;
+  return `${payMin === payMax ? '' : `${dollars(payMin)}–`}${dollars(payMax)}${suffix}`;
+}
+
+/** "Harbor General · Oakland, CA" */
+export const formatPlace = ({ facility, city, state }: Pick<Job, 'facility' | 'city' | 'state'>) =>
+  `${facility === null ? '' : `${facility} · `}${city}, ${state}`;

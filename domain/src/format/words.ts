@@ -1,0 +1,3 @@
+/** "1 day", "1,200 days", "2 matches" */
+export const countOf = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;

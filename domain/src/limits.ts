@@ -1,0 +1,33 @@
+const MEBIBYTE = 1024 * 1024;
+
+/** Every limit that the product states, each set above real use. docs/limits.md lists them. */
+export const LIMITS = {
+  // Requests
+  jsonBodyBytes: 256 * 1024,
+  pageSize: 20,
+  lastPage: 500,
+  userCallsPerMinute: 600,
+  anonymousCallsPerMinute: 3000,
+  signInCallsPerQuarterHour: 1000,
+
+  // Sign-in
+  codeMinutes: 10,
+  triesPerCode: 5,
+  codesPerHour: 20,
+  wrongGuessesPerHour: 20,
+  sessionIdleDays: 30,
+
+  // Text, in characters
+  emailLength: 254,
+  nameLength: 100,
+  titleLength: 200,
+  descriptionLength: 20_000,
+
+  // Profiles and jobs
+  commuteMiles: 500,
+  pay: 5_000_000,
+
+  // Files
+  fileBytes: 10 * MEBIBYTE,
+  freeDiskBytes: 256 * MEBIBYTE,
+} as const;
