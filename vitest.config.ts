@@ -26,6 +26,7 @@ export default defineConfig(({ mode }) => ({
   test: {
     // Each worker holds a whole database in memory.
     maxWorkers: Math.min(availableParallelism(), 6),
+    globalSetup: 'scripts/vitest/build-cities.ts',
     projects: [
       { test: { ...shared, name: 'domain', include: ['domain/src/**/*.test.ts'] } },
       { test: { ...shared, name: 'server', ...serverTests(mode) } },
