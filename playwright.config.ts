@@ -1,0 +1,24 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  retries: 0,
+  forbidOnly: true,
+  // A worker is a server and a browser, which keep about two cores busy.
+  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  // These only catch a hang: no test may depend on the speed of the machine.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
