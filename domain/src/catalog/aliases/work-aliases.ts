@@ -1,0 +1,34 @@
+import type { JobType, Shift } from '../work';
+import type { AliasTable } from './alias-table';
+
+export const SHIFT_ALIASES: AliasTable<Shift> = {
+  names: {
+    day: 'day, days, dayshift, daytime, daylight, morning, mornings, AM, first shift, 1st shift',
+    night: `night, nights, nightshift, nighttime, noc, nocs, overnight, overnights, graveyard,
+      third shift, 3rd shift`,
+    evening: `evening, evenings, eves, PM, swing, second shift, 2nd shift, mid shift, midshift,
+      mids, mid day, afternoon, afternoons`,
+    rotating: `rotating, rotate, variable, varied, various shifts, d n, days nights, day night,
+      days and nights, day and night, day night rotation`,
+    weekend: 'weekend, weekends, baylor',
+  },
+  hints: { day: '1st, first', evening: '2nd, second, mid', night: '3rd, third' },
+  falseFriends: `day surgery, same day, day care, adult day, day program, day treatment, day camp,
+    day hospital, day center, per day, days per week, days a week, days week, day week, day one,
+    day work week, day workweek, daily pay, day pay, swing bed, baylor scott, baylor university,
+    baylor college, baylor st, other weekend, rotating weekend, rotating weekends,
+    weekend rotation, rotating call, variable hours`,
+};
+
+export const JOB_TYPE_ALIASES: AliasTable<JobType> = {
+  names: {
+    staff: 'staff, full time, fulltime, part time, parttime, permanent',
+    travel: 'travel, traveler, traveling, travelling',
+    per_diem: 'per diem, perdiem, prn, casual, pool',
+    contract: `contract, contractor, locum, locums, temporary, temp, seasonal, local contract,
+      local travel`,
+  },
+  hints: { staff: 'ft' },
+  falseFriends: `float pool, resource pool, travel required, travel clinic, travel medicine,
+    travel health, travel pay, travel reimbursement`,
+};

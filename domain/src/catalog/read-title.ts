@@ -1,0 +1,99 @@
+import { NOT_THE_ROLE, PROFESSION_ALIASES, SUPPORT_WORK } from './aliases/profession-aliases';
+import { BROAD_SPECIALTIES, NEAREST_SPECIALTY } from './aliases/specialty-aliases';
+import {
+  findJobTypes,
+  findProfessions,
+  findShifts,
+  findSpecialties,
+  termFinder,
+  type Term,
+} from './find-terms';
+import type { Profession } from './professions';
+import { specialtiesFor, type Specialty } from './specialties';
+import { tokenize, type Token } from './tokenize';
+import type { JobType, Shift } from './work';
+
+/** Each reader gives the one id that a text states, or null: it never guesses. */
+export interface JobText {
+  profession(): Profession | null;
+  specialty(profession: Profession): Specialty | null;
+  shift(): Shift | null;
+  jobTypes(): JobType[];
+}
+
+const findOtherWork = termFinder(
+  {
+    names: { not_the_role: NOT_THE_ROLE, support_work: SUPPORT_WORK },
+    hints: {},
+    falseFriends: 'student health, student loan',
+  },
+  () => '',
+);
+
+const HINT_ORDER = Object.keys(PROFESSION_ALIASES.hints);
+
+function chooseProfession(terms: Term<Profession>[], tokens: Token[]): Profession | null {
+  const otherWork = findOtherWork(tokens).map((term) => term.id);
+  if (otherWork.includes('not_the_role')) return null;
+  const firstNamed = terms.find((term) => !term.isHint);
+  if (firstNamed) return firstNamed.id;
+  if (otherWork.length > 0) return null;
+  return (
+    terms.map((t) => t.id).sort((a, b) => HINT_ORDER.indexOf(a) - HINT_ORDER.indexOf(b))[0] ?? null
+  );
+}
+
+function chooseSpecialty(terms: Term<Specialty>[], profession: Profession): Specialty | null {
+  const offered = specialtiesFor(profession);
+  const own = (id: Specialty) =>
+    [id, NEAREST_SPECIALTY[id]].find((candidate) => candidate && offered.includes(candidate));
+  const named = terms.filter((term) => !term.isHint).map((term) => term.id);
+  const ids = named.flatMap((id) => own(id) ?? []);
+  const narrow = ids.filter((id) => !BROAD_SPECIALTIES.includes(id));
+  const best = narrow[0] ?? BROAD_SPECIALTIES.find((id) => ids.includes(id));
+  if (best) return best;
+  // Beside a specialty that the role lacks, a hint means something else: "Ortho Trauma RN".
+  const hinted = onlyOne(
+    terms.map((term) => term.id).filter((id) => own(id) || named.includes(id)),
+  );
+  return (hinted && own(hinted)) ?? null;
+}
+
+function chooseShift(terms: Term<Shift>[], wordCount: number): Shift | null {
+  // "2nd" is a shift when it stands alone, and usually a floor when it does not.
+  const ids = terms.filter((term) => !term.isHint || wordCount === 1).map((term) => term.id);
+  if (ids.includes('rotating')) return 'rotating';
+  const timesOfDay = ids.filter((id) => id !== 'weekend');
+  return onlyOne(timesOfDay.length > 0 ? timesOfDay : ids);
+}
+
+function onlyOne<Id>(ids: Id[]): Id | null {
+  return new Set(ids).size === 1 ? (ids[0] ?? null) : null;
+}
+
+function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobText {
+  return {
+    profession: () => chooseProfession(findProfessions(tokens).filter(counts), tokens),
+    specialty: (profession) => chooseSpecialty(findSpecialties(tokens).filter(counts), profession),
+    shift: () => chooseShift(findShifts(tokens).filter(counts), tokens.length),
+    jobTypes: () => findJobTypes(tokens).map((term) => term.id),
+  };
+}
+
+/** Reads a cell that holds one kind of value, where "or" can only be the operating room. */
+export const readField = (text: string): JobText => reader(tokenize(text), () => true);
+
+/** Reads a job title. `state` is the job's own, which a title may mention: "RN - Bend, OR". */
+export function readTitle(title: string, state?: string): JobText {
+  const tokens = tokenize(title);
+  return reader(tokens, ({ start, needsCapitals }) => {
+    const token = tokens[start];
+    if (!needsCapitals || !token) return true;
+    const before = tokens.slice(0, start);
+    // "7 AM" is a time, and "Bend, OR" a place; but "RN, OR" is neither.
+    if (/^[ap]m$/.test(token.word) && /^\d/.test(before.at(-1)?.word ?? '')) return false;
+    const followsRole = findProfessions(before).some((term) => term.end === start);
+    const isOwnState = token.word === state?.toLowerCase() && start > 0 && !followsRole;
+    return token.isCapitals && !isOwnState;
+  });
+}

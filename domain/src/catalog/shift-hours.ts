@@ -1,0 +1,33 @@
+import type { Shift } from './work';
+
+const HOURS =
+  /^(\d{1,2})(?::?\d\d)? ?(?:([ap])m?)? ?(?:-|–|to) ?(\d{1,2})(?::?\d\d)? ?(?:([ap])m?)?$/;
+const MILITARY = /^([01]\d|2[0-3])[0134][05] ?(?:-|–|to) ?([01]\d|2[0-3])[0134][05]$/;
+
+/** The eight-hour shifts, which people write without AM and PM. */
+const CUSTOMARY_STARTS = new Map([
+  ['7-3', 7],
+  ['6-2', 6],
+  ['3-11', 15],
+  ['2-10', 14],
+  ['11-7', 23],
+  ['10-6', 22],
+]);
+
+function startHour(word: string): number | undefined {
+  const military = MILITARY.exec(word);
+  if (military) return Number(military[1]);
+  const [, from, fromHalf, to, toHalf] = HOURS.exec(word) ?? [];
+  if (fromHalf) return (Number(from) % 12) + (fromHalf === 'p' ? 12 : 0);
+  const start = CUSTOMARY_STARTS.get(`${from}-${to}`);
+  // "11-7pm" and "10-6p" start in the morning.
+  return start !== undefined && start >= 22 && toHalf === 'p' ? undefined : start;
+}
+
+/** The shift that working hours such as "7p-7a", "1900-0730" or "3-11" describe. */
+export function shiftFromHours(word: string): Shift | null {
+  const start = startHour(word);
+  if (start === undefined) return null;
+  if (start >= 4 && start < 11) return 'day';
+  return start >= 11 && start < 17 ? 'evening' : 'night';
+}

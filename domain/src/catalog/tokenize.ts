@@ -1,0 +1,27 @@
+export interface Token {
+  /** In lower case, without accents. */
+  word: string;
+  isCapitals: boolean;
+  /** A comma, a bracket or a spaced dash stands before it, which no phrase crosses. */
+  startsClause: boolean;
+}
+
+const CLOCK_RANGE = String.raw`\d{1,2}(?::?\d\d)? ?(?:[ap]m?)? ?(?:-|–|to) ?\d{1,2}(?::?\d\d)? ?(?:[ap]m?)?(?![a-z\d])`;
+const PIECE = new RegExp(String.raw`(${CLOCK_RANGE}|[a-z\d]+|&)|[,;:|()[\]–—]| -|- `, 'gi');
+
+/** The words of a text. Working hours such as "7p - 7:30a" are one word. */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  let startsClause = true;
+  for (const [, word] of text
+    .normalize('NFKD')
+    .replace(/\p{M}|['’]/gu, '')
+    .matchAll(PIECE)) {
+    if (word) {
+      const isCapitals = word === word.toUpperCase();
+      tokens.push({ word: word === '&' ? 'and' : word.toLowerCase(), isCapitals, startsClause });
+    }
+    startsClause = !word;
+  }
+  return tokens;
+}
