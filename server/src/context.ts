@@ -1,0 +1,64 @@
+import { mkdir } from 'node:fs/promises';
+import { LIMITS } from '@hjs/domain/limits';
+import { createEvents, type Events } from './adapters/events';
+import { createMailer, type Mailer } from './adapters/mail';
+import { openDatabase, type Database, type Db } from './db/database';
+import { createDiskGuard } from './db/disk-space';
+import { migrate } from './db/migrate';
+import { migrations } from './db/migrations/all';
+import { createLog, type Log } from './log';
+import { createQueue, type AnyWorker, type Queue } from './scheduler/queue';
+import type { Settings } from './settings';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** All that a service needs from outside itself. Time comes from `clock`, never from SQL. */
+export interface Context {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  database: Database;
+  /** Inside a transaction use the transaction: the embedded database has one connection. */
+  db: Db;
+  queue: Queue;
+  events: Events;
+  disk: { isLow(): boolean };
+  mailer: Mailer;
+}
+
+export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'disk' | 'mailer'>>;
+
+export async function openContext(
+  settings: Settings,
+  workers: AnyWorker[],
+  overrides: Overrides = {},
+): Promise<Context> {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const log = overrides.log ?? createLog(settings.logLevel);
+  const database = await openDatabase({ ...settings, log });
+  try {
+    await migrate(database.knex, migrations);
+    return {
+      settings,
+      clock: { now: () => new Date() },
+      log,
+      database,
+      db: database.knex,
+      queue: await createQueue(database, workers, log),
+      events: await createEvents(database),
+      disk: createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes),
+      mailer: createMailer(settings),
+      ...overrides,
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+export async function closeContext({ queue, database }: Context) {
+  await queue.stop();
+  await database.close();
+}

@@ -1,0 +1,12 @@
+import { accounts } from './001-accounts';
+import { files } from './002-files';
+import { profiles } from './003-profiles';
+import { jobs } from './004-jobs';
+
+/** In order. A released migration is never edited; a change is a new one. */
+export const migrations = [
+  accounts,
+  files,
+  profiles,
+  jobs,
+];

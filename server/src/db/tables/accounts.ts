@@ -1,0 +1,35 @@
+import type { Role } from '@hjs/domain/schemas/user';
+
+export interface UserRow {
+  id: string;
+  role: Role;
+  email: string;
+  phone: string | null;
+  name: string | null;
+  organization: string | null;
+  timeZone: string;
+  createdAt: Date;
+  deletedAt: Date | null;
+}
+
+export interface SignInCodeRow {
+  id: string;
+  emailHash: string;
+  codeHash: string;
+  /** Counts up per address; only the latest code can be used. */
+  serial: number;
+  createdAt: Date;
+  usedAt: Date | null;
+  wrongGuesses: number;
+  lastWrongAt: Date | null;
+}
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    users: UserRow;
+    sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Date };
+    signInCodes: SignInCodeRow;
+    rateCounters: { key: string; hits: number; resetsAt: Date };
+    secrets: { name: string; value: string };
+  }
+}

@@ -1,0 +1,9 @@
+import type { Profile } from '@hjs/domain/schemas/profile';
+
+export type ProfileRow = Omit<Profile, 'compactStates'>;
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    profiles: ProfileRow;
+  }
+}

@@ -1,0 +1,11 @@
+import { accountApi } from '@hjs/domain/api/account';
+import { route } from '../../http/route';
+import type { Feature } from '../feature';
+import { readAccount, updateAccount } from './service';
+
+export const account: Feature = {
+  routes: [
+    route(accountApi.me, ({ ctx, user }) => readAccount(ctx, user)),
+    route(accountApi.update, ({ ctx, user, body }) => updateAccount(ctx, user, body)),
+  ],
+};

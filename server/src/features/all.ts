@@ -1,0 +1,22 @@
+import { account } from './account/feature';
+import { auth } from './auth/feature';
+import { cities } from './cities/feature';
+import type { Feature } from './feature';
+import { jobs } from './jobs/feature';
+import { meta } from './meta/feature';
+import { profile } from './profile/feature';
+
+const features: Feature[] = [
+  meta,
+  auth,
+  account,
+  profile,
+  cities,
+  jobs,
+];
+
+export const routes = features.flatMap((feature) => feature.routes ?? []);
+export const pages = features.flatMap((feature) => feature.pages ?? []);
+export const workers = features.flatMap((feature) => feature.workers ?? []);
+export const dueWork = features.flatMap((feature) => feature.dueWork ?? []);
+export const attachments = features.flatMap((feature) => feature.attach ?? []);

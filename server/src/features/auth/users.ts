@@ -1,0 +1,20 @@
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import type { UserRow } from '../../db/tables/accounts';
+import { found } from '../../http/api-error';
+
+export const findUserByEmail = (db: Db, email: string) =>
+  db('users').where({ email, deletedAt: null }).first();
+
+/** The account with this address, made from `fields` if there is none. */
+export async function findOrCreateUser(
+  ctx: Context,
+  db: Db,
+  fields: Pick<UserRow, 'email' | 'role'> & Partial<UserRow>,
+) {
+  await db('users')
+    .insert({ ...fields, createdAt: ctx.clock.now() })
+    .onConflict()
+    .ignore();
+  return found(await findUserByEmail(db, fields.email), 'account');
+}

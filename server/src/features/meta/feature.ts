@@ -1,0 +1,16 @@
+import { metaApi } from '@hjs/domain/api/meta';
+import { ApiError } from '../../http/api-error';
+import { route } from '../../http/route';
+import type { Feature } from '../feature';
+
+export const meta: Feature = {
+  routes: [
+    route(metaApi.health, async ({ ctx }) => {
+      await ctx.db.raw('select 1').catch(() => {
+        throw new ApiError(503, 'unavailable', 'The database is not reachable.');
+      });
+      return { status: 'ok' as const };
+    }),
+    route(metaApi.get, ({ ctx }) => ({ sampleData: ctx.settings.sampleData, platformSignIn: [] })),
+  ],
+};

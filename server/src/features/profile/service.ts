@@ -1,0 +1,64 @@
+import { canHoldMultistate } from '@hjs/domain/catalog/compact';
+import { profileInput, type ProfileChanges } from '@hjs/domain/schemas/profile';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { takeTurn } from '../../db/locks';
+import type { ProfileRow } from '../../db/tables/profiles';
+import { ApiError, invalidField, parseInput } from '../../http/api-error';
+import { requireOwnFile } from '../files/policy';
+import { presentProfile } from './presenter';
+
+const ALL_VISIBLE = { experience: true, credentials: true, resume: true };
+
+export async function findProfile(db: Db, userId: string) {
+  const row = await db('profiles').where({ userId }).first();
+  return row ? presentProfile(row) : null;
+}
+
+export async function requireProfile(db: Db, userId: string) {
+  const profile = await findProfile(db, userId);
+  if (!profile) throw new ApiError(409, 'profile_required', 'Set up your profile first.');
+  return profile;
+}
+
+function applyChanges(userId: string, old: ProfileRow | undefined, changes: ProfileChanges) {
+  const merged = parseInput(profileInput, { ...old, ...changes });
+  const { homeLat = null, homeLng = null, homeCity = null, multistateFrom = null } = merged;
+
+  // A multistate license goes quietly with the role or the state that carried it.
+  const isOwnState = multistateFrom !== null && merged.licenseStates.includes(multistateFrom);
+  if (changes.multistateFrom && !(isOwnState && canHoldMultistate('rn', changes.multistateFrom))) {
+    throw invalidField('multistateFrom', 'Choose one of your own states that is in the compact.');
+  }
+  const keepsMultistate = isOwnState && canHoldMultistate(merged.profession, multistateFrom);
+
+  // The old name must not label a new position.
+  const moved = homeLat !== old?.homeLat || homeLng !== old.homeLng;
+  const isNamed = homeLat !== null && (!moved || changes.homeCity !== undefined);
+
+  return {
+    ...merged,
+    userId,
+    homeLat,
+    homeLng,
+    homeCity: isNamed ? homeCity : null,
+    multistateFrom: keepsMultistate ? multistateFrom : null,
+    resumeFileId: merged.resumeFileId ?? null,
+    visibility: { ...ALL_VISIBLE, ...old?.visibility, ...changes.visibility },
+  } satisfies ProfileRow;
+}
+
+/** Creates the profile or changes it. Fields that `changes` omits keep their values. */
+export const saveProfile = (ctx: Context, userId: string, changes: ProfileChanges) =>
+  ctx.db.transaction(async (trx) => {
+    await takeTurn(trx, `profile:${userId}`);
+    const row = applyChanges(userId, await trx('profiles').where({ userId }).first(), changes);
+    if (changes.resumeFileId) {
+      const { mime } = await requireOwnFile(trx, userId, changes.resumeFileId);
+      if (mime !== 'application/pdf') {
+        throw new ApiError(415, 'unsupported_type', 'A resume must be a PDF.');
+      }
+    }
+    await trx('profiles').insert(row).onConflict('userId').merge();
+    return presentProfile(row);
+  });

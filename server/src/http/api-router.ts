@@ -1,0 +1,84 @@
+import type { Endpoint } from '@hjs/domain/api/endpoint';
+import { LIMITS } from '@hjs/domain/limits';
+import { id } from '@hjs/domain/schemas/fields';
+import { json, Router, type Request, type RequestHandler } from 'express';
+import type { Context } from '../context';
+import { ApiError, notFound, parseInput } from './api-error';
+import { authenticate, requireRole, sessionOf } from './authenticate';
+import { anonymousLimit, signInLimit, userLimit } from './rate-limits';
+import type { Route } from './route';
+
+const TOKEN = /^[\w-]{1,128}$/;
+
+/** A parameter that cannot be an id or a token names nothing, so it never reaches a query. */
+function checkedParams(req: Request) {
+  const params: Record<string, string> = {};
+  for (const [name, given] of Object.entries(req.params)) {
+    const value = /^id$|Id$/.test(name) ? id.safeParse(given).data : TOKEN.exec(String(given))?.[0];
+    if (value === undefined) throw notFound('record');
+    params[name] = value;
+  }
+  return params;
+}
+
+/** A body of another type would be read as empty, and an update would succeed in doing nothing. */
+const requireJson: RequestHandler = (req, _res, next) => {
+  if (req.is('json') === false && req.headers['content-length'] !== '0') {
+    throw new ApiError(415, 'unsupported_type', 'Send the body as application/json.');
+  }
+  next();
+};
+
+const requireDiskSpace =
+  (ctx: Context): RequestHandler =>
+  (_req, _res, next) => {
+    if (ctx.disk.isLow()) {
+      const message = 'The server is out of disk space, so nothing was saved. Try again later.';
+      throw new ApiError(507, 'disk_full', message);
+    }
+    next();
+  };
+
+const respond =
+  (ctx: Context, route: Route): RequestHandler =>
+  async (req, res) => {
+    const { query, body, answer, status = 200, transfer } = route.endpoint;
+    res.setHeader('Cache-Control', 'no-store');
+    const outcome: unknown = await route.handle({
+      ctx,
+      req,
+      res,
+      ...sessionOf(req),
+      params: checkedParams(req),
+      query: query && parseInput(query, req.query),
+      body: body && parseInput(body, req.body ?? {}),
+    });
+    if (answer) res.status(status).json(outcome);
+    else if (transfer !== 'download') res.status(204).end();
+  };
+
+/** Every route runs the same steps: authenticate, limit, check the role, validate, act. */
+export function apiRouter(ctx: Context, routes: Route[]) {
+  const signedIn = [authenticate(ctx), userLimit()];
+  const anonymous = anonymousLimit();
+  const signingIn = signInLimit(ctx);
+  const readJson = [requireJson, json({ limit: LIMITS.jsonBodyBytes })];
+
+  const guards = ({ access, path }: Endpoint) => {
+    if (access === 'public') return path.startsWith('/auth/') ? [anonymous, signingIn] : [anonymous];
+    return access === 'user' ? signedIn : [...signedIn, requireRole(access)];
+  };
+
+  const router = Router();
+  for (const route of routes) {
+    const { method, path, body } = route.endpoint;
+    router[method](
+      path,
+      method === 'get' ? [] : [requireDiskSpace(ctx)],
+      guards(route.endpoint),
+      body ? readJson : [],
+      respond(ctx, route),
+    );
+  }
+  return router;
+}

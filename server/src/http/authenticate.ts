@@ -1,0 +1,31 @@
+import type { Role } from '@hjs/domain/schemas/user';
+import type { Request, RequestHandler } from 'express';
+import type { Context } from '../context';
+import { resumeSession, type Session } from '../features/auth/sessions';
+import { ApiError } from './api-error';
+
+const sessions = new WeakMap<Request, Session>();
+
+export const sessionOf = (req: Request) => sessions.get(req);
+
+export const authenticate =
+  (ctx: Context): RequestHandler =>
+  async (req, res, next) => {
+    const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    const session = token === undefined ? null : await resumeSession(ctx, token);
+    if (!session) {
+      res.setHeader('WWW-Authenticate', 'Bearer');
+      throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+    }
+    sessions.set(req, session);
+    next();
+  };
+
+export const requireRole =
+  (role: Role): RequestHandler =>
+  (req, _res, next) => {
+    if (sessionOf(req)?.user.role !== role) {
+      throw new ApiError(403, 'forbidden', `Only a ${role} account can do this.`);
+    }
+    next();
+  };

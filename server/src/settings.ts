@@ -1,0 +1,68 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const urlOf = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be a URL like ${example}` });
+
+const wholeNumber = (max: number) => {
+  const error = `must be a whole number from 0 to ${max}`;
+  return z.coerce.number(error).int(error).min(0, error).max(max, error);
+};
+
+const environment = z
+  .object({
+    NODE_ENV: z.string().optional(),
+    PORT: wholeNumber(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('data'),
+    WEB_DIR: z.string().optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be a URL like postgres://user@host/database')
+      .optional(),
+    PUBLIC_URL: urlOf(/^https?$/, 'https://jobs.example.org')
+      .regex(/^https?:\/\/[^/?#]+\/?$/i, 'must have no path')
+      .optional(),
+    SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
+    MAIL_FROM: z.string().optional(),
+    TRUST_PROXY: wholeNumber(10).optional(),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
+  })
+  .superRefine((env, context) => {
+    if (env.NODE_ENV !== 'production') return;
+    const require = (name: keyof typeof env, met: boolean, message: string) => {
+      if (!met) context.addIssue({ code: 'custom', path: [name], message });
+    };
+    require('SMTP_URL', env.SMTP_URL !== undefined, 'is required in production');
+    require('PUBLIC_URL', /^https:/i.test(env.PUBLIC_URL ?? ''), 'must be https in production');
+    require('TRUST_PROXY', env.TRUST_PROXY !== undefined, 'must be stated in production (0 for no proxy)');
+  });
+
+/** Checks the environment, where an empty variable counts as unset. */
+export function readSettings(variables: Record<string, string | undefined>) {
+  const stated = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const result = environment.safeParse(stated);
+  if (!result.success) {
+    const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+    throw new Error(`Check the settings: ${faults.join('; ')}.`);
+  }
+  const env = result.data;
+  const publicUrl = new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`);
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    webDir: env.WEB_DIR === undefined ? undefined : resolve(env.WEB_DIR),
+    databaseUrl: env.DATABASE_URL,
+    /** Links are built from this alone, never from a request's Host header. */
+    publicUrl: publicUrl.origin,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `Healthcare Job Search <no-reply@${publicUrl.hostname}>`,
+    trustProxy: env.TRUST_PROXY ?? 0,
+    logLevel: env.LOG_LEVEL,
+    /** Set by the demo, never by the environment. */
+    sampleData: false,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;
