@@ -26,7 +26,9 @@ async function listen(server: Server, { port, host }: Settings) {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new Error(`Port ${port} is in use. Stop the other program or set PORT.`, { cause: error });
+    throw new Error(`Port ${port} is in use. Stop the other program or set PORT.`, {
+      cause: error,
+    });
   }
   const { address, family, port: bound } = server.address() as AddressInfo;
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${bound}`;

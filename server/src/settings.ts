@@ -35,7 +35,8 @@ const environment = z
     };
     require('SMTP_URL', env.SMTP_URL !== undefined, 'is required in production');
     require('PUBLIC_URL', /^https:/i.test(env.PUBLIC_URL ?? ''), 'must be https in production');
-    require('TRUST_PROXY', env.TRUST_PROXY !== undefined, 'must be stated in production (0 for no proxy)');
+    require('TRUST_PROXY', env.TRUST_PROXY !==
+      undefined, 'must be stated in production (0 for no proxy)');
   });
 
 /** Checks the environment, where an empty variable counts as unset. */

@@ -6,14 +6,7 @@ import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { profile } from './profile/feature';
 
-const features: Feature[] = [
-  meta,
-  auth,
-  account,
-  profile,
-  cities,
-  jobs,
-];
+const features: Feature[] = [meta, auth, account, profile, cities, jobs];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);
 export const pages = features.flatMap((feature) => feature.pages ?? []);

@@ -65,7 +65,8 @@ export function apiRouter(ctx: Context, routes: Route[]) {
   const readJson = [requireJson, json({ limit: LIMITS.jsonBodyBytes })];
 
   const guards = ({ access, path }: Endpoint) => {
-    if (access === 'public') return path.startsWith('/auth/') ? [anonymous, signingIn] : [anonymous];
+    if (access === 'public')
+      return path.startsWith('/auth/') ? [anonymous, signingIn] : [anonymous];
     return access === 'user' ? signedIn : [...signedIn, requireRole(access)];
   };
 

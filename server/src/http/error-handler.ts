@@ -23,12 +23,16 @@ export const errorHandler =
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   (error: unknown, req, res, _next) => {
     const refusal = asRefusal(error);
-    if (!refusal) log.error('Request failed', { route: routePattern(req), ...describeError(error) });
+    if (!refusal)
+      log.error('Request failed', { route: routePattern(req), ...describeError(error) });
     if (res.headersSent) {
       res.destroy();
       return;
     }
     const { status, code, message, details } =
       refusal ?? new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
-    res.status(status).type('json').json({ error: { code, message, ...details } });
+    res
+      .status(status)
+      .type('json')
+      .json({ error: { code, message, ...details } });
   };

@@ -9,7 +9,10 @@ function checkAnswer(method: string, address: string, { status, body }: supertes
   const path = new URL(address, 'http://localhost').pathname;
   const endpoint = routes
     .map((route) => route.endpoint)
-    .find((one) => one.method === method && new RegExp(`^${one.path.replace(/:\w+/g, '[^/]+')}$`).test(path));
+    .find(
+      (one) =>
+        one.method === method && new RegExp(`^${one.path.replace(/:\w+/g, '[^/]+')}$`).test(path),
+    );
   const schema = status >= 400 && endpoint ? errorAnswer : endpoint?.answer;
   if (schema) assert.deepEqual(body, schema.parse(body));
 }

@@ -4,9 +4,4 @@ import { profiles } from './003-profiles';
 import { jobs } from './004-jobs';
 
 /** In order. A released migration is never edited; a change is a new one. */
-export const migrations = [
-  accounts,
-  files,
-  profiles,
-  jobs,
-];
+export const migrations = [accounts, files, profiles, jobs];

@@ -92,7 +92,11 @@ export async function signInWithCode(ctx: Context, email: string, typed: string)
     return startSession(ctx, trx, await findOrCreateUser(ctx, trx, { email, role: 'candidate' }));
   });
   if (!signedIn) {
-    throw new ApiError(401, 'wrong_code', 'That code is not right. Use the one in the latest email.');
+    throw new ApiError(
+      401,
+      'wrong_code',
+      'That code is not right. Use the one in the latest email.',
+    );
   }
   return signedIn;
 }

@@ -41,9 +41,11 @@ export async function resumeSession(ctx: Context, token: string): Promise<Sessio
     .join('users', 'users.id', 'sessions.userId')
     .where({ tokenHash: hashToken(token), deletedAt: null })
     .where('lastUsedAt', '>', idleCutOff(now))
-    .first<
-      (UserRow & { sessionId: string; lastUsedAt: Date }) | undefined
-    >('users.*', 'sessions.id as sessionId', 'lastUsedAt');
+    .first<(UserRow & { sessionId: string; lastUsedAt: Date }) | undefined>(
+      'users.*',
+      'sessions.id as sessionId',
+      'lastUsedAt',
+    );
   if (!row) return null;
   const { sessionId, lastUsedAt, ...user } = row;
   if (now.getTime() - lastUsedAt.getTime() > USE_PRECISION_MS && !ctx.disk.isLow()) {
