@@ -19,6 +19,8 @@ export interface RunningServer {
 export interface ServerOptions extends Overrides {
   /** Whether this process runs the queue and the due work. */
   background?: boolean;
+  /** Runs on the migrated database before the first request is taken. */
+  prepare?: (ctx: Context) => Promise<void>;
 }
 
 async function listen(server: Server, { port, host }: Settings) {
@@ -49,7 +51,7 @@ async function close(server: Server) {
 
 export async function startServer(
   given: Settings,
-  { background = true, ...overrides }: ServerOptions = {},
+  { background = true, prepare, ...overrides }: ServerOptions = {},
 ): Promise<RunningServer> {
   const settings = { ...given };
   const ctx = await openContext(settings, workers, overrides);
@@ -58,6 +60,7 @@ export async function startServer(
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
   };
   try {
+    await prepare?.(ctx);
     const server = createServer(createApp(ctx, routes, pages));
     cleanUps.push(() => close(server), ...attachments.map((attach) => attach(ctx, server)));
     const url = await listen(server, settings);

@@ -9,7 +9,7 @@ export interface FileRow {
   createdAt: Date;
 }
 
-declare module 'knex/types/tables' {
+declare module 'knex/types/tables.js' {
   interface Tables {
     files: FileRow;
   }

@@ -5,7 +5,7 @@ export interface JobRow extends Omit<Job, 'postedAt'> {
   postedAt: Date;
 }
 
-declare module 'knex/types/tables' {
+declare module 'knex/types/tables.js' {
   interface Tables {
     jobs: JobRow;
   }
