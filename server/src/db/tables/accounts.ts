@@ -24,7 +24,7 @@ export interface SignInCodeRow {
   lastWrongAt: Date | null;
 }
 
-declare module 'knex/types/tables.js' {
+declare module 'knex/types/tables' {
   interface Tables {
     users: UserRow;
     sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Date };

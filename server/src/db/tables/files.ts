@@ -9,7 +9,7 @@ export interface FileRow {
   createdAt: Date;
 }
 
-declare module 'knex/types/tables.js' {
+declare module 'knex/types/tables' {
   interface Tables {
     files: FileRow;
   }

@@ -5,7 +5,7 @@ export interface JobRow extends Omit<Job, 'postedAt'> {
   postedAt: Date;
 }
 
-declare module 'knex/types/tables.js' {
+declare module 'knex/types/tables' {
   interface Tables {
     jobs: JobRow;
   }
