@@ -1,0 +1,45 @@
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+import type { Logger } from 'winston';
+import { toCamelCase, toSnakeCase } from './column-names';
+import { scrubQueryError } from './query-errors';
+
+const ARRAY_OF = { text: 1009, int8: 1016, date: 1182 };
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, NUMERIC } = pg.types.builtins;
+  const parseList: (text: string) => (string | null)[] = pg.types.getTypeParser(ARRAY_OF.text);
+  const types = new pg.TypeOverrides();
+  // A calendar day is not an instant: as a Date it would shift with the server's time zone.
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(ARRAY_OF.date, parseList);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  types.setTypeParser(ARRAY_OF.int8, (text) =>
+    parseList(text).map((item) => (item === null ? null : Number(item))),
+  );
+  return types;
+}
+
+function prepareConnection(client: pg.Client, done: (error?: Error) => void): void {
+  // Columns are renamed once per result, before the driver builds its rows. That costs nothing per
+  // row, covers `raw` and `pluck`, and cannot reach into JSON values.
+  client.connection.prependListener('rowDescription', ({ fields }: { fields: pg.FieldDef[] }) => {
+    for (const field of fields) field.name = toCamelCase(field.name);
+  });
+  client.query(`SET TIME ZONE 'UTC'; SET DateStyle = 'ISO, MDY'`, done);
+}
+
+/** The one Knex set-up, so that names, types and errors are the same on both engines. */
+export function createKnex(connection: object, pool: Knex.PoolConfig, log: Logger): Knex {
+  const settings: object = { ...connection, types: createTypeParsers() };
+  const warn = (message: unknown) => void log.warn(String(message));
+  return knex({
+    client: 'pg',
+    connection: settings,
+    pool: { ...pool, afterCreate: prepareConnection },
+    wrapIdentifier: (name, quote) => quote(toSnakeCase(name)),
+    compileSqlOnError: false,
+    log: { warn, error: warn, deprecate: warn, enableColors: false },
+  }).on('query-error', scrubQueryError);
+}

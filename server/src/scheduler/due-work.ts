@@ -1,0 +1,53 @@
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { singleFlight } from './single-flight';
+
+const LOOK_EVERY_MS = 60_000;
+const MAINTAIN_EVERY_MS = 5 * 60_000;
+
+/** Reads `ctx.clock` and claims its own rows, so that every process can run it at any time. */
+export interface DueWork {
+  name: string;
+  run(ctx: Context): Promise<void>;
+}
+
+async function runUnlessDiskIsLow(ctx: Context, work: DueWork): Promise<void> {
+  if (ctx.disk.isLow()) ctx.log.warn('The disk is nearly full; work waits', { work: work.name });
+  else await work.run(ctx);
+}
+
+/** Runs the list once, in order, and throws the first failure. */
+export async function runDueWork(ctx: Context, list: readonly DueWork[]): Promise<void> {
+  for (const work of list) await runUnlessDiskIsLow(ctx, work);
+}
+
+/** Runs each now and every minute, on its own: a slow or failing one holds up no other. */
+export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): Promise<void> } {
+  const tasks = list.map((work) =>
+    singleFlight(
+      () => runUnlessDiskIsLow(ctx, work),
+      (error) => ctx.log.error('Scheduled work failed', { work: work.name, error }),
+    ),
+  );
+  const triggerAll = () => tasks.forEach((task) => task.trigger());
+  const timer = setInterval(triggerAll, LOOK_EVERY_MS);
+  triggerAll();
+  return {
+    async stop() {
+      clearInterval(timer);
+      await Promise.all(tasks.map((task) => task.stop()));
+    },
+  };
+}
+
+const maintainedAt = new WeakMap<Database, number>();
+
+export const databaseMaintenance: DueWork = {
+  name: 'database maintenance',
+  async run({ database, clock }) {
+    const now = clock.now().getTime();
+    if (Math.abs(now - (maintainedAt.get(database) ?? -Infinity)) < MAINTAIN_EVERY_MS) return;
+    await database.maintain();
+    maintainedAt.set(database, now);
+  },
+};

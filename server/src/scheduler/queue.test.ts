@@ -1,0 +1,156 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { scratchDatabase, scratchProcesses, silentLog } from '../testing/scratch-database';
+import { createQueue, forgetUser } from './queue';
+import { retryDelaySeconds, WORKER_DEFAULTS } from './worker';
+
+const eventually = (check) => vi.waitFor(check, 40_000);
+const stored = (knex) => knex('pgboss.job').orderBy('id').pluck('data');
+const never = () => new Promise(() => {});
+
+function recorder(queue, options = {}) {
+  const seen = [];
+  const run = async (ctx, data) => {
+    seen.push(data);
+    await options.act?.(ctx, data);
+  };
+  return { ...options.settings, queue, seen, run };
+}
+
+async function join(database, workers) {
+  const queue = await createQueue(database, workers, silentLog);
+  onTestFinished(() => queue.stop());
+  const ctx = { database, db: database.knex, queue, log: silentLog, disk: { isLow: () => false } };
+  return { queue, ctx, db: database.knex };
+}
+
+const setUp = async (...workers) => join((await scratchProcesses(1))[0], workers);
+
+describe('drain', () => {
+  it('runs committed work in order with its follow-on work, and keeps none of it', async () => {
+    const mail = recorder('mail');
+    const digest = recorder('digest', { act: (ctx, data) => ctx.queue.send(ctx.db, mail, data) });
+    const { queue, ctx, db } = await setUp(mail, digest);
+    const items = Array.from({ length: 20 }, (_, n) => ({ snake_key: n, text: `it's $1?` }));
+
+    const rolledBack = db.transaction(async (trx) => {
+      await queue.send(trx, mail, { lost: true });
+      throw new Error('undone');
+    });
+    await expect(rolledBack).rejects.toThrow('undone');
+    await db.transaction((trx) => queue.send(trx, digest, items));
+    await queue.send(db, digest, []);
+    await expect(queue.send(db, recorder('unlisted'), {})).rejects.toThrow('"unlisted"');
+
+    await queue.drain(ctx);
+    expect(mail.seen).toEqual(items);
+    expect(await stored(db)).toEqual([]);
+  });
+
+  it('tries failing work once each time, until it succeeds or reaches its limit', async () => {
+    const send = vi.fn().mockRejectedValue(new Error('down'));
+    const mail = recorder('mail', { act: send });
+    const push = recorder('push', { act: never, settings: { retryLimit: 1, expireInSeconds: 0 } });
+    const { queue, ctx, db } = await setUp(mail, push);
+    await queue.send(db, mail, { to: 1 });
+    await queue.send(db, push, { to: 2 });
+
+    for (const tries of [1, 2, 3]) {
+      await queue.drain(ctx);
+      expect(mail.seen).toHaveLength(tries);
+    }
+    expect(push.seen).toHaveLength(2);
+    expect(await stored(db)).toEqual([{ to: 1 }]);
+
+    send.mockResolvedValue();
+    await queue.drain(ctx);
+    expect(await stored(db)).toEqual([]);
+  });
+
+  it("leaves work waiting while the disk is low, and forgets one user's", async () => {
+    const mail = recorder('mail');
+    const { queue, ctx, db } = await setUp(mail);
+    await queue.send(db, mail, [{ userId: 'a' }, { userId: 'b' }, { to: 'a' }]);
+    await queue.drain({ ...ctx, disk: { isLow: () => true } });
+    expect(mail.seen).toEqual([]);
+
+    await db.transaction((trx) => forgetUser(trx, 'a'));
+    await queue.drain(ctx);
+    expect(mail.seen).toEqual([{ userId: 'b' }, { to: 'a' }]);
+  });
+});
+
+describe('once started', () => {
+  it('runs each piece once among processes that start together, without polling', async () => {
+    const processes = await scratchProcesses(3);
+    const mail = recorder('mail', { settings: { concurrency: 3 } });
+    const servers = await Promise.all(processes.map((database) => join(database, [mail])));
+    const noPolling = vi.spyOn(globalThis, 'setInterval').mockReturnValue(undefined);
+    await Promise.all(servers.map(({ queue, ctx }) => queue.start(ctx)));
+    noPolling.mockRestore();
+
+    const [{ queue, db }] = servers;
+    const items = Array.from({ length: 100 }, (_, n) => ({ n }));
+    for (const part of [items.slice(0, 99), items.slice(99)]) {
+      await db.transaction((trx) => queue.send(trx, mail, part));
+      await eventually(async () => expect(await stored(db)).toEqual([]));
+    }
+    expect(mail.seen.toSorted((a, b) => a.n - b.n)).toEqual(items);
+  });
+
+  it('retries within minutes however long the outage has lasted', async () => {
+    const mail = recorder('mail', { act: () => Promise.reject(new Error('down')) });
+    const { queue, ctx, db } = await setUp(mail);
+    await queue.send(db, mail, {});
+    await db('pgboss.job').update({ retryCount: 1200 });
+    await queue.start(ctx);
+
+    const waiting = db('pgboss.job').first(
+      'state',
+      db.raw('extract(epoch FROM start_after - now()) AS seconds'),
+    );
+    await eventually(async () => expect((await waiting.clone()).state).toBe('retry'));
+    const { seconds } = await waiting;
+    expect(seconds).toBeGreaterThan(0);
+    expect(seconds).toBeLessThanOrEqual(180);
+  });
+
+  it('takes over a claim that is no longer renewed, and keeps its own', async () => {
+    let finish;
+    const slow = recorder('slow', { act: () => new Promise((done) => (finish = done)) });
+    const mail = recorder('mail');
+    const { queue, ctx, db } = await setUp(slow, mail);
+    await queue.send(db, mail, {});
+    await db('pgboss.job').update({ state: 'active', startedOn: db.raw(`now() + '1 hour'`) });
+    await queue.send(db, slow, {});
+    await queue.start(ctx);
+    await eventually(() => expect(slow.seen).toHaveLength(1));
+    expect(mail.seen).toEqual([]);
+
+    await db('pgboss.job').update({ startedOn: db.raw(`now() - interval '25 seconds'`) });
+    await eventually(() => expect(mail.seen).toHaveLength(1));
+    expect(await db('pgboss.job').where({ name: 'slow' }).pluck('state')).toEqual(['active']);
+    finish();
+  });
+
+  it('stops despite stuck work, which the next server runs', async () => {
+    const { open } = await scratchDatabase();
+    const stuck = recorder('mail', { act: never });
+    const first = await join(await open(), [stuck]);
+    await first.queue.start(first.ctx);
+    await first.queue.send(first.db, stuck, { to: 1 });
+    await eventually(() => expect(stuck.seen).toHaveLength(1));
+    await first.queue.stop();
+    await first.ctx.database.close();
+
+    const mail = recorder('mail');
+    const next = await join(await open(), [mail]);
+    await next.queue.drain(next.ctx);
+    expect(mail.seen).toEqual([{ to: 1 }]);
+  });
+});
+
+it('retries for three days by default', () => {
+  const delays = Array.from({ length: WORKER_DEFAULTS.retryLimit }, (_, n) => retryDelaySeconds(n));
+  expect(delays.slice(0, 3)).toEqual([5, 10, 20]);
+  expect(delays.reduce((sum, delay) => sum + delay)).toBeGreaterThan(3 * 24 * 60 * 60);
+});
