@@ -1,5 +1,9 @@
 import { NOT_THE_ROLE, PROFESSION_ALIASES, SUPPORT_WORK } from './aliases/profession-aliases';
-import { BROAD_SPECIALTIES, NEAREST_SPECIALTY } from './aliases/specialty-aliases';
+import {
+  BROAD_SPECIALTIES,
+  COMBINED_SPECIALTIES,
+  NEAREST_SPECIALTY,
+} from './aliases/specialty-aliases';
 import {
   findJobTypes,
   findProfessions,
@@ -50,7 +54,11 @@ function chooseSpecialty(terms: Term<Specialty>[], profession: Profession): Spec
   const named = terms.filter((term) => !term.isHint).map((term) => term.id);
   const ids = named.flatMap((id) => own(id) ?? []);
   const narrow = ids.filter((id) => !BROAD_SPECIALTIES.includes(id));
-  const best = narrow[0] ?? BROAD_SPECIALTIES.find((id) => ids.includes(id));
+  const combined = COMBINED_SPECIALTIES.find(
+    ([one, other]) => ids.includes(one) && ids.includes(other),
+  );
+  const best =
+    (combined && own(combined[2])) ?? narrow[0] ?? BROAD_SPECIALTIES.find((id) => ids.includes(id));
   if (best) return best;
   // Beside a specialty that the role lacks, a hint means something else: "Ortho Trauma RN".
   const hinted = onlyOne(
@@ -60,8 +68,13 @@ function chooseSpecialty(terms: Term<Specialty>[], profession: Profession): Spec
 }
 
 function chooseShift(terms: Term<Shift>[], wordCount: number): Shift | null {
-  // "2nd" is a shift when it stands alone, and usually a floor when it does not.
-  const ids = terms.filter((term) => !term.isHint || wordCount === 1).map((term) => term.id);
+  // "2nd" is a shift alone or in "2nd or 3rd shift", and elsewhere it is usually a floor.
+  const ids = terms
+    .filter(
+      ({ isHint, end }, at) =>
+        !isHint || wordCount === 1 || [end, end + 1].includes(terms[at + 1]?.start ?? -1),
+    )
+    .map((term) => term.id);
   if (ids.includes('rotating')) return 'rotating';
   const timesOfDay = ids.filter((id) => id !== 'weekend');
   return onlyOne(timesOfDay.length > 0 ? timesOfDay : ids);
@@ -86,8 +99,10 @@ export const readField = (text: string): JobText => reader(tokenize(text), () =>
 /** Reads a job title. `state` is the job's own, which a title may mention: "RN - Bend, OR". */
 export function readTitle(title: string, state?: string): JobText {
   const tokens = tokenize(title);
-  return reader(tokens, ({ start, needsCapitals }) => {
+  return reader(tokens, ({ start, end, needsCapitals }) => {
     const token = tokens[start];
+    // In a title, "General" is part of a hospital's or a unit's name.
+    if (token?.word === 'general' && end === start + 1) return false;
     if (!needsCapitals || !token) return true;
     const before = tokens.slice(0, start);
     // "7 AM" is a time, and "Bend, OR" a place; but "RN, OR" is neither.

@@ -14,11 +14,9 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
     nicu: `nicu, neonatal, neonatology, neonatal icu, neonatal intensive care, newborn icu,
       newborn intensive care, special care nursery, intensive care nursery, nnp`,
     picu: `picu, peds icu, pediatric icu, pediatrics icu, pediatric intensive care,
-      peds intensive care, pediatric critical care, pediatric cardiac icu, pediatric cicu,
-      pediatric cvicu, pediatric cardiac intensive care, pcicu`,
+      peds intensive care, pediatric critical care, pcicu`,
     step_down: `step down, stepdown, pcu, progressive care, progressive, sdu, imc, imcu, imu, dou,
-      intermediate care, intermediate, icu stepdown, icu step down, critical care stepdown,
-      critical care step down, cvpcu, cpcu`,
+      intermediate care, intermediate, icu stepdown, icu step down, cvpcu, cpcu`,
     telemetry: 'telemetry, tele, cardiac tele, medtele',
     med_surg: `med surg, medsurg, medical surgical, medsurgical, med surgical, medical surg,
       med surge, medsurge, medical and surgical, surgical medical, m s`,
@@ -35,8 +33,9 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
     postpartum: `postpartum, post partum, mother baby, mother and baby, mom baby, mom and baby, mbu,
       couplet care, nursery, mother infant`,
     pediatrics: `pediatrics, pediatric, peds, pedi, pediatrician, pnp, early intervention, EI`,
-    oncology: 'oncology, onc, heme onc, chemo, bmt, bone marrow transplant, oncologist',
-    cath_lab: `cath lab, cathlab, cardiac cath, catheterization, ccl, ep, electrophysiology, ir,
+    oncology:
+      'oncology, onc, heme onc, chemo, chemotherapy, bmt, bone marrow transplant, oncologist',
+    cath_lab: `cath lab, cathlab, cath, cardiac cath, catheterization, ccl, ep, electrophysiology, ir,
       interventional radiology, radiology interventional`,
     psychiatric: `psychiatric, psych, psychiatry, psychiatrist, behavioral health, bh,
       behavior health, behavioral medicine, mental health, pmhnp`,
@@ -112,7 +111,7 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
     aba: 'aba',
   },
   hints: {
-    general: 'general, generalist, core lab, main or',
+    general: 'general, generalist, core lab',
     icu: 'ccu, vents',
     med_surg: 'MS',
     emergency: 'trauma',
@@ -130,7 +129,9 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
   falseFriends: `cardiac rehab, cardiac rehabilitation, pulmonary rehab, cardiopulmonary rehab,
     medical emergency team, emergency preparedness, emergency management, labor pool, tele health,
     tele triage, school of, mayo clinic, cleveland clinic, trauma program, trauma registry,
-    recovery center, enhanced recovery, post op, intermediate care facility, special ed`,
+    recovery center, enhanced recovery, post op, intermediate care facility, special ed,
+    surgical trauma, trauma surgical, trauma unit, renal medical, renal transplant,
+    patient care manager`,
 };
 
 /** Settings that a narrower specialty in the same title outranks, as in "Float Pool, ICU". */
@@ -143,6 +144,14 @@ export const BROAD_SPECIALTIES: readonly Specialty[] = [
   'outpatient',
   'inpatient',
   'acute_care',
+];
+
+/** Two specialties in one title that together mean a third: a pediatric cardiac ICU is a PICU. */
+export const COMBINED_SPECIALTIES: readonly [Specialty, Specialty, Specialty][] = [
+  ['pediatrics', 'icu', 'picu'],
+  ['pediatrics', 'cvicu', 'picu'],
+  ['icu', 'step_down', 'step_down'],
+  ['cvicu', 'step_down', 'step_down'],
 ];
 
 /** What a specialty is called for a role that does not have it: a therapist's ortho is outpatient. */

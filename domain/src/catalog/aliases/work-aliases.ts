@@ -5,10 +5,10 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
   names: {
     day: 'day, days, dayshift, daytime, daylight, morning, mornings, AM, first shift, 1st shift',
     night: `night, nights, nightshift, nighttime, noc, nocs, overnight, overnights, graveyard,
-      third shift, 3rd shift`,
+      weeknights, third shift, 3rd shift`,
     evening: `evening, evenings, eves, PM, swing, second shift, 2nd shift, mid shift, midshift,
       mids, mid day, afternoon, afternoons`,
-    rotating: `rotating, rotate, variable, varied, various shifts, d n, days nights, day night,
+    rotating: `rotating, rotate, rotation, variable, varied, various shifts, d n, days nights, day night,
       days and nights, day and night, day night rotation`,
     weekend: 'weekend, weekends, baylor',
   },
@@ -17,7 +17,8 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
     day hospital, day center, per day, days per week, days a week, days week, day week, day one,
     day work week, day workweek, daily pay, day pay, swing bed, baylor scott, baylor university,
     baylor college, baylor st, other weekend, rotating weekend, rotating weekends,
-    weekend rotation, rotating call, variable hours`,
+    weekend rotation, rotating call, call rotation, rotating sat, rotating saturdays,
+    variable hours`,
 };
 
 export const JOB_TYPE_ALIASES: AliasTable<JobType> = {
