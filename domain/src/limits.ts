@@ -27,6 +27,16 @@ export const LIMITS = {
   commuteMiles: 500,
   pay: 5_000_000,
 
+  // Applications
+  experiences: 50,
+  applications: 2000,
+  statusChangesKept: 100,
+  interviewsPerApplication: 50,
+  upcomingDays: 14,
+  upcomingInterviews: 100,
+  interviewPlaceLength: 1000,
+  notesLength: 4000,
+
   // Files
   fileBytes: 10 * MEBIBYTE,
   freeDiskBytes: 256 * MEBIBYTE,

@@ -1,12 +1,13 @@
 import { account } from './account/feature';
 import { auth } from './auth/feature';
 import { cities } from './cities/feature';
+import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { profile } from './profile/feature';
 
-const features: Feature[] = [meta, auth, account, profile, cities, jobs];
+const features: Feature[] = [meta, auth, account, profile, cities, jobs, experiences];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);
 export const pages = features.flatMap((feature) => feature.pages ?? []);

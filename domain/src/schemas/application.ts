@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { APPLICATION_STATUSES } from '../rules/application-status';
+import { calendarDate, id, instant, optionalText, requiredText, text } from './fields';
+import { job } from './job';
+import { ROLES } from './user';
+
+export const applicationStatus = z.enum(APPLICATION_STATUSES, 'Choose a status.');
+
+/** The parts of a job that are frozen at applying. */
+export const jobTerms = job.pick({
+  title: true,
+  facility: true,
+  city: true,
+  state: true,
+  jobType: true,
+  shift: true,
+  payMin: true,
+  payMax: true,
+  payUnit: true,
+});
+export type JobTerms = z.infer<typeof jobTerms>;
+
+export const statusChange = z.object({ status: applicationStatus, by: z.enum(ROLES), at: instant });
+export type StatusChange = z.infer<typeof statusChange>;
+
+/** As its candidate sees it. `jobId` and `terms` are null for an external application. */
+export const application = z.object({
+  id,
+  userId: id,
+  jobId: id.nullable(),
+  clientId: id.nullable(),
+  source: z.enum(['in_app', 'external']),
+  externalTitle: z.string().nullable(),
+  externalEmployer: z.string().nullable(),
+  externalSource: z.string().nullable(),
+  status: applicationStatus,
+  appliedAt: calendarDate,
+  notes: z.string(),
+  terms: jobTerms.nullable(),
+  includeExperience: z.boolean(),
+  includeResume: z.boolean(),
+  resumeFileId: id.nullable(),
+  sharedCredentialIds: z.array(id),
+});
+export type Application = z.infer<typeof application>;
+
+/** What to send with an application. Whatever is left out is not shared. */
+export const applyInput = z.object({
+  jobId: id,
+  includeExperience: z.boolean().optional(),
+  includeResume: z.boolean().optional(),
+  /** The PDF that `includeResume` sends, where it is not to be the profile's present one. */
+  resumeFileId: id.nullish(),
+  sharedCredentialIds: z
+    .array(id)
+    .overwrite((ids) => [...new Set(ids)])
+    .optional(),
+  /** Sending the same id again answers with the application that it made, instead of a 409. */
+  clientId: id.optional(),
+});
+export type ApplyInput = z.infer<typeof applyInput>;
+
+/** The last choices on the Apply sheet. A credential never offered before is not declined. */
+export const applyPreferences = z.object({
+  includeExperience: z.boolean(),
+  includeResume: z.boolean(),
+  declinedCredentialIds: z.array(id),
+});
+export type ApplyPreferences = z.infer<typeof applyPreferences>;
+
+export const applicationNotes = text(LIMITS.notesLength);
+const notesOrNone = applicationNotes.nullable().transform((notes) => notes ?? '');
+
+export const externalInput = z.object({
+  externalTitle: requiredText(LIMITS.titleLength, 'Enter the job title.'),
+  externalEmployer: requiredText(LIMITS.titleLength, 'Enter the employer.'),
+  /** Where the job was found, such as a job board or a referral. */
+  externalSource: optionalText(LIMITS.titleLength),
+  appliedAt: calendarDate,
+  notes: notesOrNone.optional(),
+});
+export type ExternalInput = z.infer<typeof externalInput>;
+
+/** The rule of `appliedAt` that depends on the user's own date. */
+export const externalInputOn = (today: string) =>
+  externalInput.refine(({ appliedAt }) => appliedAt <= today, {
+    path: ['appliedAt'],
+    error: 'Choose today or an earlier date.',
+  });
+
+/** A recruiter changes only `status`. An application to one of our jobs adds only `notes`. */
+export const applicationChanges = externalInput.extend({ status: applicationStatus }).partial();
+export type ApplicationChanges = z.infer<typeof applicationChanges>;

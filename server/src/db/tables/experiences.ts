@@ -1,0 +1,11 @@
+import type { Experience } from '@hjs/domain/schemas/experience';
+
+export interface ExperienceRow extends Experience {
+  userId: string;
+}
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    experiences: ExperienceRow;
+  }
+}
