@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { scratchProcesses } from '../testing/scratch-database';
+import { scratchProcesses, silentLog } from '../testing/scratch-database';
 import { createEvents, defineTopic } from './events';
 
 const posted = defineTopic('posted');
@@ -7,7 +7,7 @@ const other = defineTopic('error');
 
 it('reaches every process on commit, in order, and nobody after a rollback', async () => {
   const [here, there] = await scratchProcesses(2);
-  const [events, remote] = await Promise.all([createEvents(here), createEvents(there)]);
+  const [events, remote] = await Promise.all([createEvents(here, silentLog), createEvents(there, silentLog)]);
   const heard = { here: [], there: [] };
   events.subscribe(posted, (event) => heard.here.push(event));
   remote.subscribe(posted, (event) => heard.there.push(event));

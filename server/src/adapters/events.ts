@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
-import type { Logger } from 'winston';
 import type { Database, Db } from '../db/database';
 import { notify } from '../db/sql';
+import { describeError, type Log } from '../log';
 
 const CHANNEL = 'events';
 const RESUMED = Symbol('resumed');
@@ -27,21 +27,21 @@ export interface Events {
 
 export async function createEvents(
   database: Database,
-  log: Pick<Logger, 'error'> | Console = console,
+  log: Log,
 ): Promise<Events> {
   const emitter = new EventEmitter().setMaxListeners(0);
   const keyOf = (topicName: string) => `topic:${topicName}`;
 
-  function on<T>(key: string | symbol, handler: (event: T) => unknown): () => void {
+  function on(key: string | symbol, handler: (event: never) => unknown): () => void {
     // One failing subscriber must reach neither the others nor the database connection.
-    const guarded = async (event: T) => {
+    const guarded = async (event: never) => {
       try {
         await handler(event);
       } catch (error) {
-        log.error('An event handler failed', { event: String(key), error });
+        log.error('An event handler failed', { event: String(key), ...describeError(error) });
       }
     };
-    const listener = (event: T) => void guarded(event);
+    const listener = (event: unknown) => void guarded(event as never);
     emitter.on(key, listener);
     return () => void emitter.off(key, listener);
   }

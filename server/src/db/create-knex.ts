@@ -6,10 +6,12 @@ import { scrubQueryError } from './query-errors';
 
 const ARRAY_OF = { text: 1009, int8: 1016, date: 1182 };
 
+type ListParser = (text: string) => (string | null)[];
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, NUMERIC } = pg.types.builtins;
-  const parseList: (text: string) => (string | null)[] = pg.types.getTypeParser(ARRAY_OF.text);
   const types = new pg.TypeOverrides();
+  const parseList = types.getTypeParser(ARRAY_OF.text) as unknown as ListParser;
   // A calendar day is not an instant: as a Date it would shift with the server's time zone.
   types.setTypeParser(DATE, String);
   types.setTypeParser(ARRAY_OF.date, parseList);

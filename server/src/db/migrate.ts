@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
-import { runVerbatim, takeTransactionLock } from './sql';
+import { takeTurn } from './locks';
+import { runVerbatim } from './sql';
 
 export interface Migration {
   name: string;
@@ -12,7 +13,7 @@ export const MIGRATIONS_TABLE = 'knex_migrations';
 export async function migrate(knex: Knex, migrations: readonly Migration[]): Promise<void> {
   // The migrator switches name mapping off on the instance that it is given, so it gets a copy.
   await knex.withUserParams({}).transaction(async (trx) => {
-    await takeTransactionLock(trx, 'migrations');
+    await takeTurn(trx, 'migrations');
     await refuseNewerDatabase(trx, migrations);
     await trx.migrate.latest({
       tableName: MIGRATIONS_TABLE,
@@ -24,7 +25,7 @@ export async function migrate(knex: Knex, migrations: readonly Migration[]): Pro
 async function refuseNewerDatabase(trx: Knex, migrations: readonly Migration[]): Promise<void> {
   if (!(await trx.schema.hasTable(MIGRATIONS_TABLE))) return;
   const known = migrations.map(({ name }) => name);
-  const unknown: string[] = await trx(MIGRATIONS_TABLE).whereNotIn('name', known).pluck('name');
+  const unknown = await trx<{ name: string }>(MIGRATIONS_TABLE).whereNotIn('name', known).pluck('name');
   if (unknown.length > 0) {
     throw new Error(
       `This database was upgraded by a newer release (it has ${unknown.join(', ')}). ` +
@@ -35,9 +36,9 @@ async function refuseNewerDatabase(trx: Knex, migrations: readonly Migration[]):
 
 function inMemorySource(migrations: readonly Migration[]): Knex.MigrationSource<Migration> {
   return {
-    getMigrations: async () => [...migrations],
+    getMigrations: () => Promise.resolve([...migrations]),
     getMigrationName: ({ name }) => name,
-    getMigration: async ({ name, sql }) => ({
+    getMigration: ({ name, sql }) => Promise.resolve({
       up: (db) => runVerbatim(db, `migration ${name}`, sql),
       down: () => Promise.reject(new Error('Migrations only go forward. Restore a backup.')),
     }),

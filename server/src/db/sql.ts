@@ -14,11 +14,6 @@ export async function runVerbatim(
   return db.raw<QueryResult>(label).options({ text, values });
 }
 
-/** Makes every other transaction that asks for `name`, in any process, wait until this one ends. */
-export async function takeTransactionLock(trx: Knex, name: string): Promise<void> {
-  await trx.raw('SELECT pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
-}
-
 /** Reaches the channel's listeners in every process when `db` commits, and never if it rolls back. */
 export async function notify(db: Knex, channel: string, payload: string): Promise<void> {
   await db.raw('SELECT pg_notify(?, ?)', [channel, payload]);

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { describeError } from '../log';
+import { perContext } from '../per-context';
 import { singleFlight } from './single-flight';
 
 const LOOK_EVERY_MS = 60_000;
@@ -26,7 +27,7 @@ export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): 
   const tasks = list.map((work) =>
     singleFlight(
       () => runUnlessDiskIsLow(ctx, work),
-      (error) => ctx.log.error('Scheduled work failed', { work: work.name, error }),
+      (error) => ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
     ),
   );
   const triggerAll = () => tasks.forEach((task) => task.trigger());
@@ -40,14 +41,15 @@ export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): 
   };
 }
 
-const maintainedAt = new WeakMap<Database, number>();
+const lastMaintenance = perContext(() => ({ at: -Infinity }));
 
 export const databaseMaintenance: DueWork = {
   name: 'database maintenance',
-  async run({ database, clock }) {
-    const now = clock.now().getTime();
-    if (Math.abs(now - (maintainedAt.get(database) ?? -Infinity)) < MAINTAIN_EVERY_MS) return;
-    await database.maintain();
-    maintainedAt.set(database, now);
+  async run(ctx) {
+    const last = lastMaintenance(ctx);
+    const now = ctx.clock.now().getTime();
+    if (Math.abs(now - last.at) < MAINTAIN_EVERY_MS) return;
+    await ctx.database.maintain();
+    last.at = now;
   },
 };

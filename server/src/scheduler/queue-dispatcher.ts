@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { describeError } from '../log';
 import type { QueueRunner } from './queue-runner';
 import { LEASE_SECONDS, type QueueStore } from './queue-store';
 import { singleFlight } from './single-flight';
@@ -17,7 +18,7 @@ export function startDispatcher(
   store: QueueStore,
   runner: QueueRunner,
 ) {
-  const report = (error: unknown) => void ctx.log.error('The work queue failed', { error });
+  const report = (error: unknown) => void ctx.log.error('The work queue failed', describeError(error));
 
   const lanes = new Map(
     workers.map((worker) => {

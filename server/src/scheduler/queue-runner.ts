@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Logger } from 'winston';
 import type { Context } from '../context';
+import { describeError } from '../log';
 import type { Claim, QueueStore } from './queue-store';
 import { WORKER_DEFAULTS, type AnyWorker } from './worker';
 
@@ -20,7 +21,7 @@ export function createQueueRunner(store: QueueStore, log: Logger) {
       await Promise.race([
         worker.run(ctx, claim.data as never),
         once(cutOff.signal, 'abort').then(() => {
-          throw new Error(`The run was abandoned because ${cutOff.signal.reason}`);
+          throw new Error(`The run was abandoned because ${String(cutOff.signal.reason)}`);
         }),
       ]);
     } finally {
@@ -33,7 +34,7 @@ export function createQueueRunner(store: QueueStore, log: Logger) {
     try {
       await attempt(ctx, worker, claim);
     } catch (error) {
-      const details = { queue: worker.queue, tries: claim.retryCount + 1, error };
+      const details = { queue: worker.queue, tries: claim.retryCount + 1, ...describeError(error) };
       if (claim.retryCount < claim.retryLimit) {
         log.warn('Queued work failed and will be tried again', details);
         return store.retryLater(claim, delay(claim.retryCount));
@@ -58,7 +59,7 @@ export function createQueueRunner(store: QueueStore, log: Logger) {
 
     renewClaims: () => store.renew([...running.keys()]),
 
-    abandonRuns(): void {
+    abandonRuns: (): void => {
       for (const cutOff of running.values()) cutOff.abort('the server is stopping');
     },
   };

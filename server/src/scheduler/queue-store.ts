@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import PgBoss from 'pg-boss';
 import type { Db } from '../db/database';
-import { runVerbatim, takeTransactionLock } from '../db/sql';
+import { takeTurn } from '../db/locks';
+import { runVerbatim } from '../db/sql';
 
 /** A claim that is not renewed for this long belongs to a dead process. */
 export const LEASE_SECONDS = 30;
@@ -35,9 +36,9 @@ function lend(db: Db): PgBoss.Db {
 const bossOn = (db: Db) => new PgBoss({ db: lend(db), supervise: false, schedule: false });
 
 async function install(trx: Db, names: string[]): Promise<void> {
-  await takeTransactionLock(trx, 'queue set-up');
+  await takeTurn(trx, 'queue set-up');
   const boss = bossOn(trx);
-  const isNew = !(await boss.isInstalled());
+  const isNew = !(await trx.schema.withSchema('pgboss').hasTable('job'));
   await boss.start();
   if (isNew) await trx.raw(INDEXES);
   for (const name of names) await boss.createQueue(name);

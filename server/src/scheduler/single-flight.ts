@@ -1,8 +1,8 @@
 export interface SingleFlight {
   /** Starts the task. If it is running, it runs once more when it ends. */
-  trigger(): void;
+  trigger: () => void;
   /** Ignores later triggers, and resolves when the run under way has ended. */
-  stop(): Promise<void>;
+  stop: () => Promise<void>;
 }
 
 /** A background task that never overlaps itself and never misses a trigger. */

@@ -30,6 +30,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     const release = await tryLock(folder, isVisible ? STALE_MS.deadOwner : STALE_MS.unknownOwner);
     if (release) {
       await writeFile(ownerFile, JSON.stringify(self));
+      if (owner) await confirmTakeover(folder, ownerFile);
       return async () => {
         await rm(ownerFile, { force: true });
         await release();
@@ -38,6 +39,13 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     await sleep(RETRY_MS);
   }
   throw inUse(folder, 'on another machine or in another container');
+}
+
+/** Two servers that find the same stale lock at one instant can both take it. The last name wins. */
+async function confirmTakeover(folder: string, ownerFile: string): Promise<void> {
+  await sleep(RETRY_MS);
+  const owner = await readOwner(ownerFile);
+  if (owner?.pid !== process.pid) throw inUse(folder, 'started at the same moment');
 }
 
 async function readOwner(file: string): Promise<Owner | undefined> {

@@ -7,8 +7,8 @@ const RECONNECT_DELAY_MS = 500;
 
 interface Subscription {
   channel: string;
-  onPayload(text: string): void;
-  onResume(): void;
+  onPayload: (text: string) => void;
+  onResume: () => void;
 }
 
 /** Holds one connection for LISTEN, outside the pool, and replaces it whenever it is lost. */
