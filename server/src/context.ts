@@ -47,7 +47,7 @@ export async function openContext(
       database,
       db: database.knex,
       queue: await createQueue(database, workers, log),
-      events: await createEvents(database),
+      events: await createEvents(database, log),
       disk: createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes),
       mailer: createMailer(settings),
       ...overrides,

@@ -7,7 +7,10 @@ const other = defineTopic('error');
 
 it('reaches every process on commit, in order, and nobody after a rollback', async () => {
   const [here, there] = await scratchProcesses(2);
-  const [events, remote] = await Promise.all([createEvents(here, silentLog), createEvents(there, silentLog)]);
+  const [events, remote] = await Promise.all([
+    createEvents(here, silentLog),
+    createEvents(there, silentLog),
+  ]);
   const heard = { here: [], there: [] };
   events.subscribe(posted, (event) => heard.here.push(event));
   remote.subscribe(posted, (event) => heard.there.push(event));

@@ -25,10 +25,7 @@ export interface Events {
   onResume(handler: () => unknown): () => void;
 }
 
-export async function createEvents(
-  database: Database,
-  log: Log,
-): Promise<Events> {
+export async function createEvents(database: Database, log: Log): Promise<Events> {
   const emitter = new EventEmitter().setMaxListeners(0);
   const keyOf = (topicName: string) => `topic:${topicName}`;
 

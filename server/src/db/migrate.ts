@@ -25,7 +25,9 @@ export async function migrate(knex: Knex, migrations: readonly Migration[]): Pro
 async function refuseNewerDatabase(trx: Knex, migrations: readonly Migration[]): Promise<void> {
   if (!(await trx.schema.hasTable(MIGRATIONS_TABLE))) return;
   const known = migrations.map(({ name }) => name);
-  const unknown = await trx<{ name: string }>(MIGRATIONS_TABLE).whereNotIn('name', known).pluck('name');
+  const unknown = await trx<{ name: string }>(MIGRATIONS_TABLE)
+    .whereNotIn('name', known)
+    .pluck('name');
   if (unknown.length > 0) {
     throw new Error(
       `This database was upgraded by a newer release (it has ${unknown.join(', ')}). ` +
@@ -38,9 +40,10 @@ function inMemorySource(migrations: readonly Migration[]): Knex.MigrationSource<
   return {
     getMigrations: () => Promise.resolve([...migrations]),
     getMigrationName: ({ name }) => name,
-    getMigration: ({ name, sql }) => Promise.resolve({
-      up: (db) => runVerbatim(db, `migration ${name}`, sql),
-      down: () => Promise.reject(new Error('Migrations only go forward. Restore a backup.')),
-    }),
+    getMigration: ({ name, sql }) =>
+      Promise.resolve({
+        up: (db) => runVerbatim(db, `migration ${name}`, sql),
+        down: () => Promise.reject(new Error('Migrations only go forward. Restore a backup.')),
+      }),
   };
 }

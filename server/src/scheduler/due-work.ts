@@ -27,7 +27,8 @@ export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): 
   const tasks = list.map((work) =>
     singleFlight(
       () => runUnlessDiskIsLow(ctx, work),
-      (error) => ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
+      (error) =>
+        ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
     ),
   );
   const triggerAll = () => tasks.forEach((task) => task.trigger());

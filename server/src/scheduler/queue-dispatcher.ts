@@ -18,7 +18,8 @@ export function startDispatcher(
   store: QueueStore,
   runner: QueueRunner,
 ) {
-  const report = (error: unknown) => void ctx.log.error('The work queue failed', describeError(error));
+  const report = (error: unknown) =>
+    void ctx.log.error('The work queue failed', describeError(error));
 
   const lanes = new Map(
     workers.map((worker) => {
