@@ -1,0 +1,43 @@
+import { credential, credentialChanges, credentialInput } from '../schemas/credential';
+import { listOf } from '../schemas/fields';
+import { endpoint } from './endpoint';
+
+export const credentialsApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/credentials',
+    access: 'candidate',
+    summary: 'List all your credentials, soonest expiry first',
+    answer: listOf(credential),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/credentials/:id',
+    access: 'candidate',
+    summary: 'Read a credential',
+    answer: credential,
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/credentials',
+    access: 'candidate',
+    summary: 'Add a license or certification',
+    body: credentialInput,
+    answer: credential,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/credentials/:id',
+    access: 'candidate',
+    summary: 'Edit or renew a credential; a new expiry date arms its reminders again',
+    body: credentialChanges,
+    answer: credential,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/credentials/:id',
+    access: 'candidate',
+    summary: 'Delete a credential, which also leaves applications and share links',
+  }),
+};

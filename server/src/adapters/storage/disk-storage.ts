@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { isStorageKey, type Storage } from './storage';
+
+const UNFINISHED = '.part';
+
+/** A new or renamed entry is durable only once its folder is. Windows cannot sync a folder. */
+async function syncFolder(path: string) {
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  await folder.sync().finally(() => folder.close());
+}
+
+/** One file per key in `folder`, readable by the server's account alone. */
+export function createDiskStorage(folder: string): Storage {
+  function pathOf(key: string) {
+    if (!isStorageKey(key)) throw new Error('This is not a storage key.');
+    return join(folder, key);
+  }
+
+  return {
+    async put(key, bytes) {
+      const path = pathOf(key);
+      if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(dirname(folder));
+      await writeFile(path + UNFINISHED, bytes, { mode: 0o600, flush: true });
+      await rename(path + UNFINISHED, path);
+      await syncFolder(folder);
+    },
+    async get(key) {
+      try {
+        return (await open(pathOf(key), 'r')).createReadStream();
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        throw error;
+      }
+    },
+    async delete(key) {
+      await rm(pathOf(key) + UNFINISHED, { force: true });
+      await rm(pathOf(key), { force: true });
+    },
+    async *list() {
+      if (!existsSync(folder)) return;
+      for await (const { name } of await opendir(folder)) if (isStorageKey(name)) yield name;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { Db } from '../../db/database';
+import { found, notFound } from '../../http/api-error';
+
+/** A candidate's own credentials, soonest expiry first. */
+export const credentialsOf = (db: Db, userId: string) =>
+  db('credentials').where({ userId }).orderBy(['expiresOn', 'name', 'id']);
+
+export const requireCredential = async (db: Db, userId: string, id: string) =>
+  found(await credentialsOf(db, userId).where({ id }).first(), 'credential');
+
+/** Refuses a choice that names another's credential, or one that is gone. */
+export async function requireOwnCredentials(db: Db, userId: string, ids: readonly string[]) {
+  const rows = await credentialsOf(db, userId).whereIn('id', ids);
+  if (rows.length < new Set(ids).size) throw notFound('credential');
+  return rows;
+}

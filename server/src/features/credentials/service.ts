@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@hjs/domain/limits';
+import {
+  credentialInput,
+  type CredentialChanges,
+  type CredentialInput,
+} from '@hjs/domain/schemas/credential';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { takeTurn } from '../../db/locks';
+import type { CredentialRow } from '../../db/tables/credentials';
+import { ApiError, parseInput } from '../../http/api-error';
+import { requireOwnFile } from '../files/policy';
+import { credentialsOf, requireCredential } from './policy';
+
+const NOT_STATED = { number: '', issuer: '', state: null, issuedOn: null, fileId: null };
+
+/** One change to a wallet at a time, so the cap and the rule between the dates always hold. */
+const changeWallet = <Result>(ctx: Context, userId: string, change: (trx: Db) => Promise<Result>) =>
+  ctx.db.transaction(async (trx) => {
+    await takeTurn(trx, `credentials:${userId}`);
+    return change(trx);
+  });
+
+export const addCredential = (ctx: Context, userId: string, input: CredentialInput) =>
+  changeWallet(ctx, userId, async (trx) => {
+    const held = await credentialsOf(trx, userId).pluck('id');
+    if (held.length >= LIMITS.credentialsPerUser) {
+      const message = `You can keep ${LIMITS.credentialsPerUser} credentials. Delete one first.`;
+      throw new ApiError(409, 'limit_reached', message);
+    }
+    if (input.fileId) await requireOwnFile(trx, userId, input.fileId);
+    const row: CredentialRow = {
+      ...NOT_STATED,
+      ...input,
+      id: randomUUID(),
+      userId,
+      expirySavedAt: ctx.clock.now(),
+    };
+    await trx('credentials').insert(row);
+    return row;
+  });
+
+export const editCredential = (
+  ctx: Context,
+  userId: string,
+  id: string,
+  changes: CredentialChanges,
+) =>
+  changeWallet(ctx, userId, async (trx) => {
+    const old = await requireCredential(trx, userId, id);
+    const row: CredentialRow = { ...old, ...parseInput(credentialInput, { ...old, ...changes }) };
+    if (row.expiresOn !== old.expiresOn) row.expirySavedAt = ctx.clock.now();
+    if (changes.fileId) await requireOwnFile(trx, userId, changes.fileId);
+    await trx('credentials').where({ id }).update(row);
+    return row;
+  });
+
+export const deleteCredential = (ctx: Context, userId: string, id: string) =>
+  changeWallet(ctx, userId, async (trx) => {
+    await requireCredential(trx, userId, id);
+    await trx('credentials').where({ id }).delete();
+  });

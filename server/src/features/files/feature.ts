@@ -1,0 +1,24 @@
+import { filesApi } from '@hjs/domain/api/files';
+import { route } from '../../http/route';
+import type { Feature } from '../feature';
+import { fileCleanUp } from './clean-up';
+import { requireReadableFile } from './policy';
+import { presentFile } from './presenter';
+import { receiveUpload } from './receive-upload';
+import { sendFile } from './send-file';
+import { storeFile } from './service';
+
+export const files: Feature = {
+  routes: [
+    route(filesApi.upload, async ({ ctx, user, req, res }) =>
+      presentFile(await storeFile(ctx, user.id, await receiveUpload(req, res))),
+    ),
+    route(filesApi.download, async ({ ctx, user, params, res }) =>
+      sendFile(ctx, res, await requireReadableFile(ctx.db, user, params.id)),
+    ),
+    route(filesApi.describe, async ({ ctx, user, params }) =>
+      presentFile(await requireReadableFile(ctx.db, user, params.id)),
+    ),
+  ],
+  dueWork: [fileCleanUp],
+};

@@ -1,0 +1,35 @@
+import { LIMITS } from '@hjs/domain/limits';
+import { FILE_TYPE_REFUSED, FILE_TYPES, type FileType } from '@hjs/domain/schemas/file';
+import { fileTypeFromBuffer } from 'file-type';
+import { ApiError } from '../../http/api-error';
+
+/** Enough to tell our three types from all others, and too little for an archive to unpack. */
+const SIGNATURE_BYTES = 4100;
+/** A page scanned at 350 dots per inch. */
+const LONGEST_SIDE = 4096;
+
+const damaged = () =>
+  new ApiError(415, 'damaged_file', 'This image is damaged. Take or save it again.');
+
+export async function readFileType(content: Buffer): Promise<FileType> {
+  // The detector throws on some files that end early; they are of no type that we accept.
+  const detected = await fileTypeFromBuffer(content.subarray(0, SIGNATURE_BYTES)).catch(() => null);
+  const mime = FILE_TYPES.find((type) => type === detected?.mime);
+  if (!mime) throw new ApiError(415, 'unsupported_type', FILE_TYPE_REFUSED);
+  return mime;
+}
+
+/** The same picture, upright and with no metadata, which can hold the position of a home. */
+export async function cleanImage(content: Buffer) {
+  // Loaded here, since it is the slowest import of the server and few requests need it.
+  const { default: sharp } = await import('sharp');
+  const image = sharp(content, { failOn: 'error', limitInputPixels: false });
+  const { width, height, format } = await image.metadata().catch(() => Promise.reject(damaged()));
+  if (width * height > LIMITS.imagePixels) {
+    const most = `${LIMITS.imagePixels / 1e6} megapixels`;
+    throw new ApiError(413, 'image_too_large', `This image is too large. Use at most ${most}.`);
+  }
+  image.rotate().resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
+  if (format === 'jpeg') image.jpeg({ quality: 90 });
+  return image.toBuffer().catch(() => Promise.reject(damaged()));
+}

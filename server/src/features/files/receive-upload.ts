@@ -1,0 +1,35 @@
+import { promisify } from 'node:util';
+import { LIMITS } from '@hjs/domain/limits';
+import { FILE_TOO_LARGE } from '@hjs/domain/schemas/file';
+import type { Request, Response } from 'express';
+import multer, { MulterError } from 'multer';
+import { ApiError } from '../../http/api-error';
+
+export interface Upload {
+  name: string;
+  content: Buffer;
+}
+
+const readForm = promisify(
+  multer({
+    defParamCharset: 'utf8',
+    limits: { fileSize: LIMITS.fileBytes, files: 1, parts: 10, fieldSize: 1024 },
+  }).single('file'),
+);
+
+const malformed = () =>
+  new ApiError(400, 'invalid_request', 'Send one file, in the multipart field "file".');
+
+/** The form is read into memory alone, so whatever goes wrong here is the sender's doing. */
+export async function receiveUpload(req: Request, res: Response): Promise<Upload> {
+  // A sender that left while it was being authenticated will raise no more events to wait for.
+  if (req.destroyed) throw malformed();
+  try {
+    await readForm(req, res);
+  } catch (error) {
+    const tooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
+    throw tooLarge ? new ApiError(413, 'file_too_large', FILE_TOO_LARGE) : malformed();
+  }
+  if (!req.file) throw malformed();
+  return { name: req.file.originalname, content: req.file.buffer };
+}
