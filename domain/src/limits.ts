@@ -37,7 +37,16 @@ export const LIMITS = {
   interviewPlaceLength: 1000,
   notesLength: 4000,
 
+  // Credentials
+  credentialsPerUser: 100,
+  credentialNumberLength: 100,
+  shareLinksPerUser: 200,
+
   // Files
   fileBytes: 10 * MEBIBYTE,
+  fileNameLength: 60,
+  imagePixels: 70_000_000,
+  filesPerUser: 500,
+  storedBytesPerUser: 1024 * MEBIBYTE,
   freeDiskBytes: 256 * MEBIBYTE,
 } as const;

@@ -1,7 +1,10 @@
 import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { LIMITS } from '@hjs/domain/limits';
 import { createEvents, type Events } from './adapters/events';
 import { createMailer, type Mailer } from './adapters/mail';
+import { createDiskStorage } from './adapters/storage/disk-storage';
+import type { Storage } from './adapters/storage/storage';
 import { openDatabase, type Database, type Db } from './db/database';
 import { createDiskGuard } from './db/disk-space';
 import { migrate } from './db/migrate';
@@ -26,9 +29,10 @@ export interface Context {
   events: Events;
   disk: { isLow(): boolean };
   mailer: Mailer;
+  storage: Storage;
 }
 
-export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'disk' | 'mailer'>>;
+export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'disk' | 'mailer' | 'storage'>>;
 
 export async function openContext(
   settings: Settings,
@@ -50,6 +54,7 @@ export async function openContext(
       events: await createEvents(database, log),
       disk: createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes),
       mailer: createMailer(settings),
+      storage: createDiskStorage(join(settings.dataDir, 'files')),
       ...overrides,
     };
   } catch (error) {

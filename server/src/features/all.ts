@@ -1,13 +1,25 @@
 import { account } from './account/feature';
 import { auth } from './auth/feature';
 import { cities } from './cities/feature';
+import { credentials } from './credentials/feature';
 import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
+import { files } from './files/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { profile } from './profile/feature';
 
-const features: Feature[] = [meta, auth, account, profile, cities, jobs, experiences];
+const features: Feature[] = [
+  meta,
+  auth,
+  account,
+  profile,
+  cities,
+  jobs,
+  files,
+  credentials,
+  experiences,
+];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);
 export const pages = features.flatMap((feature) => feature.pages ?? []);
