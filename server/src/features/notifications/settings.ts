@@ -1,0 +1,32 @@
+import {
+  NOTIFICATION_KINDS,
+  withSettingsChanges,
+  type NotificationSettings,
+  type NotificationSettingsChanges,
+} from '@hjs/domain/schemas/notification';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { takeTurn } from '../../db/locks';
+
+export async function readSettings(db: Db, userId: string): Promise<NotificationSettings> {
+  const row = await db('notificationSettings').where({ userId }).first();
+  const kinds = NOTIFICATION_KINDS.map((kind) => [kind, !row?.mutedKinds.includes(kind)]);
+  return {
+    reminderHour: row?.reminderHour ?? null,
+    email: row?.email ?? true,
+    kinds: Object.fromEntries(kinds) as NotificationSettings['kinds'],
+  };
+}
+
+export const saveSettings = (ctx: Context, userId: string, changes: NotificationSettingsChanges) =>
+  ctx.db.transaction(async (trx) => {
+    await takeTurn(trx, `notification-settings:${userId}`);
+    const settings = withSettingsChanges(await readSettings(trx, userId), changes);
+    const { reminderHour, email, kinds } = settings;
+    const mutedKinds = NOTIFICATION_KINDS.filter((kind) => !kinds[kind]);
+    await trx('notificationSettings')
+      .insert({ userId, reminderHour, email, mutedKinds })
+      .onConflict('userId')
+      .merge();
+    return settings;
+  });
