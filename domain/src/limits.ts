@@ -42,6 +42,15 @@ export const LIMITS = {
   credentialNumberLength: 100,
   shareLinksPerUser: 200,
 
+  // Notifications
+  devicesPerUser: 20,
+  deviceTokenLength: 600,
+  notificationTextLength: 500,
+  inboxDays: 30,
+  inboxBacklog: 500,
+  inboxPageSize: 50,
+  localReminders: 60,
+
   // Files
   fileBytes: 10 * MEBIBYTE,
   fileNameLength: 60,

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { LIMITS } from '@hjs/domain/limits';
 import { createEvents, type Events } from './adapters/events';
 import { createMailer, type Mailer } from './adapters/mail';
+import { createPushSender, type PushSender } from './adapters/push';
 import { createDiskStorage } from './adapters/storage/disk-storage';
 import type { Storage } from './adapters/storage/storage';
 import { openDatabase, type Database, type Db } from './db/database';
@@ -29,10 +30,13 @@ export interface Context {
   events: Events;
   disk: { isLow(): boolean };
   mailer: Mailer;
+  push: PushSender;
   storage: Storage;
 }
 
-export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'disk' | 'mailer' | 'storage'>>;
+export type Overrides = Partial<
+  Pick<Context, 'clock' | 'log' | 'disk' | 'mailer' | 'push' | 'storage'>
+>;
 
 export async function openContext(
   settings: Settings,
@@ -54,6 +58,7 @@ export async function openContext(
       events: await createEvents(database, log),
       disk: createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes),
       mailer: createMailer(settings),
+      push: await createPushSender(settings),
       storage: createDiskStorage(join(settings.dataDir, 'files')),
       ...overrides,
     };

@@ -25,6 +25,7 @@ const environment = z
       .optional(),
     SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
     MAIL_FROM: z.string().optional(),
+    PUSH_SENDER: z.string().optional(),
     TRUST_PROXY: wholeNumber(10).optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
   })
@@ -59,6 +60,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: publicUrl.origin,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Healthcare Job Search <no-reply@${publicUrl.hostname}>`,
+    /** The path of a module that exports `send(token, payload)`. */
+    pushSender: env.PUSH_SENDER === undefined ? undefined : resolve(env.PUSH_SENDER),
     trustProxy: env.TRUST_PROXY ?? 0,
     logLevel: env.LOG_LEVEL,
     /** Set by the demo, never by the environment. */

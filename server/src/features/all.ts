@@ -7,6 +7,7 @@ import type { Feature } from './feature';
 import { files } from './files/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
+import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
 
 const features: Feature[] = [
@@ -18,6 +19,7 @@ const features: Feature[] = [
   jobs,
   files,
   credentials,
+  notifications,
   experiences,
 ];
 

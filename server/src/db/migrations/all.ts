@@ -3,8 +3,18 @@ import { files } from './002-files';
 import { profiles } from './003-profiles';
 import { jobs } from './004-jobs';
 import { credentials } from './005-credentials';
+import { notifications } from './006-notifications';
 import { applications } from './008-applications';
 import { experiences } from './013-experiences';
 
 /** In order. A released migration is never edited; a change is a new one. */
-export const migrations = [accounts, files, profiles, jobs, credentials, applications, experiences];
+export const migrations = [
+  accounts,
+  files,
+  profiles,
+  jobs,
+  credentials,
+  notifications,
+  applications,
+  experiences,
+];

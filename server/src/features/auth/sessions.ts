@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { presentUser } from '../account/presenter';
+import { removeDevices } from '../notifications/devices';
 import { hashToken, randomToken } from './tokens';
 
 export interface Session {
@@ -55,6 +56,7 @@ export async function resumeSession(ctx: Context, token: string): Promise<Sessio
 }
 
 export async function endSessions(ctx: Context, db: Db, { userId, sessionId }: SessionsOf) {
+  await removeDevices(db, { userId, ...(sessionId !== undefined && { sessionId }) });
   await db('sessions')
     .where({ userId, ...(sessionId !== undefined && { id: sessionId }) })
     .delete();
