@@ -1,0 +1,38 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { operatorCommands } from '../operator/commands';
+import { demo } from './demo';
+import { operate } from './operate';
+import { start } from './start';
+
+/** Commander holds options by name and arguments by position; a command takes both by name. */
+function inputOf(command: Command) {
+  const args = command.registeredArguments.map((argument, position): [string, unknown] => [
+    argument.name(),
+    command.processedArgs[position],
+  ]);
+  return { ...command.opts(), ...Object.fromEntries(args) };
+}
+
+export function createProgram() {
+  const program = new Command('healthcare-job-search')
+    .description('The Healthcare Job Search server. Settings are environment variables.')
+    .version(version);
+
+  program
+    .command('demo')
+    .description('serve the app with sample data, in a folder of its own')
+    .action(demo);
+  program.command('start').description('run the service').action(start);
+
+  for (const operatorCommand of operatorCommands) {
+    const command = operatorCommand
+      .declare(program.command(operatorCommand.name).description(operatorCommand.description))
+      .option('--json', 'print only the result, as JSON');
+    command.action(() => {
+      const { json, ...input } = inputOf(command);
+      return operate(operatorCommand, input, { json: json === true });
+    });
+  }
+  return program;
+}

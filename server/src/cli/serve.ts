@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { operatorCommands } from '../operator/commands';
+import { startOperatorListener } from '../operator/listener';
+import { startServer, type ServerOptions } from '../server';
+import type { Settings } from '../settings';
+import { stopSignal } from './stop-signal';
+
+interface ServeOptions extends Pick<ServerOptions, 'prepare'> {
+  /** Printed under the address. */
+  notes: string[];
+}
+
+/** Runs the server and its operator listener until the process is told to stop. */
+export async function serve(settings: Settings, { prepare, notes }: ServeOptions) {
+  const stopped = once(stopSignal(), 'abort');
+  const server = await startServer(settings, { prepare });
+  try {
+    const operator = await startOperatorListener(server.ctx, operatorCommands);
+    const address = `${server.ctx.settings.publicUrl}/app/`;
+    console.log([`Healthcare Job Search is running at ${address}`, ...notes].join('\n'));
+    await stopped;
+    await operator.stop();
+  } finally {
+    await server.stop();
+  }
+}

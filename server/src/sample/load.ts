@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Context } from '../context';
+import { loadSampleAccounts } from './accounts';
+
+const markerIn = (dataDir: string) => join(dataDir, 'sample-data-loaded');
+
+export const holdsSampleData = (dataDir: string) => existsSync(markerIn(dataDir));
+
+/**
+ * Loads the demo's data once, so that what a visitor changes survives a restart. A load that was
+ * cut short runs again from the top, so each step must be safe to repeat.
+ */
+export async function loadSampleData(ctx: Context) {
+  const { dataDir } = ctx.settings;
+  if (holdsSampleData(dataDir)) return;
+
+  await loadSampleAccounts(ctx);
+
+  await writeFile(markerIn(dataDir), '');
+}
