@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Job, JobInput } from '@hjs/domain/schemas/job';
 import type { ProfileInput } from '@hjs/domain/schemas/profile';
 import type { SignedIn } from '@hjs/domain/schemas/sign-in';
-import type { Mail } from '../adapters/mail';
 import type { Overrides } from '../context';
 import { dueWork } from '../features/all';
 import { addRecruiter } from '../features/auth/recruiters';
@@ -15,6 +13,7 @@ import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { createClient, type Client } from './client';
 import { createTestDatabase } from './database';
+import { lastCodeIn, mailsIn, readJsonLines, signInByCode } from './mail-log';
 import { ICU_JOB, ICU_NURSE } from './samples';
 import { createTestClock } from './test-clock';
 
@@ -63,16 +62,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     token,
   });
 
-  function readLog<Line>(name: string) {
-    const path = join(running.ctx.settings.dataDir, name);
-    const lines = existsSync(path) ? readFileSync(path, 'utf8').split('\n') : [];
-    return lines.filter(Boolean).map((line) => JSON.parse(line) as Line);
-  }
-  const mails = (to?: string) => readLog<Mail>('mail.log').filter((mail) => !to || mail.to === to);
-  const codeFor = (email: string) =>
-    mails(email)
-      .flatMap((mail) => /code is (\d{6})/.exec(mail.text)?.[1] ?? [])
-      .at(-1) ?? '';
+  const dataDir = () => running.ctx.settings.dataDir;
 
   /** A session with no emailed code, which also serves after the clock has jumped a month. */
   async function sessionFor(email: string) {
@@ -90,19 +80,16 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
     clock,
     anonymous,
-    mails,
-    codeFor,
+    mails: (to?: string) => mailsIn(dataDir(), to),
+    codeFor: (email: string) => lastCodeIn(dataDir(), email),
     sessionFor,
     pushes: (token?: string) =>
-      readLog<PushLine>('push.log').filter((line) => !token || line.token === token),
+      readJsonLines<PushLine>(join(dataDir(), 'push.log')).filter(
+        (line) => !token || line.token === token,
+      ),
 
     /** Signs in as a user does, by the emailed code. */
-    async signIn(email = uniqueEmail()) {
-      await anonymous.post('/auth/code', { email }).expect(200);
-      const code = codeFor(email);
-      const { body } = await anonymous.post('/auth/verify', { email, code }).expect(200);
-      return asUser(body as SignedIn);
-    },
+    signIn: async (email = uniqueEmail()) => asUser(await signInByCode(url(), dataDir(), email)),
     /** A signed-in candidate who has onboarded as `ICU_NURSE`, with these differences. */
     async candidate(profile: Partial<ProfileInput> = {}, timeZone = 'America/Los_Angeles') {
       const user = await sessionFor(uniqueEmail('candidate'));
