@@ -51,6 +51,11 @@ export const LIMITS = {
   inboxPageSize: 50,
   localReminders: 60,
 
+  // Job import
+  importBytes: 100 * MEBIBYTE,
+  importRows: 1_000_000,
+  importRowBytes: MEBIBYTE,
+
   // Files
   fileBytes: 10 * MEBIBYTE,
   fileNameLength: 60,

@@ -1,0 +1,89 @@
+import { readFile, stat } from 'node:fs/promises';
+import { LIMITS } from '@hjs/domain/limits';
+import { fileTypeFromBuffer } from 'file-type';
+import { cellsOf, headerProblem, readHeader, type Cells, type Column } from './columns';
+import { encodingOf, firstRecords, recordsOf } from './csv-records';
+
+export interface FileRow {
+  /** Where the row starts in the file, from 1. */
+  line: number;
+  cells: Cells;
+  /** It runs past the header, so its cells may stand under the wrong columns. */
+  isTooWide: boolean;
+}
+
+export interface JobFile {
+  columns: ReadonlySet<Column>;
+  ignoredColumns: string[];
+  rowCount: number;
+  rows(): AsyncGenerator<FileRow>;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+async function readBytes(path: string) {
+  const info = await stat(path).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? new Error(`There is no file at ${path}.`) : error;
+  });
+  if (!info.isFile()) throw new Error(`${path} is not a file.`);
+  if (info.size > LIMITS.importBytes) {
+    throw new Error(`The file is over ${LIMITS.importBytes / 2 ** 20} MB. Import it in parts.`);
+  }
+  if (info.size === 0) throw new Error('The file is empty.');
+  return readFile(path);
+}
+
+/** The header is the early row that names the most columns, under whichever delimiter does best. */
+async function findHeader(bytes: Buffer, encoding: string) {
+  const [best] = DELIMITERS.flatMap((delimiter) =>
+    firstRecords(bytes, encoding, delimiter).map((names, index) => ({
+      header: readHeader(names),
+      index,
+      delimiter,
+    })),
+  ).sort((a, b) => b.header.positions.size - a.header.positions.size);
+
+  if (!best || best.header.positions.size === 0) {
+    const type = await fileTypeFromBuffer(bytes);
+    throw new Error(
+      type
+        ? `This is a .${type.ext} file, not a CSV. Save it as CSV and try again.`
+        : 'This is not a CSV of jobs: it has no header row with columns such as "title" and "location".',
+    );
+  }
+  const problem = headerProblem(best.header);
+  if (problem) throw new Error(problem);
+  return best;
+}
+
+/** Reads the whole file once, so that one which is refused is refused before anything is saved. */
+export async function openJobFile(path: string, signal?: AbortSignal): Promise<JobFile> {
+  const bytes = await readBytes(path);
+  const encoding = encodingOf(bytes);
+  const { header, index, delimiter } = await findHeader(bytes, encoding);
+
+  async function* rows() {
+    let position = 0;
+    for await (const { line, record } of recordsOf(bytes, encoding, delimiter)) {
+      signal?.throwIfAborted();
+      if (position++ <= index || !record.some(Boolean)) continue;
+      const isTooWide = record.slice(header.width).some(Boolean);
+      yield { line, cells: cellsOf(header, record), isTooWide };
+    }
+  }
+
+  let rowCount = 0;
+  for (const counted = rows(); !(await counted.next()).done;) {
+    if (++rowCount > LIMITS.importRows) {
+      throw new Error(
+        `The file has over ${LIMITS.importRows.toLocaleString('en-US')} rows. Import it in parts.`,
+      );
+    }
+  }
+  return {
+    columns: new Set(header.positions.keys()),
+    ignoredColumns: header.ignored,
+    rowCount,
+    rows,
+  };
+}
