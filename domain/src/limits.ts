@@ -27,6 +27,12 @@ export const LIMITS = {
   commuteMiles: 500,
   pay: 5_000_000,
 
+  // The Feed
+  briefJobs: 20,
+  briefDaysKept: 7,
+  savedJobs: 500,
+  hiddenJobs: 5000,
+
   // Applications
   experiences: 50,
   applications: 2000,

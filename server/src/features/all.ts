@@ -9,6 +9,7 @@ import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
+import { savedJobs } from './saved-jobs/feature';
 
 const features: Feature[] = [
   meta,
@@ -21,6 +22,7 @@ const features: Feature[] = [
   credentials,
   notifications,
   experiences,
+  savedJobs,
 ];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);

@@ -5,6 +5,7 @@ import { jobs } from './004-jobs';
 import { credentials } from './005-credentials';
 import { notifications } from './006-notifications';
 import { applications } from './008-applications';
+import { briefs } from './009-briefs';
 import { experiences } from './013-experiences';
 
 /** In order. A released migration is never edited; a change is a new one. */
@@ -16,5 +17,6 @@ export const migrations = [
   credentials,
   notifications,
   applications,
+  briefs,
   experiences,
 ];

@@ -1,0 +1,26 @@
+import { LIMITS } from '@hjs/domain/limits';
+import type { Context } from '../../context';
+import { takeTurn } from '../../db/locks';
+import type { UserRow } from '../../db/tables/accounts';
+import { ApiError } from '../../http/api-error';
+import { requireJob } from './policy';
+
+const WHEN_FULL = {
+  savedJobs: `You can save up to ${LIMITS.savedJobs} jobs. Remove one first.`,
+  hiddenJobs: `You can hide up to ${LIMITS.hiddenJobs.toLocaleString('en-US')} jobs.`,
+};
+
+/** Puts a job on one of the user's lists. Doing it again changes nothing. */
+export const markJob = (ctx: Context, list: keyof typeof WHEN_FULL, user: UserRow, jobId: string) =>
+  ctx.db.transaction(async (trx) => {
+    await requireJob(trx, user, jobId);
+    await takeTurn(trx, `${list}:${user.id}`);
+    const others = trx(list).where({ userId: user.id }).whereNot({ jobId });
+    if (await others.offset(LIMITS[list] - 1).first('jobId')) {
+      throw new ApiError(409, 'limit_reached', WHEN_FULL[list]);
+    }
+    await trx(list)
+      .insert({ userId: user.id, jobId, markedAt: ctx.clock.now() })
+      .onConflict()
+      .ignore();
+  });
