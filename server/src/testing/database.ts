@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
 import lockfile from 'proper-lockfile';
-import { dependencies } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { createDatabaseFolder, databaseFolder } from '../db/embedded/engine';
 
 const ENGINE = '@electric-sql/pglite';
@@ -57,7 +57,7 @@ async function administer(connectionString: string, sql: string): Promise<void> 
 async function emptyDatabaseFolder(): Promise<string> {
   const engineEntry = createRequire(import.meta.url).resolve(ENGINE);
   const nodeModules = engineEntry.slice(0, engineEntry.lastIndexOf('@electric-sql'));
-  const folder = join(nodeModules, '.cache', `hjs-empty-database-${dependencies[ENGINE]}`);
+  const folder = join(nodeModules, '.cache', `hjs-empty-database-${manifest.dependencies[ENGINE]}`);
   if (existsSync(folder)) return folder;
 
   await mkdir(dirname(folder), { recursive: true });
