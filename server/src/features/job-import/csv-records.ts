@@ -20,11 +20,13 @@ export function encodingOf(bytes: Buffer) {
 }
 
 /** Pauses between chunks, so that the server keeps answering. */
-async function* chunksOf(bytes: Buffer) {
+async function* textOf(bytes: Buffer, encoding: string) {
+  const decoder = iconv.getDecoder(encoding);
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
+    yield decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
     await setImmediate();
   }
+  yield decoder.end() ?? '';
 }
 
 const cleaned = (cell: string) =>
@@ -52,7 +54,7 @@ export const firstRecords = (bytes: Buffer, encoding: string, delimiter: string)
 export async function* recordsOf(bytes: Buffer, encoding: string, delimiter: string) {
   const parser = parse({ ...dialect(delimiter), max_record_size: LIMITS.importRowBytes });
   // A failure anywhere in the pipeline reaches the loop below through the parser.
-  pipeline(Readable.from(chunksOf(bytes)), iconv.decodeStream(encoding), parser, () => undefined);
+  pipeline(Readable.from(textOf(bytes, encoding)), parser, () => undefined);
   let line = 1;
   try {
     for await (const record of parser as AsyncIterable<string[]>) {
