@@ -1,5 +1,5 @@
 import { STATES, stateName, type StateCode } from '@hjs/domain/catalog/states';
-import list from './cities.generated.json';
+import list from './cities.generated.json' with { type: 'json' };
 import { splitPlace } from './place-text';
 import { abbreviatedKey, plainKey, townKey } from './town-key';
 
@@ -102,3 +102,9 @@ export function searchCities(q: string): City[] {
   ];
   return [...new Set(candidates)].slice(0, MAX_SUGGESTIONS);
 }
+
+export const largestCities = (state: StateCode, count: number): City[] =>
+  entries()
+    .filter(({ city }) => city.state === state)
+    .slice(0, count)
+    .map(({ city }) => city);
