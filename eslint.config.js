@@ -102,6 +102,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['server/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: String.raw`ImportDeclaration[source.value=/\.json$/][attributes.length=0]`,
+          message:
+            "Add with { type: 'json' }: the browser tests load the server without a bundler.",
+        },
+      ],
+    },
+  },
+  {
     files: [APP],
     rules: {
       // React Native text is not HTML, so an apostrophe needs no entity.

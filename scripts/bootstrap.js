@@ -27,6 +27,11 @@ function isInstalled() {
   );
 }
 
+// An install from a git URL can build only in `prepare`, which npm also runs after each install
+// in a checkout. It sets npm_package_resolved only when the package is on its way elsewhere.
+const { npm_lifecycle_event, npm_package_resolved } = process.env;
+if (npm_lifecycle_event === 'prepare' && !npm_package_resolved) process.exit();
+
 if (!isInstalled()) {
   console.error('Installing packages…');
   // The build tools are development packages, which NODE_ENV=production would leave out.

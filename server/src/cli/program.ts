@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { operatorCommands } from '../operator/commands';
 import { demo } from './demo';
 import { operate } from './operate';
@@ -17,7 +17,7 @@ function inputOf(command: Command) {
 export function createProgram() {
   const program = new Command('healthcare-job-search')
     .description('The Healthcare Job Search server. Settings are environment variables.')
-    .version(version);
+    .version(manifest.version);
 
   program
     .command('demo')
