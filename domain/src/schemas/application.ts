@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { APPLICATION_STATUSES } from '../rules/application-status';
+import { credentialIds } from './credential';
 import { calendarDate, id, instant, optionalText, requiredText, text } from './fields';
+import { storedFile } from './file';
+import { interview } from './interview';
 import { job } from './job';
 import { ROLES } from './user';
 
@@ -45,6 +48,23 @@ export const application = z.object({
 });
 export type Application = z.infer<typeof application>;
 
+export const applicationDetail = application.extend({
+  /** The job as it is now, to hold against `terms`. */
+  job: job.nullable(),
+  resume: storedFile.nullable(),
+  /** Oldest first. */
+  history: z.array(statusChange),
+  interviews: z.array(interview),
+});
+export type ApplicationDetail = z.infer<typeof applicationDetail>;
+
+export const applicationList = z.object({
+  items: z.array(application),
+  /** The latest deleted applications to our jobs, which can be restored. */
+  deleted: z.array(z.object({ id, jobId: id })),
+});
+export type ApplicationList = z.infer<typeof applicationList>;
+
 /** What to send with an application. Whatever is left out is not shared. */
 export const applyInput = z.object({
   jobId: id,
@@ -52,10 +72,7 @@ export const applyInput = z.object({
   includeResume: z.boolean().optional(),
   /** The PDF that `includeResume` sends, where it is not to be the profile's present one. */
   resumeFileId: id.nullish(),
-  sharedCredentialIds: z
-    .array(id)
-    .overwrite((ids) => [...new Set(ids)])
-    .optional(),
+  sharedCredentialIds: credentialIds.optional(),
   /** Sending the same id again answers with the application that it made, instead of a 409. */
   clientId: id.optional(),
 });

@@ -1,10 +1,13 @@
 import { account } from './account/feature';
+import { applicants } from './applicants/feature';
+import { applications } from './applications/feature';
 import { auth } from './auth/feature';
 import { cities } from './cities/feature';
 import { credentials } from './credentials/feature';
 import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
 import { files } from './files/feature';
+import { interviews } from './interviews/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
@@ -22,6 +25,9 @@ const features: Feature[] = [
   credentials,
   notifications,
   experiences,
+  applications,
+  interviews,
+  applicants,
   savedJobs,
 ];
 

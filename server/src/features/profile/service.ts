@@ -21,6 +21,13 @@ export async function requireProfile(db: Db, userId: string) {
   return profile;
 }
 
+export async function requireResume(trx: Db, userId: string, fileId: string) {
+  const { mime } = await requireOwnFile(trx, userId, fileId);
+  if (mime !== 'application/pdf') {
+    throw new ApiError(415, 'unsupported_type', 'A resume must be a PDF.');
+  }
+}
+
 function applyChanges(userId: string, old: ProfileRow | undefined, changes: ProfileChanges) {
   const merged = parseInput(profileInput, { ...old, ...changes });
   const { homeLat = null, homeLng = null, homeCity = null, multistateFrom = null } = merged;
@@ -53,12 +60,7 @@ export const saveProfile = (ctx: Context, userId: string, changes: ProfileChange
   ctx.db.transaction(async (trx) => {
     await takeTurn(trx, `profile:${userId}`);
     const row = applyChanges(userId, await trx('profiles').where({ userId }).first(), changes);
-    if (changes.resumeFileId) {
-      const { mime } = await requireOwnFile(trx, userId, changes.resumeFileId);
-      if (mime !== 'application/pdf') {
-        throw new ApiError(415, 'unsupported_type', 'A resume must be a PDF.');
-      }
-    }
+    if (changes.resumeFileId) await requireResume(trx, userId, changes.resumeFileId);
     await trx('profiles').insert(row).onConflict('userId').merge();
     return presentProfile(row);
   });

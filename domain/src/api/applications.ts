@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { applicant, disclosure } from '../schemas/applicant';
+import {
+  application,
+  applicationChanges,
+  applicationDetail,
+  applicationList,
+  applyInput,
+  applyPreferences,
+  externalInput,
+} from '../schemas/application';
+import { endpoint } from './endpoint';
+
+export const applicationsApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/applications',
+    access: 'candidate',
+    summary: 'List all your applications, the latest first',
+    answer: applicationList,
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/applications/:id',
+    access: 'candidate',
+    summary: 'Read an application with what was sent, its history and its interviews',
+    answer: applicationDetail,
+  }),
+  preferences: endpoint({
+    method: 'get',
+    path: '/apply-preferences',
+    access: 'candidate',
+    summary: 'Read what you last chose to send with an application',
+    answer: applyPreferences,
+  }),
+  preview: endpoint({
+    method: 'post',
+    path: '/applications/preview',
+    access: 'candidate',
+    summary: 'See what the recruiter would get; nothing is stored',
+    body: applyInput,
+    answer: disclosure,
+  }),
+  apply: endpoint({
+    method: 'post',
+    path: '/applications',
+    access: 'candidate',
+    summary: 'Apply to a job; 409 already_applied, 410 job_closed',
+    body: applyInput,
+    answer: application,
+    status: 201,
+  }),
+  addExternal: endpoint({
+    method: 'post',
+    path: '/applications/external',
+    access: 'candidate',
+    summary: 'Track an application made outside the app',
+    body: externalInput,
+    answer: application,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/applications/:id',
+    access: 'user',
+    summary:
+      "Change an application; the job's recruiter sets only its status and gets an applicant",
+    body: applicationChanges,
+    answer: z.union([application, applicant]),
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/applications/:id',
+    access: 'candidate',
+    summary: 'Delete an application; one to a job of ours is withdrawn and can be restored',
+  }),
+  restore: endpoint({
+    method: 'post',
+    path: '/applications/:id/restore',
+    access: 'candidate',
+    summary: 'Bring back a deleted application with the status that it had',
+    answer: application,
+  }),
+};

@@ -1,0 +1,45 @@
+import { localDate } from '@hjs/domain/rules/calendar';
+import { credentialStatus } from '@hjs/domain/rules/credential-status';
+import type { Applicant, Disclosure } from '@hjs/domain/schemas/applicant';
+import { presentExperience } from '../experiences/presenter';
+import { presentFile } from '../files/presenter';
+import type { Disclosed } from './disclosure';
+import { recruiterMayChange, type ReceivedRow } from './policy';
+
+export function presentDisclosure(disclosed: Disclosed, now: Date): Disclosure {
+  const { profile, experience, resume, credentials } = disclosed;
+  const today = localDate(now, profile.timeZone);
+  return {
+    profile: {
+      displayName: profile.displayName,
+      profession: profile.profession,
+      licenseStates: profile.licenseStates,
+      multistateFrom: profile.multistateFrom,
+      specialties: profile.specialties,
+      shifts: profile.shifts,
+    },
+    experience: experience.map(presentExperience),
+    resume: resume && presentFile(resume),
+    credentials: credentials.map((credential) => ({
+      id: credential.id,
+      kind: credential.kind,
+      name: credential.name,
+      number: credential.number,
+      issuer: credential.issuer,
+      state: credential.state,
+      expiresOn: credential.expiresOn,
+      fileId: credential.fileId,
+      status: credentialStatus(credential.expiresOn, today),
+    })),
+  };
+}
+
+export const presentApplicant = (disclosed: Disclosed<ReceivedRow>, now: Date): Applicant => ({
+  id: disclosed.sending.id,
+  jobId: disclosed.sending.jobId,
+  jobTitle: disclosed.sending.jobTitle,
+  status: disclosed.sending.status,
+  appliedAt: disclosed.sending.appliedAt,
+  canChangeStatus: recruiterMayChange(disclosed.sending),
+  ...presentDisclosure(disclosed, now),
+});

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
+import type { JobRow } from '../../db/tables/jobs';
+import type { ReceivedRow } from '../applicants/policy';
+import type { UserNotice } from '../notifications/notify';
+
+/** It names nobody: it shows on a lock screen, and outlives the candidate's account. */
+export const newApplicantNotice = (applicationId: string, job: JobRow): UserNotice => ({
+  userId: job.recruiterId,
+  kind: 'application',
+  key: `application:${applicationId}`,
+  title: 'New applicant',
+  body: `Someone applied to ${job.title}.`,
+  url: `/recruiter/jobs/${job.id}/applicants`,
+});
+
+export const statusNotice = ({ id, userId, status, jobTitle }: ReceivedRow): UserNotice => ({
+  userId,
+  kind: 'application',
+  key: `application:${id}:${randomUUID()}`,
+  title: 'Your application has an update',
+  body: `${jobTitle}: ${applicationStatusLabel(status)}`,
+  url: `/applications/${id}`,
+});
