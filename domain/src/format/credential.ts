@@ -15,6 +15,8 @@ export const CREDENTIAL_STATUS_LABELS: Record<CredentialStatus, string> = {
   valid: 'Valid',
 };
 
+export const CREDENTIAL_STATUS_TONES = { expired: 'red', expiring: 'amber', valid: 'green' } as const;
+
 const SHOWN_CHARACTERS = 4;
 
 /** "••••4471". A number of four characters or fewer is hidden whole, and none gives "". */

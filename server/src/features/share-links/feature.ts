@@ -1,0 +1,22 @@
+import { shareLinksApi } from '@hjs/domain/api/share-links';
+import { route } from '../../http/route';
+import type { Feature } from '../feature';
+import { sharePages } from './pages';
+import { shareLinksOf } from './policy';
+import { presentShareLink } from './presenter';
+import { createShareLink, revokeShareLink } from './service';
+
+export const shareLinks: Feature = {
+  routes: [
+    route(shareLinksApi.list, async ({ ctx, user }) => ({
+      items: (await shareLinksOf(ctx.db, user.id)).map((row) => presentShareLink(ctx, row)),
+    })),
+    route(shareLinksApi.create, async ({ ctx, user, body }) =>
+      presentShareLink(ctx, await createShareLink(ctx, user.id, body)),
+    ),
+    route(shareLinksApi.revoke, async ({ ctx, user, params }) =>
+      presentShareLink(ctx, await revokeShareLink(ctx, user.id, params.id)),
+    ),
+  ],
+  pages: sharePages,
+};

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@hjs/domain/limits';
+import type { ShareLinkInput } from '@hjs/domain/schemas/share-link';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { takeTurn } from '../../db/locks';
+import type { ShareLinkRow } from '../../db/tables/share-links';
+import { ApiError, found, invalidField } from '../../http/api-error';
+import { randomToken } from '../auth/tokens';
+import { requireOwnCredentials } from '../credentials/policy';
+import { linkStatus, shareLinksOf } from './policy';
+
+/** At the cap, the oldest link that has ended gives up its place. */
+async function makeRoom(trx: Db, userId: string, now: Date) {
+  const held = await shareLinksOf(trx, userId);
+  if (held.length < LIMITS.shareLinksPerUser) return;
+  const ended = held.filter((link) => linkStatus(link, now) !== 'active').at(-1);
+  if (!ended) {
+    const message = `You have ${LIMITS.shareLinksPerUser} active links. Revoke one first.`;
+    throw new ApiError(409, 'limit_reached', message);
+  }
+  await trx('shareLinks').where({ id: ended.id }).delete();
+}
+
+export async function createShareLink(ctx: Context, userId: string, input: ShareLinkInput) {
+  const now = ctx.clock.now();
+  const link: ShareLinkRow = {
+    id: randomUUID(),
+    userId,
+    token: randomToken(128),
+    credentialIds: input.credentialIds,
+    createdAt: now,
+    expiresAt: input.expiresAt == null ? null : new Date(input.expiresAt),
+    revokedAt: null,
+    viewCount: 0,
+  };
+  if (linkStatus(link, now) !== 'active') {
+    throw invalidField('expiresAt', 'Choose a time in the future.');
+  }
+  await ctx.db.transaction(async (trx) => {
+    await takeTurn(trx, `share-links:${userId}`);
+    await requireOwnCredentials(trx, userId, link.credentialIds);
+    await makeRoom(trx, userId, now);
+    await trx('shareLinks').insert(link);
+  });
+  return link;
+}
+
+export async function revokeShareLink({ db, clock }: Context, userId: string, id: string) {
+  await db('shareLinks').where({ id, userId, revokedAt: null }).update({ revokedAt: clock.now() });
+  return found(await db('shareLinks').where({ id, userId }).first(), 'link');
+}
