@@ -39,6 +39,7 @@ const ENDINGS = { month_end: ', to the end of a month', year_end: ', to December
 /** "Usually lasts 2 years, to the end of a month." */
 export function termHint({ termYears, ends, note }: KnownCredential) {
   const term =
-    termYears !== null && `Usually lasts ${countOf(termYears, 'year')}${ends ? ENDINGS[ends] : ''}.`;
+    termYears !== null &&
+    `Usually lasts ${countOf(termYears, 'year')}${ends ? ENDINGS[ends] : ''}.`;
   return [term, note].filter(Boolean).join(' ');
 }

@@ -15,7 +15,11 @@ export const CREDENTIAL_STATUS_LABELS: Record<CredentialStatus, string> = {
   valid: 'Valid',
 };
 
-export const CREDENTIAL_STATUS_TONES = { expired: 'red', expiring: 'amber', valid: 'green' } as const;
+export const CREDENTIAL_STATUS_TONES = {
+  expired: 'red',
+  expiring: 'amber',
+  valid: 'green',
+} as const;
 
 const SHOWN_CHARACTERS = 4;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { STATES } from '../catalog/states';
 import { LIMITS } from '../limits';
-import { calendarDate, id, instant, requiredText, text } from './fields';
+import { calendarDate, id, requiredText, text } from './fields';
 
 export const CREDENTIAL_KINDS = ['license', 'certification'] as const;
 export type CredentialKind = (typeof CREDENTIAL_KINDS)[number];
@@ -47,8 +47,8 @@ export const credential = z.object({
   state: z.enum(STATES).nullable(),
   issuedOn: calendarDate.nullable(),
   expiresOn: calendarDate,
-  /** When `expiresOn` took its present value. Reminders that were past by then are not sent. */
-  expirySavedAt: instant,
+  /** The owner's local date when `expiresOn` last changed. Earlier reminders are not sent. */
+  expirySavedOn: calendarDate,
   fileId: id.nullable(),
   /** As of today in the owner's time zone. */
   status: z.enum(CREDENTIAL_STATUSES),

@@ -13,6 +13,7 @@ import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
 import { savedJobs } from './saved-jobs/feature';
+import { shareLinks } from './share-links/feature';
 
 const features: Feature[] = [
   meta,
@@ -23,6 +24,7 @@ const features: Feature[] = [
   jobs,
   files,
   credentials,
+  shareLinks,
   notifications,
   experiences,
   applications,

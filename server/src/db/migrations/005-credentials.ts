@@ -13,7 +13,7 @@ export const credentials: Migration = {
       state text,
       issued_on date,
       expires_on date not null,
-      expiry_saved_at timestamptz not null,
+      expiry_saved_on date not null,
       file_id uuid references files,
       check (issued_on <= expires_on)
     );

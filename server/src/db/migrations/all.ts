@@ -6,6 +6,7 @@ import { credentials } from './005-credentials';
 import { notifications } from './006-notifications';
 import { applications } from './008-applications';
 import { briefs } from './009-briefs';
+import { shareLinks } from './011-share-links';
 import { experiences } from './013-experiences';
 
 /** In order. A released migration is never edited; a change is a new one. */
@@ -18,5 +19,6 @@ export const migrations = [
   notifications,
   applications,
   briefs,
+  shareLinks,
   experiences,
 ];

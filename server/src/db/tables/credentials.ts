@@ -1,8 +1,6 @@
 import type { Credential } from '@hjs/domain/schemas/credential';
 
-export interface CredentialRow extends Omit<Credential, 'status' | 'expirySavedAt'> {
-  expirySavedAt: Date;
-}
+export type CredentialRow = Omit<Credential, 'status'>;
 
 declare module 'knex/types/tables' {
   interface Tables {

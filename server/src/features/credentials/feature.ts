@@ -1,14 +1,9 @@
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { localDate } from '@hjs/domain/rules/calendar';
-import type { Context } from '../../context';
-import type { UserRow } from '../../db/tables/accounts';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { credentialsOf, requireCredential } from './policy';
 import { presentCredential } from './presenter';
-import { addCredential, deleteCredential, editCredential } from './service';
-
-const todayOf = (ctx: Context, user: UserRow) => localDate(ctx.clock.now(), user.timeZone);
+import { addCredential, deleteCredential, editCredential, todayOf } from './service';
 
 export const credentials: Feature = {
   routes: [
@@ -21,10 +16,10 @@ export const credentials: Feature = {
       presentCredential(await requireCredential(ctx.db, user.id, params.id), todayOf(ctx, user)),
     ),
     route(credentialsApi.create, async ({ ctx, user, body }) =>
-      presentCredential(await addCredential(ctx, user.id, body), todayOf(ctx, user)),
+      presentCredential(await addCredential(ctx, user, body), todayOf(ctx, user)),
     ),
     route(credentialsApi.update, async ({ ctx, user, params, body }) =>
-      presentCredential(await editCredential(ctx, user.id, params.id, body), todayOf(ctx, user)),
+      presentCredential(await editCredential(ctx, user, params.id, body), todayOf(ctx, user)),
     ),
     route(credentialsApi.remove, ({ ctx, user, params }) =>
       deleteCredential(ctx, user.id, params.id),

@@ -13,7 +13,7 @@ export const presentCredential = (row: CredentialRow, today: string): Credential
   state: row.state,
   issuedOn: row.issuedOn,
   expiresOn: row.expiresOn,
-  expirySavedAt: row.expirySavedAt.toISOString(),
+  expirySavedOn: row.expirySavedOn,
   fileId: row.fileId,
   status: credentialStatus(row.expiresOn, today),
 });

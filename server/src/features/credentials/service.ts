@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
+import { localDate } from '@hjs/domain/rules/calendar';
 import {
   credentialInput,
   type CredentialChanges,
@@ -8,10 +9,15 @@ import {
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { takeTurn } from '../../db/locks';
+import type { UserRow } from '../../db/tables/accounts';
 import type { CredentialRow } from '../../db/tables/credentials';
 import { ApiError, parseInput } from '../../http/api-error';
 import { requireOwnFile } from '../files/policy';
 import { credentialsOf, requireCredential } from './policy';
+
+type Owner = Pick<UserRow, 'id' | 'timeZone'>;
+
+export const todayOf = (ctx: Context, owner: Owner) => localDate(ctx.clock.now(), owner.timeZone);
 
 const NOT_STATED = { number: '', issuer: '', state: null, issuedOn: null, fileId: null };
 
@@ -22,20 +28,20 @@ const changeWallet = <Result>(ctx: Context, userId: string, change: (trx: Db) =>
     return change(trx);
   });
 
-export const addCredential = (ctx: Context, userId: string, input: CredentialInput) =>
-  changeWallet(ctx, userId, async (trx) => {
-    const held = await credentialsOf(trx, userId).pluck('id');
+export const addCredential = (ctx: Context, owner: Owner, input: CredentialInput) =>
+  changeWallet(ctx, owner.id, async (trx) => {
+    const held = await credentialsOf(trx, owner.id).pluck('id');
     if (held.length >= LIMITS.credentialsPerUser) {
       const message = `You can keep ${LIMITS.credentialsPerUser} credentials. Delete one first.`;
       throw new ApiError(409, 'limit_reached', message);
     }
-    if (input.fileId) await requireOwnFile(trx, userId, input.fileId);
+    if (input.fileId) await requireOwnFile(trx, owner.id, input.fileId);
     const row: CredentialRow = {
       ...NOT_STATED,
       ...input,
       id: randomUUID(),
-      userId,
-      expirySavedAt: ctx.clock.now(),
+      userId: owner.id,
+      expirySavedOn: todayOf(ctx, owner),
     };
     await trx('credentials').insert(row);
     return row;
@@ -43,15 +49,15 @@ export const addCredential = (ctx: Context, userId: string, input: CredentialInp
 
 export const editCredential = (
   ctx: Context,
-  userId: string,
+  owner: Owner,
   id: string,
   changes: CredentialChanges,
 ) =>
-  changeWallet(ctx, userId, async (trx) => {
-    const old = await requireCredential(trx, userId, id);
+  changeWallet(ctx, owner.id, async (trx) => {
+    const old = await requireCredential(trx, owner.id, id);
     const row: CredentialRow = { ...old, ...parseInput(credentialInput, { ...old, ...changes }) };
-    if (row.expiresOn !== old.expiresOn) row.expirySavedAt = ctx.clock.now();
-    if (changes.fileId) await requireOwnFile(trx, userId, changes.fileId);
+    if (row.expiresOn !== old.expiresOn) row.expirySavedOn = todayOf(ctx, owner);
+    if (changes.fileId) await requireOwnFile(trx, owner.id, changes.fileId);
     await trx('credentials').where({ id }).update(row);
     return row;
   });

@@ -7,8 +7,10 @@ import type { CredentialRow } from '../../db/tables/credentials';
 import { html } from '../../http/html';
 import type { Page } from '../../http/page';
 
-export interface SharedCredential
-  extends Pick<CredentialRow, 'name' | 'issuer' | 'state' | 'number' | 'expiresOn'> {
+export interface SharedCredential extends Pick<
+  CredentialRow,
+  'name' | 'issuer' | 'state' | 'number' | 'expiresOn'
+> {
   file: { url: string; mime: FileType } | null;
 }
 
