@@ -4,6 +4,9 @@ import { matchJob, type Match, type MatchableJob, type Preferences, type Terms }
 export const BRIEF_HOUR = 6;
 export const LOWEST_BRIEF_SCORE = 50;
 
+/** A brief with fewer jobs than this comes with ways to widen it. */
+export const THIN_BRIEF_JOBS = 10;
+
 /** Room for every posting time, in milliseconds, below one step of the other keys. */
 const TIER_MS = 2 ** 44;
 
@@ -17,6 +20,11 @@ export function tierOf(preferences: Preferences, terms: Terms, { score, parts }:
   const wantedTravel = preferences.travelPref === 'travel_only' && terms.jobType === 'travel';
   return (score * 4 + (wantedTravel ? 2 : 0) + (parts.distance > 0 ? 1 : 0)) * TIER_MS;
 }
+
+export const scoreOfRank = (rank: number) => Math.floor(Math.round(rank / TIER_MS) / 4);
+
+/** No job of this tier reaches the rank, whenever it was posted. */
+export const isTierBelow = (tier: number, rank: number) => tier + TIER_MS / 2 < rank;
 
 /** Equal ranks go by id. */
 export const outranks = (rank: number, id: string, otherRank: number, otherId: string) =>

@@ -6,6 +6,7 @@ import { cities } from './cities/feature';
 import { credentials } from './credentials/feature';
 import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
+import { feed } from './feed/feature';
 import { files } from './files/feature';
 import { interviews } from './interviews/feature';
 import { jobs } from './jobs/feature';
@@ -31,6 +32,7 @@ const features: Feature[] = [
   interviews,
   applicants,
   savedJobs,
+  feed,
 ];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);

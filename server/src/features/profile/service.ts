@@ -15,9 +15,12 @@ export async function findProfile(db: Db, userId: string) {
   return row ? presentProfile(row) : null;
 }
 
+export const profileRequired = () =>
+  new ApiError(409, 'profile_required', 'Set up your profile first.');
+
 export async function requireProfile(db: Db, userId: string) {
   const profile = await findProfile(db, userId);
-  if (!profile) throw new ApiError(409, 'profile_required', 'Set up your profile first.');
+  if (!profile) throw profileRequired();
   return profile;
 }
 

@@ -1,0 +1,53 @@
+import { compactStatesFor } from '@hjs/domain/catalog/compact';
+import type { Preferences } from '@hjs/domain/rules/match';
+import type { Db } from '../../db/database';
+import type { ProfileRow } from '../../db/tables/profiles';
+import { profileRequired } from '../profile/service';
+
+/** Selects, from `profiles`, what `preferencesOf` needs. JSON arrays parse the quickest. */
+export const PREFERENCE_COLUMNS = `
+  profiles.profession, to_json(license_states) as license_states, multistate_from,
+  to_json(specialties) as specialties, to_json(shifts) as shifts, travel_pref,
+  max_commute_miles, home_lat, home_lng`;
+
+export type PreferenceRow = Omit<Preferences, 'compactStates'> & Pick<ProfileRow, 'multistateFrom'>;
+
+export const preferencesOf = (row: PreferenceRow): Preferences => ({
+  profession: row.profession,
+  licenseStates: row.licenseStates,
+  compactStates: compactStatesFor(row.profession, row.multistateFrom),
+  specialties: row.specialties,
+  shifts: row.shifts,
+  travelPref: row.travelPref,
+  maxCommuteMiles: row.maxCommuteMiles,
+  homeLat: row.homeLat,
+  homeLng: row.homeLng,
+});
+
+/** The jobs that a row of `profiles` has hidden or applied to; a deleted application counts. */
+export const EXCLUDED_JOBS = `
+  select job_id from hidden_jobs where user_id = profiles.user_id
+  union all
+  select job_id from applications where user_id = profiles.user_id and job_id is not null`;
+
+export const CANDIDATE_COLUMNS = `
+  profiles.user_id, profiles.match_version, ${PREFERENCE_COLUMNS},
+  to_json(array(${EXCLUDED_JOBS})) as excluded_ids`;
+
+export interface CandidateRow extends PreferenceRow {
+  userId: string;
+  matchVersion: number;
+  excludedIds: string[];
+}
+
+export const excludedOf = ({ excludedIds }: CandidateRow) =>
+  excludedIds.length === 0 ? undefined : new Set(excludedIds);
+
+export async function requireCandidate(db: Db, userId: string) {
+  const { rows } = await db.raw<{ rows: CandidateRow[] }>(
+    `select ${CANDIDATE_COLUMNS} from profiles where user_id = ?`,
+    [userId],
+  );
+  if (!rows[0]) throw profileRequired();
+  return rows[0];
+}

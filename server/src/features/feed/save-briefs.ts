@@ -1,0 +1,60 @@
+import { LIMITS } from '@hjs/domain/limits';
+import { addDays } from '@hjs/domain/rules/calendar';
+import type { Db } from '../../db/database';
+import type { BriefRow } from '../../db/tables/briefs';
+import { excludedOf, preferencesOf, type CandidateRow } from './candidates';
+import { bestJobs } from './matcher/best-jobs';
+import type { JobIndex } from './matcher/job-index';
+
+type Build = Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'>;
+type Brief = Pick<BriefRow, 'userId' | 'matchVersion' | 'jobIds' | 'scores'>;
+
+export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Date): Brief => ({
+  userId: candidate.userId,
+  matchVersion: candidate.matchVersion,
+  ...bestJobs(index, preferencesOf(candidate), now, excludedOf(candidate)),
+});
+
+/** When a new brief takes the place of one with the same date. */
+const REPLACES = {
+  // Once per date, whichever process or request came first.
+  scheduled: 'not briefs.is_daily',
+  // Of two requests that race, the one that read the newer preferences wins.
+  requested: 'briefs.match_version <= excluded.match_version',
+};
+
+// Each column travels as one string: binding thousands of values one by one is far slower.
+const upsert = (reason: keyof typeof REPLACES) => `
+  with pruned as (
+    delete from briefs where user_id = any(cast(:userIds as uuid[])) and date < :oldestKept
+  )
+  insert into briefs (user_id, date, built_at, is_daily, match_version, job_ids, scores)
+  select user_id, :date, :builtAt, :isDaily, match_version, job_ids::uuid[], scores::smallint[]
+  from unnest(
+    cast(:userIds as uuid[]), cast(:versions as integer[]),
+    string_to_array(:jobIds, ';'), string_to_array(:scores, ';')
+  ) as built (user_id, match_version, job_ids, scores)
+  on conflict (user_id, date) do update set
+    (built_at, match_version, job_ids, scores) =
+      (excluded.built_at, excluded.match_version, excluded.job_ids, excluded.scores),
+    is_daily = briefs.is_daily or excluded.is_daily
+  where ${REPLACES[reason]}`;
+
+const arrayText = (values: (string | number)[]) => `{${values.join()}}`;
+
+/** Writes the briefs and prunes their users' old ones, in one statement. */
+export async function saveBriefs(
+  db: Db,
+  reason: keyof typeof REPLACES,
+  build: Build,
+  briefs: Brief[],
+) {
+  await db.raw(upsert(reason), {
+    ...build,
+    oldestKept: addDays(build.date, -LIMITS.briefDaysKept),
+    userIds: arrayText(briefs.map(({ userId }) => userId)),
+    versions: arrayText(briefs.map(({ matchVersion }) => matchVersion)),
+    jobIds: briefs.map(({ jobIds }) => arrayText(jobIds)).join(';'),
+    scores: briefs.map(({ scores }) => arrayText(scores)).join(';'),
+  });
+}
