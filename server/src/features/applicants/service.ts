@@ -20,10 +20,10 @@ export async function listApplicants(
   recruiterId: string,
   { jobId, page }: { jobId?: string; page: number },
 ) {
-  const received = receivedBy(ctx.db, recruiterId)
-    .where(jobId === undefined ? {} : { jobId })
-    .orderByRaw('applications.created_at desc, applications.id');
-  const list = await readPage<ReceivedRow>(received, page);
+  const received = receivedBy(ctx.db, recruiterId);
+  const chosen = jobId === undefined ? received : received.where('jobId', jobId);
+  const latestFirst = chosen.orderByRaw('applications.created_at desc, applications.id');
+  const list = await readPage<ReceivedRow>(latestFirst, page);
   return { ...list, items: await presentAll(ctx, list.items) };
 }
 
