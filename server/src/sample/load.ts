@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../context';
 import { loadSampleAccounts } from './accounts';
+import { keepSampleJobsRecent, loadSampleJobs } from './jobs';
 
 const markerIn = (dataDir: string) => join(dataDir, 'sample-data-loaded');
 
@@ -14,9 +15,10 @@ export const holdsSampleData = (dataDir: string) => existsSync(markerIn(dataDir)
  */
 export async function loadSampleData(ctx: Context) {
   const { dataDir } = ctx.settings;
-  if (holdsSampleData(dataDir)) return;
+  if (holdsSampleData(dataDir)) return keepSampleJobsRecent(ctx);
 
-  await loadSampleAccounts(ctx);
+  const { recruiter } = await loadSampleAccounts(ctx);
+  await loadSampleJobs(ctx, recruiter.id);
 
   await writeFile(markerIn(dataDir), '');
 }

@@ -131,7 +131,7 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
     tele triage, school of, mayo clinic, cleveland clinic, trauma program, trauma registry,
     recovery center, enhanced recovery, post op, intermediate care facility, special ed,
     surgical trauma, trauma surgical, trauma unit, renal medical, renal transplant,
-    patient care manager`,
+    patient care manager, rheumatology infusion, iv infusion`,
 };
 
 /** Settings that a narrower specialty in the same title outranks, as in "Float Pool, ICU". */

@@ -22,8 +22,9 @@ export interface JobFile {
 const DELIMITERS = [',', ';', '\t', '|'];
 
 async function readBytes(path: string) {
-  const info = await stat(path).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? new Error(`There is no file at ${path}.`) : error;
+  const info = await stat(path).catch((error: unknown) => {
+    const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
+    throw isMissing ? new Error(`There is no file at ${path}.`) : error;
   });
   if (!info.isFile()) throw new Error(`${path} is not a file.`);
   if (info.size > LIMITS.importBytes) {

@@ -1,4 +1,5 @@
 import { readState } from '@hjs/domain/catalog/read-state';
+import { milesBetween } from '@hjs/domain/rules/distance';
 import { findCity, searchCities, type City } from '../cities/gazetteer';
 import { splitPlace } from '../cities/place-text';
 import type { Cells } from './columns';
@@ -20,11 +21,13 @@ export function readPlace(cells: Cells): City | RowProblem {
   return new RowProblem(city && state ? 'Unknown city' : 'No city and state', stated);
 }
 
-/** The state decides who is licensed for a job, so a row that names two states is not loaded. */
+const SAME_AREA_MILES = 50;
+
+/** Job boards misplace some postings: one titled "RN in Troy, New York" is not in New York City. */
 function contradiction(title: string, place: City) {
-  const named = title.split(' in ').slice(1).at(-1) ?? '';
-  const { city, state } = splitPlace(named);
-  const isElsewhere =
-    named.includes(',') && state && state !== place.state && findCity({ city, state });
-  return isElsewhere ? new RowProblem('The title names a place in another state', named) : null;
+  const text = title.split(' in ').slice(1).at(-1) ?? '';
+  const { city, state } = splitPlace(text);
+  const named = text.includes(',') && state && findCity({ city, state });
+  const isElsewhere = named && milesBetween(named, place) > SAME_AREA_MILES;
+  return isElsewhere ? new RowProblem('The title names another place', text) : null;
 }

@@ -1,0 +1,77 @@
+import { truncate, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { LIMITS } from '@hjs/domain/limits';
+import iconv from 'iconv-lite';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { csvText } from '../../testing/csv';
+import { createImporter } from '../../testing/job-import';
+import { startTestServer } from '../../testing/test-server';
+
+const ROW = {
+  id: '1',
+  title: 'RN – L&D; "nights"',
+  company: 'Clínica Peña',
+  location: 'Española, NM',
+};
+const PLAIN = csvText([ROW]);
+const MANY = csvText(
+  Array.from({ length: 1500 }, (_, id) => ({
+    id,
+    title: 'RN',
+    company: 'x'.repeat(40),
+    location: 'Reno, NV',
+  })),
+);
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+it.each([
+  ['semicolons', csvText([ROW], ';')],
+  ['tabs', csvText([ROW], '\t')],
+  ['a byte order mark', `\ufeff${PLAIN}`],
+  ['UTF-16', iconv.encode(csvText([ROW], '\t'), 'utf16le', { addBOM: true })],
+  ['Windows-1252', iconv.encode(PLAIN, 'windows-1252')],
+  ['CRLF', PLAIN.replaceAll('\n', '\r\n')],
+  ['another header case', PLAIN.replace(/.*/, (header) => header.toUpperCase())],
+  ['empty rows', `\n${PLAIN.replaceAll('\n', '\n,,,\n\n')}`],
+  ['a title line', `Open jobs; by location, March\n${PLAIN}`],
+])('reads a file with %s', async (_, content) => {
+  const { load, jobs } = await createImporter(server);
+  expect(await load(content)).toMatchObject({ created: 1, skipped: [] });
+  expect(await jobs()).toMatchObject([{ title: ROW.title, facility: ROW.company, state: 'NM' }]);
+});
+
+it.each(['utf8', 'windows-1252'])('reads %s whose first accent comes late', async (encoding) => {
+  const { load, jobs } = await createImporter(server);
+  await load(iconv.encode(`${MANY}z,RN,Peña,"Reno, NV"\n`, encoding));
+  expect((await jobs()).at(-1).facility).toBe('Peña');
+});
+
+it.each([
+  ['is empty', '', 'is empty'],
+  ['is compressed', gzipSync(PLAIN), 'a .gz file, not a CSV'],
+  ['is JSON', JSON.stringify([ROW], null, 2), 'not a CSV'],
+  ['has no title', 'company,location\nA,"Reno, NV"\n', 'no "title" column'],
+  ['has no place', 'title,city\nRN,Reno\n', 'no place'],
+  ['repeats a column', 'title,location,Title\nRN,"Reno, NV",LPN\n', 'two "title" columns'],
+  ['ends inside quotes', `${MANY}z,"RN`, 'quotation mark'],
+  ['has a quote that swallows a row', `${MANY}y,"RN,A,Reno NV\nz,RN,A,"Reno, NV"\n`, 'line 1502'],
+])('refuses a file that %s, and saves nothing', async (_, content, cause) => {
+  const { load, jobs } = await createImporter(server);
+  await expect(load(content)).rejects.toThrow(cause);
+  expect(await jobs()).toEqual([]);
+});
+
+it('refuses a file that is missing or over the limit', async () => {
+  const { load } = await createImporter(server);
+  const path = join(server.ctx.settings.dataDir, 'huge.csv');
+  await expect(load('', { path })).rejects.toThrow('no file at');
+  await writeFile(path, PLAIN);
+  await truncate(path, LIMITS.importBytes + 1);
+  await expect(load('', { path })).rejects.toThrow('over 100 MB');
+});

@@ -1,0 +1,104 @@
+import { PROFESSIONS } from '@hjs/domain/catalog/professions';
+import { specialtiesFor, type Specialty } from '@hjs/domain/catalog/specialties';
+import { STATES } from '@hjs/domain/catalog/states';
+import { SHIFTS, type JobType, type Shift } from '@hjs/domain/catalog/work';
+import { HOUR_MS } from '@hjs/domain/rules/calendar';
+import { findCity, largestCities, type City } from '../features/cities/gazetteer';
+import type { ImportedJob } from '../features/job-import/read-row';
+import { payFor } from './job-pay';
+import { isInHospital, wordingFor, type Opening } from './job-wording';
+import { seededRandom, type SeededRandom } from './seeded-random';
+
+type Plan = Omit<Opening, 'city' | 'state'> & { place: City; hoursAgo: number };
+
+const BAY_AREA = ['Oakland', 'Berkeley', 'San Francisco', 'Walnut Creek', 'San Leandro', 'Alameda'];
+// prettier-ignore
+const BEDSIDE: Specialty[] = [
+  'icu', 'cvicu', 'nicu', 'step_down', 'telemetry', 'med_surg', 'emergency', 'operating_room',
+  'labor_delivery', 'oncology',
+];
+const LOCAL_TYPES: JobType[] = ['staff', 'staff', 'staff', 'per_diem', 'contract'];
+
+const times = <Item>(count: number, make: (index: number) => Item) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+const shiftFor = (specialty: Specialty, random: SeededRandom): Shift =>
+  isInHospital(specialty) ? random.pick(['day', 'night', ...SHIFTS]) : 'day';
+
+/** The sample nurse works ICU nights near Oakland, and her brief shows the whole range of scores. */
+function californiaNursing(random: SeededRandom): Plan[] {
+  const nearby = BAY_AREA.flatMap((city) => findCity({ city, state: 'CA' }) ?? []);
+  const statewide = largestCities('CA', 12);
+  const nurse = (specialty: Specialty, shift: Shift, place: City, hoursAgo: number): Plan => ({
+    profession: 'rn',
+    jobType: random.pick(LOCAL_TYPES),
+    specialty,
+    shift,
+    place,
+    hoursAgo,
+  });
+  return [
+    ...nearby.map((place, index) => nurse('icu', 'night', place, 1 + index * index * 8)),
+    ...times(3, (index): Plan => ({
+      ...nurse('icu', 'night', random.pick(statewide), 3 + index * 50),
+      jobType: 'travel',
+    })),
+    ...times(3, (index) => nurse('icu', 'day', random.pick(nearby), 5 + index * 40)),
+    ...times(120, (index) => {
+      const specialty = random.pick(BEDSIDE);
+      const place = random.pick(index % 3 === 0 ? nearby : statewide);
+      return nurse(specialty, shiftFor(specialty, random), place, random.int(2, 300));
+    }),
+  ];
+}
+
+const travelNursing = (random: SeededRandom) =>
+  STATES.flatMap((state) => {
+    const places = largestCities(state, 6);
+    return times(3, (): Plan => ({
+      profession: 'rn',
+      jobType: 'travel',
+      specialty: random.pick(BEDSIDE),
+      shift: random.pick(['day', 'night']),
+      place: random.pick(places),
+      hoursAgo: random.int(6, 200),
+    }));
+  });
+
+/**
+ * Someone with no home city who will not travel reaches a brief only through a recent job in their
+ * own specialty, so there is one for every specialty of every role in every state.
+ */
+const everySpecialty = (random: SeededRandom) =>
+  STATES.flatMap((state) => {
+    const places = largestCities(state, 4);
+    return PROFESSIONS.flatMap((profession) =>
+      specialtiesFor(profession).map((specialty): Plan => ({
+        profession,
+        specialty,
+        jobType: random.pick(LOCAL_TYPES),
+        shift: shiftFor(specialty, random),
+        place: random.pick(places),
+        hoursAgo: 30 + random.next() * 6,
+      })),
+    );
+  });
+
+/** Made-up jobs at made-up facilities: always the same ones, posted shortly before `now`. */
+export function generateSampleJobs(now: Date): ImportedJob[] {
+  const random = seededRandom(1);
+  const plans = [...californiaNursing(random), ...travelNursing(random), ...everySpecialty(random)];
+  return plans.map(({ place: { name, state, lat, lng }, hoursAgo, ...role }, index) => {
+    const opening = { ...role, city: name, state };
+    return {
+      ...opening,
+      ...wordingFor(opening, random),
+      ...payFor(opening, random),
+      lat,
+      lng,
+      importKey: `sample:${index}`,
+      licenseStateRequired: state,
+      postedAt: new Date(now.getTime() - Math.round(hoursAgo * HOUR_MS)),
+    };
+  });
+}
