@@ -1,0 +1,23 @@
+import { addDays } from '@hjs/domain/rules/calendar';
+import type { Context } from '../context';
+import type { UserRow } from '../db/tables/accounts';
+import { credentialsOf } from '../features/credentials/policy';
+import { addCredential, todayOf } from '../features/credentials/service';
+
+const CARD = { kind: 'certification', issuer: 'American Heart Association' } as const;
+const LICENSE = { kind: 'license', issuer: 'Board of Registered Nursing', state: 'CA' } as const;
+
+const SAMPLES = [
+  { ...CARD, name: 'PALS', number: 'SAMPLE-9012', daysLeft: -37 },
+  { ...CARD, name: 'ACLS', number: 'SAMPLE-5530', daysLeft: 25 },
+  { ...CARD, name: 'BLS', number: 'SAMPLE-2218', daysLeft: 206 },
+  { ...LICENSE, name: 'RN license', number: 'SAMPLE-4471', daysLeft: 603 },
+];
+
+export async function loadSampleCredentials(ctx: Context, candidate: UserRow) {
+  const held = await credentialsOf(ctx.db, candidate.id).pluck('name');
+  for (const { daysLeft, ...sample } of SAMPLES.filter(({ name }) => !held.includes(name))) {
+    const expiresOn = addDays(todayOf(ctx, candidate), daysLeft);
+    await addCredential(ctx, candidate, { ...sample, expiresOn });
+  }
+}
