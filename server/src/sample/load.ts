@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../context';
 import { loadSampleAccounts } from './accounts';
+import { loadSampleCredentials } from './credentials';
 import { keepSampleJobsRecent, loadSampleJobs } from './jobs';
 
 const markerIn = (dataDir: string) => join(dataDir, 'sample-data-loaded');
@@ -17,8 +18,9 @@ export async function loadSampleData(ctx: Context) {
   const { dataDir } = ctx.settings;
   if (holdsSampleData(dataDir)) return keepSampleJobsRecent(ctx);
 
-  const { recruiter } = await loadSampleAccounts(ctx);
+  const { recruiter, candidate } = await loadSampleAccounts(ctx);
   await loadSampleJobs(ctx, recruiter.id);
+  await loadSampleCredentials(ctx, candidate);
 
   await writeFile(markerIn(dataDir), '');
 }
