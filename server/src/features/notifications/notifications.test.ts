@@ -68,10 +68,10 @@ describe('a notification', () => {
   it('is dropped once withdrawn or turned off, and is not made for a deleted account', async () => {
     const dana = await server.candidate();
     const phone = await phoneOf(dana);
-    await queue(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'off', { kind: 'brief' }));
+    await queue(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'off', { kind: 'application' }));
     await withdrawNotices(server.ctx.db, { userId: dana.id, url: '/conversations/read' });
-    await dana.patch('/notification-settings', { kinds: { brief: false } }).expect(200);
-    await send(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'still off', { kind: 'brief' }));
+    await dana.patch('/notification-settings', { kinds: { application: false } }).expect(200);
+    await send(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'still off', { kind: 'application' }));
     expect(await phone.waiting()).toEqual([]);
 
     await queue(noticeFor(dana.id, 'queued'));
@@ -147,12 +147,12 @@ describe('a device token', () => {
 
 it('keeps each setting that a change leaves out, and refuses an hour that is none', async () => {
   const dana = await server.candidate();
-  const changes = [{ reminderHour: 0 }, { kinds: { brief: false } }, { email: false }, {}];
+  const changes = [{ reminderHour: 0 }, { kinds: { application: false } }, { email: false }, {}];
   await Promise.all(changes.map((one) => dana.patch('/notification-settings', one).expect(200)));
   await dana.patch('/notification-settings', { reminderHour: 24 }).expect(400);
   expect((await dana.get('/notification-settings')).body).toMatchObject({
     reminderHour: 0,
     email: false,
-    kinds: { brief: false, message: true },
+    kinds: { application: false, brief: false, message: true },
   });
 });

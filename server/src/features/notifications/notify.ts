@@ -4,6 +4,7 @@ import { defineTopic } from '../../adapters/events';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { pushWorkers, workerFor } from './push';
+import { MUTED_BY_DEFAULT } from './settings';
 
 export interface UserNotice extends PushPayload {
   userId: string;
@@ -30,7 +31,7 @@ async function wanted(trx: Db, notices: UserNotice[]) {
     )
     .whereNull('deletedAt')
     .select<{ id: string; mutedKinds: NotificationKind[] | null }[]>('id', 'mutedKinds');
-  const muted = new Map(users.map(({ id, mutedKinds }) => [id, mutedKinds ?? []]));
+  const muted = new Map(users.map(({ id, mutedKinds }) => [id, mutedKinds ?? MUTED_BY_DEFAULT]));
   return notices.filter(({ userId, kind }) => muted.get(userId)?.includes(kind) === false);
 }
 

@@ -1,6 +1,7 @@
 import {
   NOTIFICATION_KINDS,
   withSettingsChanges,
+  type NotificationKind,
   type NotificationSettings,
   type NotificationSettingsChanges,
 } from '@hjs/domain/schemas/notification';
@@ -8,9 +9,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { takeTurn } from '../../db/locks';
 
+/** The brief is there each morning anyway, so its notification is for those who ask. */
+export const MUTED_BY_DEFAULT: NotificationKind[] = ['brief'];
+
 export async function readSettings(db: Db, userId: string): Promise<NotificationSettings> {
   const row = await db('notificationSettings').where({ userId }).first();
-  const kinds = NOTIFICATION_KINDS.map((kind) => [kind, !row?.mutedKinds.includes(kind)]);
+  const muted = row?.mutedKinds ?? MUTED_BY_DEFAULT;
+  const kinds = NOTIFICATION_KINDS.map((kind) => [kind, !muted.includes(kind)]);
   return {
     reminderHour: row?.reminderHour ?? null,
     email: row?.email ?? true,
