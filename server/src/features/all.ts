@@ -13,6 +13,7 @@ import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
+import { reminders } from './reminders/feature';
 import { savedJobs } from './saved-jobs/feature';
 import { shareLinks } from './share-links/feature';
 
@@ -27,6 +28,7 @@ const features: Feature[] = [
   credentials,
   shareLinks,
   notifications,
+  reminders,
   experiences,
   applications,
   interviews,

@@ -4,6 +4,7 @@ import { profiles } from './003-profiles';
 import { jobs } from './004-jobs';
 import { credentials } from './005-credentials';
 import { notifications } from './006-notifications';
+import { reminders } from './007-reminders';
 import { applications } from './008-applications';
 import { briefs } from './009-briefs';
 import { shareLinks } from './011-share-links';
@@ -17,6 +18,7 @@ export const migrations = [
   jobs,
   credentials,
   notifications,
+  reminders,
   applications,
   briefs,
   shareLinks,

@@ -14,7 +14,8 @@ afterAll(() => server.stop());
 
 async function phoneOf(user: TestUser, token: string = randomUUID()) {
   await user.post('/device-tokens', { token, platform: 'ios' }).expect(201);
-  const inbox = async () => (await user.get(`/notifications?token=${token}`).expect(200)).body.items;
+  const inbox = async () =>
+    (await user.get(`/notifications?token=${token}`).expect(200)).body.items;
   return {
     token,
     inbox,
@@ -71,7 +72,10 @@ describe('a notification', () => {
     await queue(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'off', { kind: 'application' }));
     await withdrawNotices(server.ctx.db, { userId: dana.id, url: '/conversations/read' });
     await dana.patch('/notification-settings', { kinds: { application: false } }).expect(200);
-    await send(noticeFor(dana.id, 'read'), noticeFor(dana.id, 'still off', { kind: 'application' }));
+    await send(
+      noticeFor(dana.id, 'read'),
+      noticeFor(dana.id, 'still off', { kind: 'application' }),
+    );
     expect(await phone.waiting()).toEqual([]);
 
     await queue(noticeFor(dana.id, 'queued'));
@@ -103,7 +107,10 @@ describe('a notification', () => {
 describe('a device token', () => {
   it('goes when its own session signs out', async () => {
     const dana = await server.candidate();
-    const [phone, tablet] = [await phoneOf(dana), await phoneOf(await server.sessionFor(dana.email))];
+    const [phone, tablet] = [
+      await phoneOf(dana),
+      await phoneOf(await server.sessionFor(dana.email)),
+    ];
     await queue(noticeFor(dana.id, 'queued'));
     await dana.post('/auth/sign-out').expect(204);
     await send(noticeFor(dana.id, 'later'));

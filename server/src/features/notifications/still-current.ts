@@ -12,7 +12,9 @@ function reworded(item: InboxItem, latest: Map<string, Named>, today: string): I
   if (item.reminderIds.length === 0) return [item];
   const reminderIds = item.reminderIds.filter((id) => latest.has(id));
   const credentials = reminderIds.flatMap((id) => latest.get(id) ?? []);
-  return credentials.length > 0 ? [{ ...item, ...reminderText(credentials, today), reminderIds }] : [];
+  return credentials.length > 0
+    ? [{ ...item, ...reminderText(credentials, today), reminderIds }]
+    : [];
 }
 
 /** The notifications that are still worth raising, as they should read now. */

@@ -16,7 +16,9 @@ const dueChecks = (db: Db, now: Date) => db('reminderChecks').where('dueAt', '<=
 /** A credential that is added after the day's notification went out needs a second one. */
 async function withUnusedKeys<Notice extends UserNotice>(trx: Db, notices: Notice[]) {
   const userIds = notices.map(({ userId }) => userId);
-  const earlier = trx('notifications').whereIn('userId', userIds).where('kind', 'credential_expiry');
+  const earlier = trx('notifications')
+    .whereIn('userId', userIds)
+    .where('kind', 'credential_expiry');
   const used = new Set(await earlier.pluck('key'));
   return notices.map((notice) => {
     let { key } = notice;
