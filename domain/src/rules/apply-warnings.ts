@@ -1,0 +1,31 @@
+import { stateName } from '../catalog/states';
+import { credentialTitle, expiryPhrase } from '../format/credential';
+import type { Credential } from '../schemas/credential';
+import type { Job } from '../schemas/job';
+import type { Profile } from '../schemas/profile';
+import { coversState, licenseSentence } from './license';
+import { expiredLicenseFor } from './license-backing';
+
+type Held = Pick<Credential, 'kind' | 'name' | 'issuer' | 'state' | 'expiresOn'>;
+
+/** What a candidate should know about their license before applying. None of it blocks. */
+export function licenseWarnings(
+  job: Pick<Job, 'profession' | 'licenseStateRequired'>,
+  profile: Pick<Profile, 'profession' | 'licenseStates' | 'multistateFrom' | 'compactStates'>,
+  credentials: readonly Held[],
+  today: string,
+) {
+  const state = job.licenseStateRequired;
+  const warnings: string[] = [];
+  if (!coversState(profile, state)) {
+    warnings.push(`${licenseSentence(profile, job)}. You can still apply.`);
+  } else if (profile.profession !== job.profession) {
+    warnings.push('This job is for a different role than the one in your profile.');
+  }
+  const expired = expiredLicenseFor(state, credentials, profile, today);
+  if (expired) {
+    const lapse = `Your ${credentialTitle(expired)} ${expiryPhrase(expired.expiresOn, today)}`;
+    warnings.push(`${lapse}, and this job needs a license for ${stateName(state)}.`);
+  }
+  return warnings;
+}
