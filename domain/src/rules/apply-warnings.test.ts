@@ -31,5 +31,7 @@ test('a missing state or another role warns', () => {
   expect(warningsIn('CA', '2027-01-05')).toEqual([
     'Your profile lists no California RN license. You can still apply.',
   ]);
-  expect(warningsIn('AZ', '2028-01-01', 'lpn')).toEqual([expect.stringContaining('different role')]);
+  expect(warningsIn('AZ', '2028-01-01', 'lpn')).toEqual([
+    expect.stringContaining('different role'),
+  ]);
 });

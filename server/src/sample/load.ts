@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../context';
 import { loadSampleAccounts } from './accounts';
+import { loadSampleApplications } from './applications';
 import { loadSampleCredentials } from './credentials';
 import { keepSampleJobsRecent, loadSampleJobs } from './jobs';
 
@@ -21,6 +22,7 @@ export async function loadSampleData(ctx: Context) {
   const { recruiter, candidate } = await loadSampleAccounts(ctx);
   await loadSampleJobs(ctx, recruiter.id);
   await loadSampleCredentials(ctx, candidate);
+  await loadSampleApplications(ctx, candidate);
 
   await writeFile(markerIn(dataDir), '');
 }

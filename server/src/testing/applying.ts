@@ -1,9 +1,10 @@
 import type { Applicant } from '@hjs/domain/schemas/applicant';
 import type { Application, ApplyInput } from '@hjs/domain/schemas/application';
-import type { CredentialInput } from '@hjs/domain/schemas/credential';
+import type { Credential, CredentialInput } from '@hjs/domain/schemas/credential';
 import type { ExperienceInput } from '@hjs/domain/schemas/experience';
 import type { List } from '@hjs/domain/schemas/fields';
 import type { Client } from './client';
+import { uploaded } from './files';
 
 export const ICU_POSITION: ExperienceInput = {
   employer: 'Summit Health',
@@ -12,13 +13,11 @@ export const ICU_POSITION: ExperienceInput = {
   startDate: '2020-03-01',
 };
 
-const idOf = ({ body }: { body: unknown }) => (body as { id: string }).id;
-
 /** A tiny PDF whose bytes hold its name, so that a download shows which file it is. */
 export const pdfNamed = (name: string) => Buffer.from(`%PDF-1.4\n% ${name}\n%%EOF\n`);
 
 export const uploadNamed = async (user: Client, name: string) =>
-  idOf(await user.post('/files').attach('file', pdfNamed(name), name).expect(201));
+  (await uploaded(user, pdfNamed(name), name)).id;
 
 export async function giveResume(user: Client, name = 'resume.pdf') {
   const resumeFileId = await uploadNamed(user, name);
@@ -28,7 +27,8 @@ export async function giveResume(user: Client, name = 'resume.pdf') {
 
 export async function giveCredential(user: Client, credential: Partial<CredentialInput> = {}) {
   const bls = { kind: 'certification', name: 'BLS', number: '00224471', expiresOn: '2099-07-31' };
-  return idOf(await user.post('/credentials', { ...bls, ...credential }).expect(201));
+  const answer = await user.post('/credentials', { ...bls, ...credential }).expect(201);
+  return (answer.body as Credential).id;
 }
 
 export const applyTo = async (user: Client, jobId: string, choices: Partial<ApplyInput> = {}) =>
