@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Action } from '@/components/ui/Button';
+import { Fab } from '@/components/ui/Fab';
+import { colors, sizes, space } from '@/theme/tokens';
+
+import { BottomClearance } from './clearance';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The floating "add" button. */
+  fab?: Action;
+  /** Turn off for content that scrolls by itself, such as a `QueryList`; it then has no gutters. */
+  scroll?: boolean;
+  /** A white page, for forms. */
+  plain?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, fab, scroll = true, plain, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const homeBar = aboveTabBar ? 0 : insets.bottom;
+  const edge = (footer ? 0 : homeBar) + space.lg;
+  const clearance = edge + (fab ? sizes.fab + space.md : 0);
+
+  return (
+    <View style={[styles.fill, { backgroundColor: plain ? colors.card : colors.page }]}>
+      {header}
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            // A page of text alone must still scroll from a keyboard.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            contentContainerStyle={[
+              styles.content,
+              plain && styles.roomy,
+              { paddingBottom: clearance },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <BottomClearance value={clearance}>{children}</BottomClearance>
+        )}
+        {fab && (
+          <View style={[styles.fab, { bottom: edge }]}>
+            <Fab {...fab} />
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: homeBar + space.md }]}>{footer}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  roomy: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xl },
+  fab: { position: 'absolute', right: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDisplayName } from '@/api/account';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { openPath } from '@/navigation/open-path';
+import { colors, radii, sizes } from '@/theme/tokens';
+
+import { HeaderBand, HeaderTitle, type HeaderText } from './HeaderBand';
+
+interface TabHeaderProps extends HeaderText {
+  icon: IconName;
+  /** An `IconButton` of the `header` variant, before the initials. */
+  actions?: ReactNode;
+}
+
+export function TabHeader({ icon, actions, ...text }: TabHeaderProps) {
+  const name = useDisplayName();
+  return (
+    <HeaderBand radius={24}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={24} color={colors.onBrand} />
+      </View>
+      <HeaderTitle large {...text} />
+      {actions}
+      <Touchable aria-label="Profile" onPress={() => openPath('/profile')}>
+        <Avatar name={name} size={sizes.target} onHeader />
+      </Touchable>
+    </HeaderBand>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.headerDisc,
+  },
+});

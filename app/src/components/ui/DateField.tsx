@@ -1,0 +1,59 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet, View } from 'react-native';
+
+import { DATE_PATTERNS, type DateInputProps } from '@/device/date-input-props';
+import { DateInput } from '@/device/DateInput';
+
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+
+export interface DateFieldProps extends FieldProps, Pick<DateInputProps, 'min' | 'max'> {
+  value: string | null | undefined;
+  onChange: (value: string | null) => void;
+  /** Adds a button that empties the field. */
+  clearable?: boolean;
+}
+
+/** A calendar date, as `YYYY-MM-DD`. */
+export function DateField(props: DateFieldProps) {
+  return <LabelledDateInput {...props} mode="date" />;
+}
+
+/** An instant, as an ISO string, shown and picked in the phone's time zone. */
+export function DateTimeField({ value, onChange, ...rest }: Omit<DateFieldProps, 'min' | 'max'>) {
+  return (
+    <LabelledDateInput
+      {...rest}
+      mode="datetime"
+      value={value && format(parseISO(value), DATE_PATTERNS.datetime)}
+      onChange={(local) => onChange(local && parseISO(local).toISOString())}
+    />
+  );
+}
+
+function LabelledDateInput(props: DateFieldProps & Pick<DateInputProps, 'mode'>) {
+  const { hint, error, value, clearable, ...input } = props;
+  return (
+    <Field label={input.label} hint={hint} error={error}>
+      <View style={styles.row}>
+        <View style={styles.input}>
+          <DateInput {...input} value={value || null} invalid={Boolean(error)} />
+        </View>
+        {clearable && value ? (
+          <IconButton
+            icon="close-circle"
+            label={`Clear ${input.label}`}
+            variant="quiet"
+            onPress={() => input.onChange(null)}
+          />
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
+});

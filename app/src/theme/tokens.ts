@@ -1,0 +1,103 @@
+import type { TextStyle } from 'react-native';
+
+export const blue = {
+  50: '#F3F8FF',
+  100: '#E2EFFF',
+  200: '#C2DEFF',
+  300: '#93C5FF',
+  400: '#5EA6FF',
+  500: '#2F7FE6',
+  600: '#2563A8',
+  700: '#1F4F86',
+  800: '#1B3F6B',
+  900: '#173558',
+} as const;
+
+export const colors = {
+  brand: blue[600],
+  brandDeep: blue[700],
+  tint: blue[50],
+  text: '#111827',
+  secondary: '#4B5563',
+  caption: '#6B7280',
+  /** Darker than a caption, to keep 4.5:1 on the gray of an input. */
+  placeholder: '#646B78',
+  muted: '#9CA3AF',
+  handle: '#D1D5DB',
+  border: '#E5E7EB',
+  divider: '#F3F4F6',
+  input: '#F3F4F6',
+  page: '#F8F9FE',
+  card: '#FFFFFF',
+  danger: '#B91C1C',
+  alert: '#DC2626',
+  onBrand: '#FFFFFF',
+  onBrandSoft: blue[100],
+  headerDisc: 'rgba(255, 255, 255, 0.2)',
+  headerCircle: 'rgba(255, 255, 255, 0.12)',
+  headerCircleFaint: 'rgba(255, 255, 255, 0.08)',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  clear: 'transparent',
+} as const;
+
+export const tones = {
+  green: { fill: '#DCFCE7', text: '#15803D' },
+  amber: { fill: '#FEF3C7', text: '#B45309' },
+  red: { fill: '#FEE2E2', text: '#B91C1C' },
+  blue: { fill: blue[100], text: blue[700] },
+  gray: { fill: '#F3F4F6', text: '#374151' },
+} as const;
+
+export type Tone = keyof typeof tones;
+
+export const gradients = {
+  header: [blue[600], blue[700], blue[800]],
+  action: [blue[600], blue[700]],
+} as const;
+
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  xxxl: 32,
+  huge: 40,
+  giant: 48,
+} as const;
+
+export const radii = { xs: 6, sm: 10, md: 14, lg: 18, xl: 22, xxl: 28, pill: 999 } as const;
+
+export const sizes = {
+  /** The smallest side of anything that can be tapped. */
+  target: 44,
+  input: 52,
+  fab: 56,
+  /** The app's width in a wide window. */
+  column: 480,
+} as const;
+
+export const shadows = {
+  card: '0 4px 16px rgba(37, 99, 168, 0.07)',
+  floating: '0 6px 16px rgba(23, 53, 88, 0.28)',
+} as const;
+
+export const typography = {
+  display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
+  h1: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  h2: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
+  h3: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  h4: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  title: { fontSize: 16, lineHeight: 21, fontWeight: '700' },
+  strong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
+  small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  detail: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  pill: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} as const satisfies Record<string, TextStyle>;
+
+/** Text follows the system font size up to this factor. */
+export const MAX_FONT_SCALE = 2;
