@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
+import { ApiError } from '@/api/errors';
 import { Banner } from '@/components/feedback/Banner';
 import { confirmDiscard } from '@/components/feedback/confirm';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
@@ -55,6 +56,10 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
       else if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setFailure(error);
+      for (const [name, message] of Object.entries(error instanceof ApiError ? error.fields : {})) {
+        const field = name as FieldPath<Values>;
+        if (form.getValues(field) !== undefined) form.setError(field, { message });
+      }
     }
   };
   const submit = () => {
@@ -68,7 +73,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
       header={<DetailHeader {...header} />}
       footer={
         <>
-          {submitCount > 0 && Object.keys(errors).length > 0 && (
+          {!failure && submitCount > 0 && Object.keys(errors).length > 0 && (
             <Banner tone="amber" message="Check the fields marked in red." />
           )}
           <ErrorBanner error={failure} />

@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.healthcarejobs';
+const BRAND = '#2563A8';
+
+// Invite links open the app itself only when they are served over HTTPS.
+const server = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
+const inviteHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
+const config: ExpoConfig = {
+  name: 'Healthcare Jobs',
+  slug: 'healthcare-job-search',
+  version: '0.1.0',
+  scheme: 'healthcarejobs',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: inviteHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_ID,
+    // A backup would carry one account's cached records to another phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: inviteHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/i/' }],
+    })),
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-background-task',
+    'expo-localization',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo of a license or certification to keep with it.',
+        cameraPermission: 'Take a photo of a license or certification to keep with it.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Find jobs near where you are now.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,53 @@
+import { accountApi, type Me } from '@hjs/domain/api/account';
+import type { InputOf } from '@hjs/domain/api/endpoint';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useTimeZone } from '@/device/time-zone';
+
+import { call } from './client';
+
+export const meQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: ({ signal }) => call(accountApi.me, { signal }),
+  meta: { persist: true },
+});
+
+/** The account and its profile, which are loaded before any screen of the navigator draws. */
+export function useMe(): Me {
+  const { data } = useQuery({ ...meQuery, refetchOnMount: false });
+  if (!data) throw new Error('useMe is for screens of the signed-in app.');
+  return data;
+}
+
+export function useDisplayName(): string {
+  const { user, profile } = useMe();
+  return profile?.displayName ?? user.name ?? '';
+}
+
+export function useUpdateAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: InputOf<typeof accountApi.update, 'body'>) =>
+      call(accountApi.update, { body }),
+    onSuccess: (me) => queryClient.setQueryData(meQuery.queryKey, me),
+  });
+}
+
+/** Sends the phone's zone at each launch and when it changes, since the user's day follows it. */
+export function useTimeZoneSync() {
+  const timeZone = useTimeZone();
+  // As a query, a send that failed is repeated on reconnecting and on coming to the front.
+  useQuery({
+    queryKey: ['time-zone', timeZone],
+    staleTime: Infinity,
+    gcTime: 0,
+    queryFn: async ({ client }) => {
+      const known = client.getQueryData(meQuery.queryKey)?.user.timeZone;
+      const { user } = await call(accountApi.update, { body: { timeZone } });
+      if (user.timeZone !== known) {
+        void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'time-zone' });
+      }
+      return user.timeZone;
+    },
+  });
+}

@@ -1,0 +1,30 @@
+import { useProfile, useSaveProfile } from '@/api/profile';
+import { toast } from '@/components/feedback/toast';
+import { FormScreen } from '@/components/layout/FormScreen';
+
+import { LicenseFields } from '../components/LicenseFields';
+import { RoleFields } from '../components/RoleFields';
+import { SpecialtyFields } from '../components/SpecialtyFields';
+import { WorkFields } from '../components/WorkFields';
+import { usePreferencesForm } from '../hooks/usePreferencesForm';
+
+export function PreferencesScreen() {
+  const form = usePreferencesForm(useProfile());
+  const save = useSaveProfile();
+  return (
+    <FormScreen
+      title="Preferences"
+      subtitle="Your brief follows these at once"
+      form={form}
+      onSubmit={async (values) => {
+        await save.mutateAsync(values);
+        toast.success('Preferences saved');
+      }}
+    >
+      <RoleFields form={form} />
+      <LicenseFields form={form} />
+      <SpecialtyFields form={form} />
+      <WorkFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+import { resetAddress } from '@/device/page';
+
+/** Where the server serves the web build. */
+export const BASE_PATH = 'app';
+
+/** The path to open as soon as there is a navigator, which is after sign-in and onboarding. */
+export const usePendingPath = create<string | null>(() => null);
+
+/** The app's own path in a web address, a `healthcarejobs://` link or an Expo Go link. */
+export function toAppPath(link: string): string {
+  return link
+    .replace(/^(https?|exps?):\/\/[^/]*(\/--)?|^[\w+.-]+:\/\//i, '')
+    .replace(/^\/*/, '/')
+    .replace(new RegExp(`^/${BASE_PATH}(/|$)`), '/')
+    .replace(/^\/i\//, '/invite/');
+}
+
+/** Opens a path such as `/credentials/ID`, from anywhere and at any time. */
+export function openPath(link: string) {
+  usePendingPath.setState(toAppPath(link), true);
+}
+
+/** The next account starts at its first tab, and not where the last one left off. */
+export function forgetPath() {
+  usePendingPath.setState(null, true);
+  resetAddress(`/${BASE_PATH}/`);
+}

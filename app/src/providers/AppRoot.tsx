@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { registerFarewell } from '@/api/auth';
+import { watchConnection } from '@/api/connection';
+import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { watchLinks } from '@/device/page';
+import type { Feature } from '@/navigation/feature';
+import { openPath } from '@/navigation/open-path';
+import { registerLocalData } from '@/store/local-data';
+import { restoreSession, useSessionStore, useUserId } from '@/store/session';
+
+import { QueryProvider } from './QueryProvider';
+import { SessionGate } from './SessionGate';
+
+export function AppRoot({ features }: { features: readonly Feature[] }) {
+  const restoring = useSessionStore((now) => now.status === 'restoring');
+  const userId = useUserId();
+
+  useEffect(() => {
+    for (const { clearLocalData, onSignOut } of features) {
+      if (clearLocalData) registerLocalData(clearLocalData);
+      if (onSignOut) registerFarewell(onSignOut);
+    }
+    void restoreSession();
+  }, [features]);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchLinks(openPath), []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          {!restoring && (
+            <QueryProvider key={userId} userId={userId}>
+              <SessionGate features={features} />
+            </QueryProvider>
+          )}
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,13 @@
+export type Clear = () => unknown;
+
+const clears = new Set<Clear>();
+
+/** Has `clear` run at sign-out, and before a different account signs in. */
+export function registerLocalData(clear: Clear) {
+  clears.add(clear);
+}
+
+/** One store that fails to clear does not keep the others from it. */
+export async function clearLocalData() {
+  await Promise.allSettled([...clears].map(async (clear) => await clear()));
+}
