@@ -24,7 +24,10 @@ const config: ExpoConfig = {
     // A backup would carry one account's cached records to another phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: inviteHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,

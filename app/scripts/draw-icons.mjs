@@ -22,7 +22,9 @@ const ground = `
   <rect width="1024" height="1024" fill="url(#blue)"/>`;
 
 const draw = (body) =>
-  sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${body}</svg>`));
+  sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${body}</svg>`),
+  );
 const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
 
 // The App Store refuses an icon with an alpha channel.

@@ -21,9 +21,7 @@ interface CallOptions {
   onProgress?: (done: number) => void;
 }
 
-type Part<Name extends string, Value> = [Value] extends [undefined]
-  ? unknown
-  : Record<Name, Value>;
+type Part<Name extends string, Value> = [Value] extends [undefined] ? unknown : Record<Name, Value>;
 
 type CallInput<E extends Endpoint> = CallOptions &
   (keyof ParamsOf<E> extends never ? unknown : { params: ParamsOf<E> }) &

@@ -33,7 +33,11 @@ export function DateInput({ label, mode, value, onChange, invalid, min, max }: D
     if (Platform.OS !== 'android') return setDraft(start);
     // Android has no dialog for both, so the time follows the date.
     const askTime = (day: Date) =>
-      DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: (_, at) => accept(at) });
+      DateTimePickerAndroid.open({
+        mode: 'time',
+        value: day,
+        onValueChange: (_, at) => accept(at),
+      });
     DateTimePickerAndroid.open({
       ...range,
       mode: 'date',

@@ -1,34 +1,19 @@
+import { blue, neutrals, tones } from '@hjs/domain/look/palette';
 import type { TextStyle } from 'react-native';
 
-export const blue = {
-  50: '#F3F8FF',
-  100: '#E2EFFF',
-  200: '#C2DEFF',
-  300: '#93C5FF',
-  400: '#5EA6FF',
-  500: '#2F7FE6',
-  600: '#2563A8',
-  700: '#1F4F86',
-  800: '#1B3F6B',
-  900: '#173558',
-} as const;
+export { blue, tones };
 
 export const colors = {
+  ...neutrals,
   brand: blue[600],
   brandDeep: blue[700],
   tint: blue[50],
-  text: '#111827',
-  secondary: '#4B5563',
-  caption: '#6B7280',
   /** Darker than a caption, to keep 4.5:1 on the gray of an input. */
   placeholder: '#646B78',
   muted: '#9CA3AF',
   handle: '#D1D5DB',
-  border: '#E5E7EB',
   divider: '#F3F4F6',
   input: '#F3F4F6',
-  page: '#F8F9FE',
-  card: '#FFFFFF',
   danger: '#B91C1C',
   alert: '#DC2626',
   onBrand: '#FFFFFF',
@@ -38,14 +23,6 @@ export const colors = {
   headerCircleFaint: 'rgba(255, 255, 255, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   clear: 'transparent',
-} as const;
-
-export const tones = {
-  green: { fill: '#DCFCE7', text: '#15803D' },
-  amber: { fill: '#FEF3C7', text: '#B45309' },
-  red: { fill: '#FEE2E2', text: '#B91C1C' },
-  blue: { fill: blue[100], text: blue[700] },
-  gray: { fill: '#F3F4F6', text: '#374151' },
 } as const;
 
 export type Tone = keyof typeof tones;

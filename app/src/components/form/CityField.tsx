@@ -102,7 +102,9 @@ export function CitySheet({ title, onPick, onClear, onClose }: CitySheetProps) {
           {({ items }) => (
             <View>
               {items.length === 0 && (
-                <Text color={colors.secondary}>No city found. Try a ZIP code or a town nearby.</Text>
+                <Text color={colors.secondary}>
+                  No city found. Try a ZIP code or a town nearby.
+                </Text>
               )}
               {items.map((city) => (
                 <Touchable

@@ -21,9 +21,17 @@ export function useBinding<Values extends FieldValues, Output>(
   name: FieldPath<Values>,
 ) {
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange, onBlur, ref } = field;
-  return [{ value, onChange, error: fieldState.error?.message }, { onBlur, ref }] as const;
+  const { onChange, onBlur, ref } = field;
+  // The schema, not the compiler, ties a field's name to the kind of control that edits it.
+  const value = field.value as never;
+  return [
+    { value, onChange, error: fieldState.error?.message },
+    { onBlur, ref },
+  ] as const;
 }
+
+const textOf = (value: string | number | null | undefined) => String(value ?? '');
+const listOf = (value: (string | number)[] | null | undefined) => value ?? [];
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -36,7 +44,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       {...props}
       {...focus}
-      value={value ?? ''}
+      value={textOf(value)}
       error={error}
       onChangeText={(text) => onChange(nullable && text === '' ? null : text)}
     />
@@ -63,7 +71,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
       inputMode="decimal"
       {...props}
       {...focus}
-      value={Object.is(readNumber(typed), value) ? typed : String(value ?? '')}
+      value={Object.is(readNumber(typed), value) ? typed : textOf(value)}
       error={error}
       onChangeText={(text) => {
         setTyped(text);
@@ -83,7 +91,7 @@ function useChoice<Values extends FieldValues, Output>(props: Bound<Values, Outp
   const { control, name, multiple, ...rest } = props;
   const [{ value, onChange, error }] = useBinding(control, name);
   const selection: Selection<string | number> = multiple
-    ? { multiple, value: value ?? [], onChange }
+    ? { multiple, value: listOf(value), onChange }
     : { value, onChange };
   return { ...rest, ...selection, error };
 }

@@ -1,6 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import { ApiError } from '@/api/errors';
 import { Banner } from '@/components/feedback/Banner';

@@ -18,7 +18,14 @@ interface FieldButtonProps {
 }
 
 /** Looks like an input and opens a picker. */
-export function FieldButton({ label, text, placeholder, icon, invalid, onPress }: FieldButtonProps) {
+export function FieldButton({
+  label,
+  text,
+  placeholder,
+  icon,
+  invalid,
+  onPress,
+}: FieldButtonProps) {
   return (
     <Touchable
       aria-label={text ? `${label}: ${text}` : label}

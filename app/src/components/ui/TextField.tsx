@@ -8,7 +8,15 @@ import { Input, type InputProps } from './Input';
 
 export type TextFieldProps = FieldProps & InputProps;
 
-export function TextField({ label, hint, error, onFocus, onBlur, style, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>

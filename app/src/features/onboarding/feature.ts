@@ -10,6 +10,11 @@ declare module '@/navigation/routes' {
 
 export const onboarding: Feature = {
   screens: {
-    Preferences: { component: PreferencesScreen, path: 'preferences', role: 'candidate', form: true },
+    Preferences: {
+      component: PreferencesScreen,
+      path: 'preferences',
+      role: 'candidate',
+      form: true,
+    },
   },
 };

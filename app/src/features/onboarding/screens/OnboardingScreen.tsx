@@ -106,9 +106,7 @@ export function OnboardingScreen() {
     >
       <Text color={colors.secondary}>{intro}</Text>
       <Fields form={form} />
-      {!back && (
-        <Button label="Use another account" variant="plain" onPress={() => void leave()} />
-      )}
+      {!back && <Button label="Use another account" variant="plain" onPress={() => void leave()} />}
     </Screen>
   );
 }

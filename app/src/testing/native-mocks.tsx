@@ -1,0 +1,44 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// The sheet is real. Only its scroll view needs native measurements.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
+
+// The real one loads its font first, and then draws again outside of any `act`.
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./phone');
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+jest.mock('expo-localization', () => {
+  const { phone } = require('./phone');
+  const getCalendars = () => [{ timeZone: phone.timeZone }];
+  return { getCalendars, useCalendars: getCalendars };
+});
+
+jest.mock('expo-linking', () => {
+  const { phone } = require('./phone');
+  return {
+    ...jest.requireActual('expo-linking'),
+    getLinkingURL: () => phone.launchUrl,
+  };
+});

@@ -1,0 +1,55 @@
+import { accountApi, type Me } from '@hjs/domain/api/account';
+import { act, render, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import type { Feature } from '@/navigation/feature';
+import { openPath } from '@/navigation/open-path';
+import { AppRoot } from '@/providers/AppRoot';
+import { startSession, useSessionStore } from '@/store/session';
+
+import { candidate } from './accounts';
+import { fakeApi } from './fake-api';
+
+interface Launch {
+  /** The features under test. The first tab says "Home" unless one of them fills it. */
+  features?: Feature[];
+  /** Draws a component of the test's own as the first tab. */
+  home?: ComponentType;
+  /** Who is signed in. With `null`, the app starts from whatever the phone has stored. */
+  me?: Me | null;
+  /** A path to open, as from a notification. */
+  path?: string;
+}
+
+const Home = () => <Text>Home</Text>;
+
+/** Lets pending promises, and timers up to `ms` away, run. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Answers the account's own calls as `me`. */
+export function serveAccount(me: Me) {
+  fakeApi.on(accountApi.me, me);
+  fakeApi.on(accountApi.update, ({ body }) => ({ ...me, user: { ...me.user, ...body } }));
+}
+
+/** Launches the real app, with its providers and navigator, over `fakeApi`. */
+export async function renderApp({ features = [], home = Home, me = candidate, path }: Launch = {}) {
+  if (me) {
+    serveAccount(me);
+    await startSession({ token: `token-${me.user.id}`, user: me.user });
+  }
+  if (path) openPath(path);
+  const firstTabs = { tabs: { Feed: { component: home }, Jobs: { component: home } } };
+  render(<AppRoot features={[...features, firstTabs]} />);
+  // The stored session, the stored queries, the account, and the first screen's own queries.
+  for (let stage = 0; stage < 4; stage++) await settle();
+}
+
+/** Closes the app and launches it again, with only what it stored. */
+export async function relaunchApp(launch: Omit<Launch, 'me'> = {}) {
+  await settle(500);
+  screen.unmount();
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
+  await renderApp({ ...launch, me: null });
+}
