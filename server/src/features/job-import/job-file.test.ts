@@ -59,6 +59,7 @@ it.each([
   ['has no title', 'company,location\nA,"Reno, NV"\n', 'no "title" column'],
   ['has no place', 'title,city\nRN,Reno\n', 'no place'],
   ['repeats a column', 'title,location,Title\nRN,"Reno, NV",LPN\n', 'two "title" columns'],
+  ['has day-first dates', 'title,zip,posted\nRN,89501,3/12/2025\nLPN,89501,24/12/2025\n', 'line 3'],
   ['ends inside quotes', `${MANY}z,"RN`, 'quotation mark'],
   ['has a quote that swallows a row', `${MANY}y,"RN,A,Reno NV\nz,RN,A,"Reno, NV"\n`, 'line 1502'],
 ])('refuses a file that %s, and saves nothing', async (_, content, cause) => {

@@ -3,6 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import { cellsOf, headerProblem, readHeader, type Cells, type Column } from './columns';
 import { encodingOf, firstRecords, recordsOf } from './csv-records';
+import { DateOrderCheck } from './date-order';
 
 export interface FileRow {
   /** Where the row starts in the file, from 1. */
@@ -74,13 +75,17 @@ export async function openJobFile(path: string, signal?: AbortSignal): Promise<J
   }
 
   let rowCount = 0;
-  for (const counted = rows(); !(await counted.next()).done;) {
+  const dateOrder = new DateOrderCheck();
+  for await (const row of rows()) {
+    dateOrder.see(row);
     if (++rowCount > LIMITS.importRows) {
       throw new Error(
         `The file has over ${LIMITS.importRows.toLocaleString('en-US')} rows. Import it in parts.`,
       );
     }
   }
+  const problem = dateOrder.problem();
+  if (problem) throw new Error(problem);
   return {
     columns: new Set(header.positions.keys()),
     ignoredColumns: header.ignored,

@@ -24,7 +24,7 @@ const AMOUNT = /^(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d*)|,(\d\d?))?(k?)((?:\/|per)[a-
 
 function readAmount(cell = '') {
   // "DOE", "N/A" and "competitive" are ways to leave pay out.
-  if (!/\d/.test(cell)) return { amount: null, unit: '' };
+  if (!/\p{Nd}/u.test(cell)) return { amount: null, unit: '' };
   const match = AMOUNT.exec(cell.toLowerCase().replace(/usd|us\$|[$\s]/g, ''));
   if (!match) return new RowProblem('Unreadable pay', cell);
   const [, whole = '', afterPoint, afterComma, thousands, unit = ''] = match;
