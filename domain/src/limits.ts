@@ -59,7 +59,7 @@ export const LIMITS = {
 
   // Job import
   importBytes: 100 * MEBIBYTE,
-  importRows: 1_000_000,
+  importRows: 1_100_000,
   importRowBytes: MEBIBYTE,
 
   // Files

@@ -68,6 +68,11 @@ export async function openJobFile(path: string, signal?: AbortSignal): Promise<J
     let position = 0;
     for await (const { line, record } of recordsOf(bytes, encoding, delimiter)) {
       signal?.throwIfAborted();
+      if (position > LIMITS.importRows) {
+        throw new Error(
+          `The file has over ${LIMITS.importRows.toLocaleString('en-US')} rows. Import it in parts.`,
+        );
+      }
       if (position++ <= index || !record.some(Boolean)) continue;
       const isTooWide = record.slice(header.width).some(Boolean);
       yield { line, cells: cellsOf(header, record), isTooWide };
@@ -78,11 +83,7 @@ export async function openJobFile(path: string, signal?: AbortSignal): Promise<J
   const dateOrder = new DateOrderCheck();
   for await (const row of rows()) {
     dateOrder.see(row);
-    if (++rowCount > LIMITS.importRows) {
-      throw new Error(
-        `The file has over ${LIMITS.importRows.toLocaleString('en-US')} rows. Import it in parts.`,
-      );
-    }
+    rowCount++;
   }
   const problem = dateOrder.problem();
   if (problem) throw new Error(problem);
