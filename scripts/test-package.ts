@@ -38,7 +38,10 @@ async function assertServesApp(url: string) {
   assert.ok(script, 'The page names no script.');
   const response = await fetch(new URL(script, url));
   assert.match(response.headers.get('content-type') ?? '', /javascript/);
-  assert.match(await response.text(), /Six-digit code/);
+  // Assets that come from packages sit in folders that npm is apt to leave out of a tarball.
+  const font = /"(\/app\/assets\/[^"]+\.ttf)"/.exec(await response.text())?.[1];
+  assert.ok(font, 'The script names no font.');
+  assert.equal((await fetch(new URL(font, url), { method: 'HEAD' })).status, 200);
 }
 
 await describe('the package', () => {

@@ -28,6 +28,10 @@ async function supervise(
   if (now) await context.clock.setSystemTime(now);
   const errors: string[] = [];
   context.on('weberror', (event) => errors.push(event.error().stack ?? String(event.error())));
+  // React reports an error that a boundary caught only to the console, with its stack.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && /\n\s+at /.test(message.text())) errors.push(message.text());
+  });
   await run();
   expect(errors, 'uncaught errors in the page').toEqual([]);
 }

@@ -5,19 +5,7 @@ import { resolve } from 'node:path';
 import { runQuietly } from './run-quietly';
 import type { Target } from './target';
 
-const app = {
-  inputs: [
-    'app',
-    'app/.env',
-    'app/.env.local',
-    'domain/src',
-    'package-lock.json',
-    'scripts/build/app.ts',
-  ],
-  variant: Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-    .sort(),
-};
+const inputs = ['app', 'domain/src', 'package-lock.json', 'scripts/build/app.ts'];
 
 /** Exports aside and then swaps, so a running server keeps its files until the build has worked. */
 function expoExport(output: string, flags: string[]) {
@@ -38,7 +26,7 @@ function expoExport(output: string, flags: string[]) {
 }
 
 export const web: Target = {
-  ...app,
+  inputs,
   name: 'web',
   label: 'the app for the web',
   output: 'dist/web',
@@ -49,7 +37,7 @@ export const web: Target = {
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch.startsWith('arm'));
 
 export const phones: Target = {
-  ...app,
+  inputs,
   name: 'phones',
   label: 'the iOS and Android bundles',
   output: 'dist/phones',

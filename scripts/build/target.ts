@@ -17,8 +17,6 @@ export interface Target {
   label: string;
   /** Files and folders. Tests inside a folder do not count. */
   inputs: string[];
-  /** Whatever else ends up in the output, such as environment variables. */
-  variant?: unknown;
   output: string;
   build(): void | Promise<void>;
 }
@@ -39,8 +37,8 @@ function filesAt(path: string): string[] {
 }
 
 /** By content, since a checkout or a rebase changes the times of files that did not change. */
-function fingerprint({ inputs, variant }: Target) {
-  const hash = createHash('sha256').update(JSON.stringify(variant ?? null));
+function fingerprint({ inputs }: Target) {
+  const hash = createHash('sha256');
   for (const file of inputs.flatMap(filesAt)) {
     const content = readFileSync(file);
     hash.update(`\0${file}\0${content.length}\0`).update(content);
