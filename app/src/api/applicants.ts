@@ -1,0 +1,54 @@
+import { applicantsApi } from '@hjs/domain/api/applicants';
+import { applicationsApi } from '@hjs/domain/api/applications';
+import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
+import { applicant, type Applicant } from '@hjs/domain/schemas/applicant';
+import type { List } from '@hjs/domain/schemas/fields';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+import { paging } from './paging';
+
+export const APPLICANTS_KEY = 'applicants';
+
+/** One job's applicants, or all. Never stored on the phone, and never trusted for long. */
+export const useApplicants = (jobId?: string) =>
+  useInfiniteQuery({
+    queryKey: [APPLICANTS_KEY, jobId ?? 'latest'],
+    queryFn: ({ pageParam: page, signal }) =>
+      jobId === undefined
+        ? call(applicantsApi.latest, { query: { page }, signal })
+        : call(applicantsApi.ofJob, { params: { id: jobId }, query: { page }, signal }),
+    ...paging,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+export function useSetApplicantStatus() {
+  const queryClient = useQueryClient();
+  const lists = { queryKey: [APPLICANTS_KEY] };
+  return useMutation({
+    mutationFn: async ({ id, status }: { id: string; status: ApplicationStatus }) =>
+      applicant.parse(await call(applicationsApi.update, { params: { id }, body: { status } })),
+    onSuccess: async (saved) => {
+      await queryClient.cancelQueries(lists);
+      queryClient.setQueriesData<InfiniteData<List<Applicant>>>(
+        lists,
+        (data) =>
+          data && {
+            ...data,
+            pages: data.pages.map((page) => ({
+              ...page,
+              items: page.items.map((one) => (one.id === saved.id ? saved : one)),
+            })),
+          },
+      );
+    },
+    // The candidate may have withdrawn meanwhile.
+    onError: () => void queryClient.invalidateQueries(lists),
+  });
+}

@@ -1,0 +1,94 @@
+import { applicationsApi } from '@hjs/domain/api/applications';
+import {
+  application as applicationSchema,
+  type Application,
+  type ApplicationChanges,
+  type ApplicationList,
+  type ExternalInput,
+} from '@hjs/domain/schemas/application';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+
+/** Starts the key of every query about the candidate's applications and interviews. */
+export const TRACKER_KEY = 'applications';
+
+export const applicationsQuery = queryOptions({
+  queryKey: [TRACKER_KEY, 'list'],
+  queryFn: ({ signal }) => call(applicationsApi.list, { signal }),
+  meta: { persist: true },
+});
+
+export const applicationQuery = (id: string) =>
+  queryOptions({
+    queryKey: [TRACKER_KEY, 'detail', id],
+    queryFn: ({ signal }) => call(applicationsApi.get, { params: { id }, signal }),
+    // The recruiter writes the status too.
+    staleTime: 0,
+  });
+
+export const useApplications = () => useQuery(applicationsQuery);
+export const useApplication = (id: string) => useQuery(applicationQuery(id));
+
+export const refreshTracker = (queryClient: QueryClient) =>
+  void queryClient.invalidateQueries({ queryKey: [TRACKER_KEY] });
+
+/** Shows a change at once, then lets the server confirm it. */
+async function changeList(
+  queryClient: QueryClient,
+  change: (list: ApplicationList) => ApplicationList,
+) {
+  // An answer that is still on its way predates this change.
+  await queryClient.cancelQueries({ queryKey: [TRACKER_KEY] });
+  queryClient.setQueryData(applicationsQuery.queryKey, (list) => list && change(list));
+  refreshTracker(queryClient);
+}
+
+export async function cacheApplication(queryClient: QueryClient, saved: Application) {
+  const isOther = ({ id }: { id: string }) => id !== saved.id;
+  await changeList(queryClient, ({ items, deleted }) => ({
+    items: (items.every(isOther)
+      ? [saved, ...items]
+      : items.map((one) => (isOther(one) ? one : saved))
+    ).sort((a, b) => b.appliedAt.localeCompare(a.appliedAt)),
+    deleted: deleted.filter(isOther),
+  }));
+  queryClient.setQueryData(
+    applicationQuery(saved.id).queryKey,
+    (old) => old && { ...old, ...saved },
+  );
+}
+
+function useSaveApplication<Input>(mutationFn: (input: Input) => Promise<Application>) {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: (saved) => cacheApplication(queryClient, saved) });
+}
+
+export const useAddExternal = () =>
+  useSaveApplication((body: ExternalInput) => call(applicationsApi.addExternal, { body }));
+
+export const useUpdateApplication = (id: string) =>
+  useSaveApplication(async (body: ApplicationChanges) =>
+    applicationSchema.parse(await call(applicationsApi.update, { params: { id }, body })),
+  );
+
+export const useRestoreApplication = () =>
+  useSaveApplication((id: string) => call(applicationsApi.restore, { params: { id } }));
+
+export function useDeleteApplication({ id, jobId }: Application) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => call(applicationsApi.remove, { params: { id } }),
+    onSuccess: () =>
+      changeList(queryClient, ({ items, deleted }) => ({
+        items: items.filter((one) => one.id !== id),
+        deleted: jobId === null ? deleted : [{ id, jobId }, ...deleted],
+      })),
+  });
+}

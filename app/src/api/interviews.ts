@@ -1,0 +1,32 @@
+import { interviewsApi } from '@hjs/domain/api/interviews';
+import type { InterviewInput } from '@hjs/domain/schemas/interview';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { TRACKER_KEY } from './applications';
+import { call } from './client';
+
+export const useUpcomingInterviews = () =>
+  useQuery({
+    queryKey: [TRACKER_KEY, 'upcoming'],
+    queryFn: async ({ signal }) => (await call(interviewsApi.upcoming, { signal })).items,
+    meta: { persist: true },
+  });
+
+/** An interview can change the status too, so the form closes once the Tracker has caught up. */
+function useInterviewMutation<Input>(mutationFn: (input: Input) => Promise<unknown>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [TRACKER_KEY] }),
+  });
+}
+
+export const useSaveInterview = (applicationId: string, id: string | undefined) =>
+  useInterviewMutation((body: InterviewInput) =>
+    id === undefined
+      ? call(interviewsApi.create, { params: { id: applicationId }, body })
+      : call(interviewsApi.update, { params: { id }, body }),
+  );
+
+export const useDeleteInterview = () =>
+  useInterviewMutation((id: string) => call(interviewsApi.remove, { params: { id } }));

@@ -1,0 +1,31 @@
+import type { Job } from '@hjs/domain/schemas/job';
+import { useQuery } from '@tanstack/react-query';
+
+import { applicationsQuery } from '@/api/applications';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+
+import { openApplySheet } from '../store';
+
+/** Opens the Apply sheet. On an applied job that says "Already applied"; a closed job has none. */
+export function ApplyButton({ job, ...look }: { job: Job } & Pick<ButtonProps, 'size' | 'style'>) {
+  const { data: hasApplied = false } = useQuery({
+    ...applicationsQuery,
+    select: ({ items }) => items.some(({ jobId }) => jobId === job.id),
+    refetchOnMount: false,
+  });
+  if (job.status === 'closed') return null;
+  return (
+    <Button
+      {...look}
+      label="Apply"
+      aria-label={`Apply to ${job.title}`}
+      {...(hasApplied && {
+        label: 'Applied',
+        'aria-label': `Applied to ${job.title}`,
+        variant: 'secondary',
+        icon: 'checkmark',
+      })}
+      onPress={() => openApplySheet(job)}
+    />
+  );
+}
