@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { id, requiredText } from './fields';
-import type { Role } from './user';
 
 export const NOTIFICATION_KINDS = [
   'credential_expiry',
@@ -11,11 +10,6 @@ export const NOTIFICATION_KINDS = [
   'saved_search',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
-
-export const KINDS_BY_ROLE: Record<Role, readonly NotificationKind[]> = {
-  candidate: NOTIFICATION_KINDS,
-  recruiter: ['message', 'application'],
-};
 
 const kind = z.enum(NOTIFICATION_KINDS);
 

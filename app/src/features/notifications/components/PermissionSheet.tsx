@@ -1,0 +1,31 @@
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRole } from '@/store/session';
+
+import { KIND_ROWS } from '../kind-rows';
+import { closeExplanation, promptForNotifications, usePermissionStore } from '../permission';
+
+/** Our own explanation, before the system's prompt, which can be shown only once. */
+export function PermissionSheet() {
+  const open = usePermissionStore((now) => now.explaining);
+  const rows = KIND_ROWS[useRole() ?? 'candidate'].slice(0, 3);
+  return (
+    <Sheet
+      open={open}
+      onClose={closeExplanation}
+      title="Turn on notifications?"
+      subtitle="You choose which ones in your profile."
+      footer={
+        <>
+          <Button label="Turn on notifications" size="large" onPress={promptForNotifications} />
+          <Button label="Not now" variant="plain" onPress={closeExplanation} />
+        </>
+      }
+    >
+      {rows.map(({ kind, ...row }) => (
+        <Row key={kind} {...row} />
+      ))}
+    </Sheet>
+  );
+}

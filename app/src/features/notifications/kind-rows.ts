@@ -1,0 +1,29 @@
+import { NOTIFICATION_LABELS } from '@hjs/domain/format/notification';
+import type { NotificationKind } from '@hjs/domain/schemas/notification';
+import type { Role } from '@hjs/domain/schemas/user';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { RowContentProps } from '@/components/ui/Row';
+import type { Tone } from '@/theme/tokens';
+
+type KindRow = RowContentProps & { kind: NotificationKind };
+
+const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: string): KindRow => ({
+  ...{ kind, icon, tone, subtitle },
+  title: NOTIFICATION_LABELS[kind],
+});
+
+/** The kinds of notification that each role gets, most important first. */
+export const KIND_ROWS: Record<Role, KindRow[]> = {
+  candidate: [
+    row('credential_expiry', 'alarm', 'amber', '60, 30 and 7 days ahead, and on the day'),
+    row('message', 'chatbubbles', 'blue', 'When a recruiter replies'),
+    row('application', 'checkmark-done', 'green', 'When a recruiter changes your status'),
+    row('saved_search', 'search', 'blue', 'When a saved search has new jobs'),
+    row('brief', 'sparkles', 'blue', 'When your morning brief is ready'),
+  ],
+  recruiter: [
+    row('message', 'chatbubbles', 'blue', 'When a candidate replies'),
+    row('application', 'people', 'green', 'When someone applies to your job'),
+  ],
+};
