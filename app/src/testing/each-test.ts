@@ -9,6 +9,7 @@ import { usePendingPath } from '@/navigation/open-path';
 import { useSessionStore } from '@/store/session';
 
 import { fakeApi } from './fake-api';
+import { notificationCenter } from './fake-notifications';
 import { resetPhone } from './phone';
 
 // Timers are fake, so this is how far a `findBy` may move the clock, and costs no real time.
@@ -17,6 +18,7 @@ configure({ asyncUtilTimeout: 2500 });
 beforeEach(async () => {
   jest.clearAllTimers();
   resetPhone();
+  notificationCenter.reset();
   await AsyncStorage.clear();
   for (const store of [useSessionStore, usePendingPath, useQuestion]) {
     store.setState(store.getInitialState(), true);

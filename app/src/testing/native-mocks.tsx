@@ -42,3 +42,12 @@ jest.mock('expo-linking', () => {
     getLinkingURL: () => phone.launchUrl,
   };
 });
+
+jest.mock('expo-notifications', () => require('./fake-notifications').fakeExpoNotifications);
+jest.mock('expo-background-task', () => require('./fake-notifications').fakeBackgroundTasks);
+jest.mock('expo-task-manager', () => require('./fake-notifications').fakeBackgroundTasks);
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
