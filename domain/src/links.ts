@@ -1,0 +1,5 @@
+/** The URL scheme that opens the installed app. */
+export const APP_SCHEME = 'healthcarejobsearch';
+
+/** Also the `url` of a message's notification. */
+export const conversationPath = (id: string) => `/conversations/${id}`;

@@ -1,0 +1,47 @@
+import type { Message } from '@hjs/domain/schemas/conversation';
+
+export interface ConversationRow {
+  id: string;
+  candidateId: string;
+  recruiterId: string;
+  jobId: string | null;
+  lastSeq: number;
+  lastMessageAt: Date;
+}
+
+export interface MemberRow {
+  conversationId: string;
+  userId: string;
+  partnerId: string;
+  readSeq: number;
+  unreadCount: number;
+  /** Set while a push is held back because the conversation is open. */
+  pushDueAt: Date | null;
+  mailDueAt: Date | null;
+}
+
+export interface MessageRow extends Omit<Message, 'createdAt'> {
+  createdAt: Date;
+}
+
+export interface InviteRow {
+  id: string;
+  recruiterId: string;
+  jobId: string | null;
+  candidateId: string | null;
+  tokenHash: string;
+  emailHash: string;
+  createdAt: Date;
+  expiresAt: Date;
+  usedAt: Date | null;
+}
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    conversations: ConversationRow;
+    conversationMembers: MemberRow;
+    messages: MessageRow;
+    openConversations: { socketId: string; conversationId: string; userId: string; expiresAt: Date };
+    invites: InviteRow;
+  }
+}

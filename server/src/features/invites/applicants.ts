@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@hjs/domain/limits';
+import type { ApplicantChat, ApplicationChat } from '@hjs/domain/schemas/invite';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import type { UserRow } from '../../db/tables/accounts';
+import { ApiError, found } from '../../http/api-error';
+import type { Worker } from '../../scheduler/queue';
+import { receivedBy, recruiterMayChange } from '../applicants/policy';
+import { keyedHash } from '../auth/keyed-hash';
+import { findConversationId } from '../conversations/service';
+import { requireJob } from '../jobs/policy';
+import { mailUser } from '../notifications/mail';
+import { notify } from '../notifications/notify';
+import { findActiveUser } from '../notifications/recipient';
+import { hashAddress } from './policy';
+import { addInvite, inviting } from './service';
+import { describeSender, invitation, inviteMail, inviteUrl } from './wording';
+
+/** An applicant's token is needed again, for their email and their application, so it is derived. */
+const tokenOf = (ctx: Context, inviteId: string) => keyedHash(ctx, 'invite', inviteId);
+
+const waitingInvites = ({ clock }: Context, db: Db) =>
+  db('invites').whereNull('usedAt').where('expiresAt', '>', clock.now());
+
+export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
+  queue: 'invite-mail',
+  async run(ctx, { userId, inviteId }) {
+    const invite = await waitingInvites(ctx, ctx.db).where({ id: inviteId }).first();
+    const sender = invite && (await findActiveUser(ctx.db, invite.recruiterId));
+    if (!sender) return;
+    const job = await ctx.db('jobs').where('id', invite.jobId).first('title');
+    const url = inviteUrl(ctx.settings, await tokenOf(ctx, inviteId));
+    await mailUser(ctx, { userId, ...inviteMail(sender, job?.title, url) });
+  },
+};
+
+/** The recruiter gets neither the address nor the link. */
+export async function inviteApplicant(ctx: Context, recruiter: UserRow, applicationId: string): Promise<ApplicantChat> {
+  const [received] = await receivedBy(ctx.db, recruiter.id).where('applications.id', applicationId);
+  const application = found(received, 'application');
+  const { userId, jobId, jobTitle } = application;
+  const pair = { candidateId: userId, recruiterId: recruiter.id };
+  const conversationId = await findConversationId(ctx.db, pair);
+  if (conversationId) return { applicationId, conversationId };
+  if (!recruiterMayChange(application)) {
+    throw new ApiError(409, 'application_withdrawn', 'This applicant has withdrawn.');
+  }
+
+  const { email } = found(await findActiveUser(ctx.db, userId), 'application');
+  const id = randomUUID();
+  const [token, emailHash] = [await tokenOf(ctx, id), await hashAddress(ctx, email)];
+  await inviting(ctx, recruiter.id, async (trx) => {
+    if (await waitingInvites(ctx, trx).where(pair).first()) return;
+    await addInvite(ctx, trx, token, { id, ...pair, jobId, emailHash });
+    await ctx.queue.send(trx, inviteMailWorker, { userId, inviteId: id });
+    const notice = { title: 'Invitation to chat', body: invitation(recruiter, jobTitle) };
+    const url = `/applications/${applicationId}`;
+    await notify(ctx, trx, [{ userId, kind: 'message', key: `invite:${id}`, url, ...notice }]);
+  });
+  return { applicationId, conversationId: null };
+}
+
+export async function listApplicantChats(ctx: Context, recruiter: UserRow, jobId: string) {
+  await requireJob(ctx.db, recruiter, jobId);
+  const invited = waitingInvites(ctx, ctx.db)
+    .where({ recruiterId: recruiter.id })
+    .select('candidateId');
+  const items = await receivedBy(ctx.db, recruiter.id)
+    .where('applications.jobId', jobId)
+    .leftJoin('conversations', {
+      'conversations.candidateId': 'applications.userId',
+      'conversations.recruiterId': 'jobs.recruiterId',
+    })
+    .where((chat) => void chat.whereNotNull('conversations.id').orWhereIn('users.id', invited))
+    .orderBy('applications.createdAt', 'desc')
+    .limit(LIMITS.applicantChats)
+    .clearSelect()
+    .select<ApplicantChat[]>('applications.id as applicationId', 'conversations.id as conversationId');
+  return { items };
+}
+
+export async function readApplicationChat(ctx: Context, candidateId: string, applicationId: string): Promise<ApplicationChat> {
+  const application = await ctx
+    .db('applications')
+    .leftJoin('jobs', 'jobs.id', 'jobId')
+    .where({ 'applications.id': applicationId, userId: candidateId })
+    .first<{ recruiterId: string | null } | undefined>('recruiterId');
+  const { recruiterId } = found(application, 'application');
+  const sender = recruiterId && (await findActiveUser(ctx.db, recruiterId));
+  if (!sender) return { invite: null, conversationId: null };
+
+  const pair = { candidateId, recruiterId };
+  const conversationId = await findConversationId(ctx.db, pair);
+  const waiting = !conversationId && (await waitingInvites(ctx, ctx.db).where(pair).first());
+  if (!waiting) return { invite: null, conversationId };
+  const invite = { token: await tokenOf(ctx, waiting.id), from: describeSender(sender) };
+  return { invite, conversationId };
+}
