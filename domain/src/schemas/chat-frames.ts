@@ -5,7 +5,13 @@ import { id } from './fields';
 export const CHAT_PATH = '/chat';
 
 /** Why the server closes a socket. */
-export const CLOSE_CODES = { restarting: 1001, serverFault: 1011, unauthenticated: 4401, tooManySockets: 4409, rateLimited: 4429 };
+export const CLOSE_CODES = {
+  restarting: 1001,
+  serverFault: 1011,
+  unauthenticated: 4401,
+  tooManySockets: 4409,
+  rateLimited: 4429,
+};
 
 const frame = <const Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ type: z.literal(type), ...shape });

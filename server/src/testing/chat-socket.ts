@@ -68,7 +68,9 @@ export async function connectChat(serverUrl: string, { token }: { token: string 
 /** Starts their conversation as users do, by an invite, and returns its id. */
 export async function introduce(recruiter: TestUser, candidate: TestUser, jobId?: string) {
   const invite = { email: candidate.email, jobId, sendEmail: false };
-  const { token } = (await recruiter.post('/invites', invite).expect(201)).body as { token: string };
+  const { token } = (await recruiter.post('/invites', invite).expect(201)).body as {
+    token: string;
+  };
   const accepted = await candidate.post(`/invites/${token}/accept`).expect(200);
   return (accepted.body as { conversationId: string }).conversationId;
 }

@@ -41,7 +41,12 @@ declare module 'knex/types/tables' {
     conversations: ConversationRow;
     conversationMembers: MemberRow;
     messages: MessageRow;
-    openConversations: { socketId: string; conversationId: string; userId: string; expiresAt: Date };
+    openConversations: {
+      socketId: string;
+      conversationId: string;
+      userId: string;
+      expiresAt: Date;
+    };
     invites: InviteRow;
   }
 }

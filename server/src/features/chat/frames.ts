@@ -7,7 +7,11 @@ import { markRead, sendMessage } from '../conversations/service';
 import type { Peer } from './peer';
 
 /** Does what a signed-in socket asks, and gives the answer if there is one. */
-export async function actOn(ctx: Context, peer: Peer, frame: ClientFrame): Promise<ServerFrame | null> {
+export async function actOn(
+  ctx: Context,
+  peer: Peer,
+  frame: ClientFrame,
+): Promise<ServerFrame | null> {
   if (frame.type === 'ping') return { type: 'pong' };
   if (ctx.disk.isLow()) throw diskFull();
   switch (frame.type) {

@@ -6,9 +6,13 @@ import { unreadReminders } from './unread-reminders';
 
 export const conversations: Feature = {
   routes: [
-    route(conversationsApi.list, ({ ctx, user, query }) => listConversations(ctx.db, user.id, query)),
+    route(conversationsApi.list, ({ ctx, user, query }) =>
+      listConversations(ctx.db, user.id, query),
+    ),
     route(conversationsApi.unread, ({ ctx, user }) => countUnread(ctx.db, user.id)),
-    route(conversationsApi.get, ({ ctx, user, params }) => readConversation(ctx.db, user.id, params.id)),
+    route(conversationsApi.get, ({ ctx, user, params }) =>
+      readConversation(ctx.db, user.id, params.id),
+    ),
     route(conversationsApi.messages, ({ ctx, user, params, query }) =>
       listMessages(ctx.db, user.id, params.id, query),
     ),

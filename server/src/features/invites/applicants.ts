@@ -36,7 +36,11 @@ export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
 };
 
 /** The recruiter gets neither the address nor the link. */
-export async function inviteApplicant(ctx: Context, recruiter: UserRow, applicationId: string): Promise<ApplicantChat> {
+export async function inviteApplicant(
+  ctx: Context,
+  recruiter: UserRow,
+  applicationId: string,
+): Promise<ApplicantChat> {
   const [received] = await receivedBy(ctx.db, recruiter.id).where('applications.id', applicationId);
   const application = found(received, 'application');
   const { userId, jobId, jobTitle } = application;
@@ -76,11 +80,18 @@ export async function listApplicantChats(ctx: Context, recruiter: UserRow, jobId
     .orderBy('applications.createdAt', 'desc')
     .limit(LIMITS.applicantChats)
     .clearSelect()
-    .select<ApplicantChat[]>('applications.id as applicationId', 'conversations.id as conversationId');
+    .select<ApplicantChat[]>(
+      'applications.id as applicationId',
+      'conversations.id as conversationId',
+    );
   return { items };
 }
 
-export async function readApplicationChat(ctx: Context, candidateId: string, applicationId: string): Promise<ApplicationChat> {
+export async function readApplicationChat(
+  ctx: Context,
+  candidateId: string,
+  applicationId: string,
+): Promise<ApplicationChat> {
   const application = await ctx
     .db('applications')
     .leftJoin('jobs', 'jobs.id', 'jobId')

@@ -21,7 +21,11 @@ const daysFromNow = ({ clock }: Context, days: number) =>
   new Date(clock.now().getTime() + days * DAY_MS);
 
 /** A recruiter's invites are made one at a time, so that the daily cap holds. */
-export const inviting = <Result>(ctx: Context, recruiterId: string, work: (trx: Db) => Promise<Result>) =>
+export const inviting = <Result>(
+  ctx: Context,
+  recruiterId: string,
+  work: (trx: Db) => Promise<Result>,
+) =>
   ctx.db.transaction(async (trx) => {
     await takeTurn(trx, `invites:${recruiterId}`);
     return work(trx);
@@ -54,7 +58,11 @@ async function tryMail(ctx: Context, mail: Mail) {
   }
 }
 
-export async function createInvite(ctx: Context, recruiter: UserRow, input: InviteInput): Promise<CreatedInvite> {
+export async function createInvite(
+  ctx: Context,
+  recruiter: UserRow,
+  input: InviteInput,
+): Promise<CreatedInvite> {
   const job = input.jobId ? await requireJob(ctx.db, recruiter, input.jobId) : undefined;
   const token = randomToken(128);
   const invite = {
