@@ -57,6 +57,22 @@ export const LIMITS = {
   inboxPageSize: 50,
   localReminders: 60,
 
+  // Invites and chat
+  inviteDays: 14,
+  invitesPerDay: 500,
+  applicantChats: 1000,
+  messageLength: 4000,
+  clientIdLength: 100,
+  messagesPageSize: 100,
+  unsentMessages: 100,
+  unreadMailMinutes: 10,
+  conversationOpenSeconds: 40,
+  chatSignInSeconds: 10,
+  chatSocketsPerUser: 20,
+  chatFramesPerMinute: 1200,
+  chatFrameBytes: 64 * 1024,
+  chatUnsentBytes: MEBIBYTE,
+
   // Job import
   importBytes: 100 * MEBIBYTE,
   importRows: 1_100_000,

@@ -26,8 +26,28 @@ const environment = z
     SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
     MAIL_FROM: z.string().optional(),
     PUSH_SENDER: z.string().optional(),
+    IOS_APP_ID: z
+      .string()
+      .regex(
+        /^[A-Z0-9]{10}\.[\w.-]+$/,
+        'must be a team id and a bundle id, like ABCDE12345.org.example.jobs',
+      )
+      .optional(),
+    ANDROID_PACKAGE: z.string().optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+      .refine(
+        (list) => list.every((one) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(one)),
+        'must be fingerprints like 14:6D:…:E5, separated by commas',
+      )
+      .optional(),
     TRUST_PROXY: wholeNumber(10).optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
+  })
+  .refine((env) => !env.ANDROID_PACKAGE === !env.ANDROID_CERT_SHA256, {
+    path: ['ANDROID_PACKAGE'],
+    error: 'and ANDROID_CERT_SHA256 must be set together',
   })
   .superRefine((env, context) => {
     if (env.NODE_ENV !== 'production') return;
@@ -62,6 +82,12 @@ export function readSettings(variables: Record<string, string | undefined>) {
     mailFrom: env.MAIL_FROM ?? `Healthcare Job Search <no-reply@${publicUrl.hostname}>`,
     /** The path of a module that exports `send(token, payload)`. */
     pushSender: env.PUSH_SENDER === undefined ? undefined : resolve(env.PUSH_SENDER),
+    /** The phone apps that may open this server's invite links. */
+    iosAppId: env.IOS_APP_ID,
+    androidApp: env.ANDROID_CERT_SHA256 && {
+      packageName: env.ANDROID_PACKAGE,
+      fingerprints: env.ANDROID_CERT_SHA256,
+    },
     trustProxy: env.TRUST_PROXY ?? 0,
     logLevel: env.LOG_LEVEL,
     /** Set by the demo, never by the environment. */

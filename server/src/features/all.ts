@@ -2,13 +2,16 @@ import { account } from './account/feature';
 import { applicants } from './applicants/feature';
 import { applications } from './applications/feature';
 import { auth } from './auth/feature';
+import { chat } from './chat/feature';
 import { cities } from './cities/feature';
+import { conversations } from './conversations/feature';
 import { credentials } from './credentials/feature';
 import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
 import { files } from './files/feature';
 import { interviews } from './interviews/feature';
+import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
@@ -35,6 +38,9 @@ const features: Feature[] = [
   applicants,
   savedJobs,
   feed,
+  invites,
+  conversations,
+  chat,
 ];
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);

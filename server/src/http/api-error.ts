@@ -25,6 +25,15 @@ export function found<Row>(row: Row | null | undefined, thing: string): Row {
 export const invalidField = (field: string, message: string) =>
   new ApiError(400, 'invalid_request', `${field}: ${message}`, { fields: { [field]: message } });
 
+export const unauthenticated = () => new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+
+export const diskFull = () =>
+  new ApiError(
+    507,
+    'disk_full',
+    'The server is out of disk space, so nothing was saved. Try again later.',
+  );
+
 export const tooManyRequests = (message: string) => new ApiError(429, 'rate_limited', message);
 
 const MOST_FAULTS_LISTED = 20;

@@ -3,7 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { id } from '@hjs/domain/schemas/fields';
 import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../context';
-import { ApiError, notFound, parseInput } from './api-error';
+import { ApiError, diskFull, notFound, parseInput } from './api-error';
 import { authenticate, requireRole, sessionOf } from './authenticate';
 import { anonymousLimit, signInLimit, userLimit } from './rate-limits';
 import type { Route } from './route';
@@ -32,10 +32,7 @@ const requireJson: RequestHandler = (req, _res, next) => {
 const requireDiskSpace =
   (ctx: Context): RequestHandler =>
   (_req, _res, next) => {
-    if (ctx.disk.isLow()) {
-      const message = 'The server is out of disk space, so nothing was saved. Try again later.';
-      throw new ApiError(507, 'disk_full', message);
-    }
+    if (ctx.disk.isLow()) throw diskFull();
     next();
   };
 
@@ -44,7 +41,7 @@ const respond =
   async (req, res) => {
     const { query, body, answer, status = 200, transfer } = route.endpoint;
     res.setHeader('Cache-Control', 'no-store');
-    const outcome: unknown = await route.handle({
+    const outcome = await route.handle({
       ctx,
       req,
       res,

@@ -2,7 +2,7 @@ import type { Role } from '@hjs/domain/schemas/user';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
 import { resumeSession, type Session } from '../features/auth/sessions';
-import { ApiError } from './api-error';
+import { ApiError, unauthenticated } from './api-error';
 
 const sessions = new WeakMap<Request, Session>();
 
@@ -15,7 +15,7 @@ export const authenticate =
     const session = token === undefined ? null : await resumeSession(ctx, token);
     if (!session) {
       res.setHeader('WWW-Authenticate', 'Bearer');
-      throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+      throw unauthenticated();
     }
     sessions.set(req, session);
     next();

@@ -8,6 +8,7 @@ import { reminders } from './007-reminders';
 import { applications } from './008-applications';
 import { briefs } from './009-briefs';
 import { shareLinks } from './011-share-links';
+import { chat } from './012-chat';
 import { experiences } from './013-experiences';
 
 /** In order. A released migration is never edited; a change is a new one. */
@@ -22,5 +23,6 @@ export const migrations = [
   applications,
   briefs,
   shareLinks,
+  chat,
   experiences,
 ];
