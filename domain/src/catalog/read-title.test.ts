@@ -81,6 +81,7 @@ describe('the shift in a title', () => {
     ['RN Days or Nights', null],
     ['LPN 1st/2nd shift', null],
     ['RN 3rd Floor', null],
+    ['RN, flexible, night differential', null],
     ['Day Surgery RN', null],
     ['RN, 3 days a week', null],
     ['RN, every other weekend', null],

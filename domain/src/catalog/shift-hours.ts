@@ -28,6 +28,6 @@ function startHour(word: string): number | undefined {
 export function shiftFromHours(word: string): Shift | null {
   const start = startHour(word);
   if (start === undefined) return null;
-  if (start >= 4 && start < 11) return 'day';
+  if (start >= 3 && start < 11) return 'day';
   return start >= 11 && start < 17 ? 'evening' : 'night';
 }

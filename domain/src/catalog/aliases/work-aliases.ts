@@ -10,7 +10,7 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
       mids, mid day, afternoon, afternoons`,
     rotating: `rotating, rotate, rotation, variable, varied, various shifts, d n, days nights, day night,
       days and nights, day and night, day night rotation`,
-    weekend: 'weekend, weekends, baylor',
+    weekend: 'weekend, weekends, wknd, wknds, baylor',
   },
   hints: { day: '1st, first', evening: '2nd, second, mid', night: '3rd, third' },
   falseFriends: `day surgery, same day, day care, adult day, day program, day treatment, day camp,
@@ -18,7 +18,7 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
     day work week, day workweek, daily pay, day pay, swing bed, baylor scott, baylor university,
     baylor college, baylor st, other weekend, rotating weekend, rotating weekends,
     weekend rotation, rotating call, call rotation, rotating sat, rotating saturdays,
-    variable hours`,
+    variable hours, night differential, weekend differential, evening differential`,
 };
 
 export const JOB_TYPE_ALIASES: AliasTable<JobType> = {

@@ -60,12 +60,21 @@ it.each([
   ['has no place', 'title,city\nRN,Reno\n', 'no place'],
   ['repeats a column', 'title,location,Title\nRN,"Reno, NV",LPN\n', 'two "title" columns'],
   ['has day-first dates', 'title,zip,posted\nRN,89501,3/12/2025\nLPN,89501,24/12/2025\n', 'line 3'],
+  ['has an endless row', `${MANY}${','.repeat(2 * LIMITS.importRowBytes)}`, 'over 1 MB'],
   ['ends inside quotes', `${MANY}z,"RN`, 'quotation mark'],
   ['has a quote that swallows a row', `${MANY}y,"RN,A,Reno NV\nz,RN,A,"Reno, NV"\n`, 'line 1502'],
 ])('refuses a file that %s, and saves nothing', async (_, content, cause) => {
   const { load, jobs } = await createImporter(server);
   await expect(load(content)).rejects.toThrow(cause);
   expect(await jobs()).toEqual([]);
+});
+
+it('counts empty lines and line breaks in cells when it names a line', async () => {
+  const { load } = await createImporter(server);
+  const { skipped } = await load(
+    '\r\ntitle,zip\r\n\r\n"RN\r\n\r\nICU",89501\r\n\r\nCook,89501\r\n',
+  );
+  expect(skipped).toMatchObject([{ line: 8 }]);
 });
 
 it('refuses a file that is missing or over the limit', async () => {
