@@ -7,6 +7,8 @@ const project = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@hjs/domain/(.*)$': '<rootDir>/../domain/src/$1',
+    // The source, as Metro takes it: worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@shopify|standard-navigation))',

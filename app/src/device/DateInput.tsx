@@ -30,7 +30,10 @@ export function DateInput({ label, mode, value, onChange, invalid, min, max }: D
     const today = format(new Date(), DATE_PATTERNS[mode]);
     const nearest = min && today < min ? min : max && today > max ? max : today;
     const start = parseISO(value ?? nearest);
-    if (Platform.OS !== 'android') return setDraft(start);
+    if (Platform.OS !== 'android') {
+      setDraft(start);
+      return;
+    }
     // Android has no dialog for both, so the time follows the date.
     const askTime = (day: Date) =>
       DateTimePickerAndroid.open({

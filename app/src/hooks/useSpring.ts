@@ -13,7 +13,10 @@ export function useSpring(target: number): Animated.Value {
   useEffect(() => {
     // A list mounts many controls at once, and none of them has anywhere to go yet.
     if (!moved) return;
-    if (still) return value.setValue(target);
+    if (still) {
+      value.setValue(target);
+      return;
+    }
     const spring = Animated.spring(value, {
       toValue: target,
       speed: 30,

@@ -41,7 +41,15 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
 
 const useNoBadge = () => 0;
 
-function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress(): void }) {
+function TabButton({
+  tab,
+  selected,
+  onPress,
+}: {
+  tab: Tab;
+  selected: boolean;
+  onPress: () => void;
+}) {
   const { name, useBadge = useNoBadge } = tab;
   const count = useBadge();
   const scale = useSpring(selected ? 1.15 : 1);

@@ -1,5 +1,5 @@
 import { accountApi, type Me } from '@hjs/domain/api/account';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import { Text } from '@/components/ui/Text';
@@ -27,6 +27,12 @@ const Home = () => <Text>Home</Text>;
 /** Lets pending promises, and timers up to `ms` away, run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Presses a control by its role and name, and lets the press take effect. */
+export async function tap(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
 /** Answers the account's own calls as `me`. */
 export function serveAccount(me: Me) {
   fakeApi.on(accountApi.me, me);
@@ -34,13 +40,19 @@ export function serveAccount(me: Me) {
 }
 
 /** Launches the real app, with its providers and navigator, over `fakeApi`. */
-export async function renderApp({ features = [], home = Home, me = candidate, path }: Launch = {}) {
+export async function renderApp({
+  features = [],
+  home: First = Home,
+  me = candidate,
+  path,
+}: Launch = {}) {
   if (me) {
     serveAccount(me);
     await startSession({ token: `token-${me.user.id}`, user: me.user });
   }
   if (path) openPath(path);
-  const firstTabs = { tabs: { Feed: { component: home }, Jobs: { component: home } } };
+  const FirstTab = () => <First />;
+  const firstTabs = { tabs: { Feed: { component: FirstTab }, Jobs: { component: FirstTab } } };
   render(<AppRoot features={[...features, firstTabs]} />);
   // The stored session, the stored queries, the account, and the first screen's own queries.
   for (let stage = 0; stage < 4; stage++) await settle();

@@ -15,23 +15,22 @@ export type Bound<Values extends FieldValues, Output, Props> = {
   name: FieldPath<Values>;
 } & Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'error'>;
 
-/** The value, change handler and error of one form field, named as the kit's fields take them. */
-export function useBinding<Values extends FieldValues, Output>(
+/** The schema, not the compiler, ties a field's name to the kind of control that edits it. */
+interface Binding<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value | null) => void;
+  error: string | undefined;
+}
+
+function useBinding<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
 ) {
   const { field, fieldState } = useController({ control, name });
-  const { onChange, onBlur, ref } = field;
-  // The schema, not the compiler, ties a field's name to the kind of control that edits it.
-  const value = field.value as never;
-  return [
-    { value, onChange, error: fieldState.error?.message },
-    { onBlur, ref },
-  ] as const;
+  const { value, onChange, onBlur, ref } = field;
+  const binding: Binding<unknown> = { value, onChange, error: fieldState.error?.message };
+  return { binding, focus: { onBlur, ref } };
 }
-
-const textOf = (value: string | number | null | undefined) => String(value ?? '');
-const listOf = (value: (string | number)[] | null | undefined) => value ?? [];
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -39,12 +38,13 @@ export function FormTextField<Values extends FieldValues, Output>({
   nullable,
   ...props
 }: Bound<Values, Output, TextFieldProps> & { /** Empty text is `null`. */ nullable?: boolean }) {
-  const [{ value, onChange, error }, focus] = useBinding(control, name);
+  const { binding, focus } = useBinding(control, name);
+  const { value, onChange, error } = binding as Binding<string>;
   return (
     <TextField
       {...props}
       {...focus}
-      value={textOf(value)}
+      value={value ?? ''}
       error={error}
       onChangeText={(text) => onChange(nullable && text === '' ? null : text)}
     />
@@ -63,7 +63,8 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<Values, Output, TextFieldProps>) {
-  const [{ value, onChange, error }, focus] = useBinding(control, name);
+  const { binding, focus } = useBinding(control, name);
+  const { value, onChange, error } = binding as Binding<number>;
   // "12." and "12.50" stay as typed for as long as they mean the form's value.
   const [typed, setTyped] = useState('');
   return (
@@ -71,7 +72,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
       inputMode="decimal"
       {...props}
       {...focus}
-      value={Object.is(readNumber(typed), value) ? typed : textOf(value)}
+      value={Object.is(readNumber(typed), value) ? typed : String(value ?? '')}
       error={error}
       onChangeText={(text) => {
         setTyped(text);
@@ -89,10 +90,10 @@ interface ChoiceProps extends FieldProps {
 
 function useChoice<Values extends FieldValues, Output>(props: Bound<Values, Output, ChoiceProps>) {
   const { control, name, multiple, ...rest } = props;
-  const [{ value, onChange, error }] = useBinding(control, name);
+  const { value, onChange, error } = useBinding(control, name).binding;
   const selection: Selection<string | number> = multiple
-    ? { multiple, value: listOf(value), onChange }
-    : { value, onChange };
+    ? { multiple, value: (value ?? []) as (string | number)[], onChange }
+    : { value: value as string | number | null, onChange };
   return { ...rest, ...selection, error };
 }
 
@@ -111,20 +112,20 @@ export function FormPickerField<Values extends FieldValues, Output>(
 export function FormDateField<Values extends FieldValues, Output>(
   props: Bound<Values, Output, DateFieldProps>,
 ) {
-  const [binding] = useBinding(props.control, props.name);
-  return <DateField {...props} {...binding} />;
+  const { binding } = useBinding(props.control, props.name);
+  return <DateField {...props} {...(binding as Binding<string>)} />;
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>(
   props: Bound<Values, Output, Omit<DateFieldProps, 'min' | 'max'>>,
 ) {
-  const [binding] = useBinding(props.control, props.name);
-  return <DateTimeField {...props} {...binding} />;
+  const { binding } = useBinding(props.control, props.name);
+  return <DateTimeField {...props} {...(binding as Binding<string>)} />;
 }
 
 export function FormToggleRow<Values extends FieldValues, Output>(
   props: Bound<Values, Output, ToggleRowProps>,
 ) {
-  const [{ value, onChange }] = useBinding(props.control, props.name);
+  const { value, onChange } = useBinding(props.control, props.name).binding;
   return <ToggleRow {...props} value={Boolean(value)} onChange={onChange} />;
 }

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,7 @@ interface ScreenProps {
 
 export function Screen({ header, footer, fab, scroll = true, plain, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const edge = (footer ? 0 : homeBar) + space.lg;
   const clearance = edge + (fab ? sizes.fab + space.md : 0);

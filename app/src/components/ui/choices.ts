@@ -18,7 +18,10 @@ export function isChosen<T>(selection: Selection<T>, value: T): boolean {
 
 /** Picks `value`, or drops it when it is one of several already picked. */
 export function choose<T>(selection: Selection<T>, value: T): void {
-  if (!selection.multiple) return selection.onChange(value);
+  if (!selection.multiple) {
+    selection.onChange(value);
+    return;
+  }
   const others = selection.value.filter((chosen) => chosen !== value);
   selection.onChange(isChosen(selection, value) ? others : [...others, value]);
 }

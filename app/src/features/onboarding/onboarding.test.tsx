@@ -4,16 +4,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { candidate } from '@/testing/accounts';
 import { fakeApi } from '@/testing/fake-api';
-import { renderApp, serveAccount, settle } from '@/testing/render';
+import { renderApp, serveAccount, tap } from '@/testing/render';
 
 import { onboarding } from './feature';
 
 const newcomer = { ...candidate, profile: null };
-
-async function tap(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
 
 async function chooseRole(name) {
   await tap('button', /^Role/);
