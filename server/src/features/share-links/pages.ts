@@ -29,7 +29,10 @@ export const sharePages = (ctx: Context) =>
   Router()
     .get('/s/:token', async (req, res) => {
       const shared = await findShared(ctx, req.params.token);
-      if (!shared) return sendPage(res.status(404), INACTIVE_PAGE);
+      if (!shared) {
+ sendPage(res.status(404), INACTIVE_PAGE);
+ return;
+ }
       if (req.method === 'GET' && !ctx.disk.isLow()) {
         await ctx.db('shareLinks').where({ id: shared.link.id }).increment('viewCount');
       }

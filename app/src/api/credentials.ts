@@ -1,0 +1,79 @@
+import { credentialsApi } from '@hjs/domain/api/credentials';
+import { maskNumber } from '@hjs/domain/format/credential';
+import type {
+  Credential,
+  CredentialChanges,
+  CredentialInput,
+} from '@hjs/domain/schemas/credential';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+
+/**
+ * A credential as the phone keeps it. It has no `number`, so that none can reach the disk and no
+ * form can save a masked one, and no `status`, which would go stale.
+ */
+export type ListedCredential = Omit<Credential, 'number' | 'status'> & { maskedNumber: string };
+
+const toListed = ({ number, status, ...rest }: Credential): ListedCredential => ({
+  ...rest,
+  maskedNumber: maskNumber(number),
+});
+
+export const credentialsQuery = queryOptions({
+  queryKey: ['credentials'],
+  queryFn: async ({ signal }) => (await call(credentialsApi.list, { signal })).items.map(toListed),
+  meta: { persist: true },
+});
+
+const credentialQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['credential', id],
+    queryFn: ({ signal }) => call(credentialsApi.get, { params: { id }, signal }),
+    staleTime: 0,
+  });
+
+/** One credential with its full number, which is held in memory only. */
+export const useFullCredential = (id: string) => useQuery(credentialQuery(id));
+
+async function showChange(queryClient: QueryClient, id: string, saved?: Credential) {
+  // An answer that is still on its way predates this change.
+  await queryClient.cancelQueries(credentialsQuery);
+  await queryClient.cancelQueries(credentialQuery(id));
+  if (saved) queryClient.setQueryData(credentialQuery(id).queryKey, saved);
+  queryClient.setQueryData(credentialsQuery.queryKey, (list) =>
+    list?.filter((one) => one.id !== id).concat(saved ? toListed(saved) : []),
+  );
+  // Applications, their previews and reminders all follow the wallet.
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== id });
+}
+
+export function useAddCredential() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: CredentialInput) => call(credentialsApi.create, { body }),
+    onSuccess: (saved) => showChange(queryClient, saved.id, saved),
+  });
+}
+
+export function useUpdateCredential(id: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: CredentialChanges) => call(credentialsApi.update, { params: { id }, body }),
+    onSuccess: (saved) => showChange(queryClient, id, saved),
+  });
+}
+
+export function useDeleteCredential(id: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => call(credentialsApi.remove, { params: { id } }),
+    onSuccess: () => showChange(queryClient, id),
+  });
+}

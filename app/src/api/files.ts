@@ -1,0 +1,14 @@
+import { filesApi } from '@hjs/domain/api/files';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { call } from './client';
+
+export const fileDetailsQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['files', id],
+    queryFn: ({ signal }) => call(filesApi.describe, { params: { id }, signal }),
+    // A stored file never changes.
+    staleTime: Infinity,
+  });
+
+export const useFileDetails = (id: string) => useQuery(fileDetailsQuery(id));

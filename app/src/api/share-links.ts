@@ -1,0 +1,36 @@
+import { shareLinksApi } from '@hjs/domain/api/share-links';
+import type { ShareLink, ShareLinkInput } from '@hjs/domain/schemas/share-link';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { call } from './client';
+
+// Not kept on the phone: whoever has a link can read the full numbers.
+const shareLinksQuery = queryOptions({
+  queryKey: ['share-links'],
+  queryFn: async ({ signal }) => (await call(shareLinksApi.list, { signal })).items,
+  staleTime: 0,
+});
+
+export const useShareLinks = () => useQuery(shareLinksQuery);
+
+function useLinkMutation<Input>(mutationFn: (input: Input) => Promise<ShareLink>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async (link) => {
+      await queryClient.cancelQueries(shareLinksQuery);
+      queryClient.setQueryData(shareLinksQuery.queryKey, (links) =>
+        links?.some(({ id }) => id === link.id)
+          ? links.map((one) => (one.id === link.id ? link : one))
+          : links && [link, ...links],
+      );
+      void queryClient.invalidateQueries(shareLinksQuery);
+    },
+  });
+}
+
+export const useCreateShareLink = () =>
+  useLinkMutation((body: ShareLinkInput) => call(shareLinksApi.create, { body }));
+
+export const useRevokeShareLink = () =>
+  useLinkMutation((id: string) => call(shareLinksApi.revoke, { params: { id } }));

@@ -1,0 +1,52 @@
+import { stateName } from '@hjs/domain/catalog/states';
+import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
+import { formatDate } from '@hjs/domain/format/dates';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/theme/tokens';
+
+import type { WalletCredential } from '../hooks/useCredentials';
+import { expiryLine } from '../wording';
+import { CredentialHeading } from './CredentialHeading';
+
+interface CredentialFactsProps {
+  credential: WalletCredential;
+  /** Missing until it has loaded, and offline. */
+  fullNumber: string | undefined;
+}
+
+export function CredentialFacts({ credential, fullNumber }: CredentialFactsProps) {
+  const { kind, issuer, state, issuedOn, expiresOn, maskedNumber } = credential;
+  const facts = Object.entries({
+    Type: CREDENTIAL_KIND_LABELS[kind],
+    Number: fullNumber ?? maskedNumber,
+    Issuer: issuer,
+    State: state && stateName(state),
+    'Issue date': issuedOn && formatDate(issuedOn),
+    'Expiry date': formatDate(expiresOn),
+  }).filter(([, value]) => value);
+  return (
+    <Card>
+      <CredentialHeading credential={credential} detail={expiryLine(credential)} />
+      <View style={styles.facts}>
+        {facts.map(([label, value]) => (
+          <View key={label} style={styles.fact}>
+            <Text variant="caption" color={colors.caption}>
+              {label}
+            </Text>
+            <Text variant="strong" selectable>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginTop: space.sm },
+  fact: { minWidth: '50%', maxWidth: '100%', paddingRight: space.md },
+});

@@ -1,0 +1,51 @@
+import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
+import { CREDENTIAL_KINDS } from '@hjs/domain/schemas/credential';
+
+import { STATE_OPTIONS } from '@/components/form/catalog-options';
+import { FormChipGroup, FormDateField, FormTextField, useBinding } from '@/components/form/fields';
+import { PickerField } from '@/components/ui/PickerField';
+
+import type { CredentialForm } from '../hooks/useCredentialForm';
+import { ExpiryField } from './ExpiryField';
+import { NameField } from './NameField';
+import { ScanField } from './ScanField';
+
+const KINDS = CREDENTIAL_KINDS.map((value) => ({ value, label: CREDENTIAL_KIND_LABELS[value] }));
+const NO_STATE = { value: 'none', label: 'No state' };
+
+function StateField({ form }: { form: CredentialForm }) {
+  const [{ value, onChange, error }] = useBinding(form.control, 'state');
+  return (
+    <PickerField
+      label="State (optional)"
+      options={value ? [NO_STATE, ...STATE_OPTIONS] : STATE_OPTIONS}
+      value={value}
+      error={error}
+      onChange={(state) => onChange(state === NO_STATE.value ? null : state)}
+    />
+  );
+}
+
+export function CredentialFields({ form }: { form: CredentialForm }) {
+  const { control } = form;
+  return (
+    <>
+      <NameField form={form} />
+      <FormChipGroup control={control} name="kind" label="Type" options={KINDS} />
+      <ExpiryField form={form} />
+      <StateField form={form} />
+      <FormTextField
+        control={control}
+        name="number"
+        label="Number (optional)"
+        hint="Your list shows only the last four characters."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <FormTextField control={control} name="issuer" label="Issuer (optional)" />
+      <FormDateField control={control} name="issuedOn" label="Issue date (optional)" clearable />
+      <ScanField form={form} label="Photo or PDF (optional)" />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { credentialTitle } from '@hjs/domain/format/credential';
+import { useState } from 'react';
+
+import { useDeleteCredential, useFullCredential } from '@/api/credentials';
+import { confirm } from '@/components/feedback/confirm';
+import { QueryView } from '@/components/feedback/QueryView';
+import { CardSkeletons } from '@/components/feedback/Skeleton';
+import { toast } from '@/components/feedback/toast';
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { FileRow } from '@/features/files/components/FileRow';
+import { ShareCredentialsSheet } from '@/features/share-links/components/ShareCredentialsSheet';
+import { offerLink } from '@/features/share-links/offer-link';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { CredentialFacts } from '../components/CredentialFacts';
+import { CredentialGone } from '../components/CredentialGone';
+import { ReminderDates } from '../components/ReminderDates';
+import { useCredentials } from '../hooks/useCredentials';
+
+export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'>) {
+  const { id } = route.params;
+  const wallet = useCredentials();
+  const credential = wallet.data?.find((one) => one.id === id);
+  const fullNumber = useFullCredential(id).data?.number;
+  const removal = useDeleteCredential(id);
+  const [sharing, setSharing] = useState(false);
+
+  async function remove(title: string) {
+    const agreed = await confirm({
+      title: `Delete ${title}?`,
+      message: 'Its reminders stop, and it disappears from your applications and share links.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await removal.mutateAsync();
+    toast.success(`${title} deleted`);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  if (!credential) {
+    // The stored list can be older than a credential that was added on another phone.
+    const missing = wallet.isFetching ? <CardSkeletons count={1} /> : <CredentialGone />;
+    return (
+      <Screen header={<DetailHeader title="Credential" />}>
+        <QueryView query={wallet.error ? { ...wallet, data: undefined } : wallet}>
+          {() => missing}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const title = credentialTitle(credential);
+  const actions = (
+    <>
+      <IconButton
+        icon="share-outline"
+        label="Share"
+        variant="header"
+        onPress={() => setSharing(true)}
+      />
+      <IconButton
+        icon="create-outline"
+        label="Edit"
+        variant="header"
+        onPress={() => navigation.navigate('EditCredential', { id })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={<DetailHeader title={title} actions={actions} />}
+      footer={
+        <Button
+          label="Renew"
+          size="large"
+          variant={credential.status === 'valid' ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('RenewCredential', { id })}
+        />
+      }
+    >
+      <CredentialFacts credential={credential} fullNumber={fullNumber} />
+      {credential.fileId && (
+        <Card>
+          <FileRow fileId={credential.fileId} />
+        </Card>
+      )}
+      <ReminderDates credential={credential} />
+      <Button
+        label="Delete credential"
+        variant="destructiveSoft"
+        loading={removal.isPending}
+        onPress={() => void remove(title).catch(toast.error)}
+      />
+      <ShareCredentialsSheet
+        open={sharing}
+        initialIds={[id]}
+        onClose={() => setSharing(false)}
+        onCreated={offerLink}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { credentialTitle, formatExpiry } from '@hjs/domain/format/credential';
+import { formatDate } from '@hjs/domain/format/dates';
+import { suggestRenewal } from '@hjs/domain/rules/expiry-dates';
+import { credentialInput, type Credential } from '@hjs/domain/schemas/credential';
+
+import { useUpdateCredential } from '@/api/credentials';
+import { Banner } from '@/components/feedback/Banner';
+import { FormDateField } from '@/components/form/fields';
+import { useZodForm } from '@/components/form/useZodForm';
+import { useToday } from '@/hooks/useToday';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { CredentialFormScreen } from '../components/CredentialFormScreen';
+import { ExpiryField } from '../components/ExpiryField';
+import { ScanField } from '../components/ScanField';
+import { WithFullCredential } from '../components/WithFullCredential';
+import { changesFrom } from '../hooks/useCredentialForm';
+
+const renewalOf = (old: Credential) =>
+  credentialInput.refine(({ expiresOn }) => expiresOn > old.expiresOn, {
+    path: ['expiresOn'],
+    error: `Enter a date after ${formatDate(old.expiresOn)}.`,
+  });
+
+function RenewForm({ old }: { old: Credential }) {
+  const today = useToday();
+  const form = useZodForm(renewalOf(old), { ...old, expiresOn: undefined, fileId: null });
+  const update = useUpdateCredential(old.id);
+  return (
+    <CredentialFormScreen
+      title={`Renew ${credentialTitle(old)}`}
+      subtitle={formatExpiry(old.expiresOn, today)}
+      submitLabel="Save renewal"
+      outcome="renewed"
+      form={form}
+      old={old}
+      save={(values) =>
+        update.mutateAsync(changesFrom(old, { ...values, fileId: values.fileId ?? old.fileId }))
+      }
+    >
+      <Banner
+        quiet
+        message="Renew with the issuer first, then enter the date on your new card. Your reminders move to that date."
+      />
+      <ExpiryField form={form} label="New expiry date" suggestion={suggestRenewal(old, today)} />
+      <FormDateField
+        control={form.control}
+        name="issuedOn"
+        label="Issue date (optional)"
+        clearable
+      />
+      <ScanField
+        form={form}
+        label="New photo or PDF (optional)"
+        hint={old.fileId ? 'It replaces the old one, which otherwise stays attached.' : undefined}
+      />
+    </CredentialFormScreen>
+  );
+}
+
+export function RenewCredentialScreen({ route }: ScreenProps<'RenewCredential'>) {
+  return (
+    <WithFullCredential id={route.params.id} title="Renew">
+      {(old) => <RenewForm old={old} />}
+    </WithFullCredential>
+  );
+}
