@@ -1,11 +1,17 @@
 import type { Feature } from '@/navigation/feature';
 
+import { credentials } from './credentials/feature';
+import { files } from './files/feature';
 import { notifications } from './notifications/feature';
 import { onboarding } from './onboarding/feature';
+import { shareLinks } from './share-links/feature';
 
 /** Every feature of the app, one to a line. */
 // prettier-ignore
 export const FEATURES: readonly Feature[] = [
   onboarding,
   notifications,
+  credentials,
+  files,
+  shareLinks,
 ];

@@ -15,6 +15,8 @@ export const colors = {
   divider: '#F3F4F6',
   input: '#F3F4F6',
   danger: '#B91C1C',
+  /** An amber area that carries no text. */
+  highlight: '#FDE68A',
   alert: '#DC2626',
   onBrand: '#FFFFFF',
   onBrandSoft: blue[100],

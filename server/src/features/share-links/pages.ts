@@ -30,9 +30,9 @@ export const sharePages = (ctx: Context) =>
     .get('/s/:token', async (req, res) => {
       const shared = await findShared(ctx, req.params.token);
       if (!shared) {
- sendPage(res.status(404), INACTIVE_PAGE);
- return;
- }
+        sendPage(res.status(404), INACTIVE_PAGE);
+        return;
+      }
       if (req.method === 'GET' && !ctx.disk.isLow()) {
         await ctx.db('shareLinks').where({ id: shared.link.id }).increment('viewCount');
       }

@@ -6,6 +6,7 @@ import { UserError } from '@/api/errors';
 import { toast } from '@/components/feedback/toast';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useIsUploading } from '@/features/files/hooks/useFileUpload';
+import { askForNotifications } from '@/features/notifications/permission';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
 import { useStateOffer } from '../hooks/useStateOffer';
@@ -37,6 +38,7 @@ export function CredentialFormScreen({ old, save, outcome, ...screen }: Credenti
     if (navigation.isFocused()) navigation.goBack();
     toast.success(`${saved.name} ${outcome}`);
     await offerState(saved, old);
+    askForNotifications();
   };
 
   return (

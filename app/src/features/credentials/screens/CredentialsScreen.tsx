@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { NotificationsOffBanner } from '@/features/notifications/components/NotificationsOffBanner';
 import { ShareLinksRow } from '@/features/share-links/components/ShareLinksRow';
 import { useToday } from '@/hooks/useToday';
 
@@ -37,7 +38,14 @@ export function CredentialsScreen() {
         items={credentials}
         keyOf={({ id }) => id}
         renderItem={(credential) => <CredentialCard credential={credential} today={today} />}
-        header={hasAny && <YearAhead credentials={credentials} today={today} />}
+        header={
+          hasAny && (
+            <>
+              <NotificationsOffBanner />
+              <YearAhead credentials={credentials} today={today} />
+            </>
+          )
+        }
         footer={hasAny && <ShareLinksRow />}
         empty={
           <EmptyState

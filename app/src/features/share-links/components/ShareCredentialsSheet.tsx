@@ -96,7 +96,7 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
             />
           ) : (
             <>
-              <OptionList
+              <OptionList<string>
                 multiple
                 label="Credentials"
                 options={options}

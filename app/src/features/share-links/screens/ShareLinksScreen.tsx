@@ -39,7 +39,9 @@ export function ShareLinksScreen() {
     <Screen
       scroll={false}
       header={<DetailHeader title="Share links" />}
-      footer={<Button label="New link" icon="link" size="large" onPress={() => setCreating(true)} />}
+      footer={
+        <Button label="New link" icon="link" size="large" onPress={() => setCreating(true)} />
+      }
     >
       <QueryList
         query={links}
