@@ -1,3 +1,4 @@
+import type { StateCode } from '@hjs/domain/catalog/states';
 import { isTierBelow, tierOf } from '@hjs/domain/rules/brief';
 import { boxAround, type Box } from '@hjs/domain/rules/distance';
 import { coveredStates } from '@hjs/domain/rules/license';
@@ -10,41 +11,37 @@ import {
   type Preferences,
   type Terms,
 } from '@hjs/domain/rules/match';
-import type { Columns } from './job-group';
-import type { JobIndex } from './job-index';
+import type { PackedJobs } from './job-group';
+import type { JobIndex, Shelf } from './job-index';
 import { Shortlist, type Picks } from './shortlist';
 
 interface Search {
   preferences: Preferences;
+  states: StateCode[];
   nowMs: number;
   /** Holds every place within the commute; null without a home. */
   reach: Box | null;
   shortlist: Shortlist;
 }
 
-/** The four tiers that a job with given terms can be in. */
-interface Tiers {
-  nearRecent: number;
-  nearOld: number;
-  farRecent: number;
-  farOld: number;
+interface TiersByAge {
+  recent: number;
+  old: number;
 }
+
+/** The four tiers that a job with given terms can be in. */
+type Tiers = Record<'near' | 'far', TiersByAge>;
 
 const tierFor = (preferences: Preferences, terms: Terms, near: boolean, recent: boolean) =>
   tierOf(preferences, terms, scoreTerms(preferences, terms, near, recent));
 
-const tiersFor = (preferences: Preferences, terms: Terms): Tiers => ({
-  nearRecent: tierFor(preferences, terms, true, true),
-  nearOld: tierFor(preferences, terms, true, false),
-  farRecent: tierFor(preferences, terms, false, true),
-  farOld: tierFor(preferences, terms, false, false),
+const tiersByAge = (preferences: Preferences, terms: Terms, near: boolean): TiersByAge => ({
+  recent: tierFor(preferences, terms, near, true),
+  old: tierFor(preferences, terms, near, false),
 });
 
-const nearRank = (tiers: Tiers, postedMs: number, nowMs: number) =>
-  (isRecent(postedMs, nowMs) ? tiers.nearRecent : tiers.nearOld) + postedMs;
-
-const farRank = (tiers: Tiers, postedMs: number, nowMs: number) =>
-  (isRecent(postedMs, nowMs) ? tiers.farRecent : tiers.farOld) + postedMs;
+const rankIn = ({ recent, old }: TiersByAge, postedMs: number, nowMs: number) =>
+  (isRecent(postedMs, nowMs) ? recent : old) + postedMs;
 
 const overlaps = (one: Box, other: Box) =>
   one.south <= other.north &&
@@ -56,23 +53,66 @@ const holds = ({ south, north, west, east }: Box, lat: number, lng: number) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
 /** Reads newest first, and leaves once the best that an older job could rank cannot enter. */
-function scanGroup({ preferences, nowMs, reach, shortlist }: Search, tiers: Tiers, jobs: Columns) {
-  const placeMatters = reach && tiers.nearRecent > tiers.farRecent && overlaps(reach, jobs);
-  const bestRank = placeMatters ? nearRank : farRank;
-  if (bestRank(tiers, jobs.newestMs, nowMs) < shortlist.floor) return;
+function scanGroup(search: Search, { near, far }: Tiers, jobs: PackedJobs) {
+  const { preferences, nowMs, reach, shortlist } = search;
+  const { ids, facts } = jobs;
+  const placeMatters = reach !== null && near.recent > far.recent && overlaps(reach, jobs);
+  const best = placeMatters ? near : far;
 
-  for (let at = 0; at < jobs.ids.length; at++) {
-    const postedMs = jobs.postedMs[at] ?? 0;
-    let rank = farRank(tiers, postedMs, nowMs);
-    if (placeMatters) {
-      const rankIfNear = nearRank(tiers, postedMs, nowMs);
-      if (rankIfNear < shortlist.floor) return;
-      const lat = jobs.lats[at] ?? 0;
-      const lng = jobs.lngs[at] ?? 0;
-      if (holds(reach, lat, lng) && isWithinCommute(preferences, { lat, lng })) rank = rankIfNear;
+  for (let at = 0; at < facts.length; at += 3) {
+    const postedMs = facts[at] ?? 0;
+    const bound = rankIn(best, postedMs, nowMs);
+    if (bound < shortlist.floor) return;
+    const id = ids[at / 3] ?? '';
+    if (!shortlist.admits(bound, id)) return;
+
+    const lat = facts[at + 1] ?? 0;
+    const lng = facts[at + 2] ?? 0;
+    const isNear =
+      placeMatters && holds(reach, lat, lng) && isWithinCommute(preferences, { lat, lng });
+    const rank = isNear ? bound : rankIn(far, postedMs, nowMs);
+    if (shortlist.admits(rank, id)) shortlist.add(rank, id);
+  }
+}
+
+/** The part of a shelf that is in the user's specialties, or the rest of it. */
+interface Section {
+  shelf: Shelf;
+  isOwn: boolean;
+  terms: Terms;
+  /** The highest tier that any of its jobs could be in. */
+  ceiling: number;
+}
+
+function sectionsOf(shelves: Shelf[], { preferences, reach }: Search) {
+  const sections: Section[] = [];
+  // The rule tells specialties apart only as the user's or not, so one of each stands for all.
+  for (const specialty of [preferences.specialties[0] ?? null, null]) {
+    for (const shelf of shelves) {
+      const terms = { specialty, shift: shelf.shift, jobType: shelf.jobType };
+      if (refusesTravel(preferences, terms)) continue;
+      const ceiling = tierFor(preferences, terms, reach !== null, true);
+      if (ceiling > -Infinity) sections.push({ shelf, isOwn: specialty !== null, terms, ceiling });
     }
-    if (rank >= shortlist.floor) shortlist.offer(rank, jobs.ids[at] ?? '');
-    else if (!placeMatters) return;
+  }
+  return sections.sort((one, other) => (one.ceiling < other.ceiling ? 1 : -1));
+}
+
+function scanSection(search: Search, { shelf, isOwn, terms }: Section) {
+  const { preferences } = search;
+  const { specialties } = preferences;
+  const tiers = {
+    near: tiersByAge(preferences, terms, true),
+    far: tiersByAge(preferences, terms, false),
+  };
+  for (const state of search.states) {
+    const groups = shelf.states.get(state);
+    if (!groups) continue;
+    for (const specialty of isOwn ? specialties : groups.keys()) {
+      if (!isOwn && specialty && specialties.includes(specialty)) continue;
+      const group = groups.get(specialty);
+      if (group) scanGroup(search, tiers, group.jobs);
+    }
   }
 }
 
@@ -84,27 +124,16 @@ export function bestJobs(
   excluded?: ReadonlySet<string>,
 ): Picks {
   const home = homeOf(preferences);
-  const nowMs = now.getTime();
-  const shortlist = new Shortlist(excluded);
-  const reach = home && boxAround(home, preferences.maxCommuteMiles);
-  const search = { preferences, nowMs, reach, shortlist };
-
-  const promising = [];
-  for (const shelf of index.shelvesOf(preferences.profession)) {
-    if (refusesTravel(preferences, shelf.terms)) continue;
-    const ceiling = tierFor(preferences, shelf.terms, home !== null, true);
-    if (ceiling > -Infinity) promising.push({ shelf, ceiling });
+  const search = {
+    preferences,
+    states: coveredStates(preferences),
+    nowMs: now.getTime(),
+    reach: home && boxAround(home, preferences.maxCommuteMiles),
+    shortlist: new Shortlist(excluded),
+  };
+  for (const section of sectionsOf(index.shelvesOf(preferences.profession), search)) {
+    if (isTierBelow(section.ceiling, search.shortlist.floor)) break;
+    scanSection(search, section);
   }
-  promising.sort((one, other) => other.ceiling - one.ceiling);
-
-  const states = coveredStates(preferences);
-  for (const { shelf, ceiling } of promising) {
-    if (isTierBelow(ceiling, shortlist.floor)) break;
-    const tiers = tiersFor(preferences, shelf.terms);
-    for (const state of states) {
-      const group = shelf.groups.get(state);
-      if (group) scanGroup(search, tiers, group.columns);
-    }
-  }
-  return shortlist.picks();
+  return search.shortlist.picks();
 }

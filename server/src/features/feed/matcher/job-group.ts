@@ -1,3 +1,4 @@
+import { outranks } from '@hjs/domain/rules/brief';
 import type { Box, Point } from '@hjs/domain/rules/distance';
 
 export interface Posting extends Point {
@@ -5,53 +6,45 @@ export interface Posting extends Point {
   postedMs: number;
 }
 
-/** A group's jobs, newest first, one array per field: a scan then reads memory in order. */
-export interface Columns extends Box {
-  newestMs: number;
+/** A group's jobs in the order of a brief, packed so that a scan reads memory in sequence. */
+export interface PackedJobs extends Box {
   ids: string[];
-  postedMs: number[];
-  lats: number[];
-  lngs: number[];
+  /** Three numbers for each id: when it was posted, its latitude and its longitude. */
+  facts: number[];
 }
 
-function toColumns(postings: Posting[]) {
-  postings.sort((one, other) => other.postedMs - one.postedMs);
-  const columns: Columns = {
-    south: Infinity,
-    north: -Infinity,
-    west: Infinity,
-    east: -Infinity,
-    newestMs: postings[0]?.postedMs ?? -Infinity,
-    ids: postings.map(({ id }) => id),
-    postedMs: postings.map(({ postedMs }) => postedMs),
-    lats: postings.map(({ lat }) => lat),
-    lngs: postings.map(({ lng }) => lng),
-  };
-  for (const { lat, lng } of postings) {
-    columns.south = Math.min(columns.south, lat);
-    columns.north = Math.max(columns.north, lat);
-    columns.west = Math.min(columns.west, lng);
-    columns.east = Math.max(columns.east, lng);
+const newestFirst = (one: Posting, other: Posting) =>
+  outranks(one.postedMs, one.id, other.postedMs, other.id) ? -1 : 1;
+
+function pack(postings: Posting[]) {
+  const packed: PackedJobs = { south: 90, north: -90, west: 180, east: -180, ids: [], facts: [] };
+  for (const { id, postedMs, lat, lng } of postings.sort(newestFirst)) {
+    packed.ids.push(id);
+    packed.facts.push(postedMs, lat, lng);
+    packed.south = Math.min(packed.south, lat);
+    packed.north = Math.max(packed.north, lat);
+    packed.west = Math.min(packed.west, lng);
+    packed.east = Math.max(packed.east, lng);
   }
-  return columns;
+  return packed;
 }
 
 /** Open jobs that differ only in place and age, so that one bound holds for all of them. */
 export class JobGroup {
   private readonly postings = new Map<string, Posting>();
-  private sorted: Columns | null = null;
+  private packed: PackedJobs | null = null;
 
   add(posting: Posting) {
     this.postings.set(posting.id, posting);
-    this.sorted = null;
+    this.packed = null;
   }
 
   remove(id: string) {
     this.postings.delete(id);
-    this.sorted = null;
+    this.packed = null;
   }
 
-  get columns() {
-    return (this.sorted ??= toColumns([...this.postings.values()]));
+  get jobs() {
+    return (this.packed ??= pack([...this.postings.values()]));
   }
 }

@@ -1,51 +1,68 @@
 import type { Profession } from '@hjs/domain/catalog/professions';
-import type { StateCode } from '@hjs/domain/catalog/states';
+import { SPECIALTIES, type Specialty } from '@hjs/domain/catalog/specialties';
+import { STATES, type StateCode } from '@hjs/domain/catalog/states';
+import { SHIFTS } from '@hjs/domain/catalog/work';
 import type { MatchableJob, Terms } from '@hjs/domain/rules/match';
 import { JobGroup, type Posting } from './job-group';
 
 export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting;
 
-/** One profession's jobs with the same specialty and shift, travel or not, by required state. */
-export interface Shelf {
-  terms: Terms;
-  groups: Map<StateCode, JobGroup>;
+export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
+
+/** One profession's jobs on one shift, travel or not, by required state and then specialty. */
+export interface Shelf extends Omit<Terms, 'specialty'> {
+  states: Map<StateCode, GroupsBySpecialty>;
 }
 
-function getOrAdd<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value) {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = create()));
-  return value;
+/** The catalog's own strings compare by reference, far quicker than a row's copies of them. */
+function fromCatalog<Id extends string | null>(catalog: readonly string[]) {
+  const own = new Map<string | null, string>(catalog.map((id) => [id, id]));
+  return (id: Id) => (own.get(id) ?? id) as Id;
 }
+
+const ownShift = fromCatalog<Terms['shift']>(SHIFTS);
+const ownSpecialty = fromCatalog<Terms['specialty']>(SPECIALTIES);
+const ownState = fromCatalog<StateCode>(STATES);
 
 /** All open jobs, in memory, with only what the match rule reads. */
 export class JobIndex {
-  private readonly shelves = new Map<Profession, Map<string, Shelf>>();
+  private readonly shelves = new Map<Profession, Shelf[]>();
   private readonly groupOf = new Map<string, JobGroup>();
 
   /** Adds the job, moves it after an edit, or removes it once it is closed. */
   put(job: IndexedJob) {
     const { id, lat, lng, postedMs } = job;
     this.groupOf.get(id)?.remove(id);
-    if (job.status !== 'open') {
+    if (job.status === 'open') {
+      const group = this.groupFor(job);
+      group.add({ id, lat, lng, postedMs });
+      this.groupOf.set(id, group);
+    } else {
       this.groupOf.delete(id);
-      return;
     }
-    const group = getOrAdd(this.shelf(job).groups, job.licenseStateRequired, () => new JobGroup());
-    group.add({ id, lat, lng, postedMs });
-    this.groupOf.set(id, group);
   }
 
-  shelvesOf(profession: Profession): Iterable<Shelf> {
-    return this.shelves.get(profession)?.values() ?? [];
+  shelvesOf(profession: Profession) {
+    let shelves = this.shelves.get(profession);
+    if (!shelves) this.shelves.set(profession, (shelves = []));
+    return shelves;
   }
 
-  private shelf({ profession, specialty, shift, jobType }: IndexedJob) {
-    const shelves = getOrAdd(this.shelves, profession, () => new Map<string, Shelf>());
+  private groupFor(job: IndexedJob) {
+    const shelves = this.shelvesOf(job.profession);
+    const shift = ownShift(job.shift);
     // The rule tells job types apart only as travel or not.
-    const key = [specialty, shift, jobType === 'travel'].join();
-    return getOrAdd(shelves, key, (): Shelf => ({
-      terms: { specialty, shift, jobType },
-      groups: new Map(),
-    }));
+    const jobType = job.jobType === 'travel' ? 'travel' : 'staff';
+    let shelf = shelves.find((one) => one.shift === shift && one.jobType === jobType);
+    if (!shelf) shelves.push((shelf = { shift, jobType, states: new Map() }));
+
+    const state = ownState(job.licenseStateRequired);
+    let groups = shelf.states.get(state);
+    if (!groups) shelf.states.set(state, (groups = new Map<Specialty | null, JobGroup>()));
+
+    const specialty = ownSpecialty(job.specialty);
+    let group = groups.get(specialty);
+    if (!group) groups.set(specialty, (group = new JobGroup()));
+    return group;
   }
 }
