@@ -2,6 +2,8 @@ import type { Feature } from '@/navigation/feature';
 
 import { credentials } from './credentials/feature';
 import { files } from './files/feature';
+import { feed } from './feed/feature';
+import { jobs } from './jobs/feature';
 import { notifications } from './notifications/feature';
 import { onboarding } from './onboarding/feature';
 import { shareLinks } from './share-links/feature';
@@ -10,6 +12,8 @@ import { shareLinks } from './share-links/feature';
 // prettier-ignore
 export const FEATURES: readonly Feature[] = [
   onboarding,
+  feed,
+  jobs,
   notifications,
   credentials,
   files,

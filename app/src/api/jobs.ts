@@ -1,0 +1,37 @@
+import { jobsApi } from '@hjs/domain/api/jobs';
+import type { Job } from '@hjs/domain/schemas/job';
+import {
+  queryOptions,
+  replaceEqualDeep,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+import { feedQuery, reloadFeed } from './feed';
+
+const jobInFeed = (queryClient: QueryClient, id: string) =>
+  queryClient.getQueryData(feedQuery.queryKey)?.items.find(({ job }) => job.id === id)?.job;
+
+export const jobQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['job', id],
+    queryFn: async ({ client, signal }) => {
+      const job = await call(jobsApi.get, { params: { id }, signal });
+      const shown = jobInFeed(client, id);
+      // It was edited or closed, so its card is out of date too.
+      if (shown && replaceEqualDeep(shown, job) !== shown) reloadFeed(client);
+      return job;
+    },
+    staleTime: 0,
+  });
+
+/** Lets a job's screen open at once from a card, online or not, while the server confirms it. */
+export const rememberJob = (queryClient: QueryClient, job: Job) =>
+  queryClient.setQueryData(jobQuery(job.id).queryKey, job);
+
+export function useJob(id: string) {
+  const queryClient = useQueryClient();
+  return useQuery({ ...jobQuery(id), initialData: () => jobInFeed(queryClient, id) });
+}

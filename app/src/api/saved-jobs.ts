@@ -1,0 +1,65 @@
+import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+import { paging } from './paging';
+
+const SAVED_JOBS_KEY = ['saved-jobs'];
+
+const savedIdsQuery = queryOptions({
+  queryKey: [...SAVED_JOBS_KEY, 'ids'],
+  queryFn: async ({ signal }) => (await call(savedJobsApi.ids, { signal })).items,
+  meta: { persist: true },
+});
+
+/** Pages of jobs, last saved first; read them with `pagedItems`. */
+export const useSavedJobs = () =>
+  useInfiniteQuery({
+    ...paging,
+    queryKey: [...SAVED_JOBS_KEY, 'list'],
+    queryFn: async ({ pageParam: page, signal }) => {
+      const { items, nextPage } = await call(savedJobsApi.list, { query: { page }, signal });
+      return { items: items.map(({ job }) => job), nextPage };
+    },
+  });
+
+export const useIsSaved = (jobId: string) =>
+  useQuery({ ...savedIdsQuery, select: (ids) => ids.includes(jobId) }).data ?? false;
+
+interface SavedChange {
+  jobId: string;
+  saved: boolean;
+}
+
+/** Shows the change at once, and takes it back if the server does not accept it. */
+export function useSetSaved() {
+  const queryClient = useQueryClient();
+  const show = ({ jobId, saved }: SavedChange) =>
+    queryClient.setQueryData(savedIdsQuery.queryKey, (ids = []) => {
+      const others = ids.filter((id) => id !== jobId);
+      return saved ? [...others, jobId] : others;
+    });
+
+  return useMutation({
+    mutationKey: SAVED_JOBS_KEY,
+    // Quick taps reach the server in the order made.
+    scope: { id: 'saved-jobs' },
+    mutationFn: ({ jobId, saved }: SavedChange) =>
+      call(saved ? savedJobsApi.save : savedJobsApi.unsave, { params: { jobId } }),
+    onMutate: async (change) => {
+      await queryClient.cancelQueries(savedIdsQuery);
+      show(change);
+    },
+    onError: (_error, { jobId, saved }) => show({ jobId, saved: !saved }),
+    onSettled: () => {
+      if (queryClient.isMutating({ mutationKey: SAVED_JOBS_KEY }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey: SAVED_JOBS_KEY });
+    },
+  });
+}

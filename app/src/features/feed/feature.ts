@@ -1,0 +1,5 @@
+import type { Feature } from '@/navigation/feature';
+
+import { FeedScreen } from './screens/FeedScreen';
+
+export const feed: Feature = { tabs: { Feed: { component: FeedScreen } } };

@@ -1,0 +1,108 @@
+import { formatWeekday } from '@hjs/domain/format/dates';
+import { countOf } from '@hjs/domain/format/words';
+import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
+import type { Feed } from '@hjs/domain/schemas/feed';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { feedQuery, reloadFeed, useFeed, useRebuildFeed } from '@/api/feed';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/feedback/QueryList';
+import { toast } from '@/components/feedback/toast';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { ExpiryBanner } from '@/features/credentials/components/ExpiryBanner';
+import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
+import { useOnline } from '@/hooks/useOnline';
+import { colors } from '@/theme/tokens';
+
+import { FeedCard } from '../components/FeedCard';
+import { HomeCityOffer } from '../components/HomeCityOffer';
+import { Suggestions } from '../components/Suggestions';
+
+/** "Wed, Jan 6 · 20 matches · 6 new" */
+function summaryOf({ date, items }: Feed) {
+  const fresh = items.filter(({ isNew }) => isNew).length;
+  const matches = countOf(items.length, 'match', 'matches');
+  return [formatWeekday(date), matches, ...(items.length > 0 ? [`${fresh} new`] : [])].join(' · ');
+}
+
+export function FeedScreen() {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const query = useFeed();
+  const rebuild = useRebuildFeed();
+  const feed = query.data;
+
+  useNotificationArrival('brief', () => reloadFeed(queryClient));
+  // The tab stays mounted, so coming back to it has to ask whether any job has closed.
+  useFocusEffect(useCallback(() => void queryClient.prefetchQuery(feedQuery), [queryClient]));
+
+  const openPreferences = () => navigation.navigate('Preferences');
+  const checkForJobs = () =>
+    void rebuild.mutateAsync().then(() => toast.success('Your brief is up to date.'), toast.error);
+
+  return (
+    <Screen
+      header={<TabHeader icon="sparkles" title="Your brief" subtitle={feed && summaryOf(feed)} />}
+      scroll={false}
+    >
+      <QueryList
+        query={query}
+        items={feed?.items}
+        keyOf={({ job }) => job.id}
+        renderItem={(item) => <FeedCard item={item} />}
+        onRefresh={() => rebuild.mutateAsync()}
+        header={
+          <>
+            {feed && !online && (
+              <Banner
+                tone="gray"
+                icon="cloud-offline"
+                message={`This is your saved brief from ${formatWeekday(feed.date)}.`}
+              />
+            )}
+            <ExpiryBanner />
+            {online && <HomeCityOffer />}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="sparkles-outline"
+            title="No matches today."
+            message="No open job matches your license state and preferences closely enough."
+            action={{ label: 'Widen preferences', onPress: openPreferences }}
+          />
+        }
+        footer={
+          feed && (
+            <>
+              {online && feed.items.length < THIN_BRIEF_JOBS && <Suggestions />}
+              {feed.items.length > 0 && (
+                <>
+                  <Text variant="detail" color={colors.secondary} center>
+                    Each job here matches your license state and preferences. A new brief comes at
+                    6:00 AM.
+                  </Text>
+                  <Button label="Edit preferences" variant="secondary" onPress={openPreferences} />
+                </>
+              )}
+              <Button
+                label="Check for new jobs"
+                icon="refresh"
+                variant="plain"
+                loading={rebuild.isPending}
+                onPress={checkForJobs}
+              />
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
+}

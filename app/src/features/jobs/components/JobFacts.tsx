@@ -1,0 +1,80 @@
+import { specialtyLabel } from '@hjs/domain/catalog/specialties';
+import { isStateLicensed } from '@hjs/domain/catalog/professions';
+import { jobTypeLabel, shiftLabel, type Shift } from '@hjs/domain/catalog/work';
+import { formatDate, formatDay } from '@hjs/domain/format/dates';
+import { formatPay } from '@hjs/domain/format/job';
+import { localDate } from '@hjs/domain/rules/calendar';
+import { requiredLicense } from '@hjs/domain/rules/license';
+import type { Job } from '@hjs/domain/schemas/job';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useTimeZone } from '@/device/time-zone';
+import { colors, space } from '@/theme/tokens';
+
+const NOT_STATED = 'Not stated';
+
+/** Narrower than this, at the usual text size, the facts go in one column. */
+const FACT_WIDTH = 124;
+
+const SHIFT_ICONS: Record<Shift, IconName> = {
+  day: 'sunny',
+  night: 'moon',
+  evening: 'partly-sunny',
+  rotating: 'sync',
+  weekend: 'calendar-clear',
+};
+
+function postedOn({ postedAt }: Job, timeZone: string) {
+  const date = localDate(new Date(postedAt), timeZone);
+  const isThisYear = localDate(new Date(), timeZone).startsWith(date.slice(0, 4));
+  return isThisYear ? formatDay(date) : formatDate(date);
+}
+
+export function JobFacts({ job }: { job: Job }) {
+  const timeZone = useTimeZone();
+  const { fontScale } = useWindowDimensions();
+  const { shift, specialty, unit } = job;
+  const facts: [IconName, label: string, value: string | null][] = [
+    ['cash', 'Pay', (job.payMin ?? job.payMax) === null ? null : formatPay(job)],
+    [shift ? SHIFT_ICONS[shift] : 'time', 'Shift', shift && shiftLabel(shift)],
+    ['briefcase', 'Type', jobTypeLabel(job.jobType)],
+    unit === null && specialty !== null
+      ? ['medkit', 'Specialty', specialtyLabel(specialty)]
+      : ['medkit', 'Unit', unit],
+    ['ribbon', isStateLicensed(job.profession) ? 'License' : 'State', requiredLicense(job)],
+    ['calendar', 'Posted', postedOn(job, timeZone)],
+  ];
+  return (
+    <Card contentStyle={styles.grid}>
+      {facts.map(([icon, label, value]) => (
+        <View key={label} accessible style={[styles.fact, { minWidth: FACT_WIDTH * fontScale }]}>
+          <IconTile icon={icon} size={32} />
+          <View style={styles.words}>
+            <Text variant="caption" color={colors.caption}>
+              {label}
+            </Text>
+            <Text variant="label" weight="700">
+              {value ?? NOT_STATED}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, columnGap: space.sm },
+  fact: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  words: { flex: 1 },
+});

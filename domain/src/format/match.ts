@@ -1,0 +1,106 @@
+import { professionLabel } from '../catalog/professions';
+import { specialtyLabel } from '../catalog/specialties';
+import { jobTypeLabel, shiftLabel } from '../catalog/work';
+import { licenseSentence } from '../rules/license';
+import {
+  ignoresDistance,
+  isOutsideTravelPref,
+  milesFromHome,
+  POINTS,
+  RECENT_HOURS,
+  type Exclusion,
+  type MatchPart,
+  type MatchParts,
+  type Preferences,
+} from '../rules/match';
+import type { Job } from '../schemas/job';
+import type { Profile } from '../schemas/profile';
+import { countOf } from './words';
+
+interface Wording {
+  /** A word or two for a card: "Nights". */
+  chip: string;
+  /** "Days; you chose nights" */
+  sentence: string;
+}
+
+export interface PartExplanation extends Wording {
+  title: string;
+  points: number;
+  possible: number;
+}
+
+function specialtyWording({ specialty }: Job, hit: boolean): Wording {
+  if (specialty === null) return { chip: 'Specialty not stated', sentence: 'Not stated' };
+  const chip = specialtyLabel(specialty);
+  return { chip, sentence: `${chip} is ${hit ? '' : 'not '}one of yours` };
+}
+
+function shiftWording({ shifts }: Preferences, { shift }: Job, hit: boolean): Wording {
+  if (shift === null) return { chip: 'Shift not stated', sentence: 'Not stated' };
+  const chip = shiftLabel(shift);
+  const chosen = shifts.map(shiftLabel).join(', ').toLowerCase();
+  return { chip, sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}` };
+}
+
+function distanceWording(preferences: Preferences, job: Job, hit: boolean): Wording {
+  if (ignoresDistance(preferences, job)) {
+    return { chip: 'Travel', sentence: 'A travel job, so distance does not count against it' };
+  }
+  const exact = milesFromHome(preferences, job);
+  if (exact === null) {
+    return { chip: 'No home city', sentence: 'Add a home city to score the distance' };
+  }
+  const limit = preferences.maxCommuteMiles;
+  if (exact < 1) return { chip: 'Under 1 mi', sentence: `Under 1 mi, within your ${limit}` };
+  // A job just past the limit must not read as if it were on it.
+  const miles = Math.max(Math.round(exact), hit ? 0 : limit + 1).toLocaleString('en-US');
+  const sentence = `About ${miles} mi, ${hit ? 'within' : 'beyond'} your ${limit}`;
+  return { chip: `${miles} mi`, sentence };
+}
+
+function recencyWording(daysOld: number, hit: boolean): Wording {
+  const days = countOf(daysOld, 'day');
+  if (daysOld <= 0) return { chip: 'Posted today', sentence: 'Posted today' };
+  const limit = hit || daysOld > RECENT_HOURS / 24 ? '' : `, over ${RECENT_HOURS} hours`;
+  return { chip: `${days} old`, sentence: `Posted ${days} ago${limit}` };
+}
+
+/** Each part of a score in plain words. `daysOld` counts calendar days since the posting. */
+export function explainParts(
+  preferences: Preferences,
+  job: Job,
+  parts: MatchParts,
+  daysOld: number,
+): PartExplanation[] {
+  const explain = (part: MatchPart, title: string, word: (hit: boolean) => Wording) => ({
+    title,
+    points: parts[part],
+    possible: POINTS[part],
+    ...word(parts[part] > 0),
+  });
+  return [
+    explain('specialty', 'Specialty', (hit) => specialtyWording(job, hit)),
+    explain('shift', 'Shift', (hit) => shiftWording(preferences, job, hit)),
+    explain('distance', 'Distance', (hit) => distanceWording(preferences, job, hit)),
+    explain('recency', 'Recency', (hit) => recencyWording(daysOld, hit)),
+  ];
+}
+
+export const travelPrefNote = (preferences: Preferences, job: Job) =>
+  isOutsideTravelPref(preferences, job)
+    ? `${jobTypeLabel(job.jobType)} job, outside your travel-only preference`
+    : null;
+
+export function exclusionSentence(profile: Profile, job: Job, exclusion: Exclusion) {
+  switch (exclusion) {
+    case 'closed':
+      return 'This job is closed and takes no more applications';
+    case 'profession':
+      return `This job is for another role: ${professionLabel(job.profession)}`;
+    case 'license':
+      return licenseSentence(profile, job);
+    case 'travel':
+      return 'This is a travel job, and you chose local only';
+  }
+}
