@@ -1,8 +1,8 @@
 import { stateName } from '@hjs/domain/catalog/states';
 import { LIMITS } from '@hjs/domain/limits';
 import type { City } from '@hjs/domain/schemas/city';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { MIN_CITY_SEARCH, useCitySearch } from '@/api/cities';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -67,6 +67,7 @@ interface CitySheetProps {
 
 /** The search itself, open for as long as it is mounted. */
 export function CitySheet({ title, onPick, onClear, onClose }: CitySheetProps) {
+  const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const search = useDebounced(text.trim());
   const cities = useCitySearch(search);
@@ -81,10 +82,11 @@ export function CitySheet({ title, onPick, onClear, onClose }: CitySheetProps) {
       tall
       title={title}
       onClose={onClose}
+      onOpened={() => input.current?.focus()}
       header={
         <SearchBar
           label="City or ZIP"
-          autoFocus
+          ref={input}
           autoCapitalize="words"
           maxLength={LIMITS.nameLength}
           value={text}

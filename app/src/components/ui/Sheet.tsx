@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,8 @@ interface SheetProps {
   tall?: boolean;
   /** Asks before the user closes it. */
   dirty?: boolean;
+  /** Runs once it has slid in. Focus an input here: `autoFocus` fires while it is off screen. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
@@ -73,13 +75,14 @@ function OpenSheet({ onClose, dirty, ...props }: Omit<SheetProps, 'open'>) {
 }
 
 interface PanelProps extends Omit<SheetProps, 'open' | 'onClose' | 'dirty'> {
-  sheetRef: React.Ref<BottomSheet>;
+  sheetRef: Ref<BottomSheet>;
   swipeable: boolean;
   onDismiss: () => void;
   onSwipedAway: () => void;
 }
 
 function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...on }: PanelProps) {
+  const opened = useRef(false);
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.xxl;
   const room = useSafeAreaFrame().height - topInset;
@@ -106,6 +109,11 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
         animationConfigs={SLIDE}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={(index) => {
+          if (index < 0 || opened.current) return;
+          opened.current = true;
+          on.onOpened?.();
+        }}
         onClose={on.onSwipedAway}
       >
         <View style={styles.top} onLayout={(event) => setTop(event.nativeEvent.layout.height)}>
