@@ -5,7 +5,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { registerFarewell } from '@/api/auth';
 import { watchConnection } from '@/api/connection';
-import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { watchLinks } from '@/device/page';
 import type { Feature } from '@/navigation/feature';
 import { openPath } from '@/navigation/open-path';
@@ -33,13 +32,11 @@ export function AppRoot({ features }: { features: readonly Feature[] }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <ErrorBoundary>
-          {!restoring && (
-            <QueryProvider key={userId} userId={userId}>
-              <SessionGate features={features} />
-            </QueryProvider>
-          )}
-        </ErrorBoundary>
+        {!restoring && (
+          <QueryProvider key={userId} userId={userId}>
+            <SessionGate features={features} />
+          </QueryProvider>
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

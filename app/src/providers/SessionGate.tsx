@@ -6,6 +6,7 @@ import { meQuery, useTimeZoneSync } from '@/api/account';
 import { signOut } from '@/api/auth';
 import { useMeta } from '@/api/meta';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { MissingData } from '@/components/feedback/QueryView';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { HeaderBand, HeaderTitle } from '@/components/layout/HeaderBand';
@@ -30,13 +31,15 @@ export function SessionGate({ features }: GateProps) {
 
   return (
     <AppFrame sampleData={sampleData}>
-      {status === 'signed-in' ? (
-        <Account features={features} />
-      ) : status === 'unreadable' ? (
-        <UnreadableSession />
-      ) : (
-        <SignInScreen expired={status === 'expired'} />
-      )}
+      <ErrorBoundary>
+        {status === 'signed-in' ? (
+          <Account features={features} />
+        ) : status === 'unreadable' ? (
+          <UnreadableSession />
+        ) : (
+          <SignInScreen expired={status === 'expired'} />
+        )}
+      </ErrorBoundary>
     </AppFrame>
   );
 }

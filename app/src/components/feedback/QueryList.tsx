@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/layout/clearance';
 import { Button } from '@/components/ui/Button';
 import { colors, space } from '@/theme/tokens';
 
-import { MissingData, StaleNotice, type QueryState } from './QueryView';
+import { hasData, MissingData, StaleNotice, type QueryState } from './QueryView';
 import { toast } from './toast';
 
 interface Paging {
@@ -42,7 +42,7 @@ export function QueryList<Item>(props: QueryListProps<Item>) {
   const { query, items, keyOf, renderItem, typeOf, empty, skeleton, header, footer } = props;
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance();
-  const loaded = query.data !== undefined;
+  const loaded = hasData(query);
 
   const refresh = () => {
     setRefreshing(true);
@@ -62,7 +62,8 @@ export function QueryList<Item>(props: QueryListProps<Item>) {
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // A browser would drop the focus on any scroll, also one caused by new results.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       onEndReached={query.isFetchNextPageError ? undefined : loadMore}
       onEndReachedThreshold={0.5}
       refreshControl={

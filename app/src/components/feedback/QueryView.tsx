@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ApiError } from '@/api/errors';
 import { useOnline } from '@/hooks/useOnline';
 
 import { Banner } from './Banner';
@@ -14,6 +15,12 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** An old answer no longer counts once the server has said that the record is gone. */
+export function hasData<Data>(query: QueryState<Data>): query is QueryState<Data> & { data: Data } {
+  const gone = query.error instanceof ApiError && query.error.status === 404;
+  return query.data !== undefined && !gone;
+}
+
 interface QueryProps<Data> {
   query: QueryState<Data>;
   /** Shown while loading; a few cards by default. */
@@ -25,12 +32,11 @@ export function QueryView<Data>({
   children,
   ...props
 }: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
-  const { data } = props.query;
-  if (data === undefined) return <MissingData {...props} />;
+  if (!hasData(props.query)) return <MissingData {...props} />;
   return (
     <>
       <StaleNotice query={props.query} />
-      {children(data)}
+      {children(props.query.data)}
     </>
   );
 }

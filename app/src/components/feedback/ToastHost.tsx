@@ -42,6 +42,11 @@ function ToastBanner() {
 
 const styles = StyleSheet.create({
   // Narrow enough to leave the header's two discs free.
-  frame: { maxWidth: sizes.column, paddingHorizontal: 64, pointerEvents: 'box-none' },
-  banner: { borderRadius: 12, boxShadow: shadows.floating },
+  frame: {
+    width: '100%',
+    maxWidth: sizes.column,
+    paddingHorizontal: 64,
+    pointerEvents: 'box-none',
+  },
+  banner: { minHeight: 60, borderRadius: 12, boxShadow: shadows.floating },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -7,6 +7,9 @@ import { create } from 'zustand';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { colors } from '@/theme/tokens';
+
+// react-native-web drops the role of a modal that another one covers, but leaves `aria-modal`.
+const ALWAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
 
 const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
 
@@ -47,6 +50,7 @@ export function Layer({ label, onRequestClose, children }: LayerProps) {
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onRequestClose}
+      {...ALWAYS_A_DIALOG}
     >
       <SafeAreaProvider onAccessibilityEscape={onRequestClose}>
         <GestureHandlerRootView style={styles.scrim}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard } from '@/components/feedback/confirm';
@@ -56,12 +56,10 @@ function OpenSheet({ onClose, dirty, ...props }: Omit<SheetProps, 'open'>) {
 
   return (
     <Layer label={props.title} onRequestClose={() => void dismiss()}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        onPress={() => void dismiss()}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => void dismiss()}
         style={StyleSheet.absoluteFill}
-        tabIndex={-1}
       />
       <Panel
         {...props}
@@ -94,7 +92,8 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
   const height = tall ? room : Math.min(room, Math.ceil(HANDLE_HEIGHT + top + middle + bottom));
 
   return (
-    <View style={styles.column}>
+    // In a browser this takes the first focus: a control that is still off screen would scroll it.
+    <View tabIndex={-1} style={styles.column}>
       <BottomSheet
         ref={sheetRef}
         // By default the sheet is one accessible element, which hides its content from VoiceOver.
@@ -162,6 +161,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     alignSelf: 'center',
     pointerEvents: 'box-none',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   background: {
     position: 'absolute',
