@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { expectNothingCutOff } from './support/cut-off';
+import { expect, test } from './support/fixtures';
+import { watchNotifications } from './support/notifications';
+import { screenshot } from './support/screenshot';
+
+const SETTINGS = '/profile/notifications';
+const toggle = (page: Page, name: RegExp) => page.getByRole('switch', { name });
+
+test('a nurse changes her notification settings', async ({ page, server, openAs }) => {
+  await (await watchNotifications(page)).allow();
+  const nurse = await server.candidate();
+  await openAs(page, nurse, SETTINGS);
+  await expect(toggle(page, /Daily brief/)).not.toBeChecked();
+  await expectAccessible(page);
+  await screenshot(page, 'notification-settings');
+
+  await toggle(page, /Daily brief/).click();
+  await toggle(page, /Expiry reminders/).click();
+  await toggle(page, /^Email/).click();
+  await expect(page.getByText("You won't be reminded")).toBeVisible();
+  await page.getByRole('button', { name: /Reminder time.*5:00 PM/ }).click();
+  await page.getByRole('radio', { name: '7:00 AM' }).click();
+
+  await expect
+    .poll(async () => (await nurse.get('/notification-settings')).body as unknown)
+    .toMatchObject({
+      reminderHour: 7,
+      email: false,
+      kinds: { brief: true, credential_expiry: false, message: true },
+    });
+  await expect(page.getByRole('button', { name: /Reminder time.*7:00 AM/ })).toBeVisible();
+  await expectNothingCutOff(page);
+});
+
+test('a setting that cannot be saved goes back and says why', async ({ page, server, openAs }) => {
+  await openAs(page, await server.recruiter(), SETTINGS);
+  await expect(page.getByRole('switch')).toHaveCount(3);
+  await page.context().setOffline(true);
+  await toggle(page, /Messages/).click();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await expect(toggle(page, /Messages/)).toBeChecked();
+});
+
+test('a denied permission shows the banner', async ({ page, server, openAs }) => {
+  await (await watchNotifications(page)).deny();
+  await openAs(page, await server.candidate(), SETTINGS);
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'notifications-denied');
+  await page.getByRole('button', { name: 'How to allow' }).click();
+  await expect(page.getByText('then allow notifications')).toBeVisible();
+  await expectNothingCutOff(page);
+});
