@@ -53,3 +53,45 @@ test('a denied permission shows the banner', async ({ page, server, openAs }) =>
   await expect(page.getByText('then allow notifications')).toBeVisible();
   await expectNothingCutOff(page);
 });
+
+test.describe('at noon in Los Angeles', () => {
+  test.use({ serverOptions: { now: '2027-01-11T20:00:00Z' }, timezoneId: 'America/Los_Angeles' });
+
+  test('check 6: a license expiring in 30 days raises one reminder, which opens it', async ({
+    page,
+    server,
+    openAs,
+  }) => {
+    const notifications = await watchNotifications(page);
+    await notifications.allow();
+    const nurse = await server.candidate({ shifts: ['day'] });
+    const license = { kind: 'license', name: 'RN license', expiresOn: '2027-02-10' };
+    const { body } = await nurse.post('/credentials', license).expect(201);
+    await openAs(page, nurse, '/credentials');
+    await expect.poll(notifications.titles).toEqual(['RN license expires in 30 days']);
+    await notifications.clickLatest();
+    await expect(page).toHaveURL(new RegExp(`/credentials/${body.id}$`));
+
+    // The server's copy of the same reminder arrives, and is taken without a second alert.
+    await expect.poll(() => server.ctx.db('devices')).toHaveLength(1);
+    await server.runDueWork();
+    await expect.poll(() => server.pushes()).toHaveLength(1);
+    await page.reload();
+    await expect.poll(() => server.ctx.db('deliveries')).toEqual([]);
+    expect(await notifications.titles()).toEqual([]);
+  });
+});
+
+test('a recruiter is notified of an application', async ({ page, server, openAs }) => {
+  const notifications = await watchNotifications(page);
+  await notifications.allow();
+  const recruiter = await server.recruiter();
+  const job = await server.postJob(recruiter);
+  await openAs(page, recruiter);
+  await expect.poll(() => server.ctx.db('devices')).toHaveLength(1);
+
+  await (await server.candidate()).post('/applications', { jobId: job.id }).expect(201);
+  await expect.poll(notifications.titles).toHaveLength(1);
+  await notifications.clickLatest();
+  await expect(page).toHaveURL(new RegExp(`/recruiter/jobs/${job.id}/applicants$`));
+});

@@ -2,6 +2,7 @@ import { notifier } from '@/device/notifications';
 import type { Feature } from '@/navigation/feature';
 
 import { backgroundRefresh } from './background-refresh';
+import { LocalReminders } from './components/LocalReminders';
 import { NotificationsListener } from './components/NotificationsListener';
 import { PermissionSheet } from './components/PermissionSheet';
 import { forgetPermission } from './permission';
@@ -25,6 +26,7 @@ export const notifications: Feature = {
   effects: [
     // First, so that the tap that launched the app counts as seen before anything is raised.
     { component: NotificationsListener },
+    { component: LocalReminders, role: 'candidate' },
     { component: PermissionSheet },
   ],
   clearLocalData: () =>

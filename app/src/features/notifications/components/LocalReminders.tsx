@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+
+import { useMe } from '@/api/account';
+import { useNotificationSettings } from '@/api/notifications';
+import { toast } from '@/components/feedback/toast';
+import { notifier } from '@/device/notifications';
+import { useTimeZone } from '@/device/time-zone';
+import { useCredentials } from '@/features/credentials/hooks/useCredentials';
+import { useForeground } from '@/hooks/useForeground';
+
+import { useNotificationArrival } from '../hooks/useNotificationArrival';
+import { syncLocalReminders } from '../local-reminders';
+import { askForNotifications, usePermission } from '../permission';
+
+/** Keeps the phone's own reminders in step with all that they depend on. */
+export function LocalReminders() {
+  const { user, profile } = useMe();
+  const { data: credentials, isFetching, dataUpdatedAt, errorUpdatedAt, refetch } = useCredentials();
+  const settings = useNotificationSettings().data;
+  const timeZone = useTimeZone();
+  const permission = usePermission();
+  const userId = user.id;
+  const shifts = profile?.shifts;
+
+  useEffect(() => {
+    // A refresh under way may show that a credential was renewed on another device.
+    if (isFetching || !credentials || !settings || !shifts || !permission) return;
+    syncLocalReminders({ userId, credentials, settings, shifts, timeZone }).catch(() =>
+      toast.error("Reminders couldn't be set on this phone. Reopen the app to try again."),
+    );
+  }, [
+    userId,
+    credentials,
+    settings,
+    shifts,
+    timeZone,
+    permission,
+    isFetching,
+    dataUpdatedAt,
+    errorUpdatedAt,
+  ]);
+
+  // Each refresh, even one that fails offline, ends in the effect above.
+  useForeground(() => void refetch());
+  useNotificationArrival('credential_expiry', () => void refetch());
+
+  // On a new phone the wallet is already full, so no save would bring the question up.
+  const hasCredentials = Boolean(credentials?.length);
+  useEffect(() => {
+    if (hasCredentials && notifier.isPhone) askForNotifications();
+  }, [hasCredentials]);
+  return null;
+}
