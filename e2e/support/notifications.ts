@@ -22,6 +22,8 @@ export async function watchNotifications(page: Page) {
     /** Those raised since the page last loaded. */
     titles: () => page.evaluate(() => (globalThis as Recording).raised.map(({ title }) => title)),
     clickLatest: () =>
-      page.evaluate(() => (globalThis as Recording).raised.at(-1)?.dispatchEvent(new Event('click'))),
+      page.evaluate(() =>
+        (globalThis as Recording).raised.at(-1)?.dispatchEvent(new Event('click')),
+      ),
   };
 }

@@ -15,7 +15,13 @@ import { askForNotifications, usePermission } from '../permission';
 /** Keeps the phone's own reminders in step with all that they depend on. */
 export function LocalReminders() {
   const { user, profile } = useMe();
-  const { data: credentials, isFetching, dataUpdatedAt, errorUpdatedAt, refetch } = useCredentials();
+  const {
+    data: credentials,
+    isFetching,
+    dataUpdatedAt,
+    errorUpdatedAt,
+    refetch,
+  } = useCredentials();
   const settings = useNotificationSettings().data;
   const timeZone = useTimeZone();
   const permission = usePermission();
