@@ -1,8 +1,12 @@
 import type { Feature } from '@/navigation/feature';
 
+import { applicants } from './applicants/feature';
+import { applications } from './applications/feature';
+import { apply } from './apply/feature';
 import { credentials } from './credentials/feature';
 import { files } from './files/feature';
 import { feed } from './feed/feature';
+import { interviews } from './interviews/feature';
 import { jobs } from './jobs/feature';
 import { notifications } from './notifications/feature';
 import { onboarding } from './onboarding/feature';
@@ -18,4 +22,8 @@ export const FEATURES: readonly Feature[] = [
   credentials,
   files,
   shareLinks,
+  apply,
+  applications,
+  interviews,
+  applicants,
 ];

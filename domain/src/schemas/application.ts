@@ -3,7 +3,6 @@ import { LIMITS } from '../limits';
 import { APPLICATION_STATUSES } from '../rules/application-status';
 import { credentialIds } from './credential';
 import { calendarDate, id, instant, optionalText, requiredText, text } from './fields';
-import { storedFile } from './file';
 import { interview } from './interview';
 import { job } from './job';
 import { ROLES } from './user';
@@ -51,7 +50,6 @@ export type Application = z.infer<typeof application>;
 export const applicationDetail = application.extend({
   /** The job as it is now, to hold against `terms`. */
   job: job.nullable(),
-  resume: storedFile.nullable(),
   /** Oldest first. */
   history: z.array(statusChange),
   interviews: z.array(interview),

@@ -89,7 +89,7 @@ test('the resume and the terms stay as sent, and credentials stay live', async (
   expect((await recruiter.get(`/files/${sentId}`).expect(200)).body).toEqual(pdfNamed('old.pdf'));
   await recruiter.get(`/files/${laterId}`).expect(404);
   expect((await user.get(`/applications/${id}`)).body).toMatchObject({
-    resume: { name: 'old.pdf' },
+    resumeFileId: sentId,
     terms: { payMin: 78, shift: 'night' },
     job: { payMin: 60, shift: 'day' },
   });

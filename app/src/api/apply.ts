@@ -1,0 +1,53 @@
+import { applicationsApi } from '@hjs/domain/api/applications';
+import type { ApplyInput } from '@hjs/domain/schemas/application';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { applicationsQuery, cacheApplication } from './applications';
+import { call } from './client';
+import { ApiError } from './errors';
+import { dropFromFeed } from './feed';
+
+export const applyPreferencesQuery = queryOptions({
+  queryKey: ['apply-preferences'],
+  queryFn: ({ signal }) => call(applicationsApi.preferences, { signal }),
+  meta: { persist: true },
+});
+
+/** What the recruiter would get. It holds full credential numbers, so it is not kept. */
+export const usePreview = (body: ApplyInput) =>
+  useQuery({
+    queryKey: ['apply-preview', body],
+    queryFn: ({ signal }) => call(applicationsApi.preview, { body, signal }),
+    gcTime: 0,
+  });
+
+/** Only the server's own refusal proves that nothing was stored. */
+const mayHaveArrived = (error: unknown) =>
+  error instanceof ApiError && (error.status === undefined || error.status >= 500);
+
+async function send(body: ApplyInput) {
+  try {
+    return await call(applicationsApi.apply, { body });
+  } catch (error) {
+    if (!mayHaveArrived(error)) throw error;
+    const list = await call(applicationsApi.list).catch(() => undefined);
+    const arrived = list?.items.find(({ clientId }) => clientId === body.clientId);
+    if (arrived) return arrived;
+    throw error;
+  }
+}
+
+export function useApply() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: send,
+    onSuccess: (application, { jobId }) =>
+      Promise.all([cacheApplication(queryClient, application), dropFromFeed(queryClient, jobId)]),
+    onError: async (error) => {
+      if (mayHaveArrived(error)) return;
+      // A refusal means that the phone is behind: on the job, an application or a credential.
+      void queryClient.invalidateQueries();
+      await queryClient.refetchQueries(applicationsQuery, { cancelRefetch: false });
+    },
+  });
+}

@@ -1,0 +1,59 @@
+import { formatQualifications } from '@hjs/domain/format/application';
+import {
+  CREDENTIAL_STATUS_TONES,
+  credentialTitle,
+  formatExpiry,
+} from '@hjs/domain/format/credential';
+import type { Application } from '@hjs/domain/schemas/application';
+
+import { useProfile } from '@/api/profile';
+import { Banner } from '@/components/feedback/Banner';
+import { Row } from '@/components/ui/Row';
+import { HiddenNotice } from '@/features/apply/components/HiddenNotice';
+import { useCredentials } from '@/features/credentials/hooks/useCredentials';
+import { FileRow } from '@/features/files/components/FileRow';
+import { useToday } from '@/hooks/useToday';
+
+import { Section } from './Section';
+
+export function SentSection({ application }: { application: Application }) {
+  const { status, includeExperience, resumeFileId, sharedCredentialIds } = application;
+  const profile = useProfile();
+  const today = useToday();
+  const credentials =
+    useCredentials().data?.filter(({ id }) => sharedCredentialIds.includes(id)) ?? [];
+  return (
+    <Section title="What was sent">
+      {status === 'withdrawn' && (
+        <Banner
+          quiet
+          icon="lock-closed"
+          message="You withdrew, so the recruiter no longer sees your resume, experience or credentials."
+        />
+      )}
+      <Row icon="person" title={profile.displayName} subtitle={formatQualifications(profile)} />
+      {includeExperience && (
+        <>
+          <Row icon="briefcase" title="Experience" subtitle="As it stands in your profile" />
+          <HiddenNotice part="experience" />
+        </>
+      )}
+      {resumeFileId !== null && (
+        <>
+          <FileRow fileId={resumeFileId} />
+          <HiddenNotice part="resume" />
+        </>
+      )}
+      {credentials.map((credential) => (
+        <Row
+          key={credential.id}
+          icon="ribbon"
+          tone={CREDENTIAL_STATUS_TONES[credential.status]}
+          title={credentialTitle(credential)}
+          subtitle={formatExpiry(credential.expiresOn, today)}
+        />
+      ))}
+      {credentials.length > 0 && <HiddenNotice part="credentials" />}
+    </Section>
+  );
+}

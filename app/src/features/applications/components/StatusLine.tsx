@@ -1,0 +1,33 @@
+import { formatDate } from '@hjs/domain/format/dates';
+import type { Application } from '@hjs/domain/schemas/application';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/theme/tokens';
+
+import { StatusBadge } from './StatusBadge';
+
+type StatusLineProps = Pick<Application, 'status' | 'appliedAt'> &
+  Partial<Pick<Application, 'source'>>;
+
+export function StatusLine({ status, appliedAt, source }: StatusLineProps) {
+  return (
+    <View style={styles.line}>
+      <Text variant="detail" color={colors.caption} style={styles.date}>
+        {`Sent ${formatDate(appliedAt)}${source === 'external' ? ' · External' : ''}`}
+      </Text>
+      <StatusBadge status={status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  date: { flexShrink: 1 },
+});

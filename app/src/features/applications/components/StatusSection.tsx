@@ -1,0 +1,31 @@
+import { applicationTitle } from '@hjs/domain/format/application';
+import type { Application } from '@hjs/domain/schemas/application';
+import { useState } from 'react';
+
+import { useUpdateApplication } from '@/api/applications';
+import { Button } from '@/components/ui/Button';
+
+import { Section } from './Section';
+import { StatusLine } from './StatusLine';
+import { StatusSheet } from './StatusSheet';
+
+export function StatusSection({ application }: { application: Application }) {
+  const update = useUpdateApplication(application.id);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Section title="Status">
+      <StatusLine {...application} />
+      <Button label="Change status" variant="secondary" onPress={() => setChoosing(true)} />
+      {choosing && (
+        <StatusSheet
+          subject={applicationTitle(application)}
+          status={application.status}
+          side="candidate"
+          shared={application.source === 'in_app'}
+          save={(status) => update.mutateAsync({ status })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { compareTerms } from '@hjs/domain/format/application';
+import type { JobTerms } from '@hjs/domain/schemas/application';
+import type { Job } from '@hjs/domain/schemas/job';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/feedback/Banner';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { openPath } from '@/navigation/open-path';
+import { colors, space } from '@/theme/tokens';
+
+import { Section } from './Section';
+
+export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
+  return (
+    <Section title="Terms as applied">
+      {job.status === 'closed' && <Banner quiet tone="gray" message="This job has closed." />}
+      {compareTerms(terms, job).map(({ label, applied, now }) => (
+        <View key={label} style={styles.term}>
+          <Text variant="small" color={colors.caption} style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.value}>
+            <Text variant="small" weight="600">
+              {applied}
+            </Text>
+            {now !== null && <Badge tone="amber" icon="alert-circle" label={`Now ${now}`} />}
+          </View>
+        </View>
+      ))}
+      <Button label="View job" variant="secondary" onPress={() => openPath(`/jobs/${job.id}`)} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: { flexDirection: 'row', gap: space.md },
+  label: { minWidth: 48 },
+  value: { flex: 1, alignItems: 'flex-start', gap: space.xs },
+});

@@ -1,0 +1,42 @@
+import { applicationTitle } from '@hjs/domain/format/application';
+import { applicationChanges, type Application } from '@hjs/domain/schemas/application';
+
+import { useUpdateApplication } from '@/api/applications';
+import { FormTextField } from '@/components/form/fields';
+import { useZodForm } from '@/components/form/useZodForm';
+import { FormScreen } from '@/components/layout/FormScreen';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { WithApplication } from '../components/WithApplication';
+
+const notesInput = applicationChanges.pick({ notes: true });
+
+export function NotesScreen({ route }: ScreenProps<'ApplicationNotes'>) {
+  return (
+    <WithApplication id={route.params.id} title="Notes">
+      {(application) => <NotesForm application={application} />}
+    </WithApplication>
+  );
+}
+
+function NotesForm({ application }: { application: Application }) {
+  const update = useUpdateApplication(application.id);
+  const form = useZodForm(notesInput, { notes: application.notes });
+  return (
+    <FormScreen
+      form={form}
+      title="Notes"
+      subtitle={applicationTitle(application)}
+      onSubmit={update.mutateAsync}
+    >
+      <FormTextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        hint="Only you see this."
+        multiline
+        autoFocus
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { INTERVIEW_TYPE_LABELS } from '@hjs/domain/format/application';
+import { formatTime } from '@hjs/domain/format/dates';
+import type { Interview } from '@hjs/domain/schemas/interview';
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { RowContent, rowStyle } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, space, tones } from '@/theme/tokens';
+
+interface InterviewRowProps {
+  interview: Interview;
+  /** The job, where the screen does not name it already. */
+  title?: string;
+  onPress: () => void;
+}
+
+export function InterviewRow({ interview, title, onPress }: InterviewRowProps) {
+  const { startsAt, type, where, notes } = interview;
+  const when = `${format(startsAt, 'EEE')} ${formatTime(startsAt)} · ${INTERVIEW_TYPE_LABELS[type]}`;
+  const [first = when, ...rest] = (title ? [title, when, where] : [when, where, notes]).flatMap(
+    (line) => line ?? [],
+  );
+  return (
+    <Touchable feedback="dim" onPress={onPress} style={rowStyle}>
+      <View style={styles.tile}>
+        <Text variant="pill" color={tones.blue.text} style={styles.month}>
+          {format(startsAt, 'MMM')}
+        </Text>
+        <Text variant="h3" color={tones.blue.text}>
+          {format(startsAt, 'd')}
+        </Text>
+      </View>
+      <RowContent title={first} subtitle={rest.join('\n')} />
+      <Icon name="chevron-forward" size={18} color={colors.caption} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 56,
+    minHeight: 56,
+    padding: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    backgroundColor: tones.blue.fill,
+  },
+  month: { textTransform: 'uppercase' },
+});
