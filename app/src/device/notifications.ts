@@ -1,7 +1,7 @@
 import {
   notice as noticeSchema,
-  NOTIFICATION_KINDS,
   type Notice,
+  type NotificationKind,
 } from '@hjs/domain/schemas/notification';
 import { NOTIFICATION_LABELS } from '@hjs/domain/format/notification';
 import { PermissionStatus } from 'expo';
@@ -35,19 +35,14 @@ function permissionFrom(answer: ExpoNotifications.NotificationPermissionsStatus)
   return answer.status === PermissionStatus.DENIED ? 'denied' : 'granted';
 }
 
-function channelMaker(expo: Expo) {
-  let made = Platform.OS !== 'android';
-  return async () => {
-    if (made) return;
-    for (const kind of NOTIFICATION_KINDS) {
-      const isUrgent = kind === 'credential_expiry' || kind === 'message';
-      await expo.setNotificationChannelAsync(kind, {
-        name: NOTIFICATION_LABELS[kind],
-        importance: isUrgent ? expo.AndroidImportance.HIGH : expo.AndroidImportance.DEFAULT,
-      });
-    }
-    made = true;
-  };
+/** Android files each notification under a channel, which its owner can silence by itself. */
+async function makeChannel(expo: Expo, kind: NotificationKind) {
+  if (Platform.OS !== 'android') return;
+  const isUrgent = kind === 'credential_expiry' || kind === 'message';
+  await expo.setNotificationChannelAsync(kind, {
+    name: NOTIFICATION_LABELS[kind],
+    importance: isUrgent ? expo.AndroidImportance.HIGH : expo.AndroidImportance.DEFAULT,
+  });
 }
 
 function onArrival(expo: Expo, handler: (notice: Notice) => Promise<boolean>) {
@@ -84,7 +79,6 @@ function onTap(expo: Expo, handler: (notice: Notice) => void) {
 }
 
 function createNotifier(expo: Expo): Notifier {
-  const makeChannels = channelMaker(expo);
   const tray = async () =>
     (await expo.getPresentedNotificationsAsync()).map(({ request }) => request);
 
@@ -93,13 +87,13 @@ function createNotifier(expo: Expo): Notifier {
     permission: async () => permissionFrom(await expo.getPermissionsAsync()),
     async requestPermission() {
       // Android shows its prompt only to an app that has a channel.
-      await makeChannels();
+      await makeChannel(expo, 'message');
       return permissionFrom(await expo.requestPermissionsAsync());
     },
     openSettings: () => Linking.openSettings(),
 
     async show(notice) {
-      await makeChannels();
+      await makeChannel(expo, notice.kind);
       await expo.scheduleNotificationAsync({
         identifier: notice.key,
         content: contentOf(notice, Date.now()),
@@ -107,7 +101,7 @@ function createNotifier(expo: Expo): Notifier {
       });
     },
     async schedule({ notice, at }) {
-      await makeChannels();
+      await makeChannel(expo, notice.kind);
       await expo.scheduleNotificationAsync({
         identifier: notice.key,
         content: contentOf(notice, at),

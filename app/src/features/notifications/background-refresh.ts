@@ -17,7 +17,7 @@ export const backgroundRefresh = defineBackgroundTask('refresh-notifications', a
   if (session?.role !== 'candidate') return;
   const timeZone = currentTimeZone();
   const [{ user, profile }, { items: credentials }, settings] = await Promise.all([
-    call(accountApi.update, { body: { timeZone } }),
+    call(accountApi.me),
     call(credentialsApi.list),
     call(notificationsApi.settings),
   ]);

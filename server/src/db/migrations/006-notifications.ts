@@ -36,6 +36,7 @@ export const notifications: Migration = {
       created_at timestamptz not null,
       unique (user_id, key)
     );
+    create index notifications_about on notifications (user_id, url);
     create index notifications_age on notifications (created_at);
 
     -- What each device has yet to take. A cursor would skip a row that commits late.
