@@ -29,11 +29,11 @@ test('the Inbox is ordered by the last message and counts what is unread', async
   server.clock.advance(1000);
   const quiet = await introduce(await server.recruiter('Lee Park'), candidate);
   server.clock.advance(1000);
-  for (const text of ['one', 'two', `three\n${'😀'.repeat(200)}`])
+  for (const text of ['one', 'two', `https://x.org/s/secret\n${'😀'.repeat(200)}`])
     await recruiter.say(conversationId, text);
 
   expect((await read(candidate, '/conversations')).items).toMatchObject([
-    { id: conversationId, unreadCount: 3, lastMessage: { preview: `three ${'😀'.repeat(134)}…` } },
+    { id: conversationId, unreadCount: 3, lastMessage: { preview: `(link) ${'😀'.repeat(133)}…` } },
     { id: quiet, unreadCount: 0, lastMessage: null, partner: { name: 'Lee Park' } },
   ]);
   expect((await read(candidate, `/conversations?partnerId=${recruiter.id}`)).items).toHaveLength(1);

@@ -6,8 +6,10 @@ const PREVIEW_LENGTH = 140;
 /** A candidate can accept an invite before giving a name, and the address must not stand in. */
 export const shownName = (name: string | null | undefined) => name ?? 'New candidate';
 
+/** It reaches lock screens and the phone's cache, so it leaves out links, which can be secret. */
 export function previewOf(text: string) {
-  const characters = Array.from(text.trim().replace(/\s+/g, ' '));
+  const line = text.replace(/https?:\/\/\S+/gi, '(link)').replace(/\s+/g, ' ');
+  const characters = Array.from(line.trim());
   return characters.slice(0, PREVIEW_LENGTH).join('') + (characters[PREVIEW_LENGTH] ? '…' : '');
 }
 

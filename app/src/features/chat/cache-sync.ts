@@ -1,0 +1,61 @@
+import { hasGap } from '@hjs/domain/rules/thread';
+import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import { message } from '@hjs/domain/schemas/conversation';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { addToThread, CONVERSATIONS_KEY, THREADS_KEY } from '@/api/conversations';
+import { INVITES_KEY } from '@/api/invites';
+import { drainInbox } from '@/features/notifications/inbox';
+
+/**
+ * A request under way may have been answered before the news, so a refresh waits for it and then
+ * asks again. A burst of frames shares one refresh.
+ */
+function refresher(queryClient: QueryClient, key: string) {
+  const queryKey = [key];
+  let waiting = false;
+  async function refresh() {
+    waiting = true;
+    await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+    waiting = false;
+    await queryClient.invalidateQueries({ queryKey });
+  }
+  return () => {
+    if (!waiting) void refresh();
+  };
+}
+
+/** Returns the function that brings the cached queries in line with a frame. */
+export function createCacheSync(queryClient: QueryClient) {
+  const refreshConversations = refresher(queryClient, CONVERSATIONS_KEY);
+  const refreshThreads = refresher(queryClient, THREADS_KEY);
+  const refreshInvites = refresher(queryClient, INVITES_KEY);
+
+  function onNotifications() {
+    void drainInbox();
+    refreshInvites();
+  }
+
+  return (frame: ServerFrame) => {
+    switch (frame.type) {
+      case 'ready':
+      case 'resync':
+        refreshConversations();
+        refreshThreads();
+        return onNotifications();
+      case 'ack':
+      case 'message.new': {
+        const thread = addToThread(queryClient, frame.conversationId, [message.parse(frame)]);
+        if (thread && hasGap(thread)) refreshThreads();
+        return refreshConversations();
+      }
+      case 'message.read':
+      case 'error':
+        return refreshConversations();
+      case 'notifications':
+        return onNotifications();
+      case 'pong':
+        return;
+    }
+  };
+}

@@ -1,0 +1,14 @@
+import { formatDate, formatDay } from '@hjs/domain/format/dates';
+import { daysBetween } from '@hjs/domain/rules/calendar';
+import type { Conversation } from '@hjs/domain/schemas/conversation';
+
+export const partnerName = ({ partner }: Conversation) => partner?.name ?? 'Deleted account';
+
+/** The job that it is about, or else the recruiter's organization. */
+export const subjectOf = ({ job, partner }: Conversation) =>
+  job ? [job.title, job.facility].filter(Boolean).join(' · ') : (partner?.organization ?? undefined);
+
+export function dayLabel(date: string, today: string) {
+  const recent = ['Today', 'Yesterday'][daysBetween(date, today)];
+  return recent ?? (date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date));
+}

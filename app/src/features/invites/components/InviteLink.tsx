@@ -1,0 +1,49 @@
+import { formatDate } from '@hjs/domain/format/dates';
+import type { CreatedInvite } from '@hjs/domain/schemas/invite';
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { Banner } from '@/components/feedback/Banner';
+import { toast } from '@/components/feedback/toast';
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/theme/tokens';
+
+interface InviteLinkProps {
+  invite: CreatedInvite;
+  email: string;
+  wantedEmail: boolean;
+}
+
+async function copy(url: string) {
+  if (await setStringAsync(url).catch(() => false)) toast.success('Link copied');
+  else toast.error('The link could not be copied. Select it and copy it by hand.');
+}
+
+/** The one sight of a new invite's link: the server keeps only its hash. */
+export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      header={<DetailHeader title="Invite ready" />}
+      footer={<Button label="Done" size="large" onPress={() => navigation.goBack()} />}
+    >
+      {invite.emailed && <Banner tone="green" message={`Emailed to ${email}`} />}
+      {!invite.emailed && wantedEmail && (
+        <Banner tone="amber" message="The email could not be sent. Copy the link and send it yourself." />
+      )}
+      <Card>
+        <Text selectable color={colors.brand}>
+          {invite.url}
+        </Text>
+        <Text variant="detail" color={colors.secondary}>
+          It works once, until {formatDate(invite.expiresAt)}, and is not shown again.
+        </Text>
+        <Button label="Copy link" icon="copy-outline" variant="secondary" onPress={() => void copy(invite.url)} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { LIMITS } from '@hjs/domain/limits';
+import { inviteInput, type CreatedInvite } from '@hjs/domain/schemas/invite';
+import { useState } from 'react';
+
+import { createInvite } from '@/api/invites';
+import { Banner } from '@/components/feedback/Banner';
+import { FormTextField, FormToggleRow } from '@/components/form/fields';
+import { useZodForm } from '@/components/form/useZodForm';
+import { FormScreen } from '@/components/layout/FormScreen';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { InviteLink } from '../components/InviteLink';
+
+export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>) {
+  const form = useZodForm(inviteInput, { email: '', jobId: route.params?.jobId, sendEmail: true });
+  const [invite, setInvite] = useState<CreatedInvite>();
+
+  if (invite) {
+    const { email, sendEmail } = inviteInput.parse(form.getValues());
+    return <InviteLink invite={invite} email={email} wantedEmail={sendEmail} />;
+  }
+  return (
+    <FormScreen title="Invite candidate" form={form} submitLabel="Create invite" onSubmit={createInvite} onSaved={setInvite}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Candidate's email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormToggleRow control={form.control} name="sendEmail" icon="mail" title="Email the link" subtitle="You can also copy it next" />
+      <Banner quiet icon="lock-closed" message={`The link starts a private chat with you. It works once, for ${LIMITS.inviteDays} days.`} />
+    </FormScreen>
+  );
+}
