@@ -25,7 +25,8 @@ const threadKey = (id: string) => [THREADS_KEY, id];
 export const useConversations = () =>
   useInfiniteQuery({
     queryKey: inboxKey,
-    queryFn: ({ pageParam: page, signal }) => call(conversationsApi.list, { query: { page }, signal }),
+    queryFn: ({ pageParam: page, signal }) =>
+      call(conversationsApi.list, { query: { page }, signal }),
     ...paging,
     meta: { persist: true },
   });
@@ -62,7 +63,8 @@ const knownThread = (queryClient: QueryClient, id: string) =>
 
 /** The cache is read again after each request, since the socket may have added to it meanwhile. */
 async function catchUp(queryClient: QueryClient, id: string, signal: AbortSignal) {
-  const read = (after?: number) => call(conversationsApi.messages, { params: { id }, query: { after }, signal });
+  const read = (after?: number) =>
+    call(conversationsApi.messages, { params: { id }, query: { after }, signal });
   const cursor = completeUpTo(knownThread(queryClient, id));
   if (cursor !== undefined) {
     const missed = await read(cursor);
@@ -70,7 +72,10 @@ async function catchUp(queryClient: QueryClient, id: string, signal: AbortSignal
   }
   const { items } = await read();
   const newest = items.at(-1)?.seq ?? 0;
-  return mergeThread(items, knownThread(queryClient, id).filter(({ seq }) => seq > newest));
+  return mergeThread(
+    items,
+    knownThread(queryClient, id).filter(({ seq }) => seq > newest),
+  );
 }
 
 export const useThread = (id: string) =>
@@ -83,13 +88,16 @@ export const useThread = (id: string) =>
 /** Returns the thread, unless the conversation has not been opened and so has none. */
 export function addToThread(queryClient: QueryClient, id: string, messages: Message[]) {
   if (!queryClient.getQueryState(threadKey(id))) return undefined;
-  return queryClient.setQueryData<Message[]>(threadKey(id), (known = []) => mergeThread(known, messages));
+  return queryClient.setQueryData<Message[]>(threadKey(id), (known = []) =>
+    mergeThread(known, messages),
+  );
 }
 
 export function useLoadEarlier(id: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (before: number) => call(conversationsApi.messages, { params: { id }, query: { before } }),
+    mutationFn: (before: number) =>
+      call(conversationsApi.messages, { params: { id }, query: { before } }),
     onSuccess({ items }, before) {
       // A catch-up from far behind may have moved the thread's start since.
       if (knownThread(queryClient, id)[0]?.seq === before) addToThread(queryClient, id, items);

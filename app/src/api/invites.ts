@@ -12,7 +12,8 @@ export const createInvite = (body: InviteInput) => call(invitesApi.create, { bod
 export function useAcceptInvite(token: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (confirm: boolean) => call(invitesApi.accept, { params: { token }, body: { confirm } }),
+    mutationFn: (confirm: boolean) =>
+      call(invitesApi.accept, { params: { token }, body: { confirm } }),
     onSettled() {
       for (const key of [CONVERSATIONS_KEY, INVITES_KEY]) {
         void queryClient.invalidateQueries({ queryKey: [key] });

@@ -10,7 +10,9 @@ test('whatever was missed, repeated or reordered, one catch-up from the cursor c
       const thread = heard.reduce((known, seq) => mergeThread(known, [{ seq }]), []);
       const [first, last] = [Math.min(...heard), Math.max(...heard)];
       expect(hasGap(thread)).toBe(new Set(heard).size < last - first + 1);
-      expect(mergeThread(thread, numbered(completeUpTo(thread) + 1, 12))).toEqual(numbered(first, 12));
+      expect(mergeThread(thread, numbered(completeUpTo(thread) + 1, 12))).toEqual(
+        numbered(first, 12),
+      );
     }),
   );
 });

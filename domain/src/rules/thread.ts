@@ -4,7 +4,9 @@ interface Numbered {
 }
 
 export const mergeThread = <One extends Numbered>(thread: readonly One[], more: readonly One[]) =>
-  [...new Map([...thread, ...more].map((one) => [one.seq, one])).values()].sort((a, b) => a.seq - b.seq);
+  [...new Map([...thread, ...more].map((one) => [one.seq, one])).values()].sort(
+    (a, b) => a.seq - b.seq,
+  );
 
 /** The cursor to catch up from: the last number before the first gap. */
 export const completeUpTo = (thread: readonly Numbered[]) =>

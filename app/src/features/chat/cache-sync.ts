@@ -16,7 +16,10 @@ function refresher(queryClient: QueryClient, key: string) {
   let waiting = false;
   async function refresh() {
     waiting = true;
-    await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+    await queryClient.refetchQueries(
+      { queryKey, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
     waiting = false;
     await queryClient.invalidateQueries({ queryKey });
   }
@@ -42,20 +45,24 @@ export function createCacheSync(queryClient: QueryClient) {
       case 'resync':
         refreshConversations();
         refreshThreads();
-        return onNotifications();
+        onNotifications();
+        break;
       case 'ack':
       case 'message.new': {
         const thread = addToThread(queryClient, frame.conversationId, [message.parse(frame)]);
         if (thread && hasGap(thread)) refreshThreads();
-        return refreshConversations();
+        refreshConversations();
+        break;
       }
       case 'message.read':
       case 'error':
-        return refreshConversations();
+        refreshConversations();
+        break;
       case 'notifications':
-        return onNotifications();
+        onNotifications();
+        break;
       case 'pong':
-        return;
+        break;
     }
   };
 }

@@ -25,7 +25,8 @@ export function keepConnected({ token, userId }: Session, queryClient: QueryClie
     url: SERVER_URL.replace(/^http/, 'ws') + CHAT_PATH,
     token,
     onFrame(frame) {
-      if (frame.type === 'ready') useConnection.setState({ state: 'up', send: transport.send }, true);
+      if (frame.type === 'ready')
+        useConnection.setState({ state: 'up', send: transport.send }, true);
       // The cache first, so that a message is never in neither the thread nor the outbox.
       syncCache(frame);
       courier.onFrame(frame);

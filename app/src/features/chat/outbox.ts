@@ -27,12 +27,14 @@ const PENDING: Delivery = { state: 'pending' };
 /** The signed-in account's messages that the server has not acknowledged, oldest first. */
 export const useOutbox = create<readonly Unsent[]>(() => []);
 
-const change = (next: (items: readonly Unsent[]) => readonly Unsent[]) => useOutbox.setState(next, true);
+const change = (next: (items: readonly Unsent[]) => readonly Unsent[]) =>
+  useOutbox.setState(next, true);
 
 // A key for each message, so that two browser tabs never write over each other's.
 const keyOf = ({ senderId, clientId }: Queued) => `${PREFIX}${senderId}:${clientId}`;
 
-const storedKeys = async (prefix: string) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+const storedKeys = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 let lastChange: Promise<unknown> = Promise.resolve();
 
@@ -47,12 +49,16 @@ export const loadOutbox = (userId: string) =>
   inTurn(async () => {
     const stored = await AsyncStorage.multiGet(await storedKeys(`${PREFIX}${userId}:`));
     const items = stored.flatMap(([, json]) => (json ? [queued.parse(JSON.parse(json))] : []));
-    change(() => items.sort((a, b) => a.queuedAt - b.queuedAt).map((one) => ({ ...one, delivery: PENDING })));
+    change(() =>
+      items.sort((a, b) => a.queuedAt - b.queuedAt).map((one) => ({ ...one, delivery: PENDING })),
+    );
   });
 
 /** A conversation's unsent messages fail and are retried together, which keeps their order. */
 export const setDelivery = (conversationId: string, delivery: Delivery) =>
-  change((items) => items.map((one) => (one.conversationId === conversationId ? { ...one, delivery } : one)));
+  change((items) =>
+    items.map((one) => (one.conversationId === conversationId ? { ...one, delivery } : one)),
+  );
 
 export const retry = (conversationId: string) => setDelivery(conversationId, PENDING);
 

@@ -27,7 +27,13 @@ interface Sources {
 const keyOf = ({ senderId, clientId }: Message | Unsent) => `${senderId}:${clientId}`;
 
 /** The stored messages and then the unsent ones, newest first, as an inverted list takes them. */
-export function messageRows({ thread, unsent, userId, partnerReadSeq, timeZone }: Sources): MessageRow[] {
+export function messageRows({
+  thread,
+  unsent,
+  userId,
+  partnerReadSeq,
+  timeZone,
+}: Sources): MessageRow[] {
   const statusOf = ({ senderId, seq }: Message): Status => {
     if (senderId !== userId) return { state: 'received' };
     return { state: seq <= partnerReadSeq ? 'read' : 'sent' };
@@ -44,7 +50,9 @@ export function messageRows({ thread, unsent, userId, partnerReadSeq, timeZone }
   const stored = new Set(thread.map(keyOf));
   return [
     ...thread.map((one) => rowOf(one, new Date(one.createdAt), statusOf(one))),
-    ...unsent.filter((one) => !stored.has(keyOf(one))).map((one) => rowOf(one, new Date(one.queuedAt), one.delivery)),
+    ...unsent
+      .filter((one) => !stored.has(keyOf(one)))
+      .map((one) => rowOf(one, new Date(one.queuedAt), one.delivery)),
   ]
     .map((row, index, rows) => ({ ...row, day: row.day === rows[index - 1]?.day ? null : row.day }))
     .reverse();

@@ -1,4 +1,9 @@
-import { CLOSE_CODES, serverFrame, type ClientFrame, type ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import {
+  CLOSE_CODES,
+  serverFrame,
+  type ClientFrame,
+  type ServerFrame,
+} from '@hjs/domain/schemas/chat-frames';
 
 export const HEARTBEAT_MS = 25_000;
 export const ANSWER_MS = 10_000;
@@ -16,9 +21,7 @@ interface TransportOptions {
 }
 
 type State =
-  | { name: 'stopped' }
-  | { name: 'waiting' }
-  | { name: 'connecting' | 'ready'; socket: WebSocket };
+  { name: 'stopped' } | { name: 'waiting' } | { name: 'connecting' | 'ready'; socket: WebSocket };
 
 /** A frame that this version of the app does not know is skipped. */
 function readFrame(data: unknown) {

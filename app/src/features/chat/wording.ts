@@ -6,7 +6,9 @@ export const partnerName = ({ partner }: Conversation) => partner?.name ?? 'Dele
 
 /** The job that it is about, or else the recruiter's organization. */
 export const subjectOf = ({ job, partner }: Conversation) =>
-  job ? [job.title, job.facility].filter(Boolean).join(' · ') : (partner?.organization ?? undefined);
+  job
+    ? [job.title, job.facility].filter(Boolean).join(' · ')
+    : (partner?.organization ?? undefined);
 
 export function dayLabel(date: string, today: string) {
   const recent = ['Today', 'Yesterday'][daysBetween(date, today)];

@@ -13,6 +13,11 @@ declare module '@/navigation/routes' {
 export const invites: Feature = {
   screens: {
     Invite: { component: InviteScreen, path: 'invite/:token' },
-    InviteCandidate: { component: InviteCandidateScreen, path: 'recruiter/invite', role: 'recruiter', form: true },
+    InviteCandidate: {
+      component: InviteCandidateScreen,
+      path: 'recruiter/invite',
+      role: 'recruiter',
+      form: true,
+    },
   },
 };

@@ -45,12 +45,23 @@ export function Composer({ conversationId }: { conversationId: string }) {
   return (
     <>
       {(fault !== undefined || length >= COUNT_FROM) && (
-        <Text role={fault ? 'alert' : undefined} variant="caption" color={fault ? colors.danger : colors.caption}>
+        <Text
+          role={fault ? 'alert' : undefined}
+          variant="caption"
+          color={fault ? colors.danger : colors.caption}
+        >
           {fault} {length.toLocaleString('en-US')} of {LIMITS.messageLength.toLocaleString('en-US')}
         </Text>
       )}
       <View style={styles.row}>
-        {canShare && <IconButton icon="ribbon" label="Share credentials" variant="tint" onPress={() => setSharing(true)} />}
+        {canShare && (
+          <IconButton
+            icon="ribbon"
+            label="Share credentials"
+            variant="tint"
+            onPress={() => setSharing(true)}
+          />
+        )}
         <Input
           multiline
           aria-label="Message"
@@ -59,15 +70,29 @@ export function Composer({ conversationId }: { conversationId: string }) {
           onChangeText={(typed) => changeDraft(conversationId, () => typed)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[inputStyles.box, styles.input, GROWING, focused && inputStyles.focused, fault !== undefined && inputStyles.invalid]}
+          style={[
+            inputStyles.box,
+            styles.input,
+            GROWING,
+            focused && inputStyles.focused,
+            fault !== undefined && inputStyles.invalid,
+          ]}
         />
-        <IconButton icon="arrow-up" label="Send" variant="solid" disabled={text === '' || fault !== undefined} onPress={send} />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="solid"
+          disabled={text === '' || fault !== undefined}
+          onPress={send}
+        />
       </View>
       <ShareCredentialsSheet
         open={sharing}
         submitLabel="Insert link"
         onClose={() => setSharing(false)}
-        onCreated={(url) => changeDraft(conversationId, (typed) => joined(typed.trimEnd(), `My credentials: ${url} `))}
+        onCreated={(url) =>
+          changeDraft(conversationId, (typed) => joined(typed.trimEnd(), `My credentials: ${url} `))
+        }
       />
     </>
   );

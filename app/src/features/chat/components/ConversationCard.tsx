@@ -17,7 +17,8 @@ import { dayLabel, partnerName, subjectOf } from '../wording';
 
 function previewOf({ partner, lastMessage }: Conversation, unsent: Unsent | undefined) {
   if (!partner) return 'This conversation has ended.';
-  if (unsent) return `${unsent.delivery.state === 'failed' ? 'Not sent' : 'Pending'}: ${unsent.text}`;
+  if (unsent)
+    return `${unsent.delivery.state === 'failed' ? 'Not sent' : 'Pending'}: ${unsent.text}`;
   if (!lastMessage) return 'No messages yet';
   return (lastMessage.senderId === partner.id ? '' : 'You: ') + lastMessage.preview;
 }
@@ -37,7 +38,9 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
 
   return (
     <Card
-      label={[name, unread && `${unreadCount} unread`, subject, when, preview].filter(Boolean).join(', ')}
+      label={[name, unread && `${unreadCount} unread`, subject, when, preview]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Conversation', { id })}
       contentStyle={styles.card}
     >

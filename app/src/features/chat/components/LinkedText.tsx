@@ -8,7 +8,10 @@ import { Text } from '@/components/ui/Text';
 const linkProps = (href: string): object =>
   Platform.OS === 'web'
     ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-    : { onPress: () => void Linking.openURL(href).catch(() => toast.error('That link did not open.')) };
+    : {
+        onPress: () =>
+          void Linking.openURL(href).catch(() => toast.error('That link did not open.')),
+      };
 
 /** Text whose web addresses can be tapped. Any other kind of link stays text. */
 export function LinkedText({ text, color }: { text: string; color: string }) {

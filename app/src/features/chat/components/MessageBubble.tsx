@@ -33,11 +33,21 @@ function markOf(status: Status, at: string): Mark {
 }
 
 async function discard(clientId: string) {
-  const question = { title: 'Delete this unsent message?', confirmLabel: 'Delete', destructive: true };
+  const question = {
+    title: 'Delete this unsent message?',
+    confirmLabel: 'Delete',
+    destructive: true,
+  };
   if (await confirm(question)) removeUnsent((one) => one.clientId === clientId);
 }
 
-export function MessageBubble({ row, conversationId }: { row: MessageRow; conversationId: string }) {
+export function MessageBubble({
+  row,
+  conversationId,
+}: {
+  row: MessageRow;
+  conversationId: string;
+}) {
   const mine = row.status.state !== 'received';
   const failed = row.status.state === 'failed';
   const { label, icon, color = colors.caption } = markOf(row.status, row.at);
@@ -47,15 +57,31 @@ export function MessageBubble({ row, conversationId }: { row: MessageRow; conver
         <LinkedText text={row.text} color={mine ? colors.onBrand : colors.text} />
       </View>
       <View style={styles.line}>
-        <Text role={failed ? 'alert' : undefined} variant="caption" color={color} style={styles.mark}>
+        <Text
+          role={failed ? 'alert' : undefined}
+          variant="caption"
+          color={color}
+          style={styles.mark}
+        >
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} color={color} />}
       </View>
       {failed && (
         <View style={styles.actions}>
-          <Button label="Delete" size="small" variant="plain" onPress={() => void discard(row.clientId)} />
-          <Button label="Retry" size="small" variant="secondary" icon="refresh" onPress={() => retry(conversationId)} />
+          <Button
+            label="Delete"
+            size="small"
+            variant="plain"
+            onPress={() => void discard(row.clientId)}
+          />
+          <Button
+            label="Retry"
+            size="small"
+            variant="secondary"
+            icon="refresh"
+            onPress={() => retry(conversationId)}
+          />
         </View>
       )}
     </View>
@@ -68,7 +94,11 @@ const styles = StyleSheet.create({
   right: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: { maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.lg },
   mine: { backgroundColor: colors.brand, borderBottomRightRadius: radii.xs },
-  theirs: { backgroundColor: colors.card, borderBottomLeftRadius: radii.xs, boxShadow: shadows.card },
+  theirs: {
+    backgroundColor: colors.card,
+    borderBottomLeftRadius: radii.xs,
+    boxShadow: shadows.card,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
   mark: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs },

@@ -11,7 +11,7 @@ import { useUserId } from '@/store/session';
 import { colors, space } from '@/theme/tokens';
 
 import { useOutbox } from '../outbox';
-import { messageRows } from '../rows';
+import { messageRows, type MessageRow } from '../rows';
 import { dayLabel } from '../wording';
 import { MessageBubble } from './MessageBubble';
 
@@ -23,14 +23,18 @@ interface MessageListProps {
 }
 
 /** Inverted, so that it rests on the newest message, also when the keyboard opens. */
-export function MessageList({ conversation: { id, partnerReadSeq }, thread, notice }: MessageListProps) {
+export function MessageList({
+  conversation: { id, partnerReadSeq },
+  thread,
+  notice,
+}: MessageListProps) {
   const [userId, timeZone, today, outbox] = [useUserId(), useTimeZone(), useToday(), useOutbox()];
   const rows = useMemo(() => {
     const unsent = outbox.filter(({ conversationId }) => conversationId === id);
     return messageRows({ thread: thread ?? [], unsent, userId, partnerReadSeq, timeZone });
   }, [id, thread, outbox, userId, partnerReadSeq, timeZone]);
 
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<MessageRow>>(null);
   const justWritten = rows[0]?.status.state === 'pending' ? rows[0].key : undefined;
   useEffect(() => {
     if (justWritten) list.current?.scrollToOffset({ offset: 0 });
@@ -42,7 +46,8 @@ export function MessageList({ conversation: { id, partnerReadSeq }, thread, noti
     if (firstSeq > 1 && !earlier.isPending) earlier.mutate(firstSeq);
   };
 
-  if (rows.length === 0) return <ScrollView contentContainerStyle={styles.content}>{notice}</ScrollView>;
+  if (rows.length === 0)
+    return <ScrollView contentContainerStyle={styles.content}>{notice}</ScrollView>;
   return (
     <FlatList
       ref={list}

@@ -13,13 +13,14 @@ import { useConnection } from '../connection';
 
 const RENEW_MS = (LIMITS.conversationOpenSeconds * 1000) / 3;
 
+const watchFront = (listener: () => void) => focusManager.subscribe(listener);
 const isInFront = () => focusManager.isFocused();
 
 /** While the conversation is before the user's eyes, holds back its pushes and marks it read. */
 export function useViewing(conversationId: string, thread: readonly Message[] | undefined) {
   const userId = useUserId();
   const connection = useConnection();
-  const inFront = useSyncExternalStore(focusManager.subscribe, isInFront);
+  const inFront = useSyncExternalStore(watchFront, isInFront);
   const viewing = useIsFocused() && inFront && thread !== undefined;
 
   useEffect(() => {

@@ -43,7 +43,11 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   }
 
   const notice = thread.data ? (
-    <EmptyState icon="chatbubbles-outline" title="No messages yet" message={`Say hello. Only you and ${conversation.partner.name} are in this conversation.`} />
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="No messages yet"
+      message={`Say hello. Only you and ${conversation.partner.name} are in this conversation.`}
+    />
   ) : (
     <MissingData query={thread} />
   );
@@ -69,7 +73,16 @@ function Header({ conversation }: { conversation: Conversation }) {
     <DetailHeader
       title={partnerName(conversation)}
       subtitle={subjectOf(conversation)}
-      actions={job && <IconButton icon="briefcase-outline" label="View job" variant="header" onPress={() => openPath(`/jobs/${job.id}`)} />}
+      actions={
+        job && (
+          <IconButton
+            icon="briefcase-outline"
+            label="View job"
+            variant="header"
+            onPress={() => openPath(`/jobs/${job.id}`)}
+          />
+        )
+      }
     />
   );
 }

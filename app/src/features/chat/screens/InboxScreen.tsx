@@ -15,7 +15,10 @@ import { ConversationCard } from '../components/ConversationCard';
 
 const WORDS = {
   candidate: { subtitle: 'Chats with recruiters', empty: 'Recruiters who invite you appear here.' },
-  recruiter: { subtitle: 'Chats with candidates', empty: 'Candidates who accept your invite appear here.' },
+  recruiter: {
+    subtitle: 'Chats with candidates',
+    empty: 'Candidates who accept your invite appear here.',
+  },
 };
 
 export function InboxScreen() {
@@ -27,7 +30,10 @@ export function InboxScreen() {
   const subtitle = unread > 0 ? countOf(unread, 'unread message') : WORDS[role].subtitle;
 
   return (
-    <Screen header={<TabHeader icon="chatbubbles" title="Inbox" subtitle={subtitle} />} scroll={false}>
+    <Screen
+      header={<TabHeader icon="chatbubbles" title="Inbox" subtitle={subtitle} />}
+      scroll={false}
+    >
       <QueryList
         query={query}
         items={items}
@@ -36,12 +42,22 @@ export function InboxScreen() {
         header={
           <>
             {role === 'recruiter' && (
-              <Button label="Invite candidate" icon="person-add" onPress={() => navigation.navigate('InviteCandidate')} />
+              <Button
+                label="Invite candidate"
+                icon="person-add"
+                onPress={() => navigation.navigate('InviteCandidate')}
+              />
             )}
             {items?.[0] && <NotificationsOffBanner />}
           </>
         }
-        empty={<EmptyState icon="chatbubbles-outline" title="No conversations yet" message={WORDS[role].empty} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No conversations yet"
+            message={WORDS[role].empty}
+          />
+        }
       />
     </Screen>
   );

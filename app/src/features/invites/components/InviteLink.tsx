@@ -33,7 +33,10 @@ export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
     >
       {invite.emailed && <Banner tone="green" message={`Emailed to ${email}`} />}
       {!invite.emailed && wantedEmail && (
-        <Banner tone="amber" message="The email could not be sent. Copy the link and send it yourself." />
+        <Banner
+          tone="amber"
+          message="The email could not be sent. Copy the link and send it yourself."
+        />
       )}
       <Card>
         <Text selectable color={colors.brand}>
@@ -42,7 +45,12 @@ export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
         <Text variant="detail" color={colors.secondary}>
           It works once, until {formatDate(invite.expiresAt)}, and is not shown again.
         </Text>
-        <Button label="Copy link" icon="copy-outline" variant="secondary" onPress={() => void copy(invite.url)} />
+        <Button
+          label="Copy link"
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => void copy(invite.url)}
+        />
       </Card>
     </Screen>
   );

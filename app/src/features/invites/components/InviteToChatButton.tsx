@@ -11,14 +11,23 @@ interface InviteToChatButtonProps {
 }
 
 export function InviteToChatButton({ applicationId, jobId, name }: InviteToChatButtonProps) {
-  const chat = useApplicantChats(jobId).data?.items.find((one) => one.applicationId === applicationId);
+  const chat = useApplicantChats(jobId).data?.items.find(
+    (one) => one.applicationId === applicationId,
+  );
   const invite = useInviteApplicant();
   // Rows are recycled, so the mutation may be another applicant's.
   const mine = invite.variables === applicationId;
   const known = chat ?? (mine ? invite.data : undefined);
 
   if (known?.conversationId) {
-    return <OpenConversationButton id={known.conversationId} label="Message" aria-label={`Message ${name}`} size="small" />;
+    return (
+      <OpenConversationButton
+        id={known.conversationId}
+        label="Message"
+        aria-label={`Message ${name}`}
+        size="small"
+      />
+    );
   }
   if (known) return <Badge tone="blue" icon="mail" label="Invited to chat" />;
   return (

@@ -8,13 +8,17 @@ import { OpenConversationButton } from '@/features/chat/components/OpenConversat
 export function PendingInvite({ applicationId }: { applicationId: string }) {
   const navigation = useNavigation();
   const { invite, conversationId } = useApplicationChat(applicationId).data ?? {};
-  if (conversationId) return <OpenConversationButton id={conversationId} label="Message recruiter" />;
+  if (conversationId)
+    return <OpenConversationButton id={conversationId} label="Message recruiter" />;
   if (!invite) return null;
   return (
     <Banner
       icon="chatbubbles"
       message={`${invite.from} invited you to chat.`}
-      action={{ label: 'Accept', onPress: () => navigation.navigate('Invite', { token: invite.token }) }}
+      action={{
+        label: 'Accept',
+        onPress: () => navigation.navigate('Invite', { token: invite.token }),
+      }}
     />
   );
 }

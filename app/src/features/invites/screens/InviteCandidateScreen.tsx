@@ -20,7 +20,13 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
     return <InviteLink invite={invite} email={email} wantedEmail={sendEmail} />;
   }
   return (
-    <FormScreen title="Invite candidate" form={form} submitLabel="Create invite" onSubmit={createInvite} onSaved={setInvite}>
+    <FormScreen
+      title="Invite candidate"
+      form={form}
+      submitLabel="Create invite"
+      onSubmit={createInvite}
+      onSaved={setInvite}
+    >
       <FormTextField
         control={form.control}
         name="email"
@@ -30,8 +36,18 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
         autoComplete="off"
         autoCorrect={false}
       />
-      <FormToggleRow control={form.control} name="sendEmail" icon="mail" title="Email the link" subtitle="You can also copy it next" />
-      <Banner quiet icon="lock-closed" message={`The link starts a private chat with you. It works once, for ${LIMITS.inviteDays} days.`} />
+      <FormToggleRow
+        control={form.control}
+        name="sendEmail"
+        icon="mail"
+        title="Email the link"
+        subtitle="You can also copy it next"
+      />
+      <Banner
+        quiet
+        icon="lock-closed"
+        message={`The link starts a private chat with you. It works once, for ${LIMITS.inviteDays} days.`}
+      />
     </FormScreen>
   );
 }
