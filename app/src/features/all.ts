@@ -3,10 +3,12 @@ import type { Feature } from '@/navigation/feature';
 import { applicants } from './applicants/feature';
 import { applications } from './applications/feature';
 import { apply } from './apply/feature';
+import { chat } from './chat/feature';
 import { credentials } from './credentials/feature';
 import { files } from './files/feature';
 import { feed } from './feed/feature';
 import { interviews } from './interviews/feature';
+import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { notifications } from './notifications/feature';
 import { onboarding } from './onboarding/feature';
@@ -26,4 +28,6 @@ export const FEATURES: readonly Feature[] = [
   applications,
   interviews,
   applicants,
+  chat,
+  invites,
 ];

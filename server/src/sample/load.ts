@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Context } from '../context';
 import { loadSampleAccounts } from './accounts';
 import { loadSampleApplications } from './applications';
+import { loadSampleConversation } from './conversation';
 import { loadSampleCredentials } from './credentials';
 import { keepSampleJobsRecent, loadSampleJobs } from './jobs';
 
@@ -23,6 +24,7 @@ export async function loadSampleData(ctx: Context) {
   await loadSampleJobs(ctx, recruiter.id);
   await loadSampleCredentials(ctx, candidate);
   await loadSampleApplications(ctx, candidate);
+  await loadSampleConversation(ctx, recruiter.id, candidate.id);
 
   await writeFile(markerIn(dataDir), '');
 }
