@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@hjs/domain/limits';
+import type { Profile } from '@hjs/domain/schemas/profile';
 import { createEvents, type Events } from './adapters/events';
 import { createMailer, type Mailer } from './adapters/mail';
 import { createPushSender, type PushSender } from './adapters/push';
@@ -30,12 +31,14 @@ export interface Context {
   events: Events;
   disk: { isLow(): boolean };
   mailer: Mailer;
+  /** Runs before a saved profile is answered. The demo adds jobs that fit it. */
+  onProfileSaved?: (ctx: Context, profile: Profile) => Promise<void>;
   push: PushSender;
   storage: Storage;
 }
 
 export type Overrides = Partial<
-  Pick<Context, 'clock' | 'log' | 'disk' | 'mailer' | 'push' | 'storage'>
+  Pick<Context, 'onProfileSaved' | 'clock' | 'log' | 'disk' | 'mailer' | 'push' | 'storage'>
 >;
 
 export async function openContext(

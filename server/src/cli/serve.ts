@@ -5,15 +5,15 @@ import { startServer, type ServerOptions } from '../server';
 import type { Settings } from '../settings';
 import { stopSignal } from './stop-signal';
 
-interface ServeOptions extends Pick<ServerOptions, 'prepare'> {
+interface ServeOptions extends ServerOptions {
   /** Printed under the address. */
   notes: string[];
 }
 
 /** Runs the server and its operator listener until the process is told to stop. */
-export async function serve(settings: Settings, { prepare, notes }: ServeOptions) {
+export async function serve(settings: Settings, { notes, ...options }: ServeOptions) {
   const stopped = once(stopSignal(), 'abort');
-  const server = await startServer(settings, { prepare });
+  const server = await startServer(settings, options);
   try {
     const operator = await startOperatorListener(server.ctx, operatorCommands);
     const address = `${server.ctx.settings.publicUrl}/app/`;

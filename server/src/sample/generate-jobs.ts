@@ -1,8 +1,8 @@
-import { PROFESSIONS } from '@hjs/domain/catalog/professions';
-import { specialtiesFor, type Specialty } from '@hjs/domain/catalog/specialties';
+import type { Specialty } from '@hjs/domain/catalog/specialties';
 import { STATES } from '@hjs/domain/catalog/states';
 import { SHIFTS, type JobType, type Shift } from '@hjs/domain/catalog/work';
 import { HOUR_MS } from '@hjs/domain/rules/calendar';
+import type { Profile } from '@hjs/domain/schemas/profile';
 import { findCity, largestCities, type City } from '../features/cities/gazetteer';
 import type { ImportedJob } from '../features/job-import/read-row';
 import { payFor } from './job-pay';
@@ -65,40 +65,61 @@ const travelNursing = (random: SeededRandom) =>
     }));
   });
 
-/**
- * Someone with no home city who will not travel reaches a brief only through a recent job in their
- * own specialty, so there is one for every specialty of every role in every state.
- */
-const everySpecialty = (random: SeededRandom) =>
-  STATES.flatMap((state) => {
-    const places = largestCities(state, 4);
-    return PROFESSIONS.flatMap((profession) =>
-      specialtiesFor(profession).map((specialty): Plan => ({
-        profession,
-        specialty,
-        jobType: random.pick(LOCAL_TYPES),
-        shift: shiftFor(specialty, random),
-        place: random.pick(places),
-        hoursAgo: 30 + random.next() * 6,
-      })),
-    );
-  });
+function toJob(
+  { place: { name, state, lat, lng }, hoursAgo, ...role }: Plan,
+  key: string,
+  now: Date,
+  random: SeededRandom,
+): ImportedJob {
+  const opening = { ...role, city: name, state };
+  return {
+    ...opening,
+    ...wordingFor(opening, random),
+    ...payFor(opening, random),
+    lat,
+    lng,
+    importKey: `sample:${key}`,
+    licenseStateRequired: state,
+    postedAt: new Date(now.getTime() - Math.round(hoursAgo * HOUR_MS)),
+  };
+}
 
 /** Made-up jobs at made-up facilities: always the same ones, posted shortly before `now`. */
 export function generateSampleJobs(now: Date): ImportedJob[] {
   const random = seededRandom(1);
-  const plans = [...californiaNursing(random), ...travelNursing(random), ...everySpecialty(random)];
-  return plans.map(({ place: { name, state, lat, lng }, hoursAgo, ...role }, index) => {
-    const opening = { ...role, city: name, state };
-    return {
-      ...opening,
-      ...wordingFor(opening, random),
-      ...payFor(opening, random),
-      lat,
-      lng,
-      importKey: `sample:${index}`,
-      licenseStateRequired: state,
-      postedAt: new Date(now.getTime() - Math.round(hoursAgo * HOUR_MS)),
-    };
+  const plans = [...californiaNursing(random), ...travelNursing(random)];
+  return plans.map((plan, index) => toJob(plan, String(index), now, random));
+}
+
+const JOBS_PER_SPECIALTY = 6;
+
+/**
+ * Jobs in a visitor's own specialties and state. Half are recent, since someone with no home city
+ * who will not travel may reach a brief through specialty and recency alone.
+ */
+export function generateJobsFor(
+  {
+    profession,
+    specialties,
+    licenseStates,
+  }: Pick<Profile, 'profession' | 'specialties' | 'licenseStates'>,
+  now: Date,
+): ImportedJob[] {
+  const random = seededRandom(2);
+  return licenseStates.slice(0, 2).flatMap((state) => {
+    const places = largestCities(state, 4);
+    return specialties.slice(0, 3).flatMap((specialty) =>
+      times(JOBS_PER_SPECIALTY, (index) => {
+        const plan: Plan = {
+          profession,
+          specialty,
+          jobType: index === 2 ? 'travel' : random.pick(LOCAL_TYPES),
+          shift: shiftFor(specialty, random),
+          place: random.pick(places),
+          hoursAgo: 8 + index * 26,
+        };
+        return toJob(plan, [profession, specialty, state, index].join(':'), now, random);
+      }),
+    );
   });
 }

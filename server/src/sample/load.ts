@@ -21,7 +21,7 @@ export async function loadSampleData(ctx: Context) {
   if (holdsSampleData(dataDir)) return keepSampleJobsRecent(ctx);
 
   const { recruiter, candidate } = await loadSampleAccounts(ctx);
-  await loadSampleJobs(ctx, recruiter.id);
+  await loadSampleJobs(ctx);
   await loadSampleCredentials(ctx, candidate);
   await loadSampleApplications(ctx, candidate);
   await loadSampleConversation(ctx, recruiter.id, candidate.id);

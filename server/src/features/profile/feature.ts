@@ -5,6 +5,10 @@ import { saveProfile } from './service';
 
 export const profile: Feature = {
   routes: [profileApi.save, profileApi.update].map((endpoint) =>
-    route(endpoint, ({ ctx, user, body }) => saveProfile(ctx, user.id, body)),
+    route(endpoint, async ({ ctx, user, body }) => {
+      const saved = await saveProfile(ctx, user.id, body);
+      await ctx.onProfileSaved?.(ctx, saved);
+      return saved;
+    }),
   ),
 };
