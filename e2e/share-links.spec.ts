@@ -29,7 +29,12 @@ const PALS = {
 const add = async (user, credential) =>
   (await user.post('/credentials', credential).expect(201)).body.id;
 
-test('check 7: a link shows one credential and no contact details, until it is revoked', async ({ page, otherPage: viewer, server, openAs }) => {
+test('check 7: a link shows one credential and no contact details, until it is revoked', async ({
+  page,
+  otherPage: viewer,
+  server,
+  openAs,
+}) => {
   const user = await server.candidate();
   await user.patch('/me', { phone: '555-010-0199' }).expect(200);
   await add(user, LICENSE);
@@ -74,7 +79,10 @@ test('check 7: a link shows one credential and no contact details, until it is r
   await screenshot(viewer, 'share-page-inactive');
 });
 
-test('the public page shows text as text, loads only its own, and fits a phone and paper', async ({ page, server }) => {
+test('the public page shows text as text, loads only its own, and fits a phone and paper', async ({
+  page,
+  server,
+}) => {
   const user = await server.candidate();
   const card = sharp({ create: { width: 900, height: 560, channels: 3, background: 'steelblue' } });
   const photo = await uploaded(user, await card.jpeg().toBuffer());

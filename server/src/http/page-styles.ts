@@ -7,7 +7,7 @@ const toneRules = Object.entries(tones).map(
 export const PAGE_STYLES = `
 * { box-sizing: border-box; margin: 0 }
 body { background: ${neutrals.page}; color: ${neutrals.text}; overflow-wrap: anywhere;
-  font: 0.9375rem/1.45 system-ui, -apple-system, Roboto, sans-serif }
+  font: 0.9375rem/1.45 -apple-system, "Segoe UI", Roboto, system-ui, sans-serif }
 header { border-radius: 0 0 24px 24px; color: ${neutrals.card};
   background: ${blue[700]} linear-gradient(135deg, ${blue[600]}, ${blue[700]}, ${blue[800]}) }
 header > div, main { max-width: 40rem; margin: auto; padding: 16px }

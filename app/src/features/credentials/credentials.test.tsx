@@ -75,7 +75,9 @@ test('an edit never starts from the stored list, and sends only what changed', a
   expect(screen.getByLabelText('Number (optional)')).toHaveDisplayValue(LICENSE.number);
   fireEvent.changeText(screen.getByLabelText('Issuer (optional)'), 'BRN');
   await press('Save');
-  expect(fakeApi.callsTo(credentialsApi.update).map(({ body }) => body)).toEqual([{ issuer: 'BRN' }]);
+  expect(fakeApi.callsTo(credentialsApi.update).map(({ body }) => body)).toEqual([
+    { issuer: 'BRN' },
+  ]);
 });
 
 test("a new link goes to the system's share sheet", async () => {

@@ -21,21 +21,27 @@ export const walletSummary = (credentials: WalletCredential[]) =>
     }),
   );
 
-/** "Certification · ••••5530 · American Heart Association" */
-export const identityLine = ({ kind, maskedNumber, issuer }: WalletCredential) =>
-  joined([CREDENTIAL_KIND_LABELS[kind], maskedNumber, issuer]);
+/** "••••5530 · American Heart Association" */
+export const identityLine = ({ maskedNumber, issuer }: WalletCredential) =>
+  joined([maskedNumber, issuer]);
 
-/** "Expires Jan 31, 2027 · 25 days left" */
-export function expiryLine({ expiresOn, daysLeft }: WalletCredential) {
+/** "Certification · expires Jan 31, 2027" */
+export const expiryLine = ({ kind, expiresOn, daysLeft }: WalletCredential) =>
+  `${CREDENTIAL_KIND_LABELS[kind]} · ${daysLeft < 0 ? 'expired' : 'expires'} ${formatDate(expiresOn)}`;
+
+/** "25 days left" */
+export function timeLeft({ daysLeft }: WalletCredential) {
   if (daysLeft === 0) return 'Expires today';
-  if (daysLeft < 0) return `Expired ${formatDate(expiresOn)}`;
-  return `Expires ${formatDate(expiresOn)} · ${countOf(daysLeft, 'day')} left`;
+  return `${countOf(Math.abs(daysLeft), 'day')} ${daysLeft < 0 ? 'overdue' : 'left'}`;
 }
 
-/** "Next reminder Jan 24"; null after the last one. */
-export function reminderLine(credential: WalletCredential, today: string) {
+function nextReminder(credential: WalletCredential, today: string) {
   const date = nextReminderDate(credential, today);
   if (date === null) return null;
-  if (date === today) return 'Reminder today';
-  return `Next reminder ${(daysBetween(today, date) > NEAR_DAYS ? formatDate : formatDay)(date)}`;
+  if (date === today) return 'reminder today';
+  return `next reminder ${(daysBetween(today, date) > NEAR_DAYS ? formatDate : formatDay)(date)}`;
 }
+
+/** "25 days left · next reminder Jan 24" */
+export const countdownLine = (credential: WalletCredential, today: string) =>
+  joined([timeLeft(credential), nextReminder(credential, today)]);

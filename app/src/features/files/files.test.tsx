@@ -42,7 +42,9 @@ function cached(name, bytes) {
 /** A picker may report neither size nor type. */
 function offerDocument(bytes) {
   const file = cached('picked', bytes);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: file.uri, name: 'card.pdf' }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ assets: [{ uri: file.uri, name: 'card.pdf' }] });
   return file;
 }
 
@@ -62,11 +64,15 @@ async function press(name) {
   await settle();
 }
 
-const sentParts = () => fakeApi.callsTo(filesApi.upload).flatMap(({ body }) => body.getAll('file'));
+// Node's FormData would turn React Native's kind of part into text.
+const append = jest.spyOn(FormData.prototype, 'append');
+const sentParts = () =>
+  fakeApi
+    .callsTo(filesApi.upload)
+    .map(({ body }) => append.mock.calls[append.mock.contexts.indexOf(body)][1]);
 
 beforeEach(() => {
   jest.clearAllMocks();
-  global.FormData = require('react-native/Libraries/Network/FormData').default;
   global.FileReader = class {
     async readAsDataURL(blob) {
       this.result = `data:${blob.type};base64,${btoa(await blob.text())}`;

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
 
 import type { WalletCredential } from '../hooks/useCredentials';
-import { expiryLine, identityLine, reminderLine } from '../wording';
+import { countdownLine, expiryLine, identityLine } from '../wording';
 import { CredentialHeading } from './CredentialHeading';
 
 interface CredentialCardProps {
@@ -19,7 +19,6 @@ interface CredentialCardProps {
 export function CredentialCard({ credential, today }: CredentialCardProps) {
   const navigation = useNavigation();
   const { id, status } = credential;
-  const dates = [expiryLine(credential), reminderLine(credential, today)].filter(Boolean);
   return (
     <Card
       onPress={() => navigation.navigate('Credential', { id })}
@@ -27,7 +26,7 @@ export function CredentialCard({ credential, today }: CredentialCardProps) {
       footer={
         <View style={styles.footer}>
           <Text variant="caption" color={colors.caption} style={styles.dates}>
-            {dates.join('\n')}
+            {`${expiryLine(credential)}\n${countdownLine(credential, today)}`}
           </Text>
           {status !== 'valid' && (
             <Button
@@ -47,7 +46,7 @@ export function CredentialCard({ credential, today }: CredentialCardProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: space.md, paddingBottom: 6 },
+  content: { paddingTop: space.md, paddingBottom: space.xs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   dates: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
 
 import type { WalletCredential } from '../hooks/useCredentials';
-import { expiryLine } from '../wording';
+import { timeLeft } from '../wording';
 import { CredentialHeading } from './CredentialHeading';
 
 interface CredentialFactsProps {
@@ -29,7 +29,7 @@ export function CredentialFacts({ credential, fullNumber }: CredentialFactsProps
   }).filter(([, value]) => value);
   return (
     <Card>
-      <CredentialHeading credential={credential} detail={expiryLine(credential)} />
+      <CredentialHeading credential={credential} detail={timeLeft(credential)} />
       <View style={styles.facts}>
         {facts.map(([label, value]) => (
           <View key={label} style={styles.fact}>

@@ -1,8 +1,9 @@
 import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
 import { CREDENTIAL_KINDS } from '@hjs/domain/schemas/credential';
+import { useController } from 'react-hook-form';
 
 import { STATE_OPTIONS } from '@/components/form/catalog-options';
-import { FormChipGroup, FormDateField, FormTextField, useBinding } from '@/components/form/fields';
+import { FormChipGroup, FormDateField, FormTextField } from '@/components/form/fields';
 import { PickerField } from '@/components/ui/PickerField';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
@@ -14,13 +15,12 @@ const KINDS = CREDENTIAL_KINDS.map((value) => ({ value, label: CREDENTIAL_KIND_L
 const NO_STATE = { value: 'none', label: 'No state' };
 
 function StateField({ form }: { form: CredentialForm }) {
-  const [{ value, onChange, error }] = useBinding(form.control, 'state');
+  const { value, onChange } = useController({ control: form.control, name: 'state' }).field;
   return (
-    <PickerField
+    <PickerField<string>
       label="State (optional)"
       options={value ? [NO_STATE, ...STATE_OPTIONS] : STATE_OPTIONS}
       value={value}
-      error={error}
       onChange={(state) => onChange(state === NO_STATE.value ? null : state)}
     />
   );

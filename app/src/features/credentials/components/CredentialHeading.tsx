@@ -24,9 +24,11 @@ export function CredentialHeading({ credential, detail }: CredentialHeadingProps
           </Text>
           <StatusBadge status={credential.status} />
         </View>
-        <Text variant="caption" color={colors.caption}>
-          {detail}
-        </Text>
+        {detail ? (
+          <Text variant="caption" color={colors.caption}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

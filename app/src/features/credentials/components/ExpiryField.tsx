@@ -2,10 +2,9 @@ import { knownCredential, termHint } from '@hjs/domain/catalog/find-credentials'
 import { formatDate } from '@hjs/domain/format/dates';
 import { readMonthAndYear, writeMonthAndYear } from '@hjs/domain/rules/expiry-dates';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useBinding } from '@/components/form/fields';
 import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
@@ -22,9 +21,10 @@ interface ExpiryFieldProps {
 
 /** The expiry date, by its day or, as many cards print it, by month and year. */
 export function ExpiryField({ form, label = 'Expiry date', suggestion }: ExpiryFieldProps) {
-  const [binding] = useBinding(form.control, 'expiresOn');
-  const { onChange, error } = binding;
-  const value = binding.value as string | null | undefined;
+  const { field, fieldState } = useController({ control: form.control, name: 'expiresOn' });
+  const value = field.value as string | null | undefined;
+  const { onChange } = field;
+  const error = fieldState.error?.message;
   const known = knownCredential(useWatch({ control: form.control, name: 'name' }));
   const hint = known && termHint(known);
   /** What is typed in the month field, or null while the day is asked for. */

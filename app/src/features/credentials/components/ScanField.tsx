@@ -1,7 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { inMegabytes } from '@hjs/domain/schemas/file';
+import { useController } from 'react-hook-form';
 
-import { useBinding } from '@/components/form/fields';
 import { FileAttachment } from '@/features/files/components/FileAttachment';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
@@ -15,6 +15,6 @@ interface ScanFieldProps {
 }
 
 export function ScanField({ form, label, hint = USUAL_HINT }: ScanFieldProps) {
-  const [binding] = useBinding(form.control, 'fileId');
-  return <FileAttachment label={label} hint={hint} {...binding} />;
+  const { field } = useController({ control: form.control, name: 'fileId' });
+  return <FileAttachment label={label} hint={hint} value={field.value} onChange={field.onChange} />;
 }

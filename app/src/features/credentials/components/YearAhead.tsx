@@ -19,6 +19,12 @@ const LABEL_SCALE = 1.3;
 const percent = (share: number) => `${share * 100}%` as const;
 const colorOf = ({ status }: WalletCredential) => tones[CREDENTIAL_STATUS_TONES[status]].text;
 
+/** At either end of the bar a label cannot be centered on its dot, so it leans toward it. */
+function sideOf(start: number) {
+  if (start === 0) return 'flex-start';
+  return start === 1 - LABEL_WIDTH ? 'flex-end' : 'center';
+}
+
 interface YearAheadProps {
   credentials: WalletCredential[];
   today: string;
@@ -41,8 +47,11 @@ export function YearAhead({ credentials, today }: YearAheadProps) {
       ) : (
         <View accessible role="img" aria-label={spoken.join('; ')}>
           <View style={styles.row}>
-            {placeLabels(coming).map(({ first, others, gap }) => (
-              <View key={first.id} style={[styles.label, { marginLeft: percent(gap) }]}>
+            {placeLabels(coming).map(({ first, others, gap, start }) => (
+              <View
+                key={first.id}
+                style={[styles.label, { marginLeft: percent(gap), justifyContent: sideOf(start) }]}
+              >
                 {[first.name, others > 0 && ` +${others}`].filter(Boolean).map((part, index) => (
                   <Text
                     key={index}
@@ -91,7 +100,7 @@ export function YearAhead({ credentials, today }: YearAheadProps) {
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.md },
   row: { flexDirection: 'row' },
-  label: { width: percent(LABEL_WIDTH), flexDirection: 'row', justifyContent: 'center' },
+  label: { width: percent(LABEL_WIDTH), flexDirection: 'row' },
   bar: { height: 8, marginVertical: 6, borderRadius: radii.pill, backgroundColor: blue[100] },
   soon: {
     width: percent(EXPIRING_WITHIN_DAYS / YEAR_DAYS),
