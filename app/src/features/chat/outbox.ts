@@ -1,10 +1,10 @@
 import { LIMITS } from '@hjs/domain/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 import { UserError } from '@/api/errors';
+import { randomId } from '@/device/random-id';
 import { currentSession } from '@/store/session';
 
 const PREFIX = 'outbox:';
@@ -72,7 +72,7 @@ export const enqueue = (conversationId: string, text: string) =>
       throw new UserError('Too many messages are waiting to be sent. Reconnect first.');
     }
     const queuedAt = Math.max(Date.now(), (waiting.at(-1)?.queuedAt ?? 0) + 1);
-    const item = { senderId, conversationId, clientId: randomUUID(), text, queuedAt };
+    const item = { senderId, conversationId, clientId: randomId(), text, queuedAt };
     await AsyncStorage.setItem(keyOf(item), JSON.stringify(item));
     retry(conversationId);
     change((items) => [...items, { ...item, delivery: PENDING }]);

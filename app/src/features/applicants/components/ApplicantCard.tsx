@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { StatusLine } from '@/features/applications/components/StatusLine';
+import { InviteToChatButton } from '@/features/invites/components/InviteToChatButton';
 import { space } from '@/theme/tokens';
 
 import { DisclosureView } from './DisclosureView';
@@ -34,6 +35,9 @@ export function ApplicantCard({ applicant, namesJob, onChangeStatus }: Applicant
           />
         )}
       </DisclosureView>
+      {canChangeStatus && (
+        <InviteToChatButton applicationId={applicant.id} jobId={jobId} name={profile.displayName} />
+      )}
       {canChangeStatus ? (
         <Button
           label="Change status"

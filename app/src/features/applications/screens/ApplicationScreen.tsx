@@ -12,6 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { InterviewList } from '@/features/interviews/components/InterviewList';
+import { PendingInvite } from '@/features/invites/components/PendingInvite';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors } from '@/theme/tokens';
 
@@ -47,6 +48,7 @@ function Details({ application }: { application: ApplicationDetail }) {
   const isExternal = source === 'external';
   return (
     <>
+      {!isExternal && <PendingInvite applicationId={id} />}
       <Section title="Interviews">
         <InterviewList {...application} />
       </Section>

@@ -1,6 +1,6 @@
 import { useApplicantChats, useInviteApplicant } from '@/api/invites';
+import { Banner } from '@/components/feedback/Banner';
 import { toast } from '@/components/feedback/toast';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { OpenConversationButton } from '@/features/chat/components/OpenConversationButton';
 
@@ -25,18 +25,17 @@ export function InviteToChatButton({ applicationId, jobId, name }: InviteToChatB
         id={known.conversationId}
         label="Message"
         aria-label={`Message ${name}`}
-        size="small"
       />
     );
   }
-  if (known) return <Badge tone="blue" icon="mail" label="Invited to chat" />;
+  if (known)
+    return <Banner quiet icon="mail" message="Invited to chat. Waiting for them to accept." />;
   return (
     <Button
       label="Invite to chat"
       aria-label={`Invite to chat: ${name}`}
       icon="chatbubble-outline"
       variant="secondary"
-      size="small"
       loading={mine && invite.isPending}
       onPress={() => invite.mutate(applicationId, { onError: toast.error })}
     />

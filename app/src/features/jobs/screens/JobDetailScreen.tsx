@@ -7,6 +7,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { MessageRecruiterButton } from '@/features/chat/components/MessageRecruiterButton';
 import { SaveJobButton } from '@/features/saved-jobs/components/SaveJobButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors, radii, space } from '@/theme/tokens';
@@ -34,6 +35,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
           <>
             <JobFacts job={job} />
             <MatchCard job={job} />
+            <MessageRecruiterButton job={job} />
             <Card>
               <Text heading={2} variant="title">
                 About the role
