@@ -42,7 +42,7 @@ function localMailer({ dataDir, logLevel }: Settings): Mailer {
   return {
     async send({ to, subject, text }) {
       await appendJsonLine(mailLogPath(dataDir), { to, subject, text });
-      if (logLevel === 'silent') return;
+      if (logLevel === 'silent' || logLevel === 'error') return;
       // Users' text must not steer the terminal.
       const shown = `\nMail to ${to}: ${subject}\n${text}\n`.replace(/[^\P{Cc}\n]/gu, ' ');
       process.stdout.write(shown);
