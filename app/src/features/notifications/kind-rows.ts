@@ -16,7 +16,12 @@ const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: strin
 /** The kinds of notification that each role gets, most important first. */
 export const KIND_ROWS: Record<Role, KindRow[]> = {
   candidate: [
-    row('credential_expiry', 'alarm', 'amber', '60, 30 and 7 days ahead, and on the day'),
+    row(
+      'credential_expiry',
+      'alarm',
+      'amber',
+      '60, 30 and 7 days before, and on the day it expires',
+    ),
     row('message', 'chatbubbles', 'blue', 'When a recruiter replies'),
     row('application', 'checkmark-done', 'green', 'When a recruiter changes your status'),
     row('saved_search', 'search', 'blue', 'When a saved search has new jobs'),

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useMe } from '@/api/account';
 import { useNotificationSettings } from '@/api/notifications';
@@ -50,10 +50,13 @@ export function LocalReminders() {
   useForeground(() => void refetch());
   useNotificationArrival('credential_expiry', () => void refetch());
 
-  // On a new phone the wallet is already full, so no save would bring the question up.
-  const hasCredentials = Boolean(credentials?.length);
+  // On a new phone the wallet is full from the start, so no save would bring the question up.
+  const isLoaded = credentials !== undefined;
+  const askIfFull = useEffectEvent(() => {
+    if (credentials?.length && notifier.isPhone) askForNotifications();
+  });
   useEffect(() => {
-    if (hasCredentials && notifier.isPhone) askForNotifications();
-  }, [hasCredentials]);
+    if (isLoaded) askIfFull();
+  }, [isLoaded]);
   return null;
 }
