@@ -9,6 +9,7 @@ export function createLog(level: Settings['logLevel']): Log {
     level: level === 'silent' ? 'error' : level,
     silent: level === 'silent',
     format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- winston types this class as an interface
     transports: new winston.transports.Stream({ stream: process.stderr }),
   });
 }

@@ -1,5 +1,5 @@
-import { existsSync, mkdirSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../testing/client';
 import { createTestDatabase } from '../testing/database';
@@ -112,13 +112,11 @@ describe('an operator command', () => {
 
   test('through npm, a relative path is the caller’s', async () => {
     const { DATA_DIR } = await embeddedInstallation();
-    const cwd = join(DATA_DIR, 'elsewhere');
-    mkdirSync(cwd);
 
     const { code, stdout } = await runCli([...ADD_PAT, '--json'], {
       program: ['npm', '--prefix', REPOSITORY, 'run', '--silent', 'operator', '--'],
-      env: { DATA_DIR: '..' },
-      cwd,
+      env: { DATA_DIR: basename(DATA_DIR) },
+      cwd: dirname(DATA_DIR),
     });
 
     expect(code).toBe(0);

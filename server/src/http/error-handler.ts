@@ -20,7 +20,6 @@ function asRefusal(error: unknown) {
 export const errorHandler =
   (log: Log): ErrorRequestHandler =>
   // Express knows an error handler by its four parameters.
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars
   (error: unknown, req, res, _next) => {
     const refusal = asRefusal(error);
     if (!refusal)
