@@ -35,7 +35,12 @@ const config: ExpoConfig = {
       data: [{ scheme: 'https', host, pathPrefix: '/i/' }],
     })),
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
+  web: {
+    name: 'Healthcare Job Search',
+    output: 'single',
+    favicon: './assets/icon.png',
+    themeColor: BRAND,
+  },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-background-task',

@@ -26,7 +26,7 @@ const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
 };
-const documentTitle = { formatter: () => 'Healthcare Jobs' };
+const documentTitle = { formatter: () => 'Healthcare Job Search' };
 
 const guarded = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary>{children}</ErrorBoundary>

@@ -82,7 +82,7 @@ function Waiting({ stuck, children }: { stuck: boolean; children: ReactNode }) {
     <Screen
       header={
         <HeaderBand radius={24}>
-          <HeaderTitle large title="Healthcare Jobs" />
+          <HeaderTitle large title="Healthcare Job Search" />
         </HeaderBand>
       }
     >

@@ -78,8 +78,11 @@ export const startSession = ({ token, user }: { token: string; user: User }) =>
 export function expireSession(token: string) {
   if (currentSession()?.token !== token) return;
   useSessionStore.setState({ status: 'expired', session: null });
-  // A token that stays behind is refused again at the next launch.
-  inTurn(() => secrets.remove(SESSION_KEY)).catch(() => undefined);
+  inTurn(async () => {
+    // Another browser tab may have signed in since.
+    const { session } = await readSession();
+    if (session?.token === token) await secrets.remove(SESSION_KEY);
+  }).catch(() => undefined); // A token that stays behind is refused again at the next launch.
 }
 
 /** Forgets the session and everything of the account that is on this phone. It needs no network. */

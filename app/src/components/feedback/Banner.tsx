@@ -24,7 +24,7 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A tinted line of news, with at most one action. A red one is announced to screen readers. */
+/** A tinted line of news, with at most one action. */
 export function Banner({ message, tone = 'blue', icon, action, quiet, style }: BannerProps) {
   const { fill, text } = tones[tone];
   const backgroundColor = quiet && tone === 'blue' ? colors.tint : fill;

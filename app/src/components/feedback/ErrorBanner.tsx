@@ -1,8 +1,11 @@
 import { errorMessage } from '@/api/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Banner } from './Banner';
 
 /** Says why a save failed. It draws nothing without an error, so pass `mutation.error` as it is. */
 export function ErrorBanner({ error }: { error: unknown }) {
-  return error ? <Banner tone="red" message={errorMessage(error)} /> : null;
+  const message = error ? errorMessage(error) : undefined;
+  useAnnouncement(message);
+  return message ? <Banner tone="red" message={message} /> : null;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, sizes, space } from '@/theme/tokens';
 
 import { Text } from './Text';
@@ -13,6 +14,7 @@ export interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>

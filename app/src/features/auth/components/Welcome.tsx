@@ -25,7 +25,7 @@ export function Welcome() {
         maxFontSizeMultiplier={1.2}
         center
       >
-        Healthcare Jobs
+        Healthcare Job Search
       </Text>
       {!compact && (
         <Text color={colors.onBrandSoft} maxFontSizeMultiplier={1.2} center>
