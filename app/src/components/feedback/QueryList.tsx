@@ -6,7 +6,7 @@ import { useBottomClearance } from '@/components/layout/clearance';
 import { Button } from '@/components/ui/Button';
 import { colors, space } from '@/theme/tokens';
 
-import { hasData, MissingData, StaleNotice, type QueryState } from './QueryView';
+import { MissingData, StaleNotice, usableData, type QueryState } from './QueryView';
 import { toast } from './toast';
 
 interface Paging {
@@ -42,7 +42,7 @@ export function QueryList<Item>(props: QueryListProps<Item>) {
   const { query, items, keyOf, renderItem, typeOf, empty, skeleton, header, footer } = props;
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance();
-  const loaded = hasData(query);
+  const loaded = usableData(query) !== undefined;
 
   const refresh = () => {
     setRefreshing(true);

@@ -16,9 +16,9 @@ export interface QueryState<Data> {
 }
 
 /** An old answer no longer counts once the server has said that the record is gone. */
-export function hasData<Data>(query: QueryState<Data>): query is QueryState<Data> & { data: Data } {
+export function usableData<Data>(query: QueryState<Data>): Data | undefined {
   const gone = query.error instanceof ApiError && query.error.status === 404;
-  return query.data !== undefined && !gone;
+  return gone ? undefined : query.data;
 }
 
 interface QueryProps<Data> {
@@ -32,11 +32,12 @@ export function QueryView<Data>({
   children,
   ...props
 }: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
-  if (!hasData(props.query)) return <MissingData {...props} />;
+  const data = usableData(props.query);
+  if (data === undefined) return <MissingData {...props} />;
   return (
     <>
       <StaleNotice query={props.query} />
-      {children(props.query.data)}
+      {children(data)}
     </>
   );
 }

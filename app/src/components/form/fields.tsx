@@ -22,14 +22,17 @@ interface Binding<Value> {
   error: string | undefined;
 }
 
-function useBinding<Values extends FieldValues, Output>(
+/** Ties any other control to a form: `const [binding] = useBinding(control, name)`. */
+export function useBinding<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
   control: Control<Values, unknown, Output>,
-  name: FieldPath<Values>,
+  name: Name,
 ) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
-  const binding: Binding<unknown> = { value, onChange, error: fieldState.error?.message };
-  return { binding, focus: { onBlur, ref } };
+  return [
+    { value, onChange, error: fieldState.error?.message },
+    { onBlur, ref },
+  ] as const;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
@@ -38,7 +41,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   nullable,
   ...props
 }: Bound<Values, Output, TextFieldProps> & { /** Empty text is `null`. */ nullable?: boolean }) {
-  const { binding, focus } = useBinding(control, name);
+  const [binding, focus] = useBinding(control, name);
   const { value, onChange, error } = binding as Binding<string>;
   return (
     <TextField
@@ -63,7 +66,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<Values, Output, TextFieldProps>) {
-  const { binding, focus } = useBinding(control, name);
+  const [binding, focus] = useBinding(control, name);
   const { value, onChange, error } = binding as Binding<number>;
   // "12." and "12.50" stay as typed for as long as they mean the form's value.
   const [typed, setTyped] = useState('');
@@ -90,9 +93,9 @@ interface ChoiceProps extends FieldProps {
 
 function useChoice<Values extends FieldValues, Output>(props: Bound<Values, Output, ChoiceProps>) {
   const { control, name, multiple, ...rest } = props;
-  const { value, onChange, error } = useBinding(control, name).binding;
+  const [{ value, onChange, error }] = useBinding(control, name);
   const selection: Selection<string | number> = multiple
-    ? { multiple, value: (value ?? []) as (string | number)[], onChange }
+    ? { multiple, value: (value as (string | number)[] | undefined) ?? [], onChange }
     : { value: value as string | number | null, onChange };
   return { ...rest, ...selection, error };
 }
@@ -112,20 +115,20 @@ export function FormPickerField<Values extends FieldValues, Output>(
 export function FormDateField<Values extends FieldValues, Output>(
   props: Bound<Values, Output, DateFieldProps>,
 ) {
-  const { binding } = useBinding(props.control, props.name);
+  const [binding] = useBinding(props.control, props.name);
   return <DateField {...props} {...(binding as Binding<string>)} />;
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>(
   props: Bound<Values, Output, Omit<DateFieldProps, 'min' | 'max'>>,
 ) {
-  const { binding } = useBinding(props.control, props.name);
+  const [binding] = useBinding(props.control, props.name);
   return <DateTimeField {...props} {...(binding as Binding<string>)} />;
 }
 
 export function FormToggleRow<Values extends FieldValues, Output>(
   props: Bound<Values, Output, ToggleRowProps>,
 ) {
-  const { value, onChange } = useBinding(props.control, props.name).binding;
+  const [{ value, onChange }] = useBinding(props.control, props.name);
   return <ToggleRow {...props} value={Boolean(value)} onChange={onChange} />;
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDisplayName } from '@/api/account';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { discStyle } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { openPath } from '@/navigation/open-path';
-import { colors, radii, sizes } from '@/theme/tokens';
+import { colors, sizes } from '@/theme/tokens';
 
 import { HeaderBand, HeaderTitle, type HeaderText } from './HeaderBand';
 
@@ -20,7 +21,7 @@ export function TabHeader({ icon, actions, ...text }: TabHeaderProps) {
   const name = useDisplayName();
   return (
     <HeaderBand radius={24}>
-      <View style={styles.disc}>
+      <View style={[discStyle, { backgroundColor: colors.headerDisc }]}>
         <Icon name={icon} size={24} color={colors.onBrand} />
       </View>
       <HeaderTitle large {...text} />
@@ -31,14 +32,3 @@ export function TabHeader({ icon, actions, ...text }: TabHeaderProps) {
     </HeaderBand>
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.headerDisc,
-  },
-});

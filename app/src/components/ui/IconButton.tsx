@@ -59,3 +59,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   count: { position: 'absolute', top: -2, right: -2 },
 });
+
+export const discStyle = styles.disc;
