@@ -33,6 +33,12 @@ export const LIMITS = {
   savedJobs: 500,
   hiddenJobs: 5000,
 
+  // Search
+  keywordLength: 200,
+  searchRadiusMiles: 10_000,
+  savedSearches: 10,
+  digestJobsKept: 20,
+
   // Applications
   experiences: 50,
   applications: 2000,

@@ -23,6 +23,8 @@ export interface JobText {
   specialty(profession: Profession): Specialty | null;
   shift(): Shift | null;
   jobTypes(): JobType[];
+  /** Every id that the text names outright, such as both units in "RN, Med-Surg/Tele". */
+  named(): { professions: Profession[]; specialties: Specialty[]; shifts: Shift[] };
 }
 
 const findOtherWork = termFinder(
@@ -85,11 +87,18 @@ function onlyOne<Id>(ids: Id[]): Id | null {
 }
 
 function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobText {
+  const named = <Id>(terms: Term<Id>[]) =>
+    terms.filter((term) => !term.isHint && counts(term)).map((term) => term.id);
   return {
     profession: () => chooseProfession(findProfessions(tokens).filter(counts), tokens),
     specialty: (profession) => chooseSpecialty(findSpecialties(tokens).filter(counts), profession),
     shift: () => chooseShift(findShifts(tokens).filter(counts), tokens.length),
     jobTypes: () => findJobTypes(tokens).map((term) => term.id),
+    named: () => ({
+      professions: named(findProfessions(tokens)),
+      specialties: named(findSpecialties(tokens)),
+      shifts: named(findShifts(tokens)),
+    }),
   };
 }
 

@@ -18,6 +18,8 @@ import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
 import { reminders } from './reminders/feature';
 import { savedJobs } from './saved-jobs/feature';
+import { savedSearches } from './saved-searches/feature';
+import { search } from './search/feature';
 import { shareLinks } from './share-links/feature';
 
 const features: Feature[] = [
@@ -38,6 +40,8 @@ const features: Feature[] = [
   applicants,
   savedJobs,
   feed,
+  search,
+  savedSearches,
   invites,
   conversations,
   chat,

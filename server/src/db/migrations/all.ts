@@ -7,6 +7,7 @@ import { notifications } from './006-notifications';
 import { reminders } from './007-reminders';
 import { applications } from './008-applications';
 import { briefs } from './009-briefs';
+import { search } from './010-search';
 import { shareLinks } from './011-share-links';
 import { chat } from './012-chat';
 import { experiences } from './013-experiences';
@@ -22,6 +23,7 @@ export const migrations = [
   reminders,
   applications,
   briefs,
+  search,
   shareLinks,
   chat,
   experiences,

@@ -7,6 +7,6 @@ export interface JobRow extends Omit<Job, 'postedAt'> {
 
 declare module 'knex/types/tables' {
   interface Tables {
-    jobs: JobRow;
+    jobs: JobRow & { searchTerms: string };
   }
 }

@@ -2,6 +2,7 @@ import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
 import { takeTurn } from '../../db/locks';
 import type { JobRow } from '../../db/tables/jobs';
+import { searchTermsOf } from '../search/job-terms';
 import type { Column } from './columns';
 import type { ImportedJob } from './read-row';
 
@@ -37,10 +38,11 @@ const listOf = (fields: readonly string[], table: string) =>
 
 // The batch travels as one JSON value, which is far quicker to bind than thousands of parameters.
 const UPSERT = `
-  insert into jobs (recruiter_id, ${listOf(FIELDS, '')})
-  select ?, ${listOf(FIELDS, '')} from json_populate_recordset(null::jobs, ?)
+  insert into jobs (recruiter_id, search_terms, ${listOf(FIELDS, '')})
+  select ?, search_terms, ${listOf(FIELDS, '')} from json_populate_recordset(null::jobs, ?)
   on conflict (recruiter_id, import_key) do update
-  set (${listOf(UPDATED_FIELDS, '')}) = (${listOf(UPDATED_FIELDS, 'excluded.')})`;
+  set (search_terms, ${listOf(UPDATED_FIELDS, '')})
+    = (excluded.search_terms, ${listOf(UPDATED_FIELDS, 'excluded.')})`;
 
 // The lateral join makes each key an index look-up, even before the table has statistics.
 const SAVED = `
@@ -50,8 +52,10 @@ const SAVED = `
   ) as saved`;
 
 const COLUMN_NAMES = FIELDS.map((field) => [field, toSnakeCase(field)] as const);
-const toRecord = (job: ImportedJob) =>
-  Object.fromEntries(COLUMN_NAMES.map(([field, name]) => [name, job[field]]));
+const toRecord = (job: ImportedJob) => ({
+  ...Object.fromEntries(COLUMN_NAMES.map(([field, name]) => [name, job[field]])),
+  search_terms: searchTermsOf(job),
+});
 
 /** Keeps what the file has no column for, which the recruiter may have filled in by hand. */
 function merge(job: ImportedJob, old: JobRow, columns: ReadonlySet<Column>): ImportedJob {

@@ -6,6 +6,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { JobRow } from '../../db/tables/jobs';
 import { found, invalidField, parseInput } from '../../http/api-error';
 import { findCity } from '../cities/gazetteer';
+import { searchTermsOf } from '../search/job-terms';
 import { jobsVisibleTo } from './policy';
 
 const editedJob = z.custom<JobRow>().check(consistentTerms);
@@ -17,10 +18,11 @@ function locate(name: string, state: StateCode) {
 }
 
 export async function postJob(ctx: Context, recruiterId: string, input: JobInput) {
+  const job = { ...input, ...locate(input.city, input.state) };
   const [row] = await ctx.db('jobs').insert(
     {
-      ...input,
-      ...locate(input.city, input.state),
+      ...job,
+      searchTerms: searchTermsOf(job),
       recruiterId,
       licenseStateRequired: input.licenseStateRequired ?? input.state,
       postedAt: ctx.clock.now(),
@@ -45,7 +47,9 @@ export const editJob = (ctx: Context, recruiter: UserRow, id: string, changes: J
       ...((city !== old.city || state !== old.state) && locate(city, state)),
       licenseStateRequired: requiredState(old, changes),
     };
-    parseInput(editedJob, { ...old, ...edits });
-    const [row] = await trx('jobs').where({ id }).update(edits, '*');
+    const searchTerms = searchTermsOf(parseInput(editedJob, { ...old, ...edits }));
+    const [row] = await trx('jobs')
+      .where({ id })
+      .update({ ...edits, searchTerms }, '*');
     return found(row, 'job');
   });

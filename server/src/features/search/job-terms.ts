@@ -1,0 +1,41 @@
+import { professionLabel } from '@hjs/domain/catalog/professions';
+import { readTitle } from '@hjs/domain/catalog/read-title';
+import { stateName } from '@hjs/domain/catalog/states';
+import type { Job } from '@hjs/domain/schemas/job';
+import { fieldTerm, namedTerm, placeTerm, titleTerm, wordsOf, type Facet } from './terms';
+
+type Searchable = Pick<
+  Job,
+  'title' | 'facility' | 'city' | 'state' | 'profession' | 'specialty' | 'shift' | 'jobType'
+> &
+  Partial<Pick<Job, 'unit' | 'description'>>;
+
+const facetTerms = (facet: Facet, own: string | null, named: string[]) => [
+  ...(own === null ? [] : [fieldTerm(facet, own)]),
+  ...named.filter((id) => id !== own).map((id) => namedTerm(facet, id)),
+];
+
+/** All that a search can find the job by, as the text of a `tsvector`. */
+export function searchTermsOf(job: Searchable) {
+  const heading = `${job.title}, ${job.unit ?? ''}`;
+  const reader = readTitle(heading, job.state);
+  const { professions, specialties, shifts } = reader.named();
+  // "ICU - Pediatric" names the ICU, but is no job for someone who searches for it.
+  const isForChildren = job.specialty === 'nicu' || job.specialty === 'picu';
+  const otherSpecialties = specialties.filter((id) => !isForChildren || id !== 'icu');
+
+  const titleWords = wordsOf(`${heading} ${professionLabel(job.profession)}`);
+  const placeWords = wordsOf(`${job.facility ?? ''} ${job.city}`);
+  const terms = new Set([
+    ...facetTerms('role', job.profession, professions),
+    ...facetTerms('specialty', job.specialty, otherSpecialties),
+    ...facetTerms('shift', job.shift, shifts),
+    ...facetTerms('type', job.jobType, reader.jobTypes()),
+    ...titleWords.map(titleTerm),
+    ...placeWords.map(placeTerm),
+    ...titleWords,
+    ...placeWords,
+    ...wordsOf(`${job.state} ${stateName(job.state)} ${job.description ?? ''}`),
+  ]);
+  return [...terms].join(' ');
+}

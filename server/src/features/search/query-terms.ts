@@ -1,0 +1,77 @@
+import { BROAD_SPECIALTIES } from '@hjs/domain/catalog/aliases/specialty-aliases';
+import { readKeywords, type Keyword } from '@hjs/domain/catalog/read-keywords';
+import type { SearchQuery } from '@hjs/domain/schemas/search';
+import { fieldTerm, namedTerm, placeTerm, titleTerm, wordsOf, type Facet } from './terms';
+
+function joined(operator: string, parts: string[]) {
+  const present = [...new Set(parts)].filter(Boolean);
+  return present.length > 1 ? `(${present.join(operator)})` : present.join('');
+}
+export const allOf = (parts: string[]) => joined(' & ', parts);
+const anyOf = (parts: string[]) => joined(' | ', parts);
+
+/**
+ * A known name finds the jobs that have it, and not every text with its letters: "ICU" must not
+ * find "Neonatal ICU". It may still be a facility's name, as "Baylor" is.
+ */
+function keywordTerms(facet: Facet, { id, text, isHint }: Keyword<string>) {
+  const words = wordsOf(text);
+  const mayNamePlace = facet !== 'role' && words.some((word) => word.length > 4);
+  return anyOf([
+    fieldTerm(facet, id),
+    namedTerm(facet, id),
+    mayNamePlace ? allOf(words.map(placeTerm)) : '',
+    isHint ? allOf(words.map(titleTerm)) : '',
+  ]);
+}
+
+/** Two of a kind are alternatives ("ICU ER"), unless one narrows the other ("peds oncology"). */
+function facetTerms<Id extends string>(
+  facet: Facet,
+  keywords: Keyword<Id>[],
+  narrows: (keyword: Keyword<Id>) => boolean = () => false,
+) {
+  const termsOf = (some: Keyword<Id>[]) => some.map((keyword) => keywordTerms(facet, keyword));
+  return allOf([
+    ...termsOf(keywords.filter(narrows)),
+    anyOf(termsOf(keywords.filter((keyword) => !narrows(keyword)))),
+  ]);
+}
+
+/** "Part time" is filed under staff, as "full time" is, so only the words tell them apart. */
+const isHours = ({ text }: Keyword<string>) => text.endsWith('time');
+
+function readKeyword(keyword: string) {
+  const { professions, specialties, shifts, jobTypes, words } = readKeywords(keyword);
+  const typed = wordsOf(keyword);
+  const offersChoice =
+    typed.includes('or') && specialties.every(({ text }) => !text.split(' ').includes('or'));
+  const plainWords = [...words, ...jobTypes.filter(isHours).map(({ text }) => text)];
+  return allOf([
+    facetTerms('role', professions, ({ isHint }) => isHint && !offersChoice),
+    facetTerms(
+      'specialty',
+      specialties,
+      ({ id }) => BROAD_SPECIALTIES.includes(id) && !offersChoice,
+    ),
+    facetTerms('shift', shifts),
+    facetTerms(
+      'type',
+      jobTypes.filter((type) => !isHours(type)),
+    ),
+    ...wordsOf(plainWords.join(' ')),
+    // The alias reader passes over other scripts.
+    ...typed.filter((word) => !/^[a-z\d]/.test(word)),
+  ]);
+}
+
+/** The keyword and the filters as the text of a `tsquery`; empty when they leave every job in. */
+export function queryTermsOf({ keyword, jobType, specialty, shift }: SearchQuery) {
+  const filter = (facet: Facet, ids: string[]) => anyOf(ids.map((id) => fieldTerm(facet, id)));
+  return allOf([
+    readKeyword(keyword),
+    filter('type', jobType),
+    filter('specialty', specialty),
+    filter('shift', shift),
+  ]);
+}
