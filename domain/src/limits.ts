@@ -88,6 +88,7 @@ export const LIMITS = {
   fileBytes: 10 * MEBIBYTE,
   fileNameLength: 60,
   imagePixels: 70_000_000,
+  uploadsAtOnce: 30,
   filesPerUser: 500,
   storedBytesPerUser: 1024 * MEBIBYTE,
   freeDiskBytes: 256 * MEBIBYTE,
