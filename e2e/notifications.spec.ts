@@ -54,6 +54,27 @@ test('a denied permission shows the banner', async ({ page, server, openAs }) =>
   await expectNothingCutOff(page);
 });
 
+test('permission is explained when the first credential is saved', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const notifications = await watchNotifications(page);
+  await openAs(page, await server.candidate(), '/credentials');
+  await page.getByRole('button', { name: /^Add/ }).first().click();
+  await page.getByLabel('Name').fill('Wound care');
+  await page.getByLabel('Expiry date').fill('2099-02-05');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await screenshot(page, 'notifications-explained');
+  await notifications.deny();
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await expect(page.getByRole('button', { name: 'How to allow' })).toBeVisible();
+  await expect(page.getByText(/next reminder Dec 7/i)).toBeVisible();
+});
+
 test.describe('at noon in Los Angeles', () => {
   test.use({ serverOptions: { now: '2027-01-11T20:00:00Z' }, timezoneId: 'America/Los_Angeles' });
 
