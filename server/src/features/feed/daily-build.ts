@@ -1,11 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { countOf } from '@hjs/domain/format/words';
 import type { Context } from '../../context';
 import type { Worker } from '../../scheduler/queue';
-import { notify } from '../notifications/notify';
+import { notify, type UserNotice } from '../notifications/notify';
 import { briefDay } from './brief-day';
 import { CANDIDATE_COLUMNS, type CandidateRow } from './candidates';
+import type { JobIndex } from './matcher/job-index';
 import { currentIndex } from './matcher/live-index';
-import { matchCandidate, saveBriefs } from './save-briefs';
+import { matchCandidate, saveBriefs, type Brief } from './save-briefs';
 
 /** The candidates of a zone whose ids lie in `(after, through]`. */
 export interface Page {
@@ -22,20 +24,24 @@ export interface BriefBatch {
 /** A database server reads and writes some pages while this process matches another. */
 const PAGES_AT_ONCE = 3;
 
+/** Requests get their turn after this many matches, about a millisecond of work. */
+const MATCHES_PER_TURN = 32;
+
+// Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
 const WAITING_CANDIDATES = `
-  select ${CANDIDATE_COLUMNS},
-    coalesce('brief' <> all(muted_kinds), false) as wants_notice
-  from users
-  join profiles on profiles.user_id = users.id
-  left join notification_settings on notification_settings.user_id = users.id
+  select candidate.*,
+    (select 'brief' <> all(muted_kinds) from notification_settings where user_id = users.id)
+      as wants_notice
+  from users, lateral (
+    select ${CANDIDATE_COLUMNS} from profiles where user_id = users.id limit 1
+  ) as candidate
   where time_zone = :timeZone and role = 'candidate' and deleted_at is null
-    and users.id > :after and users.id <= :through
-    and profiles.user_id > :after and profiles.user_id <= :through
-    and not exists (
-      select from briefs where briefs.user_id = users.id and briefs.user_id > :after
-        and briefs.user_id <= :through and (date > :date or (date = :date and is_daily))
-    )
-  order by users.id`;
+    and id > :after and id <= :through
+    and (
+      select date from briefs
+      where user_id = users.id and date >= :date and (is_daily or date > :date) limit 1
+    ) is null
+  order by id`;
 
 const readyNotice = (userId: string, date: string, matches: number) => ({
   userId,
@@ -46,40 +52,48 @@ const readyNotice = (userId: string, date: string, matches: number) => ({
   url: '/feed',
 });
 
-async function buildPage(ctx: Context, { timeZone, date }: BriefBatch, page: Page) {
+async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page: Page) {
+  const { timeZone, date } = batch;
   const builtAt = ctx.clock.now();
-  const day = briefDay(builtAt, timeZone);
+  const { today, due } = briefDay(builtAt, timeZone);
   // After downtime only the latest date is built.
-  if (day.due > date) return;
+  if (due > date) return;
 
-  const [index, { rows: candidates }] = await Promise.all([
-    currentIndex(ctx),
-    ctx.db.raw<{ rows: (CandidateRow & { wantsNotice: boolean })[] }>(WAITING_CANDIDATES, {
-      timeZone,
-      date,
-      ...page,
-    }),
-  ]);
-  if (candidates.length === 0) return;
-  const briefs = candidates.map((candidate) => matchCandidate(index, candidate, builtAt));
+  const { rows } = await ctx.db.raw<{ rows: (CandidateRow & { wantsNotice: boolean | null })[] }>(
+    WAITING_CANDIDATES,
+    { timeZone, date, ...page },
+  );
+  const briefs: Brief[] = [];
+  const notices: UserNotice[] = [];
+  for (const candidate of rows) {
+    const brief = matchCandidate(index, candidate, builtAt);
+    briefs.push(brief);
+    // A brief caught up after midnight is about to be replaced, so it wakes nobody.
+    if (candidate.wantsNotice && brief.jobIds.length > 0 && date === today) {
+      notices.push(readyNotice(brief.userId, date, brief.jobIds.length));
+    }
+    if (briefs.length % MATCHES_PER_TURN === 0) await nextTurn();
+  }
 
-  // A brief caught up after midnight is about to be replaced, so it wakes nobody.
-  const notices = briefs
-    .filter(({ jobIds }, at) => candidates[at]?.wantsNotice && jobIds.length > 0)
-    .map(({ userId, jobIds }) => readyNotice(userId, date, jobIds.length));
-  await ctx.db.transaction(async (trx) => {
-    await saveBriefs(trx, 'scheduled', { date, builtAt, isDaily: true }, briefs);
-    if (date === day.today) await notify(ctx, trx, notices);
-  });
+  const build = { date, builtAt, isDaily: true };
+  if (notices.length > 0) {
+    await ctx.db.transaction(async (trx) => {
+      await saveBriefs(trx, 'scheduled', build, briefs);
+      await notify(ctx, trx, notices);
+    });
+  } else if (briefs.length > 0) {
+    await saveBriefs(ctx.db, 'scheduled', build, briefs);
+  }
 }
 
 /** Safe to run again: a candidate who has the date's brief is not read a second time. */
 export const briefBuilder: Worker<BriefBatch> = {
   queue: 'briefs',
   async run(ctx, batch) {
+    const index = await currentIndex(ctx);
     const waiting = batch.pages.values();
     const lanes = Array.from({ length: ctx.database.embedded ? 1 : PAGES_AT_ONCE }, async () => {
-      for (const page of waiting) await buildPage(ctx, batch, page);
+      for (const page of waiting) await buildPage(ctx, index, batch, page);
     });
     await Promise.all(lanes);
   },

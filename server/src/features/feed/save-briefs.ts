@@ -7,7 +7,7 @@ import { bestJobs } from './matcher/best-jobs';
 import type { JobIndex } from './matcher/job-index';
 
 type Build = Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'>;
-type Brief = Pick<BriefRow, 'userId' | 'matchVersion' | 'jobIds' | 'scores'>;
+export type Brief = Pick<BriefRow, 'userId' | 'matchVersion' | 'jobIds' | 'scores'>;
 
 export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Date): Brief => ({
   userId: candidate.userId,

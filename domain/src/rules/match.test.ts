@@ -1,0 +1,208 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { compactStatesFor } from '../catalog/compact';
+import { exclusionSentence, explainParts } from '../format/match';
+import { briefOf } from './brief';
+import { HOUR_MS } from './calendar';
+import { boxAround, milesBetween } from './distance';
+import { licenseSentence } from './license';
+import { exclusionOf, matchJob } from './match';
+
+const NOW = new Date('2027-01-06T14:00:00Z');
+const OAKLAND = { lat: 37.8044, lng: -122.2708 };
+const SAN_DIEGO = { lat: 32.7157, lng: -117.1647 };
+const ago = (ms: number) => new Date(NOW.getTime() - ms).toISOString();
+const OLD = ago(100 * HOUR_MS);
+
+// Only the fields that the rule reads.
+const nurse = (changes = {}) =>
+  ({
+    profession: 'rn',
+    licenseStates: ['CA'],
+    multistateFrom: null,
+    compactStates: [],
+    specialties: ['icu'],
+    shifts: ['night'],
+    travelPref: 'open_to_travel',
+    maxCommuteMiles: 30,
+    homeLat: OAKLAND.lat,
+    homeLng: OAKLAND.lng,
+    ...changes,
+  }) as unknown as Parameters<typeof exclusionSentence>[0];
+
+const job = (changes = {}) =>
+  ({
+    id: 'a',
+    profession: 'rn',
+    licenseStateRequired: 'CA',
+    specialty: 'icu',
+    shift: 'night',
+    jobType: 'staff',
+    status: 'open',
+    postedAt: ago(0),
+    ...OAKLAND,
+    ...changes,
+  }) as unknown as Parameters<typeof exclusionSentence>[1];
+
+const score = (profile: object, posting: object) =>
+  matchJob(nurse(profile), job(posting), NOW)?.score ?? null;
+const order = (profile: object, postings: object[]) =>
+  briefOf(nurse(profile), postings.map(job), NOW).map((item) => item.job.id);
+
+describe('the score', () => {
+  it.each([
+    [{}, 100],
+    [{ specialty: 'nicu' }, 60],
+    [{ specialty: null }, 60],
+    [{ shift: 'day' }, 75],
+    [{ shift: null }, 75],
+    [SAN_DIEGO, 75],
+    [{ postedAt: ago(72 * HOUR_MS) }, 100],
+    [{ postedAt: ago(72 * HOUR_MS + 1) }, 90],
+  ])('of a job with %o is %i', (posting, expected) => {
+    expect(score({}, posting)).toBe(expected);
+  });
+
+  it('counts a job exactly at the commute limit, and compares before rounding', () => {
+    const place = { lat: 38.24, lng: OAKLAND.lng };
+    const miles = milesBetween(OAKLAND, place);
+    expect(miles).toBeCloseTo(30.1, 1);
+    expect(score({ maxCommuteMiles: miles }, place)).toBe(100);
+    expect(score({ maxCommuteMiles: 30 }, place)).toBe(75);
+  });
+
+  it('gives no distance points without a home, also at latitude 0, longitude 0', () => {
+    expect(score({ homeLat: null, homeLng: null }, { lat: 0, lng: 0 })).toBe(75);
+    expect(score({ homeLat: null, homeLng: null }, { jobType: 'travel' })).toBe(100);
+  });
+
+  it.each([
+    ['local_only', 'travel', null],
+    ['local_only', 'contract', 75],
+    ['open_to_travel', 'travel', 100],
+    ['open_to_travel', 'contract', 75],
+    ['travel_only', 'travel', 100],
+    ['travel_only', 'staff', 75],
+  ])('for %s of a far %s job is %s', (travelPref, jobType, expected) => {
+    expect(score({ travelPref }, { jobType, ...SAN_DIEGO })).toBe(expected);
+  });
+});
+
+describe('eligibility', () => {
+  const multistate = (profession: 'rn' | 'nurse_practitioner') => ({
+    profession,
+    licenseStates: ['TX'],
+    multistateFrom: 'TX',
+    compactStates: compactStatesFor(profession, 'TX'),
+  });
+
+  it.each([
+    [{ status: 'closed' }, 'This job is closed and takes no more applications'],
+    [{ profession: 'pharmacist' }, 'This job is for another role: Pharmacist'],
+    [{ licenseStateRequired: 'NV' }, 'Your profile lists no Nevada RN license'],
+    [{ jobType: 'travel' }, 'This is a travel job, and you chose local only'],
+  ])('excludes a job with %o', (posting, sentence) => {
+    const local = nurse({ travelPref: 'local_only' });
+    expect(matchJob(local, job(posting), NOW)).toBeNull();
+    expect(exclusionSentence(local, job(posting), exclusionOf(local, job(posting))!)).toBe(
+      sentence,
+    );
+  });
+
+  it('extends a multistate RN to the compact, and not an NP', () => {
+    const florida = { licenseStateRequired: 'FL' };
+    expect(score(multistate('rn'), florida)).toBe(100);
+    expect(score(multistate('rn'), { licenseStateRequired: 'CA' })).toBeNull();
+    expect(licenseSentence(nurse(multistate('rn')), job(florida))).toBe(
+      'Covered by your TX multistate license',
+    );
+    const profession = 'nurse_practitioner';
+    expect(score(multistate(profession), { ...florida, profession })).toBeNull();
+  });
+
+  it('speaks of no license for a role that many states do not license', () => {
+    const role = { profession: 'medical_assistant' };
+    expect(licenseSentence(nurse(role), job(role))).toBe(
+      'California is one of the states where you can work',
+    );
+  });
+});
+
+describe('a brief', () => {
+  it('takes 50 and leaves 40', () => {
+    const specialtyAlone = { shift: 'day', ...SAN_DIEGO };
+    expect(score({}, specialtyAlone)).toBe(50);
+    expect(score({}, { ...specialtyAlone, postedAt: OLD })).toBe(40);
+    expect(order({}, [specialtyAlone, { ...specialtyAlone, id: 'b', postedAt: OLD }])).toEqual([
+      'a',
+    ]);
+  });
+
+  it('orders by score, travel for "travel only", distance points, age and id', () => {
+    const postings = [
+      { id: 'far', ...SAN_DIEGO },
+      { id: 'near-b', shift: 'day', postedAt: ago(1) },
+      { id: 'near-a', shift: 'day', postedAt: ago(1) },
+      { id: 'near-newer', shift: 'day' },
+      { id: 'travel', shift: 'day', jobType: 'travel', postedAt: ago(2) },
+      { id: 'ninety', postedAt: '1900-01-01T00:00:00Z' },
+    ];
+    const near = ['near-newer', 'near-a', 'near-b'];
+    expect(order({}, postings)).toEqual(['ninety', ...near, 'travel', 'far']);
+    expect(order({ travelPref: 'travel_only' }, postings)).toEqual([
+      'ninety',
+      'travel',
+      ...near,
+      'far',
+    ]);
+  });
+});
+
+describe('the explanation', () => {
+  const explain = (posting: object, daysOld: number) =>
+    explainParts(nurse(), job(posting), matchJob(nurse(), job(posting), NOW)!.parts, daysOld);
+
+  it('never shows a miss as if it were on the limit', () => {
+    const parts = explain({ lat: 38.24, postedAt: ago(73 * HOUR_MS) }, 3);
+    expect(parts.slice(2).map(({ sentence }) => sentence)).toEqual([
+      'About 31 mi, beyond your 30',
+      'Posted 3 days ago, over 72 hours',
+    ]);
+  });
+
+  it('says what the posting leaves out', () => {
+    expect(explain({ specialty: null, shift: null }, 0).map(({ chip }) => chip)).toEqual([
+      'Specialty not stated',
+      'Shift not stated',
+      'Under 1 mi',
+      'Posted today',
+    ]);
+  });
+});
+
+describe('distance', () => {
+  it('is 2,446 miles from New York to Los Angeles', () => {
+    const miles = milesBetween({ lat: 40.7128, lng: -74.006 }, { lat: 34.0522, lng: -118.2437 });
+    expect(Math.round(miles)).toBe(2446);
+  });
+
+  it('has a box that holds every point of the circle, anywhere on the globe', () => {
+    const degrees = (limit: number) =>
+      fc.integer({ min: -limit * 1e4, max: limit * 1e4 }).map((value) => value / 1e4);
+    fc.assert(
+      fc.property(degrees(90), degrees(180), degrees(5), degrees(9), (lat, lng, north, east) => {
+        const point = {
+          lat: Math.max(-90, Math.min(90, lat + north)),
+          lng: ((lng + east + 540) % 360) - 180,
+        };
+        const box = boxAround({ lat, lng }, milesBetween({ lat, lng }, point));
+        const isBetween = (low: number, value: number, high: number) =>
+          low <= value && value <= high;
+        return (
+          isBetween(box.south, point.lat, box.north) && isBetween(box.west, point.lng, box.east)
+        );
+      }),
+      { numRuns: 5000 },
+    );
+  });
+});
