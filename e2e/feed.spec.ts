@@ -287,6 +287,7 @@ test('long names are shown in full on a narrow phone', async ({ page, server, op
   await expectWellMade(page, 'feed-long');
   await card(page, title).click();
   await expect(heading(page, 'Why this matches')).toBeVisible();
+  await expect(heading(page, 'About the role').locator('..')).toContainText(title + facility);
   await screenshot(page, 'job-long');
   await expectNothingCutOff(page, { mayTruncate: /^(Registered Nurse II|Saint Bartholomew.*CA)/ });
 });

@@ -1,5 +1,6 @@
 import { formatPlace } from '@hjs/domain/format/job';
-import { StyleSheet, View } from 'react-native';
+import type { Job } from '@hjs/domain/schemas/job';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useJob } from '@/api/jobs';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -40,6 +41,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
               <Text heading={2} variant="title">
                 About the role
               </Text>
+              <FullName job={job} />
               <View style={styles.description}>
                 <Text selectable color={colors.secondary}>
                   {job.description ?? 'The employer gave no description.'}
@@ -50,6 +52,25 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+/** What fits in the header's two lines on a narrow phone, in characters. */
+const HEADER_LENGTH = { title: 36, place: 48 };
+
+/** Repeats a title or a place that the header may have had to shorten. */
+function FullName({ job }: { job: Job }) {
+  const { fontScale } = useWindowDimensions();
+  const place = formatPlace(job);
+  const fits = (text: string, room: number) => text.length * fontScale <= room;
+  if (fits(job.title, HEADER_LENGTH.title) && fits(place, HEADER_LENGTH.place)) return null;
+  return (
+    <View>
+      <Text variant="strong">{job.title}</Text>
+      <Text variant="detail" color={colors.secondary}>
+        {place}
+      </Text>
+    </View>
   );
 }
 
