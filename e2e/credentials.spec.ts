@@ -5,6 +5,7 @@ import { pdfOf, uploaded } from '../server/src/testing/files';
 import { expectAccessible } from './support/accessibility';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { watchNotifications } from './support/notifications';
 import { screenshot } from './support/screenshot';
 
 // 8 PM on January 6 in Los Angeles: past any reminder hour, and already January 7 in UTC.
@@ -45,6 +46,22 @@ async function review(page: Page, name: string) {
   await expectNothingCutOff(page);
 }
 
+test('with notifications denied, a banner says so and the list still shows reminders', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  await (await watchNotifications(page)).deny();
+  await openAs(page, await server.candidate(), '/credentials/new');
+  await page.getByLabel('Name').fill('acls');
+  await expect(page.getByRole('radio', { name: 'Certification' })).toBeChecked();
+  await page.getByLabel('Expiry date').fill(ACLS.expiresOn);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await expect(page.getByText('next reminder Jan 24')).toBeVisible();
+  await review(page, 'credentials-denied');
+});
+
 test.describe('with notifications allowed', () => {
   test.use({ permissions: ['notifications'] });
 
@@ -83,6 +100,7 @@ test.describe('with notifications allowed', () => {
     openAs,
   }) => {
     const user = await server.candidate();
+    const notifications = await watchNotifications(page);
     await openAs(page, user, '/credentials');
     await expect(page.getByText('No credentials yet')).toBeVisible();
     await review(page, 'credentials-empty');
@@ -110,6 +128,7 @@ test.describe('with notifications allowed', () => {
     await expect(page.getByText('30 days left · reminder today')).toBeVisible();
     expect(await saved(user)).toMatchObject([{ number: '0012345', expiresOn: '2027-02-05' }]);
 
+    await expect.poll(notifications.titles).toEqual(['RN license · NV expires in 30 days']);
     await server.runDueWork();
     const subjects = () => server.mails(user.email).map(({ subject }) => subject);
     await expect.poll(subjects).toEqual([expect.stringContaining('30 days')]);

@@ -26,6 +26,9 @@ const toListed = ({ number, status, ...rest }: Credential): ListedCredential => 
   maskedNumber: maskNumber(number),
 });
 
+const replaceIn = (list: ListedCredential[] | undefined, id: string, by?: Credential) =>
+  list?.filter((one) => one.id !== id).concat(by ? toListed(by) : []);
+
 export const credentialsQuery = queryOptions({
   queryKey: ['credentials'],
   queryFn: async ({ signal }) => (await call(credentialsApi.list, { signal })).items.map(toListed),
@@ -35,7 +38,12 @@ export const credentialsQuery = queryOptions({
 const credentialQuery = (id: string) =>
   queryOptions({
     queryKey: ['credential', id],
-    queryFn: ({ signal }) => call(credentialsApi.get, { params: { id }, signal }),
+    queryFn: async ({ signal, client }) => {
+      const credential = await call(credentialsApi.get, { params: { id }, signal });
+      // It may have been added or renewed on another phone since the list was read.
+      client.setQueryData(credentialsQuery.queryKey, (list) => replaceIn(list, id, credential));
+      return credential;
+    },
     staleTime: 0,
   });
 
@@ -47,9 +55,7 @@ async function showChange(queryClient: QueryClient, id: string, saved?: Credenti
   await queryClient.cancelQueries(credentialsQuery);
   await queryClient.cancelQueries(credentialQuery(id));
   if (saved) queryClient.setQueryData(credentialQuery(id).queryKey, saved);
-  queryClient.setQueryData(credentialsQuery.queryKey, (list) =>
-    list?.filter((one) => one.id !== id).concat(saved ? toListed(saved) : []),
-  );
+  queryClient.setQueryData(credentialsQuery.queryKey, (list) => replaceIn(list, id, saved));
   // Applications, their previews and reminders all follow the wallet.
   void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== id });
 }

@@ -2,9 +2,11 @@ import { credentialsApi } from '@hjs/domain/api/credentials';
 import { shareLinksApi } from '@hjs/domain/api/share-links';
 import { DAY_MS, MINUTE_MS } from '@hjs/domain/rules/calendar';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 
+import { notifications } from '@/features/notifications/feature';
+import { openPath } from '@/navigation/open-path';
 import { candidate } from '@/testing/accounts';
 import { fakeApi } from '@/testing/fake-api';
 import { relaunchApp, renderApp, settle } from '@/testing/render';
@@ -78,6 +80,24 @@ test('an edit never starts from the stored list, and sends only what changed', a
   expect(fakeApi.callsTo(credentialsApi.update).map(({ body }) => body)).toEqual([
     { issuer: 'BRN' },
   ]);
+});
+
+test('saving the first credential explains notifications before the system asks', async () => {
+  fakeApi.on(credentialsApi.create, LICENSE);
+  await renderApp({ features: [credentials, notifications], path: '/credentials/new' });
+  await press('RN license');
+  await press('Month and year only');
+  fireEvent.changeText(screen.getByLabelText('Expiry date (month and year)'), '022029');
+  await press('Save');
+  expect(fakeApi.callsTo(credentialsApi.create)[0].body).toMatchObject({ expiresOn: '2029-02-28' });
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
+test('a credential that the stored list does not know yet still opens', async () => {
+  fakeApi.on(credentialsApi.list, { items: [] });
+  await renderApp({ features });
+  act(() => openPath(`/credentials/${LICENSE.id}`));
+  expect(await screen.findByText(LICENSE.number)).toBeOnTheScreen();
 });
 
 test("a new link goes to the system's share sheet", async () => {

@@ -7,11 +7,14 @@ import { presentFile } from './presenter';
 import { receiveUpload } from './receive-upload';
 import { sendFile } from './send-file';
 import { storeFile } from './service';
+import { inUploadSlot } from './upload-slots';
 
 export const files: Feature = {
   routes: [
-    route(filesApi.upload, async ({ ctx, user, req, res }) =>
-      presentFile(await storeFile(ctx, user.id, await receiveUpload(req, res))),
+    route(filesApi.upload, ({ ctx, user, req, res }) =>
+      inUploadSlot(ctx, user.id, async () =>
+        presentFile(await storeFile(ctx, user.id, await receiveUpload(req, res))),
+      ),
     ),
     route(filesApi.download, async ({ ctx, user, params, res }) =>
       sendFile(ctx, res, await requireReadableFile(ctx.db, user, params.id)),

@@ -127,20 +127,32 @@ test.each([
   await user.post('/files').set('Content-Type', type).send(body).expect(400);
 });
 
-test('an upload that is dropped halfway stores nothing and is no server error', async () => {
-  const sender = await server.candidate();
-  const logError = vi.spyOn(server.ctx.log, 'error');
+function startUpload({ token }, headers = {}) {
   const sending = request(`${server.url}/files`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${sender.token}`, 'content-type': FORM },
+    headers: { authorization: `Bearer ${token}`, 'content-type': FORM, ...headers },
   });
-  const failed = once(sending, 'error');
-  await new Promise((sent) => sending.write(part('file'), sent));
-  await sender.get('/me').expect(200);
+  sending.on('error', () => undefined).write(part('file'));
+  return sending;
+}
+
+test('a huge upload is refused before it has been sent', async () => {
+  const sending = startUpload(user, { 'content-length': 2 ** 30 });
+  expect((await once(sending, 'response'))[0].statusCode).toBe(413);
   sending.destroy();
-  await failed;
-  const { id } = await uploaded(sender);
-  expect(await server.ctx.db('files').where({ ownerId: sender.id }).pluck('id')).toEqual([id]);
+});
+
+test('uploads under way are capped; dropped ones store nothing and free their place', async () => {
+  const sender = await server.candidate();
+  const logError = vi.spyOn(server.ctx.log, 'error');
+  const stalled = Array.from({ length: LIMITS.uploadsAtOnce + 1 }, () => startUpload(sender));
+  const [refusal] = await Promise.any(stalled.map((sending) => once(sending, 'response')));
+  expect(refusal.statusCode).toBe(429);
+  await uploaded(user);
+
+  for (const sending of stalled) sending.destroy();
+  await expect.poll(async () => (await upload(sender, pdfOf())).status).toBe(201);
+  expect(await server.ctx.db('files').where({ ownerId: sender.id })).toHaveLength(1);
   expect(logError).not.toHaveBeenCalled();
 });
 

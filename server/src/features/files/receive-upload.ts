@@ -17,6 +17,10 @@ const readForm = promisify(
   }).single('file'),
 );
 
+/** A sender that is answered early may never read the answer, so only a hopeless one is. */
+const MOST_BYTES_WAITED_FOR = 5 * LIMITS.fileBytes;
+
+const tooLarge = () => new ApiError(413, 'file_too_large', FILE_TOO_LARGE);
 const malformed = () =>
   new ApiError(400, 'invalid_request', 'Send one file, in the multipart field "file".');
 
@@ -24,11 +28,13 @@ const malformed = () =>
 export async function receiveUpload(req: Request, res: Response): Promise<Upload> {
   // A sender that left while it was being authenticated will raise no more events to wait for.
   if (req.destroyed) throw malformed();
+  if (Number(req.headers['content-length']) > MOST_BYTES_WAITED_FOR) throw tooLarge();
   try {
     await readForm(req, res);
   } catch (error) {
-    const tooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
-    throw tooLarge ? new ApiError(413, 'file_too_large', FILE_TOO_LARGE) : malformed();
+    throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
+      ? tooLarge()
+      : malformed();
   }
   if (!req.file) throw malformed();
   return { name: req.file.originalname, content: req.file.buffer };

@@ -1,6 +1,6 @@
 import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
 import { CREDENTIAL_KINDS } from '@hjs/domain/schemas/credential';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { STATE_OPTIONS } from '@/components/form/catalog-options';
 import { FormChipGroup, FormDateField, FormTextField } from '@/components/form/fields';
@@ -16,9 +16,11 @@ const NO_STATE = { value: 'none', label: 'No state' };
 
 function StateField({ form }: { form: CredentialForm }) {
   const { value, onChange } = useController({ control: form.control, name: 'state' }).field;
+  const isLicense = useWatch({ control: form.control, name: 'kind' }) === 'license';
   return (
     <PickerField<string>
       label="State (optional)"
+      hint={isLicense ? 'With it, we can warn you about jobs that need this license.' : undefined}
       options={value ? [NO_STATE, ...STATE_OPTIONS] : STATE_OPTIONS}
       value={value}
       onChange={(state) => onChange(state === NO_STATE.value ? null : state)}

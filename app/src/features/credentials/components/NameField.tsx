@@ -1,54 +1,60 @@
-import type { KnownCredential } from '@hjs/domain/catalog/credentials';
-import { suggestCredentials } from '@hjs/domain/catalog/find-credentials';
+import { knownCredential, suggestCredentials } from '@hjs/domain/catalog/find-credentials';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useProfile } from '@/api/profile';
-import { FormTextField } from '@/components/form/fields';
 import { Chip } from '@/components/ui/Chip';
+import { TextField } from '@/components/ui/TextField';
 import { space } from '@/theme/tokens';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
 
 const MOST_SUGGESTIONS = 6;
-const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
-/** Free text, with the catalog's matches below it. Choosing one fills in what is known of it. */
+/** Free text, with the catalog's matches below it. A known name fills in its kind and issuer. */
 export function NameField({ form }: { form: CredentialForm }) {
   const { profession } = useProfile();
-  const name = useWatch({ control: form.control, name: 'name' });
-  const [chosen, setChosen] = useState<Pick<KnownCredential, 'name' | 'issuer'>>({
-    name,
-    issuer: '',
-  });
-  const settled = name !== '' && name === chosen.name;
-  const suggestions = settled ? [] : suggestCredentials(profession, name);
+  const { field, fieldState } = useController({ control: form.control, name: 'name' });
+  const { value: name, onChange, ref } = field;
+  const [suggesting, setSuggesting] = useState(name === '');
+  const [filledIssuer, setFilledIssuer] = useState('');
+  const suggestions = suggesting ? suggestCredentials(profession, name) : [];
 
-  const choose = (known: KnownCredential) => {
-    form.setValue('name', known.name, AS_TYPED);
-    form.setValue('kind', known.kind, AS_TYPED);
+  const enter = (text: string) => {
+    onChange(text);
+    setSuggesting(true);
+    const known = knownCredential(text);
+    if (!known) return;
+    form.setValue('kind', known.kind, { shouldDirty: true });
     // An issuer that the user typed stays.
     const issuer = form.getValues('issuer');
-    if (!issuer || issuer === chosen.issuer) form.setValue('issuer', known.issuer, AS_TYPED);
-    setChosen(known);
+    if (issuer && issuer !== filledIssuer) return;
+    form.setValue('issuer', known.issuer, { shouldDirty: true });
+    setFilledIssuer(known.issuer);
+  };
+  const choose = (suggestion: string) => {
+    enter(suggestion);
+    setSuggesting(false);
     Keyboard.dismiss();
   };
 
   return (
     <View style={styles.field}>
-      <FormTextField
-        control={form.control}
-        name="name"
+      <TextField
+        ref={ref}
         label="Name"
         placeholder="Choose below, or type any name"
         autoCorrect={false}
         autoComplete="off"
+        value={name}
+        error={fieldState.error?.message}
+        onChangeText={enter}
       />
       {suggestions.length > 0 && (
         <View role="group" aria-label="Suggestions" style={styles.chips}>
           {suggestions.slice(0, MOST_SUGGESTIONS).map((known) => (
-            <Chip key={known.name} label={known.name} onPress={() => choose(known)} />
+            <Chip key={known.name} label={known.name} onPress={() => choose(known.name)} />
           ))}
         </View>
       )}

@@ -21,9 +21,10 @@ export function WithFullCredential({ id, title, children }: WithFullCredentialPr
   const [loaded, setLoaded] = useState<Credential>();
   if (!loaded && query.isSuccess && !query.isFetching) setLoaded(query.data);
   if (loaded) return children(loaded);
+  if (hasCode(query.error, 'not_found')) return <CredentialGone />;
   return (
     <Screen header={<DetailHeader title={title} />}>
-      {hasCode(query.error, 'not_found') ? <CredentialGone /> : <MissingData query={query} />}
+      <MissingData query={query} />
     </Screen>
   );
 }

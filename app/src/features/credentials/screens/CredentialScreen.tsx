@@ -2,9 +2,9 @@ import { credentialTitle } from '@hjs/domain/format/credential';
 import { useState } from 'react';
 
 import { useDeleteCredential, useFullCredential } from '@/api/credentials';
+import { hasCode } from '@/api/errors';
 import { confirm } from '@/components/feedback/confirm';
-import { QueryView } from '@/components/feedback/QueryView';
-import { CardSkeletons } from '@/components/feedback/Skeleton';
+import { MissingData } from '@/components/feedback/QueryView';
 import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -25,7 +25,7 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
   const { id } = route.params;
   const wallet = useCredentials();
   const credential = wallet.data?.find((one) => one.id === id);
-  const fullNumber = useFullCredential(id).data?.number;
+  const full = useFullCredential(id);
   const removal = useDeleteCredential(id);
   const [sharing, setSharing] = useState(false);
 
@@ -42,14 +42,11 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  if (removal.isSuccess || hasCode(full.error, 'not_found')) return <CredentialGone />;
   if (!credential) {
-    // The stored list can be older than a credential that was added on another phone.
-    const missing = wallet.isFetching ? <CardSkeletons count={1} /> : <CredentialGone />;
     return (
       <Screen header={<DetailHeader title="Credential" />}>
-        <QueryView query={wallet.error ? { ...wallet, data: undefined } : wallet}>
-          {() => missing}
-        </QueryView>
+        <MissingData query={wallet.data ? full : wallet} />
       </Screen>
     );
   }
@@ -83,7 +80,7 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
         />
       }
     >
-      <CredentialFacts credential={credential} fullNumber={fullNumber} />
+      <CredentialFacts credential={credential} fullNumber={full.data?.number} />
       {credential.fileId && (
         <Card>
           <FileRow fileId={credential.fileId} />

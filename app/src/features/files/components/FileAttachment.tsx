@@ -55,6 +55,7 @@ export function FileAttachment(props: FileAttachmentProps) {
   return (
     <Field {...field}>
       {value ? <FileRow fileId={value} /> : null}
+      <ErrorBanner error={upload.error} />
       {upload.progress === null ? (
         <View style={styles.buttons}>
           {buttons.map((button) => (
@@ -64,7 +65,6 @@ export function FileAttachment(props: FileAttachmentProps) {
       ) : (
         <UploadProgress done={upload.progress} onCancel={upload.cancel} />
       )}
-      <ErrorBanner error={upload.error} />
     </Field>
   );
 }
