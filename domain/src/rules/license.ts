@@ -14,6 +14,11 @@ export const coveredStates = ({ licenseStates, compactStates }: HeldStates) =>
 export const coversState = ({ licenseStates, compactStates }: HeldStates, state: StateCode) =>
   licenseStates.includes(state) || compactStates.includes(state);
 
+/** Another role's job needs another license, unless it is a role that often needs none. */
+export const lacksLicense = (profile: Licenses, job: Requirement) =>
+  !coversState(profile, job.licenseStateRequired) ||
+  (profile.profession !== job.profession && isStateLicensed(job.profession));
+
 /** "California RN", or only "California" for a role that many states do not license. */
 export const requiredLicense = ({ profession, licenseStateRequired }: Requirement) =>
   isStateLicensed(profession)

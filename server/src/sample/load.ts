@@ -7,6 +7,7 @@ import { loadSampleApplications } from './applications';
 import { loadSampleConversation } from './conversation';
 import { loadSampleCredentials } from './credentials';
 import { keepSampleJobsRecent, loadSampleJobs } from './jobs';
+import { loadSampleSaved } from './saved';
 
 const markerIn = (dataDir: string) => join(dataDir, 'sample-data-loaded');
 
@@ -24,6 +25,7 @@ export async function loadSampleData(ctx: Context) {
   await loadSampleJobs(ctx);
   await loadSampleCredentials(ctx, candidate);
   await loadSampleApplications(ctx, candidate);
+  await loadSampleSaved(ctx, candidate);
   await loadSampleConversation(ctx, recruiter.id, candidate.id);
 
   await writeFile(markerIn(dataDir), '');

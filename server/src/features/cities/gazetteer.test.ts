@@ -1,7 +1,7 @@
 import { STATES } from '@hjs/domain/catalog/states';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { findCity, searchCities } from './gazetteer';
+import { findCity, nearestCity, searchCities } from './gazetteer';
 
 const suggestions = (q) => searchCities(q).map(({ name, state }) => `${name}, ${state}`);
 
@@ -74,5 +74,13 @@ describe('findCity', () => {
     expect(findCity({ city: 'Nowhere Much', state: 'CA', zip: '94607' }).name).toBe('Oakland');
     expect(findCity({ city: 'Nowhere Much', state: 'NV', zip: '94607' })).toBeNull();
     expect(findCity({ city: 'Fresno', state: 'CA', zip: '94607' }).name).toBe('Fresno');
+  });
+});
+
+describe('nearestCity', () => {
+  it('names the town at a position, and none abroad', () => {
+    expect(nearestCity({ lat: 37.8, lng: -122.27 })).toMatchObject({ name: 'Oakland' });
+    expect(nearestCity({ lat: 51.9, lng: -176.6 })).toMatchObject({ name: 'Adak' });
+    expect(nearestCity({ lat: 51.5, lng: -0.1 })).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { STATES, stateName, type StateCode } from '@hjs/domain/catalog/states';
+import { boxAround, milesBetween, type Point } from '@hjs/domain/rules/distance';
 import list from './cities.generated.json' with { type: 'json' };
 import { splitPlace } from './place-text';
 import { abbreviatedKey, plainKey, townKey } from './town-key';
@@ -17,6 +18,7 @@ interface Entry {
 }
 
 const MAX_SUGGESTIONS = 10;
+const NEAR_MILES = 100;
 
 function once<T>(load: () => T): () => T {
   let value: T | undefined;
@@ -101,6 +103,18 @@ export function searchCities(q: string): City[] {
     ...(state ? townsStartingWith(city, [state]) : []),
   ];
   return [...new Set(candidates)].slice(0, MAX_SUGGESTIONS);
+}
+
+/** Null far from any town, as abroad or at sea. */
+export function nearestCity(position: Point): City | null {
+  const { south, north } = boxAround(position, NEAR_MILES);
+  let nearest = { city: null as City | null, miles: NEAR_MILES };
+  for (const { city } of entries()) {
+    if (city.lat < south || city.lat > north) continue;
+    const miles = milesBetween(position, city);
+    if (miles < nearest.miles) nearest = { city, miles };
+  }
+  return nearest.city;
 }
 
 export const largestCities = (state: StateCode, count: number): City[] =>

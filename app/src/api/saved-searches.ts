@@ -1,0 +1,41 @@
+import { savedSearchesApi } from '@hjs/domain/api/search';
+import type { SavedSearchChanges, SavedSearchInput } from '@hjs/domain/schemas/search';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { call } from './client';
+
+export const SAVED_SEARCHES_KEY = ['saved-searches'];
+
+export const useSavedSearches = () =>
+  useQuery({
+    queryKey: [...SAVED_SEARCHES_KEY, 'list'],
+    queryFn: async ({ signal }) => (await call(savedSearchesApi.list, { signal })).items,
+  });
+
+export const useSavedSearch = (id: string) =>
+  useQuery({
+    queryKey: [...SAVED_SEARCHES_KEY, id],
+    queryFn: ({ signal }) => call(savedSearchesApi.get, { params: { id }, signal }),
+    // A notification may open it before the app has heard of the digest.
+    staleTime: 0,
+  });
+
+/** Done only once the screens show the change. */
+function useSearchMutation<Input, Result>(mutationFn: (input: Input) => Promise<Result>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED_SEARCHES_KEY }),
+  });
+}
+
+export const useSaveSearch = () =>
+  useSearchMutation((body: SavedSearchInput) => call(savedSearchesApi.create, { body }));
+
+export const useEditSearch = (id: string) =>
+  useSearchMutation((body: SavedSearchChanges) =>
+    call(savedSearchesApi.update, { params: { id }, body }),
+  );
+
+export const useDeleteSearch = () =>
+  useSearchMutation((id: string) => call(savedSearchesApi.remove, { params: { id } }));

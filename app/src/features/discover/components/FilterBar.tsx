@@ -1,0 +1,63 @@
+import type { PlacedQuery } from '@hjs/domain/format/search';
+import type { City } from '@hjs/domain/schemas/city';
+import { useState, type Dispatch, type SetStateAction } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CityField, CitySheet } from '@/components/form/CityField';
+import { Chip } from '@/components/ui/Chip';
+import { space } from '@/theme/tokens';
+
+import { activeFilters, withCity } from '../filters';
+import { useNearMe } from '../hooks/useNearMe';
+
+const PROBLEMS = {
+  denied: 'Location is off for this app, so choose a city.',
+  unknown: 'We could not tell which city you are in, so choose one.',
+};
+
+interface FilterBarProps {
+  filters: PlacedQuery;
+  onChange: Dispatch<SetStateAction<PlacedQuery>>;
+  /** Offered once there is something to save. */
+  onSave?: () => void;
+}
+
+/** The ways to choose a place, and each filter in force as a chip that removes it. */
+export function FilterBar({ filters, onChange, onSave }: FilterBarProps) {
+  const [choosing, setChoosing] = useState(false);
+  const pickCity = (city: City) => onChange((current) => withCity(current, city));
+  const { locate, isLocating, problem } = useNearMe(pickCity);
+  const isAnywhere = filters.place === null;
+
+  return (
+    <>
+      {problem && isAnywhere && (
+        <CityField label="City" hint={PROBLEMS[problem]} value={null} onChange={pickCity} />
+      )}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
+        {onSave && <Chip icon="notifications-outline" label="Save search" onPress={onSave} />}
+        {isAnywhere && (
+          <Chip icon="navigate" label={isLocating ? 'Locating…' : 'Near me'} onPress={locate} />
+        )}
+        {isAnywhere && !problem && (
+          <Chip icon="location" label="Choose a city" onPress={() => setChoosing(true)} />
+        )}
+        {activeFilters(filters).map(({ label, without }) => (
+          <Chip key={label} kind="remove" label={label} onPress={() => onChange(without)} />
+        ))}
+      </ScrollView>
+      {choosing && <CitySheet title="City" onPick={pickCity} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

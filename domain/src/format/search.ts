@@ -1,0 +1,32 @@
+import { specialtyLabel } from '../catalog/specialties';
+import { jobTypeLabel, shiftLabel } from '../catalog/work';
+import type { DigestFrequency, SavedSearch } from '../schemas/search';
+
+/** A query, with the name of its position. */
+export type PlacedQuery = Pick<SavedSearch, 'query' | 'place'>;
+
+export const FREQUENCY_LABELS: Record<DigestFrequency, string> = {
+  daily: 'Daily',
+  weekly: 'Weekly',
+};
+
+/** "Within 25 mi of Oakland, CA", or null for a search of the whole country. */
+export const formatArea = ({ query, place }: PlacedQuery) =>
+  query.lat === null ? null : `Within ${query.radiusMiles} mi of ${place ?? 'a chosen place'}`;
+
+const termsOf = ({ query }: PlacedQuery) => [
+  query.keyword,
+  ...query.specialty.map(specialtyLabel),
+  ...query.shift.map(shiftLabel),
+  ...query.jobType.map(jobTypeLabel),
+];
+
+const listed = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ') || 'All jobs';
+
+/** "icu · Nights · Within 25 mi of Oakland, CA" */
+export const describeSearch = (search: PlacedQuery) =>
+  listed([...termsOf(search), formatArea(search)]);
+
+/** "icu · Nights · Oakland, CA" */
+export const suggestName = (search: PlacedQuery) =>
+  listed([...termsOf(search).filter(Boolean).slice(0, 2), search.place]);
