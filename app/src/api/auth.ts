@@ -5,6 +5,7 @@ import { forgetPath } from '@/navigation/open-path';
 import { currentSession, endSession, startSession } from '@/store/session';
 
 import { call } from './client';
+import { reportSignOut } from './sign-out-report';
 
 export const useRequestCode = () =>
   useMutation({ mutationFn: (email: string) => call(authApi.requestCode, { body: { email } }) });
@@ -15,23 +16,10 @@ export const useVerifyCode = () =>
       startSession(await call(authApi.verify, { body })),
   });
 
-export type Farewell = (token: string) => Promise<unknown>;
-
-const farewells = new Set<Farewell>();
-
-/** Has `farewell` make its last call with the token of a session that is being signed out. */
-export function registerFarewell(farewell: Farewell) {
-  farewells.add(farewell);
-}
-
-/** Signs out on this phone at once, also offline, and tells the server if it can be reached. */
+/** Signs out on this phone at once, also offline, and tells the server as soon as it can be reached. */
 export function signOut(): Promise<void> {
   const token = currentSession()?.token;
-  if (token) {
-    void Promise.allSettled([...farewells].map((farewell) => farewell(token)))
-      .then(() => call(authApi.signOut, { token }))
-      .catch(() => undefined);
-  }
+  if (token) reportSignOut(token);
   forgetPath();
   return endSession();
 }

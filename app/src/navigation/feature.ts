@@ -2,7 +2,6 @@ import type { Role } from '@hjs/domain/schemas/user';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
-import type { Farewell } from '@/api/auth';
 import type { Clear } from '@/store/local-data';
 
 import type { Routes, ScreenProps, TabRoutes } from './routes';
@@ -32,6 +31,4 @@ export interface Feature {
   effects?: { component: ComponentType; role?: Role }[];
   /** Forgets what the feature keeps on the phone: at sign-out, and before another account enters. */
   clearLocalData?: Clear;
-  /** A last call to the server at sign-out, with the token that is about to end. */
-  onSignOut?: Farewell;
 }

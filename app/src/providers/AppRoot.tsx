@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { registerFarewell } from '@/api/auth';
 import { watchConnection } from '@/api/connection';
+import { watchUnreportedSignOut } from '@/api/sign-out-report';
 import { watchLinks } from '@/device/page';
 import type { Feature } from '@/navigation/feature';
 import { openPath } from '@/navigation/open-path';
@@ -19,13 +19,13 @@ export function AppRoot({ features }: { features: readonly Feature[] }) {
   const userId = useUserId();
 
   useEffect(() => {
-    for (const { clearLocalData, onSignOut } of features) {
+    for (const { clearLocalData } of features) {
       if (clearLocalData) registerLocalData(clearLocalData);
-      if (onSignOut) registerFarewell(onSignOut);
     }
     void restoreSession();
   }, [features]);
   useEffect(() => watchConnection(), []);
+  useEffect(() => (restoring ? undefined : watchUnreportedSignOut()), [restoring]);
   useEffect(() => watchLinks(openPath), []);
 
   return (

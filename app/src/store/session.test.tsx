@@ -37,8 +37,7 @@ const stored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 const clearLocalData = jest.fn();
-const onSignOut = jest.fn(async () => undefined);
-const launch = { home, features: [{ clearLocalData, onSignOut }] };
+const launch = { home, features: [{ clearLocalData }] };
 
 beforeEach(async () => {
   fakeApi.on(authApi.signOut, undefined);
@@ -113,21 +112,26 @@ describe('a launch', () => {
 });
 
 describe('signing out', () => {
-  test('leaves nothing on the phone, also offline', async () => {
+  test('works offline, and leaves nothing on the phone once the server has heard', async () => {
     fakeApi.network = 'offline';
     await act(signOut);
     await settle(500);
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
     expect(clearLocalData).toHaveBeenCalledTimes(1);
-    expect(keychain.size).toBe(0);
     expect(await stored()).toBe('[]');
+
+    await relaunchApp(launch);
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+    fakeApi.network = 'up';
+    await settle(5000);
+    expect(fakeApi.callsTo(authApi.signOut)).toHaveLength(1);
+    expect(keychain.size).toBe(0);
   });
 
-  test('lets features make a last call, then ends the session on the server', async () => {
+  test('ends the session on the server', async () => {
     await act(signOut);
     await settle();
     const token = `token-${candidate.user.id}`;
-    expect(onSignOut).toHaveBeenCalledWith(token);
     expect(fakeApi.callsTo(authApi.signOut)).toMatchObject([{ token }]);
   });
 });
