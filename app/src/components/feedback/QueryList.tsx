@@ -6,6 +6,7 @@ import { useBottomClearance } from '@/components/layout/clearance';
 import { Button } from '@/components/ui/Button';
 import { colors, space } from '@/theme/tokens';
 
+import { ListCell } from './ListCell';
 import { MissingData, StaleNotice, usableData, type QueryState } from './QueryView';
 import { toast } from './toast';
 
@@ -59,6 +60,7 @@ export function QueryList<Item>(props: QueryListProps<Item>) {
       data={loaded ? items : undefined}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
       keyboardShouldPersistTaps="handled"

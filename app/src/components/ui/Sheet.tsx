@@ -103,6 +103,9 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
         snapPoints={[height]}
         topInset={topInset}
         enableDynamicSizing={false}
+        // Over-drag adds hidden padding, which a browser scrolls into view on focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={on.swipeable}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
