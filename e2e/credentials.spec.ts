@@ -52,7 +52,8 @@ test('with notifications denied, a banner says so and the list still shows remin
   openAs,
 }) => {
   await (await watchNotifications(page)).deny();
-  await openAs(page, await server.candidate(), '/credentials/new');
+  await openAs(page, await server.candidate(), '/credentials');
+  await button(page, 'Add credential').click();
   await page.getByLabel('Name').fill('acls');
   await expect(page.getByRole('radio', { name: 'Certification' })).toBeChecked();
   await page.getByLabel('Expiry date').fill(ACLS.expiresOn);

@@ -1,5 +1,6 @@
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { shareLinksApi } from '@hjs/domain/api/share-links';
+import { compactStatesFor } from '@hjs/domain/catalog/compact';
 import { DAY_MS, MINUTE_MS } from '@hjs/domain/rules/calendar';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -51,6 +52,23 @@ test('the banner turns to expired at midnight, with no call to the server', asyn
   fakeApi.network = 'offline';
   await settle(MINUTE_MS);
   expect(screen.getByText('RN license · CA expired Jan 6, 2027')).toBeOnTheScreen();
+});
+
+test('every lapsed license that the profile rests on gets a banner', async () => {
+  const lapsed = ['TX', 'CA', 'OR'].map((state, at) => ({
+    ...LICENSE,
+    id: LICENSE.id.replace(/1$/, at),
+    state,
+    expiresOn: `2026-12-0${3 - at}`,
+  }));
+  fakeApi.on(credentialsApi.list, { items: lapsed });
+  const compact = { multistateFrom: 'TX', compactStates: compactStatesFor('rn', 'TX') };
+  const profile = { ...candidate.profile, ...compact, licenseStates: ['CA', 'TX'] };
+  await renderApp({ features, home: ExpiryBanner, me: { ...candidate, profile } });
+  expect(screen.getAllByText(/expired/).map(({ props }) => props.children)).toEqual([
+    'RN license · TX expired Dec 3, 2026. This affects every compact state.',
+    'RN license · CA expired Dec 2, 2026',
+  ]);
 });
 
 test('offline from a cold start, the list is there with the status of that day', async () => {

@@ -4,29 +4,45 @@ import {
   expiryPhrase,
 } from '@hjs/domain/format/credential';
 import { mostUrgent } from '@hjs/domain/rules/credential-status';
+import { statesBackedBy } from '@hjs/domain/rules/license-backing';
 import { useNavigation } from '@react-navigation/native';
 
+import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { useToday } from '@/hooks/useToday';
 
-import { useCredentials } from '../hooks/useCredentials';
+import { useCredentials, type WalletCredential } from '../hooks/useCredentials';
 import { STATUS_ICONS } from './StatusBadge';
 
-/** The most urgent credential, until it is renewed or deleted. Nothing when all are valid. */
+/** The most urgent credential, and each lapsed license that the brief's states rest on. */
 export function ExpiryBanner() {
   const navigation = useNavigation();
   const today = useToday();
-  const urgent = mostUrgent(useCredentials().data ?? [], today);
+  const profile = useProfile();
+  const wallet = useCredentials().data ?? [];
+  const urgent = mostUrgent(wallet, today);
   if (!urgent) return null;
-  return (
-    <Banner
-      tone={CREDENTIAL_STATUS_TONES[urgent.status]}
-      icon={STATUS_ICONS[urgent.status]}
-      message={`${credentialTitle(urgent)} ${expiryPhrase(urgent.expiresOn, today)}`}
-      action={{
-        label: 'Renew',
-        onPress: () => navigation.navigate('RenewCredential', { id: urgent.id }),
-      }}
-    />
+
+  const lapsedStates = (one: WalletCredential) =>
+    one.status === 'expired' ? statesBackedBy(one, profile) : [];
+  const others = wallet.filter(
+    (one) =>
+      one !== urgent && lapsedStates(one).some((state) => profile.licenseStates.includes(state)),
   );
+
+  return [urgent, ...others].map((one) => {
+    const news = `${credentialTitle(one)} ${expiryPhrase(one.expiresOn, today)}`;
+    return (
+      <Banner
+        key={one.id}
+        tone={CREDENTIAL_STATUS_TONES[one.status]}
+        icon={STATUS_ICONS[one.status]}
+        message={lapsedStates(one).length > 1 ? `${news}. This affects every compact state.` : news}
+        action={{
+          label: 'Renew',
+          onPress: () => navigation.navigate('RenewCredential', { id: one.id }),
+        }}
+      />
+    );
+  });
 }
