@@ -48,5 +48,5 @@ export function CredentialCard({ credential, today }: CredentialCardProps) {
 const styles = StyleSheet.create({
   content: { paddingTop: space.md, paddingBottom: space.xs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  dates: { flex: 1 },
+  dates: { flex: 1, paddingTop: space.xs },
 });
