@@ -4,7 +4,7 @@ import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, PDF_ONLY } from '@hjs/domain/schemas
 
 import { call } from '@/api/client';
 import { UserError } from '@/api/errors';
-import { discardCopy, keepDownload, openDownload, toFileForm } from '@/device/local-files';
+import { discardCopy, keepDownload, toFileForm } from '@/device/local-files';
 import { reencodePhoto } from '@/device/photo';
 import type { PickedFile } from '@/device/picked-file';
 
@@ -36,10 +36,4 @@ export async function downloadFile(id: string) {
   const file = await call(filesApi.describe, { params: { id } });
   const content = await call(filesApi.download, { params: { id } });
   return { file, uri: await keepDownload(content, file) };
-}
-
-/** Hands a stored file to the system. `FileRow` also shows a photo inside the app. */
-export async function openFile(id: string) {
-  const { file, uri } = await downloadFile(id);
-  await openDownload(uri, file);
 }
