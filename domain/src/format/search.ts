@@ -15,7 +15,6 @@ export const formatArea = ({ query, place }: PlacedQuery) =>
   query.lat === null ? null : `Within ${query.radiusMiles} mi of ${place ?? 'a chosen place'}`;
 
 const termsOf = ({ query }: PlacedQuery) => [
-  query.keyword,
   ...query.specialty.map(specialtyLabel),
   ...query.shift.map(shiftLabel),
   ...query.jobType.map(jobTypeLabel),
@@ -23,10 +22,14 @@ const termsOf = ({ query }: PlacedQuery) => [
 
 const listed = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ') || 'All jobs';
 
-/** "icu · Nights · Within 25 mi of Oakland, CA" */
+/** “icu” · Nights · Within 25 mi of Oakland, CA */
 export const describeSearch = (search: PlacedQuery) =>
-  listed([...termsOf(search), formatArea(search)]);
+  listed([
+    search.query.keyword && `“${search.query.keyword}”`,
+    ...termsOf(search),
+    formatArea(search),
+  ]);
 
 /** "icu · Nights · Oakland, CA" */
 export const suggestName = (search: PlacedQuery) =>
-  listed([...termsOf(search).filter(Boolean).slice(0, 2), search.place]);
+  listed([...[search.query.keyword, ...termsOf(search)].filter(Boolean).slice(0, 2), search.place]);

@@ -149,6 +149,8 @@ export const BROAD_SPECIALTIES: readonly Specialty[] = [
 
 /** Two specialties in one title that together mean a third: a pediatric cardiac ICU is a PICU. */
 export const COMBINED_SPECIALTIES: readonly [Specialty, Specialty, Specialty][] = [
+  ['nicu', 'icu', 'nicu'],
+  ['picu', 'icu', 'picu'],
   ['pediatrics', 'icu', 'picu'],
   ['pediatrics', 'cvicu', 'picu'],
   ['icu', 'step_down', 'step_down'],

@@ -9,9 +9,13 @@ export const search: Migration = {
     -- Every search reads the whole pending list, so it is kept short.
     create index jobs_by_term on jobs using gin (search_terms)
       with (gin_pending_list_limit = 512) where status = 'open';
-    create index jobs_by_position on jobs (lat, lng) where status = 'open';
-    create index jobs_newest on jobs (posted_at desc, id) where status = 'open';
-    create index jobs_newest_by_role on jobs (profession, posted_at desc, id) where status = 'open';
+    -- These three answer a search by place alone without reading the table.
+    create index jobs_by_position on jobs (lat, lng)
+      include (profession, posted_at, id) where status = 'open';
+    create index jobs_newest on jobs (posted_at desc, id)
+      include (profession, lat, lng) where status = 'open';
+    create index jobs_newest_by_role on jobs (profession, posted_at desc, id)
+      include (lat, lng) where status = 'open';
 
     -- Editions number the states of the job list, so that one number says all that a saved search
     -- has seen. This row holds the edition that is still taking changes.

@@ -25,12 +25,15 @@ export const within = (db: Db, { lat, lng }: Point, miles: number) =>
     miles: miles + ROUNDING_MILES,
   });
 
-/** What the query, and any further term, ask of a row with `search_terms`, `lat` and `lng`. */
-export function matching(db: Db, query: SearchQuery, further = '') {
+/**
+ * What the query asks of a row with `search_terms`, `lat` and `lng`. `hint` is a term that the
+ * caller's own condition implies, which lets the term index leave out more.
+ */
+export function matching(db: Db, query: SearchQuery, hint = '') {
   const { lat, lng, radiusMiles } = query;
-  const terms = allOf([queryTermsOf(query), further]);
+  const terms = queryTermsOf(query);
   return db.raw('(? and ?)', [
     lat === null || lng === null || radiusMiles === null || within(db, { lat, lng }, radiusMiles),
-    terms === '' || db.raw('search_terms @@ ?::tsquery', [terms]),
+    terms === '' || db.raw('search_terms @@ ?::tsquery', [allOf([terms, hint])]),
   ]);
 }

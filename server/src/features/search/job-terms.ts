@@ -20,11 +20,13 @@ export function searchTermsOf(job: Searchable) {
   const heading = `${job.title}, ${job.unit ?? ''}`;
   const reader = readTitle(heading, job.state);
   const { professions, specialties, shifts } = reader.named();
-  // "ICU - Pediatric" names the ICU, but is no job for someone who searches for it.
-  const isForChildren = job.specialty === 'nicu' || job.specialty === 'picu';
-  const otherSpecialties = specialties.filter((id) => !isForChildren || id !== 'icu');
-
   const titleWords = wordsOf(`${heading} ${professionLabel(job.profession)}`);
+  // Someone who searches for "ICU" wants a "Cardiac ICU" too, but not an "ICU - Pediatric".
+  const isForChildren = job.specialty === 'nicu' || job.specialty === 'picu';
+  const otherSpecialties = [...specialties, ...titleWords.filter((word) => word === 'icu')].filter(
+    (id) => !isForChildren || id !== 'icu',
+  );
+
   const placeWords = wordsOf(`${job.facility ?? ''} ${job.city}`);
   const terms = new Set([
     ...facetTerms('role', job.profession, professions),

@@ -1,5 +1,9 @@
-import { BROAD_SPECIALTIES } from '@hjs/domain/catalog/aliases/specialty-aliases';
+import {
+  BROAD_SPECIALTIES,
+  COMBINED_SPECIALTIES,
+} from '@hjs/domain/catalog/aliases/specialty-aliases';
 import { readKeywords, type Keyword } from '@hjs/domain/catalog/read-keywords';
+import type { Specialty } from '@hjs/domain/catalog/specialties';
 import type { SearchQuery } from '@hjs/domain/schemas/search';
 import { fieldTerm, namedTerm, placeTerm, titleTerm, wordsOf, type Facet } from './terms';
 
@@ -38,6 +42,15 @@ function facetTerms<Id extends string>(
   ]);
 }
 
+function specialtyTerms(keywords: Keyword<Specialty>[], offersChoice: boolean) {
+  const isTyped = (wanted: Specialty) => keywords.some(({ id }) => id === wanted);
+  const combined = COMBINED_SPECIALTIES.filter(([one, other]) => isTyped(one) && isTyped(other));
+  return anyOf([
+    facetTerms('specialty', keywords, ({ id }) => BROAD_SPECIALTIES.includes(id) && !offersChoice),
+    ...combined.map(([, , id]) => fieldTerm('specialty', id)),
+  ]);
+}
+
 /** "Part time" is filed under staff, as "full time" is, so only the words tell them apart. */
 const isHours = ({ text }: Keyword<string>) => text.endsWith('time');
 
@@ -49,11 +62,7 @@ function readKeyword(keyword: string) {
   const plainWords = [...words, ...jobTypes.filter(isHours).map(({ text }) => text)];
   return allOf([
     facetTerms('role', professions, ({ isHint }) => isHint && !offersChoice),
-    facetTerms(
-      'specialty',
-      specialties,
-      ({ id }) => BROAD_SPECIALTIES.includes(id) && !offersChoice,
-    ),
+    specialtyTerms(specialties, offersChoice),
     facetTerms('shift', shifts),
     facetTerms(
       'type',

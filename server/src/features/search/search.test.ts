@@ -27,7 +27,7 @@ async function recruiterWith(rows) {
 
 describe('keywords', () => {
   const MICU = 'RN - MICU Nights';
-  const NICU = 'Registered Nurse, Neonatal ICU';
+  const NICU = 'Registered Nurse, ICU Neonatal';
   const PICU = 'RN ICU - Pediatric';
   const OR = 'RN, OR';
   const EITHER = 'RN or LPN, Home Health, Part-Time';
@@ -40,7 +40,7 @@ describe('keywords', () => {
   beforeAll(async () => {
     recruiter = await recruiterWith([
       { title: MICU, company: "St. Mary's Hospital" },
-      { title: NICU, description: 'An ICU for newborns. New grads are welcome.' },
+      { title: NICU, description: 'An ICU for newborns. New graduates are welcome.' },
       { title: PICU, location: 'Española, NM' },
       { title: OR },
       { title: EITHER, location: 'Portland, OR' },
@@ -70,6 +70,8 @@ describe('keywords', () => {
     ['peds or oncology', [PICU, PEDS_ONC, ONC]],
     ['icu noc', [MICU]],
     ['icu days', []],
+    ['icu pediatric', [PICU]],
+    ['ICU jobs in Oakland', [MICU]],
     ['travel rn', [LABOR]],
     ['part time', [EITHER]],
     ['baylor', [LABOR]],
@@ -82,6 +84,11 @@ describe('keywords', () => {
     ['specialty_icu & !x', []],
   ])('finds the right jobs for %s', async (keyword, expected) => {
     expect(await titles(recruiter, { keyword })).toEqual(expected.sort());
+  });
+
+  it('finds an adult ICU of any kind by the word in its title', async () => {
+    const owner = await recruiterWith([{ title: 'Cardiac ICU RN' }, { title: 'Neonatal ICU RN' }]);
+    expect(await titles(owner, { keyword: 'icu' })).toEqual(['Cardiac ICU RN']);
   });
 
   it('never errs on punctuation or any other text', async () => {

@@ -27,52 +27,53 @@ async function sectionsFor(db: Db, user: Searcher): Promise<Section[]> {
   ];
 }
 
-/*
- * Common matches are soon found among the newest jobs, and rare ones by the term index. The
- * planner cannot tell which a query has ("pharmacist nights" is two common terms), and a wrong
- * guess reads every job. So this tries the first way to a set depth, and only then the second.
- */
-const FIRST_MATCHES = `
-  with recent as materialized (
-    select id, posted_at from (
-      select id, posted_at, search_terms, lat, lng from jobs
-      where status = 'open' and :section order by posted_at desc, id limit :depth
-    ) as newest
-    where :matches order by posted_at desc, id limit :wanted
-  ), indexed as materialized (
-    select id, posted_at from jobs where status = 'open' and :section and :matchesInSection
-  ), first as (
-    select * from recent where (select count(*) from recent) = :wanted
-    union all
-    (select * from indexed where (select count(*) from recent) < :wanted
-     order by posted_at desc, id limit :wanted)
-  )
-  select count(*) as found, (array_agg(id order by posted_at desc, id))[(:from) : (:wanted)] as ids
-  from first`;
+/** The first `wanted` matches of a section. Only those after the first `skip` are listed. */
+interface Range {
+  skip: number;
+  wanted: number;
+}
 
-/** Where the two ways cost about the same, in a list of some 250,000 jobs. */
-const depthFor = (wanted: number) => Math.ceil(400 * Math.sqrt(wanted));
+const OPEN_IN_SECTION = `jobs where status = 'open' and :section`;
+const NEWEST = `select * from ${OPEN_IN_SECTION} order by posted_at desc, id limit :depth`;
 
-/** The ids of up to `take` matches after the first `skip`, and how many were found in all. */
-async function readSection(
-  db: Db,
-  section: Section,
-  query: SearchQuery,
-  skip: number,
-  take: number,
-) {
+const AMONG_NEWEST = `select id, posted_at from (${NEWEST}) as newest where :matches`;
+// The offset keeps the planner from reading in order of date here as well.
+const BY_INDEX = `select id, posted_at from ${OPEN_IN_SECTION} and :matches offset 0`;
+
+async function readRange(db: Db, matches: Knex.Raw, { skip, wanted }: Range) {
   const { rows } = await db.raw<{ rows: [{ found: number; ids: string[] | null }] }>(
-    FIRST_MATCHES,
-    {
-      section: section.where,
-      matches: matching(db, query),
-      matchesInSection: matching(db, query, section.term),
-      depth: depthFor(skip + take),
-      from: skip + 1,
-      wanted: skip + take,
-    },
+    `select count(*) as found, (array_agg(id order by posted_at desc, id))[(:from) :] as ids
+     from (select * from (:matches) as matches order by posted_at desc, id limit :wanted) as first`,
+    { matches, wanted, from: skip + 1 },
   );
   return { found: rows[0].found, ids: rows[0].ids ?? [] };
+}
+
+const SAMPLE_DEPTH = 1000;
+
+/** Where reading by date costs as much as reading by index, in a list of some 250,000 jobs. */
+const deepestFor = (wanted: number) => Math.min(900 * Math.sqrt(wanted), 40_000);
+
+/**
+ * Common matches are soon found among the newest jobs, and rare ones by an index. The planner
+ * cannot tell which a query has ("pharmacist nights" is two common terms), and a wrong guess reads
+ * every job. So this samples the newest jobs, and goes deeper only where that is likely to pay.
+ */
+async function readSection(db: Db, { where, term }: Section, query: SearchQuery, range: Range) {
+  const read = (sql: string, bindings: Knex.ValueDict) =>
+    readRange(db, db.raw(sql, { section: where, ...bindings }), range);
+  const amongNewest = (depth: number) =>
+    read(AMONG_NEWEST, { depth, matches: matching(db, query) });
+
+  const sample = await amongNewest(SAMPLE_DEPTH);
+  if (sample.found === range.wanted) return sample;
+
+  const likelyDepth = (SAMPLE_DEPTH * range.wanted) / sample.found;
+  if (likelyDepth <= deepestFor(range.wanted)) {
+    const deeper = await amongNewest(Math.ceil(2 * likelyDepth));
+    if (deeper.found === range.wanted) return deeper;
+  }
+  return read(BY_INDEX, { matches: matching(db, query, term) });
 }
 
 export async function jobsInOrder(db: Db, ids: string[]): Promise<JobRow[]> {
@@ -92,7 +93,10 @@ export async function searchJobs(
   let skip = (page - 1) * pageSize;
   for (const section of await sectionsFor(db, user)) {
     // One more than a page tells whether there is another, with no count.
-    const read = await readSection(db, section, query, skip, pageSize + 1 - ids.length);
+    const read = await readSection(db, section, query, {
+      skip,
+      wanted: skip + pageSize + 1 - ids.length,
+    });
     ids.push(...read.ids);
     if (ids.length > pageSize) break;
     skip = Math.max(0, skip - read.found);

@@ -19,13 +19,23 @@ export const placeTerm = (word: string) => `place_${word}`;
 // Latin letters and digits, or the letters of another script. PostgreSQL limits a term's length.
 const WORD = /[a-z\d]{1,60}|[^\P{L}a-z]{1,60}/gu;
 
+/** "ICU jobs in Oakland" asks no more than "ICU Oakland". */
+const FILLER = new Set('a an and at for in job near of on position that the to with'.split(' '));
+
+/** Postings say "new grad" and "new graduate" about equally often. */
+const shortened = (word: string) => (word === 'graduate' ? 'grad' : word);
+
+const singular = (word: string) =>
+  word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
+
 /** Without case, accents or a final "s", so that "Mary's", "Marys" and "mary" are one word. */
 export function wordsOf(text: string) {
   const plain = text
     .normalize('NFKD')
     .replace(/\p{M}|['’]/gu, '')
     .toLowerCase();
-  return (plain.match(WORD) ?? []).map((word) =>
-    word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word,
-  );
+  return (plain.match(WORD) ?? [])
+    .map(singular)
+    .map(shortened)
+    .filter((word) => !FILLER.has(word));
 }

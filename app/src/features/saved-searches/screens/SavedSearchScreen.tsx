@@ -2,15 +2,14 @@ import { describeSearch, FREQUENCY_LABELS } from '@hjs/domain/format/search';
 import { useState } from 'react';
 
 import { useSavedSearch } from '@/api/saved-searches';
+import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { MissingData, usableData } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { SearchResults } from '@/features/discover/components/SearchResults';
 import type { ScreenProps } from '@/navigation/routes';
-import { colors } from '@/theme/tokens';
 
 import { EditSearchSheet } from '../components/EditSearchSheet';
 
@@ -46,11 +45,7 @@ export function SavedSearchScreen({ route }: ScreenProps<'SavedSearch'>) {
       <SearchResults
         query={search.query}
         newJobs={search.newJobs}
-        header={
-          <Text variant="detail" color={colors.secondary}>
-            {describeSearch(search)}
-          </Text>
-        }
+        header={<Banner quiet icon="search" message={describeSearch(search)} />}
         empty={
           <EmptyState
             icon="search-outline"
