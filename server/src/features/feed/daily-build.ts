@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { countOf } from '@hjs/domain/format/words';
 import type { Context } from '../../context';
+import { giveWay } from '../../db/give-way';
 import type { Worker } from '../../scheduler/queue';
 import { notify, type UserNotice } from '../notifications/notify';
 import { briefDay } from './brief-day';
@@ -24,8 +24,8 @@ export interface BriefBatch {
 /** A database server reads and writes some pages while this process matches another. */
 const PAGES_AT_ONCE = 3;
 
-/** Requests get their turn after this many matches, about a millisecond of work. */
-const MATCHES_PER_TURN = 32;
+/** Requests get their turn after this many matches, under a millisecond of work. */
+const MATCHES_PER_TURN = 16;
 
 // Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
 const WAITING_CANDIDATES = `
@@ -72,7 +72,7 @@ async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page:
     if (candidate.wantsNotice && brief.jobIds.length > 0 && date === today) {
       notices.push(readyNotice(brief.userId, date, brief.jobIds.length));
     }
-    if (briefs.length % MATCHES_PER_TURN === 0) await nextTurn();
+    if (briefs.length % MATCHES_PER_TURN === 0) await giveWay(ctx.database);
   }
 
   const build = { date, builtAt, isDaily: true };
@@ -93,7 +93,10 @@ export const briefBuilder: Worker<BriefBatch> = {
     const index = await currentIndex(ctx);
     const waiting = batch.pages.values();
     const lanes = Array.from({ length: ctx.database.embedded ? 1 : PAGES_AT_ONCE }, async () => {
-      for (const page of waiting) await buildPage(ctx, index, batch, page);
+      for (const page of waiting) {
+        await giveWay(ctx.database);
+        await buildPage(ctx, index, batch, page);
+      }
     });
     await Promise.all(lanes);
   },

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { giveWay } from '../../db/give-way';
 import type { DueWork } from '../../scheduler/due-work';
 import { briefDay } from './brief-day';
 import { briefBuilder, type BriefBatch } from './daily-build';
@@ -61,7 +62,9 @@ export const dailyBriefs: DueWork = {
     const { rows } = await ctx.db.raw<{ rows: { timeZone: string; date: string | null }[] }>(ZONES);
     for (const { timeZone, date } of rows) {
       const { due } = briefDay(ctx.clock.now(), timeZone);
-      if (date === null || date < due) await queueZone(ctx, timeZone, due);
+      if (date !== null && date >= due) continue;
+      await giveWay(ctx.database);
+      await queueZone(ctx, timeZone, due);
     }
   },
 };

@@ -105,6 +105,9 @@ export async function importJobs(
     }
   }
 
+  // Prepared queries would keep the plans that they made for a much smaller table.
+  if (!dryRun && summary.created >= BATCH_ROWS) await ctx.db.raw('analyze jobs (id)');
+
   if (closeMissing) {
     summary.closingHeldByLine = listed.unidentifiedLine;
     if (listed.unidentifiedLine === null)

@@ -3,7 +3,7 @@ import { countOf } from '@hjs/domain/format/words';
 import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
 import type { Feed } from '@hjs/domain/schemas/feed';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { noop, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { feedQuery, reloadFeed, useFeed, useRebuildFeed } from '@/api/feed';
@@ -41,7 +41,7 @@ export function FeedScreen() {
 
   useNotificationArrival('brief', () => reloadFeed(queryClient));
   // The tab stays mounted, so coming back to it has to ask whether any job has closed.
-  useFocusEffect(useCallback(() => void queryClient.prefetchQuery(feedQuery), [queryClient]));
+  useFocusEffect(useCallback(() => void queryClient.query(feedQuery).catch(noop), [queryClient]));
 
   const openPreferences = () => navigation.navigate('Preferences');
   const checkForJobs = () =>
