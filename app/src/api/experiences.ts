@@ -1,5 +1,6 @@
 import { experiencesApi } from '@hjs/domain/api/experiences';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { ExperienceInput } from '@hjs/domain/schemas/experience';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
 
@@ -11,3 +12,26 @@ export const experiencesQuery = queryOptions({
 
 /** The candidate's positions, the current ones first. */
 export const useExperiences = () => useQuery(experiencesQuery);
+
+function useExperienceMutation<Input>(mutationFn: (input: Input) => Promise<unknown>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async () => {
+      // The server orders the positions. Previews and sent applications show them too.
+      void queryClient.invalidateQueries();
+      await queryClient.refetchQueries(experiencesQuery, { cancelRefetch: false });
+    },
+  });
+}
+
+/** Edits the position with this id, or adds one. */
+export const useSaveExperience = (id?: string) =>
+  useExperienceMutation((body: ExperienceInput) =>
+    id === undefined
+      ? call(experiencesApi.create, { body })
+      : call(experiencesApi.update, { params: { id }, body }),
+  );
+
+export const useDeleteExperience = () =>
+  useExperienceMutation((id: string) => call(experiencesApi.remove, { params: { id } }));

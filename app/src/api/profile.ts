@@ -16,6 +16,8 @@ function useProfileMutation<Body>(mutationFn: (body: Body) => Promise<Profile>) 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
+    // Quick taps reach the server in the order in which they were made.
+    scope: { id: 'profile' },
     onSuccess: async (profile) => {
       // An answer that is still on its way predates this save.
       await queryClient.cancelQueries(meQuery);

@@ -13,6 +13,8 @@ import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { notifications } from './notifications/feature';
 import { onboarding } from './onboarding/feature';
+import { profile } from './profile/feature';
+import { recruiterJobs } from './recruiter-jobs/feature';
 import { savedSearches } from './saved-searches/feature';
 import { shareLinks } from './share-links/feature';
 
@@ -34,4 +36,6 @@ export const FEATURES: readonly Feature[] = [
   applicants,
   chat,
   invites,
+  profile,
+  recruiterJobs,
 ];

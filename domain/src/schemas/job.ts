@@ -79,5 +79,24 @@ export const consistentTerms = z.superRefine((terms: Terms, context) => {
 export const jobInput = jobFields.check(consistentTerms);
 export type JobInput = z.infer<typeof jobInput>;
 
+/** The recruiter's form. It requires what `jobInput` does, except what the edited job never stated. */
+export function jobDraft(edited?: Job) {
+  const asBefore = <Value>(field: keyof Job, rule: z.ZodType<Value, Value>) =>
+    (edited?.[field] === null ? rule.nullable() : rule) as z.ZodType<Value | null, Value | null>;
+  const { facility, specialty, shift, payUnit, description } = jobFields.shape;
+  return jobFields
+    .extend({
+      facility: asBefore('facility', facility),
+      specialty: asBefore('specialty', specialty),
+      shift: asBefore('shift', shift),
+      payMin: asBefore('payMin', pay),
+      payMax: asBefore('payMax', pay),
+      payUnit: asBefore('payUnit', payUnit),
+      description: asBefore('description', description),
+    })
+    .check(consistentTerms);
+}
+export type JobDraft = z.infer<ReturnType<typeof jobDraft>>;
+
 export const jobChanges = jobFields.extend({ status: z.enum(JOB_STATUSES) }).partial();
 export type JobChanges = z.infer<typeof jobChanges>;

@@ -16,6 +16,7 @@ import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
 import { profile } from './profile/feature';
+import { recruiterJobs } from './recruiter-jobs/feature';
 import { reminders } from './reminders/feature';
 import { savedJobs } from './saved-jobs/feature';
 import { savedSearches } from './saved-searches/feature';
@@ -29,6 +30,7 @@ const features: Feature[] = [
   profile,
   cities,
   jobs,
+  recruiterJobs,
   files,
   credentials,
   shareLinks,

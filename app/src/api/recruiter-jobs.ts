@@ -1,0 +1,66 @@
+import { jobsApi } from '@hjs/domain/api/jobs';
+import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
+import type { List } from '@hjs/domain/schemas/fields';
+import type { Job, JobChanges, JobInput, JobStatus } from '@hjs/domain/schemas/job';
+import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import { call } from './client';
+import { rememberJob } from './jobs';
+import { paging } from './paging';
+
+const KEY = 'recruiter-jobs';
+
+export interface JobFilter {
+  status: JobStatus;
+  keyword: string;
+}
+
+/** Pages of the recruiter's own jobs; read them with `pagedItems`. */
+export const useRecruiterJobs = (filter: JobFilter) =>
+  useInfiniteQuery({
+    ...paging,
+    queryKey: [KEY, filter],
+    queryFn: ({ pageParam: page, signal }) =>
+      call(recruiterJobsApi.list, { query: { ...filter, page }, signal }),
+    // A list that has been left starts again from its first page.
+    gcTime: 0,
+  });
+
+type Pages = InfiniteData<List<RecruiterJob>>;
+
+/** A job that was closed or reopened leaves the list that it was in. */
+const withSaved = (data: Pages, saved: Job): Pages => ({
+  ...data,
+  pages: data.pages.map((page) => ({
+    ...page,
+    items: page.items.flatMap((job) => {
+      if (job.id !== saved.id) return job;
+      return job.status === saved.status ? { ...job, ...saved } : [];
+    }),
+  })),
+});
+
+function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
+  const queryClient = useQueryClient();
+  const lists = { queryKey: [KEY] };
+  return useMutation({
+    mutationFn,
+    onSuccess: (saved) => {
+      rememberJob(queryClient, saved);
+      queryClient.setQueriesData<Pages>(lists, (data) => data && withSaved(data, saved));
+    },
+    // Also after a failure, since a save that timed out may have arrived.
+    onSettled: () => void queryClient.invalidateQueries(lists),
+  });
+}
+
+export const usePostJob = () => useJobMutation((body: JobInput) => call(jobsApi.create, { body }));
+
+export const useUpdateJob = (id: string) =>
+  useJobMutation((body: JobChanges) => call(jobsApi.update, { params: { id }, body }));

@@ -1,0 +1,48 @@
+import { specialtyLabel } from '@hjs/domain/catalog/specialties';
+import { shiftLabel, travelPrefLabel } from '@hjs/domain/catalog/work';
+import type { Profile } from '@hjs/domain/schemas/profile';
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCredentials } from '@/features/credentials/hooks/useCredentials';
+import { walletSummary } from '@/features/credentials/wording';
+import { useOpenTab } from '@/navigation/useOpenTab';
+
+function summarize(profile: Profile) {
+  const { licenseStates, multistateFrom, specialties, shifts, homeCity } = profile;
+  const states = `${licenseStates.join(', ')}${multistateFrom ? ' (multistate)' : ''}`;
+  return [
+    `${states} · ${specialties.map(specialtyLabel).join(', ')}`,
+    `${shifts.map(shiftLabel).join(', ')} · ${travelPrefLabel(profile.travelPref)}`,
+    `Within ${profile.maxCommuteMiles} mi of ${homeCity ?? 'home'}`,
+  ].join('\n');
+}
+
+export function WorkSection({ profile }: { profile: Profile }) {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const wallet = useCredentials().data;
+  return (
+    <>
+      <SectionLabel>Your work</SectionLabel>
+      <Card>
+        <Row
+          icon="options"
+          title="Specialties and preferences"
+          subtitle={summarize(profile)}
+          onPress={() => navigation.navigate('Preferences')}
+        />
+        <Row
+          icon="ribbon"
+          title="Licenses and certifications"
+          subtitle={
+            wallet && (walletSummary(wallet) || 'Add them to be reminded before they expire')
+          }
+          onPress={() => openTab('Credentials')}
+        />
+      </Card>
+    </>
+  );
+}

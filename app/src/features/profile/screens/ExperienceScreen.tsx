@@ -1,0 +1,102 @@
+import { experienceInput, type Experience } from '@hjs/domain/schemas/experience';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useDeleteExperience, useExperiences, useSaveExperience } from '@/api/experiences';
+import { confirm } from '@/components/feedback/confirm';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { MissingData } from '@/components/feedback/QueryView';
+import { toast } from '@/components/feedback/toast';
+import { FormDateField, FormTextField } from '@/components/form/fields';
+import { useZodForm } from '@/components/form/useZodForm';
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import type { ScreenProps } from '@/navigation/routes';
+
+const EDIT_TITLE = 'Edit experience';
+
+export function ExperienceScreen({ route: { params } }: ScreenProps<'Experience'>) {
+  return params?.id === undefined ? <ExperienceForm /> : <EditedExperience id={params.id} />;
+}
+
+function EditedExperience({ id }: { id: string }) {
+  const query = useExperiences();
+  // Kept, so that the form outlasts the position's deletion and can leave by itself.
+  const [position, setPosition] = useState<Experience>();
+  if (position) return <ExperienceForm old={position} />;
+  const found = query.data?.find((one) => one.id === id);
+  if (found) setPosition(found);
+  return (
+    <Screen header={<DetailHeader title={EDIT_TITLE} />}>
+      {query.data && !query.isFetching ? (
+        <EmptyState
+          icon="briefcase-outline"
+          title="This position was deleted"
+          message="Go back to your profile to add it again."
+        />
+      ) : (
+        <MissingData query={query} />
+      )}
+    </Screen>
+  );
+}
+
+function ExperienceForm({ old }: { old?: Experience }) {
+  const navigation = useNavigation();
+  const save = useSaveExperience(old?.id);
+  const { mutate: remove, isPending: deleting, isSuccess: deleted } = useDeleteExperience();
+  const form = useZodForm(experienceInput, {
+    title: old?.title ?? '',
+    employer: old?.employer ?? '',
+    unit: old?.unit ?? '',
+    startDate: old?.startDate ?? '',
+    endDate: old?.endDate ?? null,
+  });
+  const { control } = form;
+
+  useEffect(() => {
+    if (deleted && navigation.isFocused()) navigation.goBack();
+  }, [deleted, navigation]);
+
+  const askToDelete = async ({ id }: Experience) => {
+    const agreed = await confirm({
+      title: 'Delete this position?',
+      message: 'It also leaves the applications that you have sent.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    // Resetting drops the edits, which are not worth a second question.
+    if (agreed) remove(id, { onSuccess: () => form.reset(), onError: toast.error });
+  };
+
+  return (
+    <FormScreen form={form} title={old ? EDIT_TITLE : 'Add experience'} onSubmit={save.mutateAsync}>
+      <FormTextField control={control} name="title" label="Job title" autoCapitalize="words" />
+      <FormTextField control={control} name="employer" label="Employer" autoCapitalize="words" />
+      <FormTextField control={control} name="unit" label="Unit (optional)" />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label="Start date"
+        hint="Recruiters see the month and year."
+      />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label="End date"
+        hint="Leave it empty if you still work here."
+        clearable
+      />
+      {old && (
+        <Button
+          label="Delete position"
+          variant="destructiveSoft"
+          loading={deleting}
+          onPress={() => void askToDelete(old)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { specialtiesFor } from '@hjs/domain/catalog/specialties';
+import { stateName } from '@hjs/domain/catalog/states';
+import { PAY_UNITS } from '@hjs/domain/catalog/work';
+import type { JobDraft } from '@hjs/domain/schemas/job';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  JOB_TYPE_OPTIONS,
+  optionsOf,
+  PROFESSION_OPTIONS,
+  SHIFT_OPTIONS,
+  specialtyOptions,
+  STATE_OPTIONS,
+} from '@/components/form/catalog-options';
+import { CityField, cityLabel } from '@/components/form/CityField';
+import {
+  FormChipGroup,
+  FormNumberField,
+  FormPickerField,
+  FormTextField,
+  useBinding,
+} from '@/components/form/fields';
+import { space } from '@/theme/tokens';
+
+import type { useJobForm } from '../hooks/useJobForm';
+
+const PAY_UNIT_OPTIONS = optionsOf(PAY_UNITS, (unit) => `Per ${unit}`);
+
+export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
+  const { control } = form;
+  const [city] = useBinding(control, 'city');
+  // These have no value until they are chosen.
+  const { state, profession } = useWatch({
+    control,
+    compute: ({ state, profession }): Partial<JobDraft> => ({ state, profession }),
+  });
+
+  return (
+    <>
+      <FormTextField control={control} name="title" label="Job title" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="facility"
+        label="Facility"
+        autoCapitalize="words"
+        nullable
+      />
+      <FormTextField control={control} name="unit" label="Unit (optional)" nullable />
+      <CityField
+        label="City"
+        value={state && cityLabel({ name: city.value, state })}
+        error={city.error}
+        onChange={(chosen) => {
+          form.setValue('state', chosen.state, { shouldDirty: true, shouldValidate: true });
+          city.onChange(chosen.name);
+        }}
+      />
+      <FormPickerField
+        control={control}
+        name="profession"
+        label="Role"
+        options={PROFESSION_OPTIONS}
+      />
+      {profession && (
+        <FormPickerField
+          control={control}
+          name="specialty"
+          label="Specialty"
+          options={specialtyOptions(specialtiesFor(profession))}
+        />
+      )}
+      <FormPickerField
+        control={control}
+        name="licenseStateRequired"
+        label="License state"
+        placeholder={state ? stateName(state) : "The job's own state"}
+        options={STATE_OPTIONS}
+      />
+      <FormChipGroup control={control} name="jobType" label="Job type" options={JOB_TYPE_OPTIONS} />
+      <FormChipGroup control={control} name="shift" label="Shift" options={SHIFT_OPTIONS} />
+      <View style={styles.pay}>
+        <View style={styles.amount}>
+          <FormNumberField control={control} name="payMin" label="Minimum pay ($)" />
+        </View>
+        <View style={styles.amount}>
+          <FormNumberField control={control} name="payMax" label="Maximum pay ($)" />
+        </View>
+      </View>
+      <FormChipGroup control={control} name="payUnit" label="Pay unit" options={PAY_UNIT_OPTIONS} />
+      <FormTextField control={control} name="description" label="Description" multiline nullable />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pay: { flexDirection: 'row', gap: space.md },
+  amount: { flex: 1 },
+});

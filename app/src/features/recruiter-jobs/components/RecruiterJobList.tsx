@@ -1,0 +1,31 @@
+import type { Job } from '@hjs/domain/schemas/job';
+import { useState, type ReactNode } from 'react';
+
+import { pagedItems } from '@/api/paging';
+import { useRecruiterJobs, type JobFilter } from '@/api/recruiter-jobs';
+import { QueryList } from '@/components/feedback/QueryList';
+import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+
+import { JobActionsSheet } from './JobActionsSheet';
+import { RecruiterJobCard } from './RecruiterJobCard';
+
+export function RecruiterJobList({ filter, empty }: { filter: JobFilter; empty: ReactNode }) {
+  const query = useRecruiterJobs(filter);
+  useRefetchOnFocus(query.refetch);
+  useNotificationArrival('application', () => void query.refetch());
+  const [chosen, setChosen] = useState<Job | null>(null);
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={pagedItems(query.data)}
+        keyOf={({ id }) => id}
+        renderItem={(job) => <RecruiterJobCard job={job} onMore={() => setChosen(job)} />}
+        empty={empty}
+      />
+      {chosen && <JobActionsSheet job={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { jobDraft, type Job } from '@hjs/domain/schemas/job';
+import { belongsToRole } from '@hjs/domain/schemas/profile';
+import { useEffect, useState } from 'react';
+
+import { useZodForm } from '@/components/form/useZodForm';
+
+const BLANK = {
+  title: '',
+  facility: null,
+  city: '',
+  jobType: 'staff',
+  specialty: null,
+  shift: null,
+  payMin: null,
+  payMax: null,
+  payUnit: 'hour',
+  unit: null,
+  licenseStateRequired: null,
+  description: null,
+} as const;
+
+/** A required state that is only the job's own stays unset, so that it follows the city. */
+export const draftOf = (job: Job) => ({
+  ...job,
+  licenseStateRequired: job.licenseStateRequired === job.state ? null : job.licenseStateRequired,
+});
+
+/** The form of a new job, blank or a copy, or of an edit. */
+export function useJobForm({ copied, edited }: { copied?: Job; edited?: Job }) {
+  const [schema] = useState(() => jobDraft(edited));
+  const start = edited ?? copied;
+  const form = useZodForm(schema, start ? draftOf(start) : BLANK);
+
+  // A specialty that the form no longer offers must not stay chosen unseen.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'profession',
+        formState: { values: true },
+        callback: ({ values: { profession, specialty } }) => {
+          if (specialty && !belongsToRole(profession, specialty)) form.setValue('specialty', null);
+        },
+      }),
+    [form],
+  );
+
+  return form;
+}
