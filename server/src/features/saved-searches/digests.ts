@@ -42,7 +42,7 @@ const SAVE = `
 const noticeOf = (search: SavedSearchRow, count: number, newest: JobRow): UserNotice => ({
   userId: search.userId,
   kind: 'saved_search',
-  key: `saved_search:${search.id}:${search.seenEdition}`,
+  key: `saved_search:${search.userId}:${search.id}:${search.seenEdition}`,
   title: `${countOf(count, 'new job')} for “${search.name}”`,
   body:
     `${newest.title} · ${formatPlace(newest)}` +
