@@ -15,6 +15,7 @@ import { closeApplySheet } from '../store';
 import { AlreadyApplied, findEarlier } from './AlreadyApplied';
 import { ApplyChoices } from './ApplyChoices';
 import { ApplyPreview } from './ApplyPreview';
+import { SendButton } from './SendButton';
 
 interface ApplySheetProps {
   job: Job;
@@ -70,12 +71,10 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
       {previewing && (
         <Button label="Back to choices" variant="secondary" onPress={() => setPreviewing(false)} />
       )}
-      <Button
-        label="Send application"
-        size="large"
+      <SendButton
         loading={isPending}
         disabled={!data || uploading}
-        onPress={() => data && void send(data)}
+        onSend={() => data && void send(data)}
       />
     </>
   );
