@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from './client';
+import { fileDetailsQuery } from './files';
 import { paging } from './paging';
 
 export const APPLICANTS_KEY = 'applicants';
@@ -19,10 +20,18 @@ export const APPLICANTS_KEY = 'applicants';
 export const useApplicants = (jobId?: string) =>
   useInfiniteQuery({
     queryKey: [APPLICANTS_KEY, jobId ?? 'latest'],
-    queryFn: ({ pageParam: page, signal }) =>
-      jobId === undefined
+    queryFn: async ({ client, pageParam: page, signal }) => {
+      const list = await (jobId === undefined
         ? call(applicantsApi.latest, { query: { page }, signal })
-        : call(applicantsApi.ofJob, { params: { id: jobId }, query: { page }, signal }),
+        : call(applicantsApi.ofJob, { params: { id: jobId }, query: { page }, signal }));
+      // Spares each file's row a request of its own.
+      for (const { resume, credentials } of list.items) {
+        for (const file of [resume, ...credentials.map((credential) => credential.file)]) {
+          if (file) client.setQueryData(fileDetailsQuery(file.id).queryKey, file);
+        }
+      }
+      return list;
+    },
     ...paging,
     staleTime: 0,
     gcTime: 0,

@@ -22,17 +22,19 @@ export const disclosure = z.object({
   experience: z.array(experience),
   resume: storedFile.nullable(),
   credentials: z.array(
-    credential.pick({
-      id: true,
-      kind: true,
-      name: true,
-      number: true,
-      issuer: true,
-      state: true,
-      expiresOn: true,
-      fileId: true,
-      status: true,
-    }),
+    credential
+      .pick({
+        id: true,
+        kind: true,
+        name: true,
+        number: true,
+        issuer: true,
+        state: true,
+        expiresOn: true,
+        fileId: true,
+        status: true,
+      })
+      .extend({ file: storedFile.nullable() }),
   ),
 });
 export type Disclosure = z.infer<typeof disclosure>;

@@ -67,7 +67,7 @@ test.each(COMBINATIONS)(
       expect(preview).toMatchObject({
         experience: both('experience') ? [ICU_POSITION] : [],
         resume: both('resume') ? { id: resume } : null,
-        credentials: both('credentials') ? [{ id: credential, fileId: card }] : [],
+        credentials: both('credentials') ? [{ id: credential, file: { id: card } }] : [],
       });
       const applicants = await applicantsOf(recruiter, jobId);
       const { profile, experience, resume: sent, credentials } = applicants[0];

@@ -45,13 +45,16 @@ export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
   });
 
   const experiences = await experiencesOf(db, userIds);
-  const resumes = await db('files').whereIn(
-    'id',
-    unique(allowed.flatMap(({ resumeFileId }) => resumeFileId ?? [])),
-  );
   const credentials = await db('credentials')
     .whereRaw('id = any(?)', [unique(allowed.flatMap(({ credentialIds }) => credentialIds))])
     .orderBy([{ column: 'kind', order: 'desc' }, 'name', 'id']);
+  const fileIds = [
+    ...allowed.flatMap(({ resumeFileId }) => resumeFileId ?? []),
+    ...credentials.flatMap(({ fileId }) => fileId ?? []),
+  ];
+  const files = await db('files').whereRaw('id = any(?)', [unique(fileIds)]);
+  const filesById = new Map(files.map((file) => [file.id, file]));
+  const fileOf = (id: string | null) => (id === null ? null : (filesById.get(id) ?? null));
 
   return allowed.map(({ sending, profile, experience, resumeFileId, credentialIds }) => {
     const chosen = new Set(credentialIds);
@@ -59,8 +62,10 @@ export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
       sending,
       profile,
       experience: experience ? experiences.filter(({ userId }) => userId === sending.userId) : [],
-      resume: resumes.find(({ id }) => id === resumeFileId) ?? null,
-      credentials: credentials.filter(({ id }) => chosen.has(id)),
+      resume: fileOf(resumeFileId),
+      credentials: credentials
+        .filter(({ id }) => chosen.has(id))
+        .map((credential) => ({ ...credential, file: fileOf(credential.fileId) })),
     };
   });
 }

@@ -29,6 +29,7 @@ export function presentDisclosure(disclosed: Disclosed, now: Date): Disclosure {
       state: credential.state,
       expiresOn: credential.expiresOn,
       fileId: credential.fileId,
+      file: credential.file && presentFile(credential.file),
       status: credentialStatus(credential.expiresOn, today),
     })),
   };

@@ -1,18 +1,19 @@
 import { compareTerms } from '@hjs/domain/format/application';
 import type { JobTerms } from '@hjs/domain/schemas/application';
 import type { Job } from '@hjs/domain/schemas/job';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { openPath } from '@/navigation/open-path';
 import { colors, space } from '@/theme/tokens';
 
 import { Section } from './Section';
 
 export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
+  const navigation = useNavigation();
   return (
     <Section title="Terms as applied">
       {job.status === 'closed' && <Banner quiet tone="gray" message="This job has closed." />}
@@ -29,7 +30,11 @@ export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
           </View>
         </View>
       ))}
-      <Button label="View job" variant="secondary" onPress={() => openPath(`/jobs/${job.id}`)} />
+      <Button
+        label="View job"
+        variant="secondary"
+        onPress={() => navigation.navigate('JobDetail', { id: job.id })}
+      />
     </Section>
   );
 }
