@@ -9,7 +9,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { useUnloadWarning } from '@/device/page';
-import { askForNotifications } from '@/features/notifications/permission';
 import { ShareCredentialsSheet } from '@/features/share-links/components/ShareCredentialsSheet';
 import { useRole } from '@/store/session';
 import { colors, sizes, space } from '@/theme/tokens';
@@ -36,7 +35,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
 
   function send() {
     changeDraft(conversationId, () => '');
-    enqueue(conversationId, text).then(askForNotifications, (error: unknown) => {
+    enqueue(conversationId, text).catch((error: unknown) => {
       changeDraft(conversationId, (typedSince) => joined(text, typedSince));
       toast.error(error);
     });

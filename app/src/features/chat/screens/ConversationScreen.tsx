@@ -1,4 +1,5 @@
 import type { Conversation } from '@hjs/domain/schemas/conversation';
+import { useEffect } from 'react';
 
 import { useConversation, useThread } from '@/api/conversations';
 import { hasCode } from '@/api/errors';
@@ -7,6 +8,7 @@ import { MissingData, StaleNotice } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { askForNotifications } from '@/features/notifications/permission';
 import { openPath } from '@/navigation/open-path';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRole } from '@/store/session';
@@ -22,6 +24,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const thread = useThread(id);
   const conversation = hasCode(query.error, 'not_found') ? undefined : query.data;
   useViewing(id, conversation?.partner ? thread.data : undefined);
+  // Now, before the keyboard is up, rather than in the middle of a sentence.
+  useEffect(askForNotifications, []);
 
   if (!conversation) {
     return (
