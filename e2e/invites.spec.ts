@@ -89,7 +89,7 @@ test('an invited applicant accepts on the application, and the address stays hid
   const { id } = (await nurse.post('/applications', { jobId: job.id }).expect(201)).body;
   await openAs(otherPage, recruiter, `/recruiter/jobs/${job.id}/applicants`);
   await otherPage.getByRole('button', { name: /Invite to chat/ }).click();
-  await expect(otherPage.getByText('Invited to chat')).toBeVisible();
+  await expect(otherPage.getByText('Invited to chat').last()).toBeVisible();
   await screenshot(otherPage, 'applicant-invited');
 
   await openAs(page, nurse, `/applications/${id}`);
