@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { connectChat } from '../server/src/testing/chat-socket';
-import { acquaintances, composer, storedTexts, test, unreliableLine, write } from './support/chat';
+import { acquaintances, composer, storedTexts, unreliableLine, write } from './support/chat';
 import { expectNothingCutOff } from './support/cut-off';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { screenshot } from './support/screenshot';
 
 const pending = (page: Page) => page.getByText('Pending', { exact: true });
@@ -11,7 +11,12 @@ const delivered = (page: Page) => page.getByText(/· (Sent|Read)$/);
 /** Top to bottom. The list is inverted, so the page holds them newest first. */
 const shown = async (page: Page) => (await page.getByText(/^#\d$/).allTextContents()).reverse();
 
-test('check 10: a message written offline is pending, and goes out once', async ({ page, otherPage, server, openAs }) => {
+test('check 10: a message written offline is pending, and goes out once', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, path } = await acquaintances(server);
   await openAs(otherPage, recruiter, path);
   await openAs(page, nurse, path);
@@ -34,7 +39,11 @@ for (const [fault, directions] of [
   ['a lost ack', ['down']],
   ['a socket that dies silently', ['up', 'down']],
 ] as const) {
-  test(`after ${fault}, every message is stored once, in order`, async ({ page, server, openAs }) => {
+  test(`after ${fault}, every message is stored once, in order`, async ({
+    page,
+    server,
+    openAs,
+  }) => {
     const { recruiter, nurse, id, path } = await acquaintances(server);
     const line = await unreliableLine(page);
     await openAs(page, nurse, path);
@@ -68,7 +77,12 @@ test('queued messages survive a restart of the app', async ({ page, server, open
   expect(await storedTexts(nurse, path)).toEqual(['#1', '#2', '#3', '#4']);
 });
 
-test('messages written while the server restarts arrive once, in order', async ({ page, otherPage, server, openAs }) => {
+test('messages written while the server restarts arrive once, in order', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, path } = await acquaintances(server);
   await openAs(otherPage, recruiter, path);
   await openAs(page, nurse, path);

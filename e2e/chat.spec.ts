@@ -2,24 +2,34 @@ import { LIMITS } from '@hjs/domain/limits';
 import { sendMessage } from '../server/src/features/conversations/service';
 import { connectChat } from '../server/src/testing/chat-socket';
 import { expectAccessible } from './support/accessibility';
-import { acquaintances, composer, setInFront, storedTexts, test, write } from './support/chat';
+import { acquaintances, composer, setInFront, storedTexts, write } from './support/chat';
 import { expectNothingCutOff } from './support/cut-off';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { watchNotifications } from './support/notifications';
 import { screenshot } from './support/screenshot';
 
-test('two people chat, with a badge, receipts and links', async ({ page, otherPage, server, openAs }) => {
+test('two people chat, with a badge, receipts and links', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, path, job } = await acquaintances(server);
   await openAs(page, nurse, '/inbox');
   await openAs(otherPage, recruiter, path);
   await expect(otherPage.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
   await screenshot(otherPage, 'conversation-empty');
-  await write(otherPage, 'Benefits: https://example.org/benefits, not javascript:alert(1) or ftp://example.org <b>ok</b>');
+  await write(
+    otherPage,
+    'Benefits: https://example.org/benefits, not javascript:alert(1) or ftp://example.org <b>ok</b>',
+  );
   await write(otherPage, 'Hi Dana! Nights are 7p to 7a, with every third weekend. Any questions?');
   await expect(otherPage.getByText('· Sent')).toHaveCount(2);
 
   await expect(page.getByRole('tab', { name: 'Inbox, 2' })).toBeVisible();
-  const card = page.getByRole('button', { name: /Sam Okafor, 2 unread, ICU Registered Nurse.*Hi Dana/ });
+  const card = page.getByRole('button', {
+    name: /Sam Okafor, 2 unread, ICU Registered Nurse.*Hi Dana/,
+  });
   await expect(card).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'inbox');
@@ -32,7 +42,9 @@ test('two people chat, with a badge, receipts and links', async ({ page, otherPa
   await write(page, 'What is the ratio?');
   await expect(otherPage.getByText('What is the ratio?')).toBeVisible();
   await expect(page.getByText('· Read')).toBeVisible();
-  await composer(page).fill('A draft that runs on for long enough to need a second line, and then a third');
+  await composer(page).fill(
+    'A draft that runs on for long enough to need a second line, and then a third',
+  );
   await expectAccessible(page);
   await screenshot(page, 'conversation');
   await expectNothingCutOff(page, { mayTruncate: /^(What is|You:)/ });
@@ -45,11 +57,22 @@ test('two people chat, with a badge, receipts and links', async ({ page, otherPa
   await expect(page.getByRole('heading', { name: job.title })).toBeVisible();
 });
 
-test('check 9: a reply to a backgrounded app is pushed, and a tap opens it', async ({ page, otherPage, server, openAs }) => {
+test('check 9: a reply to a backgrounded app is pushed, and a tap opens it', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, path } = await acquaintances(server);
   const notifications = await watchNotifications(page);
-  const pushes = () => server.pushes().map(({ payload }) => payload).filter(({ kind }) => kind === 'message');
-  const isOpen = async () => (await server.ctx.db('openConversations').where({ userId: nurse.id })).length;
+  await notifications.allow();
+  const pushes = () =>
+    server
+      .pushes()
+      .map(({ payload }) => payload)
+      .filter(({ kind }) => kind === 'message');
+  const isOpen = async () =>
+    (await server.ctx.db('openConversations').where({ userId: nurse.id })).length;
   await openAs(page, nurse, path);
   await openAs(otherPage, recruiter, path);
   await expect.poll(isOpen).toBe(1);
@@ -72,9 +95,16 @@ test('check 9: a reply to a backgrounded app is pushed, and a tap opens it', asy
   await expect(otherPage.getByText('· Read')).toHaveCount(2);
 });
 
-test('the shortcut inserts a share link that the recruiter can open', async ({ page, otherPage, server, openAs }) => {
+test('the shortcut inserts a share link that the recruiter can open', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, path } = await acquaintances(server);
-  await nurse.post('/credentials', { kind: 'certification', name: 'ACLS', expiresOn: '2150-01-31' }).expect(201);
+  await nurse
+    .post('/credentials', { kind: 'certification', name: 'ACLS', expiresOn: '2150-01-31' })
+    .expect(201);
   await openAs(page, nurse, path);
   await openAs(otherPage, recruiter, path);
   await composer(page).fill('Here you go.');
@@ -89,7 +119,11 @@ test('the shortcut inserts a share link that the recruiter can open', async ({ p
   await expect((await opening).getByRole('heading', { name: 'ACLS' })).toBeVisible();
 });
 
-test('4,000 emoji go out, and one more is held back with its text', async ({ page, server, openAs }) => {
+test('4,000 emoji go out, and one more is held back with its text', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const { nurse, path } = await acquaintances(server);
   await openAs(page, nurse, path);
   await composer(page).fill('😀'.repeat(4001));
@@ -99,11 +133,19 @@ test('4,000 emoji go out, and one more is held back with its text', async ({ pag
   await expect.poll(() => storedTexts(nurse, path)).toEqual(['😀'.repeat(4000)]);
 });
 
-test('a long history opens at its end and pages back to its start', async ({ page, server, openAs }) => {
+test('a long history opens at its end and pages back to its start', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, id, path } = await acquaintances(server);
   const total = LIMITS.messagesPageSize + 10;
   for (let n = 1; n <= total; n++) {
-    await sendMessage(server.ctx, recruiter.id, { conversationId: id, clientId: `${n}`, text: `Note ${n}` });
+    await sendMessage(server.ctx, recruiter.id, {
+      conversationId: id,
+      clientId: `${n}`,
+      text: `Note ${n}`,
+    });
   }
   await openAs(page, nurse, path);
   await expect(page.getByText(`Note ${total}`, { exact: true })).toBeInViewport();
@@ -116,7 +158,11 @@ test('a long history opens at its end and pages back to its start', async ({ pag
   await expect(page.getByText('Back at the end')).toBeInViewport();
 });
 
-test('"Message recruiter" shows only where a conversation exists', async ({ page, server, openAs }) => {
+test('"Message recruiter" shows only where a conversation exists', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const { nurse, job } = await acquaintances(server);
   const other = await server.postJob(await server.recruiter('Lee Park'));
   const button = page.getByRole('button', { name: 'Message recruiter' });
@@ -129,7 +175,11 @@ test('"Message recruiter" shows only where a conversation exists', async ({ page
   await expect(page.getByRole('heading', { name: 'Sam Okafor' })).toBeVisible();
 });
 
-test('deleting an account closes its socket and ends the conversation', async ({ page, server, openAs }) => {
+test('deleting an account closes its socket and ends the conversation', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const { recruiter, nurse, id, path } = await acquaintances(server);
   const phone = await connectChat(server.url, nurse);
   await phone.say(id, 'Goodbye');

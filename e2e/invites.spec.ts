@@ -1,12 +1,18 @@
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { uniqueEmail } from '../server/src/testing/test-server';
 import { expectAccessible } from './support/accessibility';
-import { composer, test, write } from './support/chat';
+import { composer, write } from './support/chat';
 import { expectNothingCutOff } from './support/cut-off';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { screenshot } from './support/screenshot';
 
-test('check 8: an invite leads through sign-up to the conversation, and only once', async ({ page, otherPage, server, openAs, signIn }) => {
+test('check 8: an invite leads through sign-up to the conversation, and only once', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+  signIn,
+}) => {
   const email = uniqueEmail('invited');
   await otherPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await openAs(otherPage, await server.recruiter(), '/inbox');
@@ -28,7 +34,10 @@ test('check 8: an invite leads through sign-up to the conversation, and only onc
 
   const { pathname } = new URL(link);
   await page.goto(pathname);
-  await expect(page.getByRole('link', { name: 'Open in the app' })).toHaveAttribute('href', /^healthcarejobs:\/\/invite\//);
+  await expect(page.getByRole('link', { name: 'Open in the app' })).toHaveAttribute(
+    'href',
+    /^healthcarejobs:\/\/invite\//,
+  );
   await expectAccessible(page);
   await screenshot(page, 'invite-landing');
   await page.getByRole('link', { name: 'Continue in the browser' }).click();
@@ -56,14 +65,24 @@ test('check 8: an invite leads through sign-up to the conversation, and only onc
   await page.goto(pathname);
   await expect(page.getByText('This invite has already been used.')).toBeVisible();
   await page.goto(pathname.replace('/i/', '/app/invite/'));
-  await expect(page.getByRole('heading', { name: 'This invite has already been used' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'This invite has already been used' }),
+  ).toBeVisible();
   await screenshot(page, 'invite-used');
   await page.getByRole('button', { name: 'Back' }).last().click();
   await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
 });
 
-test('another account must confirm, and an expired invite says so', async ({ page, server, openAs }) => {
-  const [recruiter, nurse, email] = [await server.recruiter(), await server.candidate(), uniqueEmail()];
+test('another account must confirm, and an expired invite says so', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const [recruiter, nurse, email] = [
+    await server.recruiter(),
+    await server.candidate(),
+    uniqueEmail(),
+  ];
   const invite = async () => (await recruiter.post('/invites', { email }).expect(201)).body.token;
   const [first, second] = [await invite(), await invite()];
   await openAs(page, nurse, '/inbox');
@@ -83,7 +102,12 @@ test('another account must confirm, and an expired invite says so', async ({ pag
   await expect(page.getByRole('heading', { name: 'This invite has expired' })).toBeVisible();
 });
 
-test('an invited applicant accepts on the application, and the address stays hidden', async ({ page, otherPage, server, openAs }) => {
+test('an invited applicant accepts on the application, and the address stays hidden', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
   const [recruiter, nurse] = [await server.recruiter(), await server.candidate()];
   const job = await server.postJob(recruiter);
   const { id } = (await nurse.post('/applications', { jobId: job.id }).expect(201)).body;

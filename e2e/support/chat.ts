@@ -1,19 +1,6 @@
 import type { Page } from '@playwright/test';
 import { introduce } from '../../server/src/testing/chat-socket';
 import type { TestServer, TestUser } from '../../server/src/testing/test-server';
-import { test as base } from './fixtures';
-
-/** Both people have allowed notifications, so no explanation covers their conversation. */
-export const test = base.extend({
-  context: async ({ context }, use) => {
-    await context.grantPermissions(['notifications']);
-    await use(context);
-  },
-  otherPage: async ({ otherPage }, use) => {
-    await otherPage.context().grantPermissions(['notifications']);
-    await use(otherPage);
-  },
-});
 
 /** A recruiter and a nurse who already have a conversation, about a job. */
 export async function acquaintances(server: TestServer) {

@@ -38,7 +38,8 @@ async function write(text) {
   await tap('button', 'Send');
 }
 const framesOf = (type) => server.received.filter((frame) => frame.type === type);
-const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox'));
+const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox'));
 
 describe('notifications', () => {
   const reply = () => {
@@ -79,7 +80,9 @@ describe('notifications', () => {
     act(() => server.tell({ type: 'message.new', ...server.store('Unseen') }));
     await settle(60_000);
     expect(framesOf('conversation.open')).toHaveLength(3);
-    expect([framesOf('conversation.close').length, framesOf('message.read').length]).toEqual([1, 0]);
+    expect([framesOf('conversation.close').length, framesOf('message.read').length]).toEqual([
+      1, 0,
+    ]);
   });
 });
 

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
-  mark: { flexShrink: 1 },
+  mark: { flexShrink: 1, textAlign: 'right' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs },
 });

@@ -8,6 +8,7 @@ import { MissingData, StaleNotice } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { notifier } from '@/device/notifications';
 import { askForNotifications } from '@/features/notifications/permission';
 import { openPath } from '@/navigation/open-path';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,8 +25,10 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const thread = useThread(id);
   const conversation = hasCode(query.error, 'not_found') ? undefined : query.data;
   useViewing(id, conversation?.partner ? thread.data : undefined);
-  // Now, before the keyboard is up, rather than in the middle of a sentence.
-  useEffect(askForNotifications, []);
+  // Before the keyboard is up, not in mid-sentence. In a browser the Inbox's banner is enough.
+  useEffect(() => {
+    if (notifier.isPhone) askForNotifications();
+  }, []);
 
   if (!conversation) {
     return (

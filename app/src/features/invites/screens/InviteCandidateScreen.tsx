@@ -1,18 +1,22 @@
+import { formatPlace } from '@hjs/domain/format/job';
 import { LIMITS } from '@hjs/domain/limits';
 import { inviteInput, type CreatedInvite } from '@hjs/domain/schemas/invite';
 import { useState } from 'react';
 
 import { createInvite } from '@/api/invites';
+import { useJob } from '@/api/jobs';
 import { Banner } from '@/components/feedback/Banner';
 import { FormTextField, FormToggleRow } from '@/components/form/fields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { Row } from '@/components/ui/Row';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { InviteLink } from '../components/InviteLink';
 
 export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>) {
-  const form = useZodForm(inviteInput, { email: '', jobId: route.params?.jobId, sendEmail: true });
+  const jobId = route.params?.jobId;
+  const form = useZodForm(inviteInput, { email: '', jobId, sendEmail: true });
   const [invite, setInvite] = useState<CreatedInvite>();
 
   if (invite) {
@@ -27,6 +31,7 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
       onSubmit={createInvite}
       onSaved={setInvite}
     >
+      {jobId && <AboutJob id={jobId} />}
       <FormTextField
         control={form.control}
         name="email"
@@ -50,4 +55,9 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
       />
     </FormScreen>
   );
+}
+
+function AboutJob({ id }: { id: string }) {
+  const job = useJob(id).data;
+  return <Row icon="briefcase" title={job?.title ?? 'Your job'} subtitle={job && formatPlace(job)} />;
 }
