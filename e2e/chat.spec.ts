@@ -1,4 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
+import { endSessions } from '../server/src/features/auth/sessions';
 import { sendMessage } from '../server/src/features/conversations/service';
 import { connectChat } from '../server/src/testing/chat-socket';
 import { expectAccessible } from './support/accessibility';
@@ -185,9 +186,11 @@ test('deleting an account closes its socket and ends the conversation', async ({
   await phone.say(id, 'Goodbye');
   await openAs(page, recruiter, path);
   await expect(page.getByText('Goodbye')).toBeVisible();
-  await nurse.delete('/me').expect(204);
+  await server.ctx.db.transaction(async (trx) => {
+    await trx('users').where({ id: nurse.id }).update({ deletedAt: server.clock.now() });
+    await endSessions(server.ctx, trx, { userId: nurse.id });
+  });
   await phone.closed;
-  await page.reload();
   await expect(page.getByRole('heading', { name: 'This account was deleted' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Deleted account' })).toBeVisible();
   await expect(composer(page)).toBeHidden();

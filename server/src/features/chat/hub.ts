@@ -68,8 +68,12 @@ export function createHub(ctx: Context) {
     ctx.events.subscribe(inboxChanged, ({ userIds }) => {
       tell(peersOf(userIds), { type: 'notifications' });
     }),
-    ctx.events.subscribe(sessionsEnded, ({ userId, sessionId }) => {
+    ctx.events.subscribe(sessionsEnded, async ({ userId, sessionId }) => {
       signOut(peersOf([userId]).filter((peer) => !sessionId || peer.sessionId === sessionId));
+      if (sessionId) return;
+      // All of a user's sessions end when the account is deleted, which its partners must see.
+      const partnerIds = await ctx.db('conversationMembers').where({ userId }).pluck('partnerId');
+      tell(peersOf(partnerIds), { type: 'resync' });
     }),
     ctx.events.onResume(async () => {
       const peers = peersOf(peersByUser.keys());

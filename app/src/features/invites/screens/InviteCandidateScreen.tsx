@@ -59,5 +59,7 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
 
 function AboutJob({ id }: { id: string }) {
   const job = useJob(id).data;
-  return <Row icon="briefcase" title={job?.title ?? 'Your job'} subtitle={job && formatPlace(job)} />;
+  return (
+    <Row icon="briefcase" title={job?.title ?? 'Your job'} subtitle={job && formatPlace(job)} />
+  );
 }
