@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { secrets } from '@/device/secrets';
 
 import { clearLocalData } from './local-data';
+import { createTurns } from './turns';
 
 const SESSION_KEY = 'session';
 
@@ -32,12 +33,7 @@ export const useUserId = (): string | undefined => useSessionStore((now) => now.
 export const useRole = (): Role | undefined => useSessionStore((now) => now.session?.role);
 
 // Changes run one after another, so a slow clean-up cannot erase the next account's data.
-let lastChange: Promise<unknown> = Promise.resolve();
-function inTurn<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => undefined);
-  return result;
-}
+const inTurn = createTurns();
 
 async function readSession(): Promise<SessionState> {
   try {

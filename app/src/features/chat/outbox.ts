@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { UserError } from '@/api/errors';
 import { randomId } from '@/device/random-id';
 import { currentSession } from '@/store/session';
+import { createTurns } from '@/store/turns';
 
 const PREFIX = 'outbox:';
 
@@ -36,13 +37,7 @@ const keyOf = ({ senderId, clientId }: Queued) => `${PREFIX}${senderId}:${client
 const storedKeys = async (prefix: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
-function inTurn(work: () => Promise<void>) {
-  const done = lastChange.then(work);
-  lastChange = done.catch(() => undefined);
-  return done;
-}
+const inTurn = createTurns();
 
 /** What had failed before a restart is tried again. */
 export const loadOutbox = (userId: string) =>

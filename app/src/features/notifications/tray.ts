@@ -2,17 +2,12 @@ import type { Notice } from '@hjs/domain/schemas/notification';
 
 import { notifier } from '@/device/notifications';
 import { currentSession } from '@/store/session';
+import { createTurns } from '@/store/turns';
 
 import { forgetSeen, hasSeen, markSeen, readSeen } from './seen';
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** One change at a time, or the inbox and the local plan could each raise the same reminder. */
-function inTurn(change: () => Promise<void>) {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => undefined);
-  return done;
-}
+const inTurn = createTurns();
 
 /** Runs `change` with all that is known to be seen, unless the user has signed out meanwhile. */
 export const changeTray = (userId: string, change: (seen: ReadonlySet<string>) => Promise<void>) =>
