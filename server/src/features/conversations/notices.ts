@@ -26,7 +26,7 @@ export async function messageNotices(db: Db, messages: AddressedMessage[]) {
   return messages.flatMap(({ id, conversationId, senderId, recipientId, text }): UserNotice[] => {
     const title = names.get(senderId);
     if (title === undefined) return [];
-    const [key, url] = [`message:${id}`, conversationPath(conversationId)];
+    const [key, url] = [`message:${senderId}:${id}`, conversationPath(conversationId)];
     return [{ userId: recipientId, kind: 'message', key, title, body: previewOf(text), url }];
   });
 }

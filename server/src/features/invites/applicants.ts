@@ -60,7 +60,9 @@ export async function inviteApplicant(
     await ctx.queue.send(trx, inviteMailWorker, { userId, inviteId: id });
     const notice = { title: 'Invitation to chat', body: invitation(recruiter, jobTitle) };
     const url = `/applications/${applicationId}`;
-    await notify(ctx, trx, [{ userId, kind: 'message', key: `invite:${id}`, url, ...notice }]);
+    await notify(ctx, trx, [
+      { userId, kind: 'message', key: `invite:${recruiter.id}:${id}`, url, ...notice },
+    ]);
   });
   return { applicationId, conversationId: null };
 }
