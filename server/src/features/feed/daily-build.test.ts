@@ -153,7 +153,7 @@ describe('"Your brief is ready"', () => {
     expect(noticesOf(nurse)).toEqual([
       {
         kind: 'brief',
-        key: 'brief:2027-01-06',
+        key: `brief:${nurse.id}:2027-01-06`,
         title: 'Your brief is ready',
         body: '1 job matches your license state and preferences.',
         url: '/feed',

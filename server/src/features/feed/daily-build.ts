@@ -46,7 +46,7 @@ const WAITING_CANDIDATES = `
 const readyNotice = (userId: string, date: string, matches: number) => ({
   userId,
   kind: 'brief' as const,
-  key: `brief:${date}`,
+  key: `brief:${userId}:${date}`,
   title: 'Your brief is ready',
   body: `${countOf(matches, 'job matches', 'jobs match')} your license state and preferences.`,
   url: '/feed',
