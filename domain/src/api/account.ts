@@ -23,4 +23,10 @@ export const accountApi = {
     body: accountChanges,
     answer: me,
   }),
+  delete: endpoint({
+    method: 'delete',
+    path: '/me',
+    access: 'user',
+    summary: 'Delete the account: all access ends at once, and its data is then erased',
+  }),
 };

@@ -125,3 +125,14 @@ export async function openQueueStore(knex: Db, names: string[]) {
 export async function deleteWorkOf(db: Db, userId: string): Promise<void> {
   await db.raw(`DELETE FROM pgboss.job WHERE data ->> 'userId' = ?`, [userId]);
 }
+
+/** Deletes all work whose data holds one of these ids anywhere, such as in an email's link. */
+export async function deleteWorkMentioning(db: Db, ids: string[]): Promise<void> {
+  await db.raw(
+    `DELETE FROM pgboss.job WHERE EXISTS (
+       SELECT FROM regexp_matches(data::text, '[0-9a-f]{8}-[0-9a-f-]{27}', 'g') AS found
+       WHERE found[1] = ANY(?)
+     )`,
+    [ids],
+  );
+}

@@ -11,6 +11,8 @@ import { search } from './010-search';
 import { shareLinks } from './011-share-links';
 import { chat } from './012-chat';
 import { experiences } from './013-experiences';
+import { identities } from './014-identities';
+import { purges } from './015-purges';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -27,4 +29,6 @@ export const migrations = [
   shareLinks,
   chat,
   experiences,
+  identities,
+  purges,
 ];
