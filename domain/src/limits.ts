@@ -16,6 +16,8 @@ export const LIMITS = {
   codesPerHour: 20,
   wrongGuessesPerHour: 20,
   sessionIdleDays: 30,
+  identityTokenMinutes: 10,
+  identityTokenLength: 32_000,
 
   // Text, in characters
   emailLength: 254,

@@ -6,3 +6,6 @@ export const conversationPath = (id: string) => `/conversations/${id}`;
 
 /** Also the `url` of a digest's notification. */
 export const savedSearchPath = (id: string) => `/searches/${id}`;
+
+/** Where an OpenID Connect issuer sends the browser back to, in the app. It is not a screen. */
+export const SIGN_IN_RETURN_PATH = '/sign-in-return';

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { issuerList } from './features/auth/issuer-list';
 
 const urlOf = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL like ${example}` });
@@ -42,6 +43,7 @@ const environment = z
         'must be fingerprints like 14:6D:…:E5, separated by commas',
       )
       .optional(),
+    OIDC_ISSUERS: issuerList.default([]),
     TRUST_PROXY: wholeNumber(10).optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
   })
@@ -88,6 +90,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
       packageName: env.ANDROID_PACKAGE,
       fingerprints: env.ANDROID_CERT_SHA256,
     },
+    issuers: env.OIDC_ISSUERS,
     trustProxy: env.TRUST_PROXY ?? 0,
     logLevel: env.LOG_LEVEL,
     /** Set by the demo, never by the environment. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeGuess, codeRequest, signedIn } from '../schemas/sign-in';
+import { codeGuess, codeRequest, identityProof, signedIn } from '../schemas/sign-in';
 import { endpoint } from './endpoint';
 
 export const authApi = {
@@ -17,6 +17,14 @@ export const authApi = {
     access: 'public',
     summary: 'Exchange a code for a session; a new address becomes a candidate',
     body: codeGuess,
+    answer: signedIn,
+  }),
+  platform: endpoint({
+    method: 'post',
+    path: '/auth/platform',
+    access: 'public',
+    summary: 'Exchange an identity token, whose nonce claim is the hex SHA-256 of `nonce`, once',
+    body: identityProof,
     answer: signedIn,
   }),
   signOut: endpoint({

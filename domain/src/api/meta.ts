@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { issuer } from '../schemas/sign-in';
 import { endpoint } from './endpoint';
 
 export const metaApi = {
@@ -16,10 +17,7 @@ export const metaApi = {
     summary: 'Describe this installation to the app',
     answer: z.object({
       sampleData: z.boolean(),
-      /** The OpenID Connect issuers that the operator has configured. */
-      platformSignIn: z.array(
-        z.object({ name: z.string(), issuer: z.string(), clientId: z.string() }),
-      ),
+      platformSignIn: z.array(issuer),
     }),
   }),
 };

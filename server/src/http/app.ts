@@ -20,7 +20,7 @@ export function createApp(ctx: Context, routes: Route[], pages: ((ctx: Context) 
 
   if (settings.logLevel === 'http') app.use(requestLog(log));
   // Any origin may call: a session is a bearer token, which a browser never adds by itself.
-  app.use(securityHeaders(settings), cors({ maxAge: 7200 }), compression());
+  app.use(securityHeaders(ctx), cors({ maxAge: 7200 }), compression());
   app.use(apiRouter(ctx, routes));
   if (settings.webDir !== undefined) app.use(webApp(settings.webDir));
   app.use(anonymousLimit(), ...pages.map((page) => page(ctx)));

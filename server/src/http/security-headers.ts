@@ -1,9 +1,21 @@
+import { SIGN_IN_RETURN_PATH } from '@hjs/domain/links';
+import type { RequestHandler } from 'express';
 import helmet from 'helmet';
-import type { Settings } from '../settings';
+import type { Context } from '../context';
+import { issuerOrigins } from '../features/auth/issuers';
 
-export function securityHeaders({ publicUrl }: Settings) {
+/** Platform sign-in runs in a popup, whose last page must still reach the app that opened it. */
+function openerPolicy({ settings }: Context, path: string) {
+  if (settings.issuers.length === 0 || !path.startsWith('/app/')) return 'same-origin';
+  return path === `/app${SIGN_IN_RETURN_PATH}` ? 'unsafe-none' : 'same-origin-allow-popups';
+}
+
+export function securityHeaders(ctx: Context): RequestHandler {
+  const { publicUrl } = ctx.settings;
   const secure = publicUrl.startsWith('https:');
-  return helmet({
+  const otherOrigins = () => [publicUrl.replace(/^http/, 'ws'), ...issuerOrigins(ctx)].join(' ');
+  const headers = helmet({
+    crossOriginOpenerPolicy: false,
     // A plain-http installation must stay reachable from a phone on the same network.
     strictTransportSecurity: secure,
     contentSecurityPolicy: {
@@ -13,9 +25,13 @@ export function securityHeaders({ publicUrl }: Settings) {
         styleSrc: ["'self'", "'unsafe-inline'"],
         // Blobs are photos and documents that the user picked or downloaded.
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", 'data:', 'blob:', otherOrigins],
         upgradeInsecureRequests: secure ? [] : null,
       },
     },
   });
+  return (req, res, next) => {
+    res.setHeader('Cross-Origin-Opener-Policy', openerPolicy(ctx, req.path));
+    headers(req, res, next);
+  };
 }

@@ -9,6 +9,7 @@ export const signInCleanUp: DueWork = {
     const oldest = new Date(now.getTime() - CODE_RETENTION_MS);
     await db('signInCodes').where('createdAt', '<', oldest).delete();
     await db('rateCounters').where('resetsAt', '<', now).delete();
+    await db('usedNonces').where('expiresAt', '<', now).delete();
     await db('sessions').where('lastUsedAt', '<=', idleCutOff(now)).delete();
   },
 };

@@ -11,6 +11,9 @@ export const meta: Feature = {
       });
       return { status: 'ok' as const };
     }),
-    route(metaApi.get, ({ ctx }) => ({ sampleData: ctx.settings.sampleData, platformSignIn: [] })),
+    route(metaApi.get, ({ ctx }) => ({
+      sampleData: ctx.settings.sampleData,
+      platformSignIn: ctx.settings.issuers,
+    })),
   ],
 };
