@@ -101,6 +101,13 @@ test('a download has its true type, a safe name, and is neither sniffed nor stor
   });
 });
 
+test.each([
+  [encodeURIComponent('José Reyes (RN) résumé.pdf'), 'José Reyes (RN) résumé.pdf'],
+  ['100% final.pdf', '100 final.pdf'],
+])('a name that arrives as %s is kept as %s', async (sent, name) => {
+  expect(await uploaded(user, pdfOf(), sent)).toMatchObject({ name });
+});
+
 test('any name becomes one with no path, control character or false extension', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (given) => {

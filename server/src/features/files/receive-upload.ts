@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { LIMITS } from '@hjs/domain/limits';
 import { FILE_TOO_LARGE } from '@hjs/domain/schemas/file';
@@ -37,5 +38,6 @@ export async function receiveUpload(req: Request, res: Response): Promise<Upload
       : malformed();
   }
   if (!req.file) throw malformed();
-  return { name: req.file.originalname, content: req.file.buffer };
+  // React Native percent-encodes a file's name.
+  return { name: unescape(req.file.originalname), content: req.file.buffer };
 }
