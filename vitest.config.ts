@@ -3,15 +3,21 @@ import { defineConfig } from 'vitest/config';
 
 const POSTGRES_TESTS = '**/*.postgres.test.ts';
 const S3_TESTS = '**/*.s3.test.ts';
+const FAULT_TESTS = '**/*.faults.test.ts';
 
 /** The mode says which services are at hand, so a test is either run or not collected at all. */
 function serverTests(mode: string) {
   if (mode === 's3') return { include: [`server/src/${S3_TESTS}`] };
+  if (mode === 'faults') return { include: [`server/src/${FAULT_TESTS}`] };
   const include = ['server/{src,scripts}/**/*.test.ts'];
   if (mode === 'postgres') {
-    return { include, exclude: [S3_TESTS], globalSetup: 'scripts/vitest/postgres-setup.ts' };
+    return {
+      include,
+      exclude: [S3_TESTS, FAULT_TESTS],
+      globalSetup: 'scripts/vitest/postgres-setup.ts',
+    };
   }
-  return { include, exclude: [POSTGRES_TESTS, S3_TESTS] };
+  return { include, exclude: [POSTGRES_TESTS, S3_TESTS, FAULT_TESTS] };
 }
 
 const shared = {

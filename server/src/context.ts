@@ -6,6 +6,7 @@ import { createEvents, type Events } from './adapters/events';
 import { createMailer, type Mailer } from './adapters/mail';
 import { createPushSender, type PushSender } from './adapters/push';
 import { createDiskStorage } from './adapters/storage/disk-storage';
+import { createS3Storage } from './adapters/storage/s3-storage';
 import type { Storage } from './adapters/storage/storage';
 import { openDatabase, type Database, type Db } from './db/database';
 import { createDiskGuard } from './db/disk-space';
@@ -62,7 +63,9 @@ export async function openContext(
       disk: createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes),
       mailer: createMailer(settings),
       push: await createPushSender(settings),
-      storage: createDiskStorage(join(settings.dataDir, 'files')),
+      storage: settings.s3
+        ? createS3Storage(settings.s3)
+        : createDiskStorage(join(settings.dataDir, 'files')),
       ...overrides,
     };
   } catch (error) {

@@ -25,6 +25,8 @@ test.each([
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'true'],
   ['DATABASE_URL', 'mysql://root:secret@db'],
+  ['S3_URL', 'https://key:secret@files.example.org/bucket'],
+  ['S3_URL', 'https://files.example.org/without-keys'],
   ['PUBLIC_URL', 'https://example.org/jobs'],
 ])('a bad %s is named without its value', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(

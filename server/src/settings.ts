@@ -21,6 +21,12 @@ const environment = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be a URL like postgres://user@host/database')
       .optional(),
+    S3_URL: urlOf(/^https?$/, 'https://files.example.org/bucket')
+      .regex(/^https?:\/\/[^/?#@]+(\/[\w.-]+)?\/?$/i, 'must name a host and a bucket, no more')
+      .optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().default(''),
     PUBLIC_URL: urlOf(/^https?$/, 'https://jobs.example.org')
       .regex(/^https?:\/\/[^/?#]+\/?$/i, 'must have no path')
       .optional(),
@@ -51,6 +57,13 @@ const environment = z
     path: ['ANDROID_PACKAGE'],
     error: 'and ANDROID_CERT_SHA256 must be set together',
   })
+  .refine(
+    (env) => [env.S3_ACCESS_KEY_ID, env.S3_SECRET_ACCESS_KEY].every((key) => !key === !env.S3_URL),
+    {
+      path: ['S3_URL'],
+      error: 'must be set together with S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+    },
+  )
   .superRefine((env, context) => {
     if (env.NODE_ENV !== 'production') return;
     const require = (name: keyof typeof env, met: boolean, message: string) => {
@@ -78,6 +91,16 @@ export function readSettings(variables: Record<string, string | undefined>) {
     dataDir: resolve(env.DATA_DIR),
     webDir: env.WEB_DIR === undefined ? undefined : resolve(env.WEB_DIR),
     databaseUrl: env.DATABASE_URL,
+    /** Where uploads go instead of the data folder. */
+    s3:
+      env.S3_URL === undefined
+        ? undefined
+        : {
+            url: env.S3_URL.replace(/\/$/, ''),
+            region: env.S3_REGION,
+            accessKeyId: env.S3_ACCESS_KEY_ID,
+            secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+          },
     /** Links are built from this alone, never from a request's Host header. */
     publicUrl: publicUrl.origin,
     smtpUrl: env.SMTP_URL,

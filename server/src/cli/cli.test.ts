@@ -129,7 +129,14 @@ test('the demo keeps to its own folder, loads once and is never served as real',
   const real = await embeddedInstallation();
   const before = readdirSync(real.DATA_DIR);
   const demoFolder = join(real.DATA_DIR, 'demo-data');
-  const env = { ...real, NODE_ENV: 'production', DATABASE_URL: 'unusable', SMTP_URL: 'unusable' };
+  const env = {
+    ...real,
+    NODE_ENV: 'production',
+    DATABASE_URL: 'unusable',
+    SMTP_URL: 'unusable',
+    S3_URL: 'unusable',
+    S3_ACCESS_KEY_ID: 'real',
+  };
 
   const first = await serve({ command: 'demo', env });
   expect(first.output.stdout).toMatch(/nurse@example\.com[^]*recruiter@example\.com/);

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
+import { keysIn, testStorageContract } from '../../testing/storage-contract';
 import { createDiskStorage } from './disk-storage';
 
 async function freshStorage() {
@@ -10,12 +11,7 @@ async function freshStorage() {
   onTestFinished(() => rm(parent, { recursive: true }));
   const folder = join(parent, 'files');
   const storage = createDiskStorage(folder);
-  const keys = async () => {
-    const listed: string[] = [];
-    for await (const key of storage.list()) listed.push(key);
-    return listed;
-  };
-  return { folder, storage, keys };
+  return { folder, storage, keys: () => keysIn(storage) };
 }
 
 test('keeps bytes where only its own account can read them', async () => {
@@ -38,7 +34,4 @@ test('an interrupted write is never read or listed, and goes with its key', asyn
   expect(await readdir(folder)).toEqual([]);
 });
 
-test('a key cannot name a path', async () => {
-  const { storage } = await freshStorage();
-  await expect(storage.put('../outside', Buffer.from('x'))).rejects.toThrow('not a storage key');
-});
+testStorageContract(async () => (await freshStorage()).storage);

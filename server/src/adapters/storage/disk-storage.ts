@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { isStorageKey, type Storage } from './storage';
+import { isStorageKey, requireStorageKey, type Storage } from './storage';
 
 const UNFINISHED = '.part';
 
@@ -14,10 +14,7 @@ async function syncFolder(path: string) {
 
 /** One file per key in `folder`, readable by the server's account alone. */
 export function createDiskStorage(folder: string): Storage {
-  function pathOf(key: string) {
-    if (!isStorageKey(key)) throw new Error('This is not a storage key.');
-    return join(folder, key);
-  }
+  const pathOf = (key: string) => join(folder, requireStorageKey(key));
 
   return {
     async put(key, bytes) {

@@ -13,3 +13,8 @@ export interface Storage {
 }
 
 export const isStorageKey = (key: string) => /^[\w-]{1,128}$/.test(key);
+
+export function requireStorageKey(key: string) {
+  if (!isStorageKey(key)) throw new Error('This is not a storage key.');
+  return key;
+}
