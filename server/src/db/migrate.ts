@@ -9,18 +9,31 @@ export interface Migration {
 
 export const MIGRATIONS_TABLE = 'knex_migrations';
 
-/** Applies what is missing, all or nothing. Processes that start together take turns. */
-export async function migrate(knex: Knex, migrations: readonly Migration[]): Promise<void> {
-  // The migrator switches name mapping off on the instance that it is given, so it gets a copy.
-  await knex.withUserParams({}).transaction(async (trx) => {
+type MigrateTo = (migrations: readonly Migration[]) => Promise<void>;
+
+/**
+ * A transaction in which `migrateTo` applies what is missing. Processes take turns at it. Write
+ * names in it as SQL has them: the migrator switches name mapping off, which is why it gets a copy.
+ */
+export function withMigrator<Result>(
+  knex: Knex,
+  work: (trx: Knex, migrateTo: MigrateTo) => Promise<Result>,
+): Promise<Result> {
+  return knex.withUserParams({}).transaction(async (trx) => {
     await takeTurn(trx, 'migrations');
-    await refuseNewerDatabase(trx, migrations);
-    await trx.migrate.latest({
-      tableName: MIGRATIONS_TABLE,
-      migrationSource: inMemorySource(migrations),
+    return work(trx, async (migrations) => {
+      await refuseNewerDatabase(trx, migrations);
+      await trx.migrate.latest({
+        tableName: MIGRATIONS_TABLE,
+        migrationSource: inMemorySource(migrations),
+      });
     });
   });
 }
+
+/** Applies what is missing, all or nothing. */
+export const migrate = (knex: Knex, migrations: readonly Migration[]): Promise<void> =>
+  withMigrator(knex, (_trx, migrateTo) => migrateTo(migrations));
 
 async function refuseNewerDatabase(trx: Knex, migrations: readonly Migration[]): Promise<void> {
   if (!(await trx.schema.hasTable(MIGRATIONS_TABLE))) return;

@@ -2,6 +2,7 @@ import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { DueWork } from '../../scheduler/due-work';
+import { isTrashHeld } from './trash-hold';
 
 const BATCH = 200;
 const LAST_SEEN = 'coalesce(seen_attached_at, created_at)';
@@ -42,8 +43,10 @@ export async function emptyFileTrash({ db, storage, clock }: Context) {
   let paths: string[];
   do {
     paths = await db('fileTrash').where('removeAt', '<=', clock.now()).limit(BATCH).pluck('path');
+    // Asked after the read: a backup that starts later cannot see these files' rows.
+    if (paths.length === 0 || (await isTrashHeld(db))) return;
     for (const path of paths) await storage.delete(path);
-    if (paths.length > 0) await db('fileTrash').whereIn('path', paths).delete();
+    await db('fileTrash').whereIn('path', paths).delete();
   } while (paths.length === BATCH);
 }
 

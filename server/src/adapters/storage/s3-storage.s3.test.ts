@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { backUp } from '../../backup/back-up';
+import { restore } from '../../backup/restore';
+import { readSettings } from '../../settings';
+import { contentsOf, scratchArchive, scratchServer } from '../../testing/backups';
+import { pdfOf, uploaded } from '../../testing/files';
+import { startSeaweed } from '../../testing/seaweed';
+import { keysIn, testStorageContract } from '../../testing/storage-contract';
+import { via } from '../../testing/write-load';
+import { createS3Storage } from './s3-storage';
+
+const store = await startSeaweed();
+afterAll(() => store.stop());
+
+const storageFor = (env) => createS3Storage(readSettings(env).s3);
+const emptyStorage = async () => storageFor(await store.createBucket());
+
+testStorageContract(emptyStorage);
+
+test('lists more keys than one answer holds', async () => {
+  const storage = await emptyStorage();
+  const keys = Array.from({ length: 1010 }, (_, n) => `key-${n}`);
+  for (const key of keys) await storage.put(key, Buffer.from('x'));
+  expect(await keysIn(storage)).toEqual(keys.sort());
+});
+
+test('a wrong secret or bucket is an error, never a missing file', async () => {
+  const env = await store.createBucket();
+  const wrongSecret = storageFor({ ...env, S3_SECRET_ACCESS_KEY: 'wrong' });
+  await expect(wrongSecret.get('one')).rejects.toThrow('403 SignatureDoesNotMatch');
+  await expect(wrongSecret.put('one', Buffer.from('x'))).rejects.toThrow('403');
+  const wrongBucket = storageFor({ ...env, S3_URL: `${env.S3_URL}-other` });
+  await expect(wrongBucket.get('one')).rejects.toThrow('404 NoSuchBucket');
+});
+
+test('a server keeps uploads in the bucket, and a backup moves them in and out', async () => {
+  const [onDisk, path] = [await scratchServer(), await scratchArchive()];
+  const owner = await onDisk.candidate();
+  const earlier = await uploaded(owner, pdfOf(300));
+  await backUp(onDisk.ctx, path);
+
+  const env = await store.createBucket();
+  const server = await scratchServer({ env });
+  await restore(server.ctx, path);
+  const user = via(server.url, owner);
+  const later = await uploaded(user, pdfOf(3_000_000));
+  await user.get(`/files/${earlier.id}`).expect(200, pdfOf(300));
+  expect((await user.get(`/files/${later.id}`)).body.equals(pdfOf(3_000_000))).toBe(true);
+  expect(await keysIn(storageFor(env))).toEqual([earlier.id, later.id].sort());
+  expect(existsSync(join(server.ctx.settings.dataDir, 'files'))).toBe(false);
+  expect((await fetch(`${env.S3_URL}/${later.id}`)).status).toBe(403);
+
+  await backUp(server.ctx, path);
+  const backOnDisk = await scratchServer();
+  await restore(backOnDisk.ctx, path);
+  expect(await contentsOf(backOnDisk.ctx)).toEqual(await contentsOf(server.ctx));
+
+  server.clock.set('2027-01-09T00:00:00Z');
+  await server.runDueWork();
+  expect(await keysIn(storageFor(env))).toEqual([]);
+});

@@ -1,0 +1,38 @@
+import { countOf } from '@hjs/domain/format/words';
+import { z } from 'zod';
+import { backUp } from '../../backup/back-up';
+import type { Summary } from '../../backup/format';
+import { restore } from '../../backup/restore';
+import { callerPath } from '../caller-path';
+import { defineCommand } from '../command';
+
+const input = z.object({ file: z.string() });
+
+const contents = ({ accounts, records, files }: Summary) =>
+  `${countOf(accounts, 'account')}, ${countOf(records, 'record')} and ${countOf(files, 'file')}`;
+
+export const backupCommand = defineCommand({
+  name: 'backup',
+  description: 'write all records and files to one archive; the service may keep running',
+  declare: (command) => command.argument('<file>', 'the archive to write (.tar.gz)', callerPath),
+  input,
+  async run({ file }, { ctx, signal }) {
+    const summary = await backUp(ctx, file, signal);
+    return { text: `Backed up ${contents(summary)} to ${file}.`, json: summary };
+  },
+});
+
+export const restoreCommand = defineCommand({
+  name: 'restore',
+  description: 'load a backup into an empty installation',
+  declare: (command) => command.argument('<file>', 'an archive written by backup', callerPath),
+  input,
+  async run({ file }, { ctx, signal }) {
+    const result = await restore(ctx, file, { signal });
+    const lines = [
+      `Restored ${contents(result)} as of ${result.createdAt}.`,
+      ...result.leftOut.map((table) => `Left out ${table}, which is not a table of this service.`),
+    ];
+    return { text: lines.join('\n'), json: result };
+  },
+});
