@@ -39,5 +39,7 @@ export type OutputOf<E, Part extends 'query' | 'body' | 'answer'> =
 
 export type AnswerOf<E> = OutputOf<E, 'answer'>;
 
+export const isIdParam = (name: string) => /^id$|Id$/.test(name);
+
 export const pathOf = (path: string, params: Record<string, string> = {}) =>
   path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

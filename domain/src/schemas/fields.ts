@@ -30,7 +30,11 @@ export const email = text(LIMITS.emailLength, EMAIL_MESSAGE)
   .toLowerCase()
   .pipe(z.email(EMAIL_MESSAGE));
 
-const hasPlausibleYear = (value: string) => value >= '1900' && value < '2200';
+/** In UTC, as a moment is answered. What is no date at all has its own message. */
+function hasPlausibleYear(value: string) {
+  const year = new Date(value).getUTCFullYear();
+  return !(year < 1900 || year > 2199);
+}
 const YEAR_MESSAGE = 'Enter a year from 1900 to 2199.';
 
 /** A calendar date, `YYYY-MM-DD`. */

@@ -15,6 +15,7 @@ import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
+import { withOpenApi } from './openapi/route';
 import { profile } from './profile/feature';
 import { recruiterJobs } from './recruiter-jobs/feature';
 import { reminders } from './reminders/feature';
@@ -49,7 +50,7 @@ const features: Feature[] = [
   chat,
 ];
 
-export const routes = features.flatMap((feature) => feature.routes ?? []);
+export const routes = withOpenApi(features.flatMap((feature) => feature.routes ?? []));
 export const pages = features.flatMap((feature) => feature.pages ?? []);
 export const workers = features.flatMap((feature) => feature.workers ?? []);
 export const dueWork = features.flatMap((feature) => feature.dueWork ?? []);

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@hjs/domain/api/endpoint';
+import { isIdParam, type Endpoint } from '@hjs/domain/api/endpoint';
 import { LIMITS } from '@hjs/domain/limits';
 import { id } from '@hjs/domain/schemas/fields';
 import { json, Router, type Request, type RequestHandler } from 'express';
@@ -14,7 +14,7 @@ const TOKEN = /^[\w-]{1,128}$/;
 function checkedParams(req: Request) {
   const params: Record<string, string> = {};
   for (const [name, given] of Object.entries(req.params)) {
-    const value = /^id$|Id$/.test(name) ? id.safeParse(given).data : TOKEN.exec(String(given))?.[0];
+    const value = isIdParam(name) ? id.safeParse(given).data : TOKEN.exec(String(given))?.[0];
     if (value === undefined) throw notFound('record');
     params[name] = value;
   }

@@ -1,0 +1,64 @@
+import { applicant, disclosure } from '@hjs/domain/schemas/applicant';
+import { application, applicationDetail } from '@hjs/domain/schemas/application';
+import { city } from '@hjs/domain/schemas/city';
+import { conversation, message } from '@hjs/domain/schemas/conversation';
+import { credential } from '@hjs/domain/schemas/credential';
+import { errorAnswer } from '@hjs/domain/schemas/error';
+import { experience } from '@hjs/domain/schemas/experience';
+import { feed } from '@hjs/domain/schemas/feed';
+import { storedFile } from '@hjs/domain/schemas/file';
+import { interview } from '@hjs/domain/schemas/interview';
+import { job } from '@hjs/domain/schemas/job';
+import { inboxItem, notificationSettings } from '@hjs/domain/schemas/notification';
+import { profile } from '@hjs/domain/schemas/profile';
+import { recruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import { savedSearch, savedSearchDetail } from '@hjs/domain/schemas/search';
+import { shareLink } from '@hjs/domain/schemas/share-link';
+import { signedIn } from '@hjs/domain/schemas/sign-in';
+import { user } from '@hjs/domain/schemas/user';
+import { z } from 'zod';
+
+const NAMED = {
+  ...{ applicant, application, applicationDetail, city, conversation, credential, disclosure },
+  ...{ errorAnswer, experience, feed, inboxItem, interview, job, message, notificationSettings },
+  ...{ profile, recruiterJob, savedSearch, savedSearchDetail, shareLink, signedIn, storedFile },
+  user,
+};
+
+export const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
+function override({ jsonSchema }: { jsonSchema: z.core.JSONSchema.BaseSchema }) {
+  // A later release may add fields to any answer.
+  if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+  // The format says it better than zod's long expression for it.
+  if (jsonSchema.format !== undefined) delete jsonSchema.pattern;
+}
+
+const embedded = ({ $schema: _dialect, $id: _id, ...schema }: z.core.JSONSchema.BaseSchema) =>
+  schema;
+
+export const inlineSchema = (schema: z.ZodType, io: 'input' | 'output') =>
+  embedded(z.toJSONSchema(schema, { io, override }));
+
+/** Collects the schemas of answers as components, which refer to each other by name. */
+export function createComponents() {
+  const registry = z.registry<{ id: string }>();
+  for (const [name, schema] of Object.entries(NAMED)) {
+    registry.add(schema, { id: capitalized(name) });
+  }
+  const uri = (id: string) => `#/components/schemas/${id}`;
+  return {
+    /** `name` serves for a schema that has none yet. */
+    refer(schema: z.ZodType, name: string) {
+      const id = registry.get(schema)?.id ?? name;
+      if (!registry.has(schema)) registry.add(schema, { id });
+      return { $ref: uri(id) };
+    },
+    schemas() {
+      const { schemas } = z.toJSONSchema(registry, { uri, override });
+      return Object.fromEntries(Object.entries(schemas).map(([id, one]) => [id, embedded(one)]));
+    },
+  };
+}
+
+export type Components = ReturnType<typeof createComponents>;

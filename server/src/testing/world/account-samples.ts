@@ -1,0 +1,77 @@
+import { accountApi } from '@hjs/domain/api/account';
+import { authApi } from '@hjs/domain/api/auth';
+import { citiesApi } from '@hjs/domain/api/cities';
+import { experiencesApi } from '@hjs/domain/api/experiences';
+import { metaApi } from '@hjs/domain/api/meta';
+import { notificationsApi } from '@hjs/domain/api/notifications';
+import { openApiDocument } from '@hjs/domain/api/openapi';
+import { profileApi } from '@hjs/domain/api/profile';
+import { uniqueEmail } from '../test-server';
+import { deleting, plain, sample } from './sample';
+import { createdId } from './world';
+
+export const accountSamples = [
+  plain(metaApi.health),
+  plain(metaApi.get),
+  plain(openApiDocument),
+  sample(citiesApi.search, () => ({ query: { q: 'portland, or' } })),
+  sample(citiesApi.nearest, (w) => ({ as: w.candidate, query: { lat: 37.8, lng: -122.27 } })),
+
+  sample(authApi.requestCode, () => ({ body: { email: uniqueEmail() } })),
+  sample(authApi.verify, async ({ server }) => {
+    const email = uniqueEmail();
+    await server.anonymous.post('/auth/code', { email }).expect(200);
+    return { body: { email, code: server.codeFor(email) } };
+  }),
+  sample(authApi.signOut, async (w) => ({ as: await w.server.sessionFor(w.candidate.email) }), {
+    signsOut: true,
+  }),
+
+  plain(accountApi.me),
+  sample(accountApi.update, (w) => ({
+    as: w.candidate,
+    body: { timeZone: 'America/Los_Angeles', phone: w.phone },
+  })),
+  ...[profileApi.save, profileApi.update].map((endpoint) =>
+    sample(endpoint, (w) => ({
+      as: w.candidate,
+      body: {
+        ...w.inputs.profile,
+        multistateFrom: null,
+        resumeFileId: w.resumeFileId,
+        visibility: { experience: true, credentials: true, resume: true },
+      },
+    })),
+  ),
+
+  plain(experiencesApi.list),
+  sample(
+    experiencesApi.create,
+    (w) => ({ as: w.candidate, body: { ...w.inputs.position, endDate: w.today } }),
+    deleting('/experiences'),
+  ),
+  sample(experiencesApi.update, (w) => ({
+    as: w.candidate,
+    params: { id: w.experienceId },
+    body: { ...w.inputs.position, endDate: w.today },
+  })),
+  sample(experiencesApi.remove, async (w) => ({
+    as: w.candidate,
+    params: { id: await createdId(w.candidate, '/experiences', w.inputs.position) },
+  })),
+
+  sample(notificationsApi.registerDevice, async ({ server }) => ({
+    as: await server.sessionFor(uniqueEmail()),
+    body: { token: uniqueEmail('device'), platform: 'android' as const },
+  })),
+  sample(notificationsApi.inbox, (w) => ({ as: w.candidate, query: { token: w.deviceToken } })),
+  sample(notificationsApi.confirm, (w) => ({
+    as: w.candidate,
+    body: { token: w.deviceToken, ids: [w.notificationId] },
+  })),
+  plain(notificationsApi.settings),
+  sample(notificationsApi.updateSettings, (w) => ({
+    as: w.candidate,
+    body: { reminderHour: 8, email: true, kinds: { brief: true } },
+  })),
+];

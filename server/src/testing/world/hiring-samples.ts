@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { applicantsApi } from '@hjs/domain/api/applicants';
+import { applicationsApi } from '@hjs/domain/api/applications';
+import { conversationsApi } from '@hjs/domain/api/conversations';
+import { interviewsApi } from '@hjs/domain/api/interviews';
+import { invitesApi } from '@hjs/domain/api/invites';
+import type { ApplyInput } from '@hjs/domain/schemas/application';
+import type { CreatedInvite } from '@hjs/domain/schemas/invite';
+import { applyTo } from '../applying';
+import { uniqueEmail } from '../test-server';
+import { deleting, plain, sample } from './sample';
+import { createdId, type World } from './world';
+
+const newJobId = async ({ server, bystander }: World) => (await server.postJob(bystander)).id;
+
+const choices = (w: World, jobId: string): ApplyInput => ({
+  jobId,
+  includeExperience: true,
+  includeResume: true,
+  resumeFileId: w.resumeFileId,
+  sharedCredentialIds: [w.credentialId],
+  clientId: randomUUID(),
+});
+
+export async function newInviteToken({ recruiter, candidate, jobId }: World) {
+  const invite = { email: candidate.email, jobId, sendEmail: false };
+  return ((await recruiter.post('/invites', invite).expect(201)).body as CreatedInvite).token;
+}
+
+export const hiringSamples = [
+  plain(applicationsApi.list),
+  plain(applicationsApi.preferences),
+  ...[applicationsApi.get, invitesApi.applicationChat].map((endpoint) =>
+    sample(endpoint, (w) => ({ as: w.candidate, params: { id: w.applicationId } })),
+  ),
+  sample(applicationsApi.preview, (w) => ({ as: w.candidate, body: choices(w, w.jobId) })),
+  sample(
+    applicationsApi.apply,
+    async (w) => ({ as: w.candidate, body: choices(w, await newJobId(w)) }),
+    deleting('/applications'),
+  ),
+  sample(
+    applicationsApi.addExternal,
+    (w) => ({ as: w.candidate, body: w.inputs.external }),
+    deleting('/applications'),
+  ),
+  sample(applicationsApi.update, (w) => ({
+    as: w.candidate,
+    params: { id: w.externalId },
+    body: { ...w.inputs.external, status: 'offer' as const },
+  })),
+  sample(applicationsApi.update, (w) => ({
+    as: w.recruiter,
+    params: { id: w.applicationId },
+    body: { status: 'offer' as const },
+  })),
+  sample(applicationsApi.remove, async (w) => ({
+    as: w.candidate,
+    params: { id: (await applyTo(w.candidate, await newJobId(w))).id },
+  })),
+  sample(applicationsApi.restore, async (w) => {
+    const { id } = await applyTo(w.candidate, await newJobId(w));
+    await w.candidate.delete(`/applications/${id}`).expect(204);
+    return { as: w.candidate, params: { id } };
+  }),
+
+  plain(interviewsApi.upcoming),
+  sample(
+    interviewsApi.create,
+    (w) => ({ as: w.candidate, params: { id: w.applicationId }, body: w.inputs.interview }),
+    deleting('/interviews'),
+  ),
+  sample(interviewsApi.update, (w) => ({
+    as: w.candidate,
+    params: { id: w.interviewId },
+    body: w.inputs.interview,
+  })),
+  sample(interviewsApi.remove, async ({ candidate, applicationId, inputs }) => {
+    const path = `/applications/${applicationId}/interviews`;
+    return { as: candidate, params: { id: await createdId(candidate, path, inputs.interview) } };
+  }),
+
+  sample(applicantsApi.latest, (w) => ({ as: w.recruiter, query: { page: 1 } })),
+  sample(applicantsApi.ofJob, (w) => ({
+    as: w.recruiter,
+    params: { id: w.jobId },
+    query: { page: 1 },
+  })),
+
+  sample(invitesApi.create, (w) => ({
+    as: w.recruiter,
+    body: { email: uniqueEmail(), jobId: w.jobId, sendEmail: true },
+  })),
+  sample(invitesApi.accept, async (w) => ({
+    as: w.candidate,
+    params: { token: await newInviteToken(w) },
+    body: { confirm: false },
+  })),
+  sample(invitesApi.inviteApplicant, async (w) => ({
+    as: w.recruiter,
+    params: { id: (await applyTo(await w.server.candidate(), w.jobId)).id },
+  })),
+  sample(invitesApi.applicantChats, (w) => ({ as: w.recruiter, params: { id: w.jobId } })),
+
+  sample(conversationsApi.list, (w) => ({
+    as: w.recruiter,
+    query: { page: 1, partnerId: w.candidate.id },
+  })),
+  plain(conversationsApi.unread),
+  sample(conversationsApi.get, (w) => ({ as: w.recruiter, params: { id: w.conversationId } })),
+  sample(conversationsApi.messages, (w) => ({
+    as: w.candidate,
+    params: { id: w.conversationId },
+    query: { page: 1, after: 0, before: 100 },
+  })),
+];

@@ -1,0 +1,75 @@
+import { feedApi, hiddenJobsApi } from '@hjs/domain/api/feed';
+import { jobsApi } from '@hjs/domain/api/jobs';
+import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
+import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import { savedSearchesApi, searchApi } from '@hjs/domain/api/search';
+import type { JobInput } from '@hjs/domain/schemas/job';
+import type { SavedSearchInput } from '@hjs/domain/schemas/search';
+import { ICU_JOB } from '../samples';
+import { deleting, plain, sample } from './sample';
+import { createdId, type World } from './world';
+
+const job = ({ marks }: World): JobInput => ({
+  ...ICU_JOB,
+  title: `ICU RN ${marks.posted}`,
+  unit: 'Medical ICU',
+  licenseStateRequired: 'CA',
+});
+
+const search = ({ inputs }: World): SavedSearchInput => ({
+  ...inputs.search,
+  query: { ...inputs.search.query, jobType: ['staff'], specialty: ['icu'], shift: ['night'] },
+});
+
+export const jobSamples = [
+  sample(jobsApi.get, (w) => ({ as: w.recruiter, params: { id: w.jobId } })),
+  sample(jobsApi.create, (w) => ({ as: w.recruiter, body: { ...job(w), title: ICU_JOB.title } })),
+  sample(jobsApi.update, (w) => ({
+    as: w.recruiter,
+    params: { id: w.jobId },
+    body: { ...job(w), status: 'open' as const },
+  })),
+  sample(recruiterJobsApi.list, (w) => ({
+    as: w.recruiter,
+    query: { status: 'open' as const, keyword: 'icu', page: 1 },
+  })),
+
+  plain(feedApi.get),
+  plain(feedApi.refresh),
+  plain(feedApi.suggestions),
+  ...[hiddenJobsApi.get, hiddenJobsApi.hide, savedJobsApi.save].map((endpoint) =>
+    sample(endpoint, (w) => ({ as: w.candidate, params: { jobId: w.hiddenJobId } })),
+  ),
+  ...[hiddenJobsApi.unhide, savedJobsApi.unsave].map((endpoint) =>
+    sample(endpoint, async ({ candidate, hiddenJobId: jobId }) => {
+      await candidate.put(endpoint.path.replace(':jobId', jobId)).expect(204);
+      return { as: candidate, params: { jobId } };
+    }),
+  ),
+  sample(savedJobsApi.list, (w) => ({ as: w.candidate, query: { page: 1 } })),
+  plain(savedJobsApi.ids),
+
+  sample(searchApi.jobs, (w) => ({
+    as: w.candidate,
+    query: {
+      ...{ keyword: 'icu', lat: 37.8044, lng: -122.2708, radius: 25, page: 1 },
+      ...{ type: 'staff', specialty: 'icu', shift: 'night' },
+    },
+  })),
+  plain(savedSearchesApi.list),
+  sample(savedSearchesApi.get, (w) => ({ as: w.candidate, params: { id: w.savedSearchId } })),
+  sample(
+    savedSearchesApi.create,
+    (w) => ({ as: w.candidate, body: search(w) }),
+    deleting('/saved-searches'),
+  ),
+  sample(savedSearchesApi.update, (w) => ({
+    as: w.candidate,
+    params: { id: w.savedSearchId },
+    body: search(w),
+  })),
+  sample(savedSearchesApi.remove, async (w) => ({
+    as: w.candidate,
+    params: { id: await createdId(w.candidate, '/saved-searches', w.inputs.search) },
+  })),
+];
