@@ -1,31 +1,28 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { routes } from '../features/all';
-import { startTestServer } from '../testing/test-server';
 import { fieldsOf, withField } from '../testing/world/fields';
 import { idsIn, rowsOf } from '../testing/world/rows';
 import { nameOf, send, undo, type Answer, type Call } from '../testing/world/sample';
 import { samples } from '../testing/world/samples';
-import { createWorld, type World } from '../testing/world/world';
+import { createWorld, startWorldServer, type World } from '../testing/world/world';
 
 vi.mock('@hjs/domain/limits', () => import('../testing/unlimited-rates'));
 
-const server = await startTestServer();
+const server = await startWorldServer();
 afterAll(() => server.stop());
 
 let owners: World;
 let others: World;
 let deleted: World;
 
-const deleteAccount = ({ id }: { id: string }) =>
-  server.ctx.db('users').where({ id }).update({ deletedAt: server.clock.now() });
-
 beforeAll(async () => {
   owners = await createWorld(server);
   others = await createWorld(server);
   deleted = await createWorld(server);
-  await deleteAccount(deleted.candidate);
-  await deleteAccount(deleted.recruiter);
   await server.runDueWork();
+  // After the due work, so that their rows still wait for the purge.
+  await deleted.candidate.delete('/me').expect(204);
+  await deleted.recruiter.delete('/me').expect(204);
 });
 
 const ownersRows = () => rowsOf(server.ctx.db, [owners.candidate.id, owners.recruiter.id]);
@@ -69,6 +66,7 @@ test('only these routes are open to someone who is not signed in', () => {
     'GET /meta',
     'GET /openapi.json',
     'POST /auth/code',
+    'POST /auth/platform',
     'POST /auth/verify',
   ]);
 });
@@ -95,7 +93,8 @@ describe.each(samples.map((one) => [nameOf(one.endpoint), one] as const))('%s', 
       if (access === 'public') call = await prepare(owners);
       else if (role === undefined) expect(answer.status).toBe(401);
       else if (access !== 'user' && access !== role) expect(answer.status).toBe(403);
-      else if (foreign.some((path) => !FILTERS.includes(path))) expect(answer.status, answer.text).toBe(404);
+      else if (foreign.some((path) => !FILTERS.includes(path)))
+        expect(answer.status, answer.text).toBe(404);
       else expect(answer.status).toBeLessThan(500);
     }
     if (sample.signsOut) others = await createWorld(server);
@@ -142,6 +141,6 @@ test('a recruiter reads what their applicant shared and no more, until the accou
   expect(seen).not.toContain(world.marks.private);
   expect(seen).not.toContain(world.phone);
 
-  await deleteAccount(world.candidate);
+  await world.candidate.delete('/me').expect(204);
   expect(await everythingSeenBy(world, 'recruiter')).not.toContain(world.marks.shared);
 });

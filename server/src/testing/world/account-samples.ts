@@ -23,6 +23,9 @@ export const accountSamples = [
     await server.anonymous.post('/auth/code', { email }).expect(200);
     return { body: { email, code: server.codeFor(email) } };
   }),
+  sample(authApi.platform, async ({ server }) => ({
+    body: await server.issuer.proof({ email: uniqueEmail() }, server.clock.now()),
+  })),
   sample(authApi.signOut, async (w) => ({ as: await w.server.sessionFor(w.candidate.email) }), {
     signsOut: true,
   }),
@@ -32,6 +35,7 @@ export const accountSamples = [
     as: w.candidate,
     body: { timeZone: 'America/Los_Angeles', phone: w.phone },
   })),
+  sample(accountApi.delete, async (w) => ({ as: await w.server.candidate() }), { signsOut: true }),
   ...[profileApi.save, profileApi.update].map((endpoint) =>
     sample(endpoint, (w) => ({
       as: w.candidate,

@@ -24,7 +24,7 @@ export const NEVER_IN_A_BODY = {
   'a lone surrogate': 'a\ud83db',
   'a huge number': 1e300,
   'a number beyond all': new Raw('-1e999'),
-  'a long text': 'x'.repeat(30_000),
+  'a long text': 'x'.repeat(100_000),
   'a long list': Array<number>(20_000).fill(0),
   'deep nesting': new Raw('['.repeat(DEPTH) + ']'.repeat(DEPTH)),
 };

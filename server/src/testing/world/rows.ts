@@ -28,7 +28,7 @@ export async function rowsOf(db: Db, userIds: string[]) {
   const rows = (await allRows(db)).map((row) => ({ ...row, named: idsIn(row.text) }));
   const ids = new Set(userIds);
   const theirs = () => rows.filter(({ named }) => named.some((id) => ids.has(id)));
-  for (let known = 0; known < ids.size; ) {
+  for (let known = 0; known < ids.size;) {
     known = ids.size;
     for (const { source, id } of theirs()) if (id !== null && source !== 'jobs') ids.add(id);
   }

@@ -1,14 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, localDate } from '@hjs/domain/rules/calendar';
 import type { ShareLink } from '@hjs/domain/schemas/share-link';
+import { found } from '../../http/api-error';
 import { applyTo, giveCredential, giveResume, ICU_POSITION, uploadNamed } from '../applying';
 import { connectChat, introduce } from '../chat-socket';
 import type { Client } from '../client';
+import { startIssuer } from '../issuer';
 import { ICU_NURSE } from '../samples';
 import { ICU_SEARCH } from '../saved-searches';
-import { uniqueEmail, type TestServer } from '../test-server';
+import { startTestServer, uniqueEmail, type TestServerOptions } from '../test-server';
 
 const TIME_ZONE = 'America/Los_Angeles';
+
+/** A test server with an issuer for platform sign-in. It can hold any number of worlds. */
+export async function startWorldServer(options: TestServerOptions = {}) {
+  const issuer = await startIssuer();
+  const env = { OIDC_ISSUERS: JSON.stringify([issuer.setting]), ...options.env };
+  const server = await startTestServer({ ...options, env });
+  const stopServer = server.stop.bind(server);
+  return Object.assign(server, { issuer, stop: () => stopServer().then(() => issuer.stop()) });
+}
+
+export type WorldServer = Awaited<ReturnType<typeof startWorldServer>>;
 
 export const createdId = async (user: Client, path: string, body: object) =>
   ((await user.post(path, body).expect(201)).body as { id: string }).id;
@@ -17,7 +30,7 @@ export const createdId = async (user: Client, path: string, body: object) =>
  * A candidate and a recruiter who between them hold a record of every kind. Each text holds one of
  * three marks, by who may read it, so that a leak shows in any answer.
  */
-export async function createWorld(server: TestServer) {
+export async function createWorld(server: WorldServer) {
   const tag = randomUUID().slice(0, 8);
   const marks = {
     /** The candidate alone. */
@@ -93,19 +106,19 @@ export async function createWorld(server: TestServer) {
 
   const conversationId = await introduce(recruiter, candidate, jobId);
   const chat = await connectChat(server.url, recruiter);
-  const message = await chat.say(conversationId, marks.shared);
+  await chat.say(conversationId, marks.shared);
   chat.socket.close();
   await chat.closed;
   const notification = await server.ctx
     .db('notifications')
-    .where({ userId: candidate.id, key: `message:${message.id}` })
+    .where({ userId: candidate.id, kind: 'message' })
     .first('id');
 
   return {
     ...{ server, marks, today, candidate, recruiter, bystander, phone, deviceToken, shareLink },
     ...{ jobId, hiddenJobId, resumeFileId, fileId, experienceId, credentialId, applicationId },
     ...{ externalId, interviewId, savedSearchId, conversationId },
-    notificationId: notification?.id ?? '',
+    notificationId: found(notification, 'notification').id,
     /** What its records were made from. */
     inputs: { profile, position, interview, external, search },
   };
