@@ -14,9 +14,6 @@ export const closeSomeJobs = (db: Db, recruiterId: string) =>
     .whereIn('id', batchOf(db, recruiterId).where({ status: 'open' }).select('id'))
     .update({ status: 'closed' });
 
-export const jobsWithApplicants = (db: Db) =>
-  db('jobs').whereExists(db('applications').whereRaw('job_id = jobs.id'));
-
 /** Hands the jobs to an owner who is nobody. A description often says whom to call, so it goes. */
 async function anonymize({ clock }: Context, trx: Db, ids: string[]) {
   const [id, now] = [randomUUID(), clock.now()];
@@ -35,7 +32,10 @@ const disposeOfBatch = (ctx: Context, recruiterId: string) =>
   ctx.db.transaction(async (trx) => {
     const ids = await batchOf(trx, recruiterId).forUpdate().skipLocked().pluck('id');
     if (ids.length === 0) return 0;
-    const kept = await jobsWithApplicants(trx).whereIn('id', ids).pluck('id');
+    const kept = await trx('jobs')
+      .whereIn('id', ids)
+      .whereExists(trx('applications').whereRaw('job_id = jobs.id'))
+      .pluck('id');
     if (kept.length > 0) await anonymize(ctx, trx, kept);
     await trx('jobs').whereIn('id', ids).where({ recruiterId }).delete();
     await trx('jobRemovals')

@@ -6,7 +6,6 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { hashToken } from '../auth/tokens';
 import { inviteMail, LANDING_PATH } from '../invites/wording';
-import { jobsWithApplicants } from './leftover-jobs';
 import { conversationsOf } from './mentions';
 
 const BLANK_MAIL = { to: '', subject: '', text: '' };
@@ -18,13 +17,11 @@ const LINKED_ID = /(?<=\/)[0-9a-f]{8}-[0-9a-f-]{27}/g;
 const hasField = (line: string, name: string, value: string) =>
   line.includes(`"${name}":${JSON.stringify(value)}`);
 
-/** A line is about a user when it holds their id, or links to a screen about a record of theirs. */
+/** A line is about a user when it holds their id, or links to their conversation or application. */
 async function aboutTest(db: Db, userId: string) {
   const records = new Set([
     ...(await conversationsOf(db, userId).pluck('id')),
     ...(await db('applications').where({ userId }).pluck('id')),
-    ...(await db('savedSearches').where({ userId }).pluck('id')),
-    ...(await jobsWithApplicants(db).where({ recruiterId: userId }).pluck('id')),
   ]);
   return (line: string) =>
     line.includes(userId) || (line.match(LINKED_ID) ?? []).some((id) => records.has(id));

@@ -8,7 +8,7 @@ import type { UserNotice } from '../notifications/notify';
 export const newApplicantNotice = (applicationId: string, job: JobRow): UserNotice => ({
   userId: job.recruiterId,
   kind: 'application',
-  key: `application:${applicationId}`,
+  key: `application:${job.recruiterId}:${applicationId}`,
   title: 'New applicant',
   body: `Someone applied to ${job.title}.`,
   url: `/recruiter/jobs/${job.id}/applicants`,

@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import { pushWorkers, workerFor } from './push';
 import { MUTED_BY_DEFAULT } from './settings';
 
+/** The purge finds a notice by its `key`, which holds the id of whoever it is about, or its `url`. */
 export interface UserNotice extends PushPayload {
   userId: string;
   reminderIds?: string[];

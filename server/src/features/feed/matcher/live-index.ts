@@ -11,6 +11,8 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 // Transactions below the horizon have all ended, so only those from it on can still show changes.
 const HORIZON = 'select pg_snapshot_xmin(pg_current_snapshot()) as horizon';
 
+const REMOVALS = 'select coalesce(max(count), 0) as removals from job_removals';
+
 const CHANGED_JOBS = `
   select changed_in, id, status, profession, license_state_required, specialty, shift, job_type,
     lat, lng, round(date_part('epoch', posted_at) * 1000) as posted_ms
@@ -38,11 +40,16 @@ function followJobs({ db, database }: Context) {
   const limit = database.embedded ? ROWS_PER_QUERY.embedded : ROWS_PER_QUERY.server;
   let index = new JobIndex();
   let horizon: string | null = null;
+  let knownRemovals = 0;
   let running: Promise<unknown> = Promise.resolve();
   let next: Promise<JobIndex> | undefined;
 
   async function update() {
     next = undefined;
+    // A deleted job has no row to follow. That is rare, so the index is simply loaded again.
+    const [{ removals }] = (await db.raw<{ rows: [{ removals: number }] }>(REMOVALS)).rows;
+    if (removals !== knownRemovals) horizon = null;
+    knownRemovals = removals;
     // A first load that failed has skipped closed jobs, so it starts over.
     if (horizon === null) index = new JobIndex();
     horizon = await catchUp(db, index, horizon, limit);
