@@ -1,6 +1,8 @@
 import { authApi } from '@hjs/domain/api/auth';
+import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { useMutation } from '@tanstack/react-query';
 
+import { proveIdentity } from '@/device/identity';
 import { forgetPath } from '@/navigation/open-path';
 import { currentSession, endSession, startSession } from '@/store/session';
 
@@ -14,6 +16,14 @@ export const useVerifyCode = () =>
   useMutation({
     mutationFn: async (body: { email: string; code: string }) =>
       startSession(await call(authApi.verify, { body })),
+  });
+
+export const usePlatformSignIn = () =>
+  useMutation({
+    mutationFn: async (issuer: Issuer) => {
+      const body = await proveIdentity(issuer);
+      if (body) await startSession(await call(authApi.platform, { body }));
+    },
   });
 
 /** Signs out on this phone at once, also offline, and tells the server as soon as it can be reached. */

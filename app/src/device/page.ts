@@ -1,10 +1,14 @@
+import { SIGN_IN_RETURN_PATH } from '@hjs/domain/links';
 import * as Linking from 'expo-linking';
 
 /** Calls `listener` with the link that launched the app, and with each later one. */
 export function watchLinks(listener: (url: string) => void): () => void {
-  const launchedBy = Linking.getLinkingURL();
-  if (launchedBy) listener(launchedBy);
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  const follow = (url: string | null) => {
+    // Android also announces the return from platform sign-in, which would replace a waiting invite.
+    if (url && !url.includes(SIGN_IN_RETURN_PATH)) listener(url);
+  };
+  follow(Linking.getLinkingURL());
+  const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
   return () => subscription.remove();
 }
 

@@ -37,8 +37,12 @@ jest.mock('expo-localization', () => {
 
 jest.mock('expo-linking', () => {
   const { phone } = require('./phone');
+  const linking = jest.requireActual('expo-linking');
   return {
-    ...jest.requireActual('expo-linking'),
+    ...linking,
+    addEventListener: jest.fn(linking.addEventListener),
+    // The real one reads the scheme from the built app's manifest.
+    createURL: (path) => `healthcarejobs://${path}`,
     getLinkingURL: () => phone.launchUrl,
   };
 });
@@ -47,10 +51,18 @@ jest.mock('expo-notifications', () => require('./fake-notifications').fakeExpoNo
 jest.mock('expo-background-task', () => require('./fake-notifications').fakeBackgroundTasks);
 jest.mock('expo-task-manager', () => require('./fake-notifications').fakeBackgroundTasks);
 
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
-}));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => crypto.randomUUID(),
+    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
+  };
+});
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 // On Android the real one looks for its native side as it loads.
 jest.mock('@react-native-community/datetimepicker', () => ({

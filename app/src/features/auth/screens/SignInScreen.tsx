@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
+import { PlatformButtons } from '../components/PlatformButtons';
 import { Welcome } from '../components/Welcome';
 
 export function SignInScreen({ expired }: { expired: boolean }) {
@@ -17,6 +18,7 @@ export function SignInScreen({ expired }: { expired: boolean }) {
         <>
           {expired && <Banner message="Your session has ended. Sign in again to continue." />}
           <EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
+          <PlatformButtons />
         </>
       )}
     </Screen>
