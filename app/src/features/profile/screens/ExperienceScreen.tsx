@@ -80,7 +80,7 @@ function ExperienceForm({ old }: { old?: Experience }) {
         control={control}
         name="startDate"
         label="Start date"
-        hint="Recruiters see the month and year."
+        hint="Shown as month and year, so any day will do."
       />
       <FormDateField
         control={control}
