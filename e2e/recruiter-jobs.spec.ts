@@ -96,8 +96,11 @@ test('a job leads to its applicants and to an invite', async ({ page, server, op
 test('a copy shows at once, whatever was searched for', async ({ page, server, openAs }) => {
   const recruiter = await server.recruiter();
   const job = await server.postJob(recruiter, { unit: '4 West' });
+  const other = await server.postJob(recruiter, { title: 'Float RN', city: 'Fresno' });
   await openAs(page, recruiter);
+  await expect(card(page, other.title)).toBeVisible();
   await page.getByRole('searchbox').fill('berkeley');
+  await expect(card(page, other.title)).toBeHidden();
   await card(page, job.title).click();
   await button(page, /^Duplicate/).click();
   await chooseCity(page, 'Reno', 'Reno, NV');
@@ -106,6 +109,7 @@ test('a copy shows at once, whatever was searched for', async ({ page, server, o
   await expect(shown(page, 'Harbor General · Reno, NV')).toBeVisible();
   expect(await jobsOf(recruiter)).toMatchObject([
     { title: job.title, unit: '4 West', payMax: 96, licenseStateRequired: 'NV' },
+    other,
     job,
   ]);
 });

@@ -10,7 +10,12 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { JobActionsSheet } from './JobActionsSheet';
 import { RecruiterJobCard } from './RecruiterJobCard';
 
-export function RecruiterJobList({ filter, empty }: { filter: JobFilter; empty: ReactNode }) {
+interface ListProps {
+  filter: JobFilter;
+  empty: ReactNode;
+}
+
+export function RecruiterJobList({ filter, empty }: ListProps) {
   const query = useRecruiterJobs(filter);
   useRefetchOnFocus(query.refetch);
   useNotificationArrival('application', () => void query.refetch());
@@ -19,6 +24,8 @@ export function RecruiterJobList({ filter, empty }: { filter: JobFilter; empty: 
   return (
     <>
       <QueryList
+        // Another search starts at the top of a list of its own.
+        key={`${filter.status} ${filter.keyword}`}
         query={query}
         items={pagedItems(query.data)}
         keyOf={({ id }) => id}

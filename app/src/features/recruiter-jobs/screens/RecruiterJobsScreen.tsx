@@ -78,9 +78,7 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
           />
         </View>
       </View>
-      {/* Another search starts at the top of a list of its own. */}
       <RecruiterJobList
-        key={`${status} ${keyword}`}
         filter={{ status, keyword }}
         empty={keyword === '' ? <NoJobs status={status} onPost={onPost} /> : nothingFound}
       />
