@@ -39,7 +39,11 @@ test('a recruiter lists their own jobs, newest first, open apart from closed', a
 
 const searcher = await server.recruiter();
 await server.postJob(searcher, { title: 'MICU RN', facility: "St. Mary's", city: 'Oakland' });
-await server.postJob(searcher, { title: 'Circulator', specialty: 'operating_room', description: 'x' });
+await server.postJob(searcher, {
+  title: 'Circulator',
+  specialty: 'operating_room',
+  description: 'x',
+});
 await server.postJob(searcher, { title: 'Orthopedic RN', specialty: 'med_surg', description: 'x' });
 
 test.each([
@@ -61,7 +65,7 @@ test('300 jobs posted at one moment come once each, 20 to a page', async () => {
   await load(csvText(rows));
 
   const titles = [];
-  for (let page = 1; page !== undefined; ) {
+  for (let page = 1; page !== undefined;) {
     const { items, nextPage } = await listOf(recruiter, { page });
     expect(items).toHaveLength(20);
     titles.push(...items.map(({ title }) => title));

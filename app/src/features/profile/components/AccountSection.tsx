@@ -1,6 +1,7 @@
 import type { Role, User } from '@hjs/domain/schemas/user';
 import { useNavigation } from '@react-navigation/native';
 
+import { useDeleteAccount } from '@/api/account-deletion';
 import { signOut } from '@/api/auth';
 import { confirm } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
@@ -15,12 +16,31 @@ const SIGNING_OUT: Record<Role, string> = {
   recruiter: 'This device stops notifying you, and drops any messages not yet sent.',
 };
 
+const DELETING: Record<Role, string> = {
+  candidate:
+    'Your share links and reminders stop at once. Your profile, credentials, files, applications and messages are erased within 30 days.',
+  recruiter:
+    'Your jobs close at once, and you lose their applicants. Your account and messages are erased within 30 days.',
+};
+
 export function AccountSection({ user: { role, email, phone } }: { user: User }) {
   const navigation = useNavigation();
+  const deletion = useDeleteAccount();
 
   const askToSignOut = async () => {
     const message = SIGNING_OUT[role];
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await signOut();
+  };
+  const askToDelete = async () => {
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: `${DELETING[role]} This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await deletion.mutateAsync();
+    toast.success('Your account is deleted');
   };
 
   return (
@@ -46,6 +66,12 @@ export function AccountSection({ user: { role, email, phone } }: { user: User })
         label="Sign out"
         variant="secondary"
         onPress={() => void askToSignOut().catch(toast.error)}
+      />
+      <Button
+        label="Delete account"
+        variant="destructiveSoft"
+        loading={deletion.isPending}
+        onPress={() => void askToDelete().catch(toast.error)}
       />
     </>
   );

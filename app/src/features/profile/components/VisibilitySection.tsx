@@ -15,8 +15,8 @@ export function VisibilitySection() {
       <SectionLabel>What recruiters see</SectionLabel>
       <Card>
         <Text variant="detail" color={colors.caption}>
-          A recruiter sees these only when you include them in an application. Turning one off also
-          hides it in the applications that you have sent.
+          Turning one off hides it in all your applications, sent ones too. Share links keep working
+          until you revoke them.
         </Text>
         <VisibilityRow part="experience" icon="briefcase" title="Experience" />
         <VisibilityRow part="credentials" icon="ribbon" title="Credentials" />

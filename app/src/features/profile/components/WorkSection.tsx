@@ -16,7 +16,9 @@ function summarize(profile: Profile) {
   return [
     `${states} · ${specialties.map(specialtyLabel).join(', ')}`,
     `${shifts.map(shiftLabel).join(', ')} · ${travelPrefLabel(profile.travelPref)}`,
-    `Within ${profile.maxCommuteMiles} mi of ${homeCity ?? 'home'}`,
+    profile.homeLat === null
+      ? 'No home city yet'
+      : `Within ${profile.maxCommuteMiles} mi of ${homeCity ?? 'home'}`,
   ].join('\n');
 }
 

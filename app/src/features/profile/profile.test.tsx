@@ -1,0 +1,32 @@
+import { accountApi } from '@hjs/domain/api/account';
+import { authApi } from '@hjs/domain/api/auth';
+import { credentialsApi } from '@hjs/domain/api/credentials';
+import { experiencesApi } from '@hjs/domain/api/experiences';
+import { screen } from '@testing-library/react-native';
+
+import { currentSession } from '@/store/session';
+import { fakeApi, refuse } from '@/testing/fake-api';
+import { renderApp, tap } from '@/testing/render';
+
+import { profile } from './feature';
+
+test('the phone forgets the account only once the server has deleted it', async () => {
+  const clearLocalData = jest.fn();
+  fakeApi.on(credentialsApi.list, { items: [] });
+  fakeApi.on(experiencesApi.list, { items: [] });
+  fakeApi.on(authApi.signOut, refuse(401, 'unauthorized', 'Sign in again.'));
+  await renderApp({ features: [profile, { clearLocalData }], path: '/profile' });
+  clearLocalData.mockClear();
+
+  fakeApi.on(accountApi.delete, refuse(503, 'unavailable', 'Try again later.'));
+  await tap('button', 'Delete account');
+  await tap('button', 'Delete');
+  expect(currentSession()).not.toBeNull();
+  expect(clearLocalData).not.toHaveBeenCalled();
+
+  fakeApi.on(accountApi.delete, () => undefined);
+  await tap('button', 'Delete account');
+  await tap('button', 'Delete');
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  expect(clearLocalData).toHaveBeenCalled();
+});
