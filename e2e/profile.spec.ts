@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
 import { giveCredential, giveResume, ICU_POSITION } from '../server/src/testing/applying';
 import { pdfOf } from '../server/src/testing/files';
+import { choosePdf } from './support/applying';
 import { expect, test } from './support/fixtures';
 import { button, review, shown, textbox } from './support/screens';
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 const accountOf = async (user) => (await user.get('/me').expect(200)).body;
 
-async function chooseResume(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  await (await chooser).setFiles({ name: 'resume.pdf', mimeType: 'application/pdf', buffer });
-}
+const chooseResume = (page: Page, buffer: Buffer) =>
+  choosePdf(page, 'Choose file', 'resume.pdf', buffer);
 
 test('a position is added, edited and deleted', async ({ page, server, openAs }) => {
   const nurse = await server.candidate();
