@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { applicantsOf, applicationsOf } from '../../testing/applying';
+import { applicantsOf, applicationsOf, applyTo } from '../../testing/applying';
 import { createFullAccounts } from '../../testing/full-accounts';
 import { ICU_JOB } from '../../testing/samples';
 import { startTestServer } from '../../testing/test-server';
@@ -176,6 +176,23 @@ test('purged jobs take no place in a brief, though the match index never saw the
   await accountPurge.run(server.ctx);
   const { body } = await nurse.post('/feed/refresh').expect(200);
   expect(body.items.map((item) => item.job.id)).toEqual([job.id]);
+});
+
+test('a recruiter with more jobs than one batch leaves only the one applied to', async () => {
+  const { db } = server.ctx;
+  const recruiter = await server.recruiter();
+  const job = await server.postJob(recruiter, { city: 'Reno', state: 'NV' });
+  await applyTo(await server.candidate(), job.id);
+  await db.raw(
+    `insert into jobs select copy.* from jobs, generate_series(1, 4500) as n,
+       jsonb_populate_record(jobs, jsonb_build_object('id', md5(n::text))) as copy
+     where jobs.id = ?`,
+    [job.id],
+  );
+  await recruiter.delete('/me').expect(204);
+  await Promise.all([accountPurge.run(server.ctx), accountPurge.run(server.ctx)]);
+  expect(await db('jobs').where({ state: 'NV' }).pluck('id')).toEqual([job.id]);
+  expect(await db('users').where({ id: recruiter.id })).toEqual([]);
 });
 
 test("a namesake's invites stay in the mail log", async () => {
