@@ -2,6 +2,7 @@ import knex, { type Knex } from 'knex';
 import pg from 'pg';
 import type { Logger } from 'winston';
 import { toCamelCase, toSnakeCase } from './column-names';
+import { discardOldPlans } from './prepared';
 import { scrubQueryError } from './query-errors';
 
 const ARRAY_OF = { text: 1009, int8: 1016, date: 1182 };
@@ -23,23 +24,45 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
+const fieldNames = new Map<string, string>();
+
+function fieldNameOf(column: string) {
+  let name = fieldNames.get(column);
+  if (name === undefined) fieldNames.set(column, (name = toCamelCase(column)));
+  return name;
+}
+
 function prepareConnection(client: pg.Client, done: (error?: Error) => void): void {
   // Columns are renamed once per result, before the driver builds its rows. That costs nothing per
   // row, covers `raw` and `pluck`, and cannot reach into JSON values.
   client.connection.prependListener('rowDescription', ({ fields }: { fields: pg.FieldDef[] }) => {
-    for (const field of fields) field.name = toCamelCase(field.name);
+    for (const field of fields) field.name = fieldNameOf(field.name);
   });
   client.query(`SET TIME ZONE 'UTC'; SET DateStyle = 'ISO, MDY'`, done);
 }
 
+interface PoolSettings extends Knex.PoolConfig {
+  /** Runs each time that the pool lends a connection. */
+  beforeLending?: () => Promise<void>;
+}
+
 /** The one Knex set-up, so that names, types and errors are the same on both engines. */
-export function createKnex(connection: object, pool: Knex.PoolConfig, log: Logger): Knex {
+export function createKnex(
+  connection: object,
+  { beforeLending, ...pool }: PoolSettings,
+  log: Logger,
+): Knex {
   const settings: object = { ...connection, types: createTypeParsers() };
   const warn = (message: unknown) => void log.warn(String(message));
+  const validate = async (client: pg.Client) => {
+    await beforeLending?.();
+    await discardOldPlans(client);
+    return true;
+  };
   return knex({
     client: 'pg',
     connection: settings,
-    pool: { ...pool, afterCreate: prepareConnection },
+    pool: { ...pool, validate, afterCreate: prepareConnection },
     wrapIdentifier: (name, quote) => quote(toSnakeCase(name)),
     compileSqlOnError: false,
     log: { warn, error: warn, deprecate: warn, enableColors: false },

@@ -1,9 +1,10 @@
 import type { Knex } from 'knex';
 import type { QueryResult } from 'pg';
+import { prepared, statementName } from './prepared';
 
 /**
  * Hands SQL to the driver as written: `$1` binds a value and `?` is only a question mark.
- * Without values it may hold several statements. Errors name it by `label`.
+ * With values it is kept prepared; without, it may hold several statements. Errors name it by `label`.
  */
 export async function runVerbatim(
   db: Knex,
@@ -11,10 +12,16 @@ export async function runVerbatim(
   text: string,
   values: unknown[] = [],
 ): Promise<QueryResult> {
-  return db.raw<QueryResult>(label).options({ text, values });
+  const name = values.length > 0 ? statementName(text) : undefined;
+  return db.raw<QueryResult>(label).options({ name, text, values });
 }
+
+const sendNotification = prepared<{ channel: string; payload: string }>(
+  'notify',
+  'select pg_notify(:channel, :payload)',
+);
 
 /** Reaches the channel's listeners in every process when `db` commits, and never if it rolls back. */
 export async function notify(db: Knex, channel: string, payload: string): Promise<void> {
-  await db.raw('SELECT pg_notify(?, ?)', [channel, payload]);
+  await sendNotification(db, { channel, payload });
 }

@@ -15,8 +15,7 @@ const SINGLE_CONNECTION = {
   min: 1,
   max: 1,
   // The engine answers without any I/O, so a run of queries would starve sockets and timers.
-  // The pool calls this each time that it lends the connection.
-  validate: () => nextTurn(true),
+  beforeLending: () => nextTurn(),
 };
 
 export async function openEmbedded(dataDir: string, log: Logger): Promise<Database> {

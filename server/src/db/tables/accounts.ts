@@ -12,6 +12,9 @@ export interface UserRow {
   deletedAt: Date | null;
 }
 
+export const USER_COLUMNS = `
+  users.id, role, users.email, phone, name, organization, time_zone, users.created_at, deleted_at`;
+
 export interface SignInCodeRow {
   id: string;
   emailHash: string;

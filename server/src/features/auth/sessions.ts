@@ -4,7 +4,8 @@ import type { SignedIn } from '@hjs/domain/schemas/sign-in';
 import { defineTopic } from '../../adapters/events';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { UserRow } from '../../db/tables/accounts';
+import { prepared } from '../../db/prepared';
+import { USER_COLUMNS, type UserRow } from '../../db/tables/accounts';
 import { presentUser } from '../account/presenter';
 import { removeDevices } from '../notifications/devices';
 import { hashToken, randomToken } from './tokens';
@@ -35,18 +36,22 @@ export async function startSession(ctx: Context, db: Db, user: UserRow): Promise
   return { token, user: presentUser(user) };
 }
 
+const findSession = prepared<
+  { tokenHash: string; idleCutOff: Date },
+  UserRow & { sessionId: string; lastUsedAt: Date }
+>(
+  'session',
+  `select ${USER_COLUMNS}, sessions.id as session_id, last_used_at
+   from sessions join users on users.id = user_id
+   where token_hash = :tokenHash and last_used_at > :idleCutOff and deleted_at is null`,
+);
+
 export async function resumeSession(ctx: Context, token: string): Promise<Session | null> {
   const now = ctx.clock.now();
-  const row = await ctx
-    .db('sessions')
-    .join('users', 'users.id', 'sessions.userId')
-    .where({ tokenHash: hashToken(token), deletedAt: null })
-    .where('lastUsedAt', '>', idleCutOff(now))
-    .first<(UserRow & { sessionId: string; lastUsedAt: Date }) | undefined>(
-      'users.*',
-      'sessions.id as sessionId',
-      'lastUsedAt',
-    );
+  const [row] = await findSession(ctx.db, {
+    tokenHash: hashToken(token),
+    idleCutOff: idleCutOff(now),
+  });
   if (!row) return null;
   const { sessionId, lastUsedAt, ...user } = row;
   if (now.getTime() - lastUsedAt.getTime() > USE_PRECISION_MS && !ctx.disk.isLow()) {

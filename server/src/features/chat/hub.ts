@@ -5,6 +5,7 @@ import { found } from '../../http/api-error';
 import { describeError } from '../../log';
 import { sessionsEnded } from '../auth/sessions';
 import { conversationActivity, type Activity } from '../conversations/activity';
+import { findMessage } from '../conversations/messages';
 import { presentMessage } from '../conversations/presenter';
 import { inboxChanged } from '../notifications/notify';
 import { createLanes } from './lanes';
@@ -16,7 +17,7 @@ async function frameFor({ db }: Context, activity: Activity): Promise<ServerFram
   if (activity.kind === 'read') {
     return { type: 'message.read', conversationId, seq, userId: activity.readerId };
   }
-  const row = await db('messages').where({ conversationId, seq }).first();
+  const [row] = await findMessage(db, { conversationId, seq });
   return { type: 'message.new', ...presentMessage(found(row, 'message')) };
 }
 

@@ -1,18 +1,19 @@
 import { conversationPath } from '@hjs/domain/links';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { MessageRow } from '../../db/tables/chat';
 import type { UserNotice } from '../notifications/notify';
 import { previewOf, shownName } from './presenter';
 
+const findNames = prepared<{ userIds: string[] }, { id: string; name: string | null }>(
+  'names',
+  `select id, coalesce((select display_name from profiles where user_id = users.id), name) as name
+   from users where id = any(:userIds) and deleted_at is null`,
+);
+
 /** The names of those of these users whose accounts still exist. */
 export async function namesOf(db: Db, userIds: string[]) {
-  const users = await db('users')
-    .leftJoin('profiles', 'userId', 'id')
-    .whereIn('id', userIds)
-    .whereNull('deletedAt')
-    .select<{ id: string; name: string | null }[]>(
-      db.raw('id, coalesce(display_name, name) as name'),
-    );
+  const users = await findNames(db, { userIds });
   return new Map(users.map(({ id, name }) => [id, shownName(name)]));
 }
 

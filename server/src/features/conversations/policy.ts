@@ -1,8 +1,9 @@
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { MemberRow } from '../../db/tables/chat';
 import { found } from '../../http/api-error';
 
-export interface Membership extends MemberRow {
+export interface Membership extends Pick<MemberRow, 'partnerId'> {
   lastSeq: number;
   partnerDeletedAt: Date | null;
 }
@@ -14,22 +15,26 @@ export const membershipsOf = (db: Db, userId: string) =>
     .join('users as partner', 'partner.id', 'member.partnerId')
     .where('member.userId', userId);
 
-export async function requireMembership(db: Db, userId: string, conversationId: string) {
-  const row = await membershipsOf(db, userId)
-    .where('member.conversationId', conversationId)
-    .first<Membership | undefined>('member.*', 'lastSeq', 'partner.deletedAt as partnerDeletedAt');
-  return found(row, 'conversation');
+const MEMBERSHIP = `
+  select partner_id, last_seq, partner.deleted_at as partner_deleted_at
+  from conversation_members
+  join conversations on conversations.id = conversation_id
+  join users as partner on partner.id = partner_id
+  where user_id = :userId and conversation_id = :conversationId`;
+
+function membershipBy(sql: string) {
+  const find = prepared<Pick<MemberRow, 'userId' | 'conversationId'>, Membership>(
+    'membership',
+    sql,
+  );
+  return async (db: Db, userId: string, conversationId: string) =>
+    found((await find(db, { userId, conversationId }))[0], 'conversation');
 }
+
+export const requireMembership = membershipBy(MEMBERSHIP);
 
 /**
  * Changes to a conversation take turns, so its messages commit in the order of their numbers and
  * a reader's cursor can skip none.
  */
-export async function lockMembership(trx: Db, userId: string, conversationId: string) {
-  await trx('conversations')
-    .where({ id: conversationId })
-    .whereRaw('? in (candidate_id, recruiter_id)', [userId])
-    .forNoKeyUpdate()
-    .select('id');
-  return requireMembership(trx, userId, conversationId);
-}
+export const lockMembership = membershipBy(`${MEMBERSHIP} for no key update of conversations`);

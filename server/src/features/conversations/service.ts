@@ -8,9 +8,9 @@ import type { ConversationRow, MessageRow } from '../../db/tables/chat';
 import { ApiError, found } from '../../http/api-error';
 import { notify, withdrawNotices } from '../notifications/notify';
 import { conversationActivity } from './activity';
+import { addMessage, moveReadMark } from './messages';
 import { messageNotices } from './notices';
 import { lockMembership } from './policy';
-import { openUntil } from './presence';
 
 type Pair = Pick<ConversationRow, 'candidateId' | 'recruiterId'>;
 
@@ -39,47 +39,34 @@ export async function startConversation(ctx: Context, trx: Db, pair: Pair, jobId
   return conversationId;
 }
 
-async function announce(ctx: Context, trx: Db, message: MessageRow, recipientId: string) {
-  const { conversationId, seq, senderId, createdAt } = message;
-  // The push waits rather than goes away, since a phone that lost its signal still looks open.
-  const pushDueAt = (await openUntil(trx, recipientId, conversationId, createdAt)) ?? null;
+export type Draft = Pick<Message, 'conversationId' | 'clientId' | 'text'>;
+
+type Addressed = Draft & { seq: number; senderId: string; recipientId: string };
+
+async function deliver(ctx: Context, trx: Db, draft: Addressed) {
+  const { conversationId, seq, senderId, recipientId } = draft;
+  const createdAt = ctx.clock.now();
   const mailDueAt = new Date(createdAt.getTime() + LIMITS.unreadMailMinutes * MINUTE_MS);
-  await trx.raw(
-    `with conversation as (
-       update conversations set last_seq = :seq, last_message_at = :createdAt
-       where id = :conversationId)
-     update conversation_members
-     set unread_count = unread_count + 1, push_due_at = :pushDueAt,
-       mail_due_at = case when unread_count = 0 then :mailDueAt else mail_due_at end
-     where conversation_id = :conversationId and user_id = :recipientId`,
-    { conversationId, recipientId, seq, createdAt, pushDueAt, mailDueAt },
-  );
+  const [added] = await addMessage(trx, { ...draft, createdAt, mailDueAt });
+  if (!added) return undefined;
+  const { pushDueAt, ...message } = added;
   if (!pushDueAt) await notify(ctx, trx, await messageNotices(trx, [{ ...message, recipientId }]));
-  const userIds = [senderId, recipientId];
   await ctx.events.publish(trx, conversationActivity, {
     kind: 'message',
-    ...{ conversationId, seq, userIds },
+    ...{ conversationId, seq, userIds: [senderId, recipientId] },
   });
+  return message;
 }
-
-export type Draft = Pick<Message, 'conversationId' | 'clientId' | 'text'>;
 
 /** Stores a message once: a repeat of its `clientId` gives the one stored before. */
 export const sendMessage = (ctx: Context, senderId: string, draft: Draft) =>
   ctx.db.transaction(async (trx): Promise<MessageRow> => {
-    const { conversationId, clientId, text } = draft;
+    const { conversationId, clientId } = draft;
     const member = await lockMembership(trx, senderId, conversationId);
     if (!member.partnerDeletedAt) {
-      const seq = member.lastSeq + 1;
-      const [added] = await trx('messages')
-        .insert({ conversationId, seq, senderId, clientId, text, createdAt: ctx.clock.now() })
-        .onConflict(['senderId', 'clientId'])
-        .ignore()
-        .returning('*');
-      if (added) {
-        await announce(ctx, trx, added, member.partnerId);
-        return added;
-      }
+      const place = { seq: member.lastSeq + 1, senderId, recipientId: member.partnerId };
+      const added = await deliver(ctx, trx, { ...draft, ...place });
+      if (added) return added;
     }
     const earlier = await trx('messages').where({ senderId, clientId }).first();
     if (!earlier) throw new ApiError(410, 'account_deleted', 'This account has been deleted.');
@@ -89,15 +76,13 @@ export const sendMessage = (ctx: Context, senderId: string, draft: Draft) =>
 /** Moves the user's read mark forward, to `upTo` or to the end. */
 export const markRead = (ctx: Context, userId: string, conversationId: string, upTo = Infinity) =>
   ctx.db.transaction(async (trx) => {
-    const { lastSeq, readSeq, partnerId } = await lockMembership(trx, userId, conversationId);
+    const { lastSeq, partnerId } = await lockMembership(trx, userId, conversationId);
     const seq = Math.min(upTo, lastSeq);
-    if (seq <= readSeq) return;
     const unreadCount = seq === lastSeq ? 0 : await countFrom(trx, partnerId, conversationId, seq);
-    const settled = unreadCount === 0 && { pushDueAt: null, mailDueAt: null };
-    await trx('conversationMembers')
-      .where({ conversationId, userId })
-      .update({ readSeq: seq, unreadCount, ...settled });
-    if (settled) await withdrawNotices(trx, { userId, url: conversationPath(conversationId) });
+    const [moved] = await moveReadMark(trx, { conversationId, userId, seq, unreadCount });
+    if (!moved) return;
+    if (unreadCount === 0)
+      await withdrawNotices(trx, { userId, url: conversationPath(conversationId) });
     await ctx.events.publish(trx, conversationActivity, {
       kind: 'read',
       ...{ conversationId, seq, readerId: userId, userIds: [userId, partnerId] },

@@ -1,45 +1,40 @@
 import { briefOf } from '@hjs/domain/rules/brief';
 import type { Feed } from '@hjs/domain/schemas/feed';
-import { job } from '@hjs/domain/schemas/job';
-import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { BriefRow } from '../../db/tables/briefs';
-import type { JobRow } from '../../db/tables/jobs';
+import { JOB_COLUMNS, type ShownJobRow } from '../../db/tables/jobs';
 import { presentJob } from '../jobs/presenter';
 import { EXCLUDED_JOBS, PREFERENCE_COLUMNS, preferencesOf, type PreferenceRow } from './candidates';
-
-const JOB_FIELDS = Object.keys(job.shape)
-  .map((field) => `${toSnakeCase(field)} as "${field}"`)
-  .join();
 
 const LATEST_BRIEF = `
   select brief.date, built_at, is_daily, ${PREFERENCE_COLUMNS},
     brief.match_version = profiles.match_version as fits_preferences,
     (
       select json_agg(shown) from (
-        select ${JOB_FIELDS}, id <> all(array(
-          select unnest(job_ids) from briefs where user_id = $1 and date < brief.date
+        select ${JOB_COLUMNS}, id <> all(array(
+          select unnest(job_ids) from briefs where user_id = :userId and date < brief.date
         )) as "isNew"
         from jobs where id = any(brief.job_ids) and id <> all(array(${EXCLUDED_JOBS}))
       ) as shown
     ) as jobs
   from profiles, (
-    select * from briefs where user_id = $1 and date <= $2 order by date desc limit 1
+    select * from briefs where user_id = :userId and date <= :today order by date desc limit 1
   ) as brief
-  where profiles.user_id = $1`;
+  where profiles.user_id = :userId`;
 
 export interface StoredBrief extends PreferenceRow, Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'> {
   fitsPreferences: boolean;
-  jobs: (Omit<JobRow, 'postedAt'> & { postedAt: string; isNew: boolean })[] | null;
+  jobs: (Omit<ShownJobRow, 'postedAt'> & { postedAt: string; isNew: boolean })[] | null;
 }
 
-/** The busiest query of all, so it is prepared once per connection: planning it costs the most. */
-export async function readBrief(db: Db, userId: string, today: string) {
-  const { rows } = await db
-    .raw<{ rows: StoredBrief[] }>('latest brief')
-    .options({ name: 'latest_brief', text: LATEST_BRIEF, values: [userId, today] });
-  return rows[0];
-}
+const latestBrief = prepared<{ userId: string; today: string }, StoredBrief>(
+  'latest brief',
+  LATEST_BRIEF,
+);
+
+export const readBrief = async (db: Db, userId: string, today: string) =>
+  (await latestBrief(db, { userId, today }))[0];
 
 /** Scores the jobs as they are now, so one that was closed or edited is dropped or moved. */
 export function presentBrief(brief: StoredBrief): Feed {

@@ -1,10 +1,23 @@
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { UserRow } from '../../db/tables/accounts';
+import { JOB_COLUMNS, type ShownJobRow } from '../../db/tables/jobs';
 import { found } from '../../http/api-error';
 
-/** Candidates read any job. A recruiter reads and changes only their own. */
-export const jobsVisibleTo = (db: Db, user: Pick<UserRow, 'id' | 'role'>) =>
-  db('jobs').where(user.role === 'recruiter' ? { recruiterId: user.id } : {});
+type Reader = Pick<UserRow, 'id' | 'role'>;
 
-export const requireJob = async (db: Db, user: Pick<UserRow, 'id' | 'role'>, id: string) =>
-  found(await jobsVisibleTo(db, user).where({ id }).first(), 'job');
+/** Candidates read any job. A recruiter reads and changes only their own. */
+const ownerFor = ({ id, role }: Reader) => (role === 'recruiter' ? { recruiterId: id } : {});
+
+export const jobsVisibleTo = (db: Db, user: Reader) => db('jobs').where(ownerFor(user));
+
+const findJob = prepared<{ id: string; recruiterId?: string }, ShownJobRow>(
+  'job',
+  `select ${JOB_COLUMNS} from jobs
+   where id = :id and recruiter_id = coalesce(:recruiterId, recruiter_id)`,
+);
+
+export async function requireJob(db: Db, user: Reader, id: string) {
+  const [row] = await findJob(db, { id, ...ownerFor(user) });
+  return found(row, 'job');
+}

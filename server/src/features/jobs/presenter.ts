@@ -1,7 +1,7 @@
 import type { Job } from '@hjs/domain/schemas/job';
-import type { JobRow } from '../../db/tables/jobs';
+import type { ShownJobRow } from '../../db/tables/jobs';
 
-export const presentJob = (row: JobRow): Job => ({
+export const presentJob = (row: ShownJobRow): Job => ({
   id: row.id,
   recruiterId: row.recruiterId,
   title: row.title,

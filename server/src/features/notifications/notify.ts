@@ -1,8 +1,10 @@
+/// <reference lib="es2024.string" />
 import { LIMITS } from '@hjs/domain/limits';
 import type { NotificationKind, PushPayload } from '@hjs/domain/schemas/notification';
 import { defineTopic } from '../../adapters/events';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { pushWorkers, workerFor } from './push';
 import { MUTED_BY_DEFAULT } from './settings';
 
@@ -15,7 +17,7 @@ export interface UserNotice extends PushPayload {
 /** These users' devices have something to take from `GET /notifications`. */
 export const inboxChanged = defineTopic<{ userIds: string[] }>('inbox_changed');
 
-/** Keeps a statement under PostgreSQL's 65,535 values, and an event under 8,000 bytes. */
+/** Keeps an event under 8,000 bytes. */
 const BATCH_SIZE = 150;
 
 function shortened(text: string) {
@@ -23,60 +25,61 @@ function shortened(text: string) {
   return `${text.slice(0, LIMITS.notificationTextLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
-async function wanted(trx: Db, notices: UserNotice[]) {
-  const users = await trx('users')
-    .leftJoin('notificationSettings', 'userId', 'id')
-    .whereIn(
-      'id',
-      notices.map(({ userId }) => userId),
-    )
-    .whereNull('deletedAt')
-    .select<{ id: string; mutedKinds: NotificationKind[] | null }[]>('id', 'mutedKinds');
-  const muted = new Map(users.map(({ id, mutedKinds }) => [id, mutedKinds ?? MUTED_BY_DEFAULT]));
-  return notices.filter(({ userId, kind }) => muted.get(userId)?.includes(kind) === false);
+interface Target {
+  userId: string;
+  kind: NotificationKind;
+  notificationId: string;
+  deviceId: string;
 }
 
-/** Of several about one screen, a device that has been away needs only the newest. */
-const dropSuperseded = (trx: Db, ids: string[]) =>
-  trx.raw(
-    `delete from deliveries using notifications older, notifications newer
-     where newer.id = any(?) and newer.kind <> 'credential_expiry'
-       and (older.user_id, older.kind, older.url) = (newer.user_id, newer.kind, newer.url)
-       and deliveries.notification_id = older.id`,
-    [ids],
-  );
+// Each subquery is one index look-up per notice, so the plan suits one notice as well as many.
+const addNotices = prepared<{ notices: string; createdAt: Date; muted: string[] }, Target>(
+  'add notices',
+  `with added as (
+     insert into notifications (user_id, kind, key, title, body, url, reminder_ids, created_at)
+     select notice.*, :createdAt from json_to_recordset(:notices) as notice (
+       "userId" uuid, kind text, key text, title text, body text, url text, "reminderIds" text[]
+     )
+     where (
+       select kind <> all(coalesce(muted_kinds, :muted))
+       from users left join notification_settings on user_id = id
+       where id = "userId" and deleted_at is null
+     )
+     on conflict (user_id, key) do nothing
+     returning id, user_id, kind, url
+   ), targets as (
+     -- The lock keeps a device that signs out at this moment from failing the transaction.
+     select user_id, kind, added.id as notification_id, device.id as device_id
+     from added, lateral (select id from devices where user_id = added.user_id for key share) device
+   ), superseded as (
+     -- Of several about one screen, a device that has been away needs only the newest.
+     delete from deliveries where notification_id = any(array(
+       select unnest(array(
+         select id from notifications
+         where (user_id, kind, url) = (added.user_id, added.kind, added.url)
+       )) from added where kind <> 'credential_expiry'
+     ))
+   ), delivered as (
+     insert into deliveries (device_id, notification_id)
+     select device_id, notification_id from targets
+   )
+   select user_id, kind, notification_id, device_id from targets`,
+);
 
 async function notifyBatch(ctx: Context, trx: Db, notices: UserNotice[]) {
-  const createdAt = ctx.clock.now();
-  const rows = (await wanted(trx, notices)).map(
-    ({ userId, kind, key, title, body, url, reminderIds = [] }) => ({
-      ...{ userId, kind, key, url, reminderIds, createdAt },
-      title: shortened(title),
-      body: shortened(body),
-    }),
-  );
-  if (rows.length === 0) return;
-  const added = await trx('notifications')
-    .insert(rows)
-    .onConflict(['userId', 'key'])
-    .ignore()
-    .returning('id');
-  const ids = added.map(({ id }) => id);
-
-  // The lock keeps a device that signs out at this moment from failing the caller's transaction.
-  const targets = await trx('notifications')
-    .join('devices', 'devices.userId', 'notifications.userId')
-    .whereIn('notifications.id', ids)
-    .forKeyShare('devices')
-    .select<{ userId: string; kind: NotificationKind; notificationId: string; deviceId: string }[]>(
-      ...['devices.userId', 'kind', 'notifications.id as notificationId', 'devices.id as deviceId'],
-    );
+  const rows = notices.map(({ title, body, reminderIds = [], ...notice }) => ({
+    ...{ ...notice, reminderIds },
+    // PostgreSQL refuses JSON that holds half of a surrogate pair.
+    title: shortened(title).toWellFormed(),
+    body: shortened(body).toWellFormed(),
+  }));
+  const targets = await addNotices(trx, {
+    notices: JSON.stringify(rows),
+    createdAt: ctx.clock.now(),
+    muted: MUTED_BY_DEFAULT,
+  });
   if (targets.length === 0) return;
 
-  await dropSuperseded(trx, ids);
-  await trx('deliveries').insert(
-    targets.map(({ deviceId, notificationId }) => ({ deviceId, notificationId })),
-  );
   for (const worker of pushWorkers) {
     const pushes = targets.filter(({ kind }) => workerFor(kind) === worker);
     await ctx.queue.send(trx, worker, pushes);
@@ -96,10 +99,13 @@ export async function notify(ctx: Context, trx: Db, notices: UserNotice[]) {
   }
 }
 
+const withdraw = prepared<{ userIds: string[]; url: string }>(
+  'withdraw notices',
+  `update notifications set withdrawn = true
+   where user_id = any(:userIds) and url = :url and not withdrawn`,
+);
+
 /** For something that has been read or is gone: what has not yet reached a device never will. */
 export async function withdrawNotices(db: Db, about: { userId: string | string[]; url: string }) {
-  await db('notifications')
-    .whereRaw('user_id = any(?)', [[about.userId].flat()])
-    .where({ url: about.url, withdrawn: false })
-    .update({ withdrawn: true });
+  await withdraw(db, { userIds: [about.userId].flat(), url: about.url });
 }

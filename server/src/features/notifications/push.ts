@@ -1,7 +1,8 @@
-import { pushPayload, type NotificationKind } from '@hjs/domain/schemas/notification';
+import { pushPayload, type Device, type NotificationKind } from '@hjs/domain/schemas/notification';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import type { NotificationRow } from '../../db/tables/notifications';
 import type { Worker } from '../../scheduler/queue';
-import { findActiveUser } from './recipient';
 import { stillCurrent } from './still-current';
 
 /** One push to one device, so that a retry repeats it on no other. */
@@ -11,13 +12,20 @@ interface Push {
   deviceId: string;
 }
 
-async function run(ctx: Context, { userId, notificationId, deviceId }: Push) {
-  const user = await findActiveUser(ctx.db, userId);
-  const device = await ctx.db('devices').where({ id: deviceId }).first();
-  if (!user || !device) return;
-  const rows = await ctx.db('notifications').where({ id: notificationId });
-  const [item] = await stillCurrent(ctx, user, rows);
-  if (item) await ctx.push.send(device.token, pushPayload.parse(item), device.platform);
+const findPush = prepared<Push, NotificationRow & Device & { timeZone: string }>(
+  'push',
+  `select notifications.id, notifications.user_id, kind, key, title, body, url, reminder_ids,
+     withdrawn, notifications.created_at, token, platform, time_zone
+   from notifications, devices, users
+   where notifications.id = :notificationId and devices.id = :deviceId
+     and users.id = :userId and deleted_at is null`,
+);
+
+async function run(ctx: Context, push: Push) {
+  const [row] = await findPush(ctx.db, push);
+  if (!row) return;
+  const [item] = await stillCurrent(ctx, { id: row.userId, timeZone: row.timeZone }, [row]);
+  if (item) await ctx.push.send(row.token, pushPayload.parse(item), row.platform);
 }
 
 const expireInSeconds = 60;

@@ -8,12 +8,19 @@ import {
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { takeTurn } from '../../db/locks';
+import { prepared } from '../../db/prepared';
+import type { NotificationSettingsRow } from '../../db/tables/notifications';
 
 /** The brief is there each morning anyway, so its notification is for those who ask. */
 export const MUTED_BY_DEFAULT: NotificationKind[] = ['brief'];
 
+const findSettings = prepared<{ userId: string }, Omit<NotificationSettingsRow, 'userId'>>(
+  'notification settings',
+  'select reminder_hour, email, muted_kinds from notification_settings where user_id = :userId',
+);
+
 export async function readSettings(db: Db, userId: string): Promise<NotificationSettings> {
-  const row = await db('notificationSettings').where({ userId }).first();
+  const [row] = await findSettings(db, { userId });
   const muted = row?.mutedKinds ?? MUTED_BY_DEFAULT;
   const kinds = NOTIFICATION_KINDS.map((kind) => [kind, !muted.includes(kind)]);
   return {

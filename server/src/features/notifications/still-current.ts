@@ -18,7 +18,11 @@ function reworded(item: InboxItem, latest: Map<string, Named>, today: string): I
 }
 
 /** The notifications that are still worth raising, as they should read now. */
-export async function stillCurrent(ctx: Context, user: UserRow, rows: NotificationRow[]) {
+export async function stillCurrent(
+  ctx: Context,
+  user: Pick<UserRow, 'id' | 'timeZone'>,
+  rows: NotificationRow[],
+) {
   if (rows.length === 0) return [];
   const { kinds } = await readSettings(ctx.db, user.id);
   const items = rows
