@@ -16,11 +16,16 @@ export const LIMITS = {
   codesPerHour: 20,
   wrongGuessesPerHour: 20,
   sessionIdleDays: 30,
+  sessionsPerUser: 100,
+  typedCodeLength: 20,
   identityTokenMinutes: 10,
   identityTokenLength: 32_000,
+  nonceLength: 200,
 
   // Text, in characters
   emailLength: 254,
+  phoneLength: 30,
+  timeZoneLength: 64,
   nameLength: 100,
   titleLength: 200,
   descriptionLength: 20_000,
@@ -38,6 +43,7 @@ export const LIMITS = {
   // Search
   keywordLength: 200,
   searchRadiusMiles: 10_000,
+  citySuggestions: 10,
   savedSearches: 10,
   digestJobsKept: 20,
 
@@ -67,6 +73,7 @@ export const LIMITS = {
 
   // Invites and chat
   inviteDays: 14,
+  expiredInviteDaysKept: 90,
   invitesPerDay: 500,
   applicantChats: 1000,
   messageLength: 4000,
@@ -90,6 +97,7 @@ export const LIMITS = {
   fileBytes: 10 * MEBIBYTE,
   fileNameLength: 60,
   imagePixels: 70_000_000,
+  imageSidePixels: 4096,
   uploadsAtOnce: 30,
   filesPerUser: 500,
   storedBytesPerUser: 1024 * MEBIBYTE,

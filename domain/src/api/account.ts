@@ -28,5 +28,6 @@ export const accountApi = {
     path: '/me',
     access: 'user',
     summary: 'Delete the account: all access ends at once, and its data is then erased',
+    endsAccess: true,
   }),
 };

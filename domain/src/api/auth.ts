@@ -32,5 +32,6 @@ export const authApi = {
     path: '/auth/sign-out',
     access: 'user',
     summary: 'End this session',
+    endsAccess: true,
   }),
 };

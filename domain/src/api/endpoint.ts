@@ -17,6 +17,8 @@ export interface Endpoint {
   status?: 201;
   /** The request is a multipart `file`, or the answer is a file's bytes. */
   transfer?: 'upload' | 'download';
+  /** It takes access away, so it is served even when a nearly full disk stops other writes. */
+  endsAccess?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(declaration: E) => declaration;

@@ -25,5 +25,6 @@ export const shareLinksApi = {
     access: 'candidate',
     summary: 'End a link at once, for its page and its files',
     answer: shareLink,
+    endsAccess: true,
   }),
 };

@@ -7,7 +7,7 @@ export const codeRequest = z.object({ email });
 
 export const codeGuess = z.object({
   email,
-  code: requiredText(20, 'Enter the six-digit code.'),
+  code: requiredText(LIMITS.typedCodeLength, 'Enter the six-digit code.'),
 });
 
 /** An OpenID Connect issuer that the operator has configured. */
@@ -20,7 +20,7 @@ export type Issuer = z.infer<typeof issuer>;
  */
 export const identityProof = z.object({
   idToken: requiredText(LIMITS.identityTokenLength, 'Send the identity token.'),
-  nonce: requiredText(200, 'Send the nonce.'),
+  nonce: requiredText(LIMITS.nonceLength, 'Send the nonce.'),
 });
 export type IdentityProof = z.infer<typeof identityProof>;
 

@@ -69,10 +69,10 @@ export function apiRouter(ctx: Context, routes: Route[]) {
 
   const router = Router();
   for (const route of routes) {
-    const { method, path, body } = route.endpoint;
+    const { method, path, body, endsAccess } = route.endpoint;
     router[method](
       path,
-      method === 'get' ? [] : [requireDiskSpace(ctx)],
+      method === 'get' || endsAccess ? [] : [requireDiskSpace(ctx)],
       guards(route.endpoint),
       body ? readJson : [],
       respond(ctx, route),

@@ -1,7 +1,8 @@
 import { PassThrough } from 'node:stream';
 import { LIMITS } from '@hjs/domain/limits';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
+import { giveCredential } from '../testing/applying';
 import { startTestServer, uniqueEmail } from '../testing/test-server';
 
 let logged = '';
@@ -63,6 +64,36 @@ test('a nearly full disk refuses writes and still serves reads', async () => {
   disk.low = false;
   expect([refused.status, refused.body.error.code]).toEqual([507, 'disk_full']);
   expect(read.body.profile.displayName).toBe('Dana Reyes');
+});
+
+test('a nearly full disk keeps nobody from ending a link, a session or an account', async () => {
+  const user = await server.candidate();
+  const credentialIds = [await giveCredential(user)];
+  const { body: link } = await user.post('/share-links', { credentialIds }).expect(201);
+  const otherPhone = await server.sessionFor(user.email);
+  disk.low = true;
+  onTestFinished(() => void (disk.low = false));
+
+  await user.post(`/share-links/${link.id}/revoke`).expect(200);
+  await server.anonymous.get(new URL(link.url).pathname).expect(404);
+  await otherPhone.post('/auth/sign-out').expect(204);
+  await otherPhone.get('/me').expect(401);
+  await user.delete('/me').expect(204);
+  await user.get('/me').expect(401);
+});
+
+test('one session too many ends the one unused for longest', async () => {
+  const oldest = await server.candidate();
+  server.clock.advance(1000);
+  const second = await server.sessionFor(oldest.email);
+  for (let held = 2; held < LIMITS.sessionsPerUser; held++) await server.sessionFor(oldest.email);
+  await oldest.get('/me').expect(200);
+
+  const newest = await server.sessionFor(oldest.email);
+
+  await oldest.get('/me').expect(401);
+  await second.get('/me').expect(200);
+  await newest.get('/me').expect(200);
 });
 
 test('the sign-in limit of a network survives a restart', async () => {

@@ -1,4 +1,5 @@
 import { pathOf } from '@hjs/domain/api/endpoint';
+import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { errorAnswer } from '@hjs/domain/schemas/error';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test, vi } from 'vitest';
@@ -33,7 +34,7 @@ const server = await startWorldServer();
 afterAll(() => server.stop());
 const world = await createWorld(server);
 
-const RUNS_PER_FIELD = 8;
+const RUNS_PER_FIELD = Number(process.env.RUNS_PER_FIELD ?? 8);
 
 function expectRefusal({ status, text }: Answer, what: string) {
   expect(`${status} ${text.slice(0, 300)}`, what).toMatch(
@@ -164,4 +165,13 @@ test('a public page refuses a malformed address, and minds no query', async () =
       }
     }
   }
+});
+
+test('the scheduled work copes with all that was accepted', async () => {
+  const [errors, warnings] = [vi.spyOn(server.ctx.log, 'error'), vi.spyOn(server.ctx.log, 'warn')];
+  server.clock.advance(8 * DAY_MS);
+  await server.postJob(world.bystander);
+  await server.runDueWork();
+  expect(server.pushes(world.deviceToken)).not.toEqual([]);
+  expect([...errors.mock.calls, ...warnings.mock.calls]).toEqual([]);
 });

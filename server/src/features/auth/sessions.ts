@@ -29,9 +29,15 @@ const USE_PRECISION_MS = HOUR_MS;
 /** Sessions last used at or before this moment have ended. */
 export const idleCutOff = (now: Date) => new Date(now.getTime() - LIMITS.sessionIdleDays * DAY_MS);
 
+/** Past the limit, the session unused for longest ends as if it had expired. */
 export async function startSession(ctx: Context, db: Db, user: UserRow): Promise<SignedIn> {
   const token = randomToken(256);
   const lastUsedAt = ctx.clock.now();
+  const surplus = db('sessions')
+    .where({ userId: user.id })
+    .orderBy('lastUsedAt', 'desc')
+    .offset(LIMITS.sessionsPerUser - 1);
+  await db('sessions').whereIn('id', surplus.select('id')).delete();
   await db('sessions').insert({ userId: user.id, tokenHash: hashToken(token), lastUsedAt });
   return { token, user: presentUser(user) };
 }

@@ -1,4 +1,5 @@
 import { STATES, stateName, type StateCode } from '@hjs/domain/catalog/states';
+import { LIMITS } from '@hjs/domain/limits';
 import { boxAround, milesBetween, type Point } from '@hjs/domain/rules/distance';
 import list from './cities.generated.json' with { type: 'json' };
 import { splitPlace } from './place-text';
@@ -17,7 +18,6 @@ interface Entry {
   abbreviated: string;
 }
 
-const MAX_SUGGESTIONS = 10;
 const NEAR_MILES = 100;
 
 function once<T>(load: () => T): () => T {
@@ -102,7 +102,7 @@ export function searchCities(q: string): City[] {
     ...(stated ? [stated] : []),
     ...(state ? townsStartingWith(city, [state]) : []),
   ];
-  return [...new Set(candidates)].slice(0, MAX_SUGGESTIONS);
+  return [...new Set(candidates)].slice(0, LIMITS.citySuggestions);
 }
 
 /** Null far from any town, as abroad or at sea. */

@@ -5,8 +5,6 @@ import { ApiError } from '../../http/api-error';
 
 /** Enough to tell our three types from all others, and too little for an archive to unpack. */
 const SIGNATURE_BYTES = 4100;
-/** A page scanned at 350 dots per inch. */
-const LONGEST_SIDE = 4096;
 
 const damaged = () =>
   new ApiError(415, 'damaged_file', 'This image is damaged. Take or save it again.');
@@ -29,7 +27,8 @@ export async function cleanImage(content: Buffer) {
     const most = `${LIMITS.imagePixels / 1e6} megapixels`;
     throw new ApiError(413, 'image_too_large', `This image is too large. Use at most ${most}.`);
   }
-  image.rotate().resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
+  const side = LIMITS.imageSidePixels;
+  image.rotate().resize(side, side, { fit: 'inside', withoutEnlargement: true });
   if (format === 'jpeg') image.jpeg({ quality: 90 });
   return image.toBuffer().catch(() => Promise.reject(damaged()));
 }

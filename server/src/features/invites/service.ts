@@ -94,13 +94,11 @@ export async function acceptInvite(ctx: Context, user: UserRow, token: string, c
   });
 }
 
-/** Until then, an old link can still say that it has expired. */
-const DAYS_KEPT_AFTER_EXPIRY = 90;
-
+/** An invite is kept for a while, so that an old link can still say that it has expired. */
 export const inviteCleanUp: DueWork = {
   name: 'invite clean-up',
   async run(ctx) {
-    const oldest = daysFromNow(ctx, -DAYS_KEPT_AFTER_EXPIRY);
+    const oldest = daysFromNow(ctx, -LIMITS.expiredInviteDaysKept);
     await ctx.db('invites').where('expiresAt', '<', oldest).delete();
   },
 };
