@@ -8,6 +8,7 @@ import { Layer } from '@/components/layout/Layer';
 import { colors, radii, sizes, space } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { SnapPointFollower } from './SnapPointFollower';
 import { Text } from './Text';
 
 const SLIDE = { duration: 220 };
@@ -39,10 +40,7 @@ export function Sheet({ open, ...props }: SheetProps) {
 function OpenSheet({ onClose, dirty, ...props }: Omit<SheetProps, 'open'>) {
   const sheet = useRef<BottomSheet>(null);
   const closing = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => {
-    Keyboard.dismiss();
-    return () => clearTimeout(closing.current);
-  }, []);
+  useEffect(() => () => clearTimeout(closing.current), []);
 
   const dismiss = async () => {
     if (dirty && !(await confirmDiscard())) return;
@@ -80,6 +78,7 @@ interface PanelProps extends Omit<SheetProps, 'open' | 'onClose' | 'dirty'> {
 }
 
 function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...on }: PanelProps) {
+  useEffect(() => Keyboard.dismiss(), []);
   const opened = useRef(false);
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.xxl;
@@ -118,6 +117,7 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
         }}
         onClose={on.onSwipedAway}
       >
+        <SnapPointFollower />
         <View style={styles.top} onLayout={(event) => setTop(event.nativeEvent.layout.height)}>
           <View style={styles.titleRow}>
             <View style={styles.fill}>
