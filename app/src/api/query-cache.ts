@@ -9,7 +9,21 @@ import { currentSession } from '@/store/session';
 
 const KEY = 'query-cache';
 
+/** Android stores a value of over 2 MB, and then fails to read it back. */
+const MOST_BYTES = 1_900_000;
+
 registerLocalData(() => AsyncStorage.removeItem(KEY));
+
+/** Leaves out the largest answers until the rest fit, so one long list cannot cost the brief. */
+function fitting<Query>(queries: Query[]) {
+  const encoder = new TextEncoder();
+  let total = 0;
+  return queries
+    .map((query) => ({ query, bytes: encoder.encode(JSON.stringify(query)).length }))
+    .sort((a, b) => a.bytes - b.bytes)
+    .filter(({ bytes }) => (total += bytes) <= MOST_BYTES)
+    .map(({ query }) => query);
+}
 
 /** Stores the last good answer of each query, marked so that the next start refreshes it. */
 function serialize(client: PersistedClient) {
@@ -18,7 +32,11 @@ function serialize(client: PersistedClient) {
     ...query,
     state: { ...query.state, ...settled },
   }));
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const toJson = (kept: typeof queries) =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries: kept } });
+  const whole = toJson(queries);
+  // A character takes three bytes at most, so nearly every cache needs no measuring.
+  return whole.length * 3 <= MOST_BYTES ? whole : toJson(fitting(queries));
 }
 
 /** Restores an account's stored queries into `queryClient`, and stores them again as they change. */
