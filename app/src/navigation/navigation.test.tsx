@@ -4,7 +4,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Text } from '@/components/ui/Text';
 import { recruiter } from '@/testing/accounts';
 import { phone } from '@/testing/phone';
-import { renderApp, settle, tap } from '@/testing/render';
+import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 
 import { openPath, toAppPath } from './open-path';
 
@@ -49,6 +49,14 @@ test('a link that launches the app opens its screen, with the tabs behind it', a
   expect(screen.getByText('Note 7')).toBeOnTheScreen();
   await tap('button', 'Back');
   expect(screen.getByText('Home')).toBeOnTheScreen();
+});
+
+test('a link is followed once, also when the system rebuilds the screen', async () => {
+  phone.launchUrl = 'healthcarejobs://notes/7';
+  await renderApp({ features });
+  await relaunchApp({ features });
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+  expect(screen.queryByText('Note 7')).toBeNull();
 });
 
 test('a screen that is already shown is not opened twice', async () => {

@@ -44,6 +44,7 @@ jest.mock('expo-linking', () => {
     // The real one reads the scheme from the built app's manifest.
     createURL: (path) => `healthcarejobs://${path}`,
     getLinkingURL: () => phone.launchUrl,
+    clearInitialURL: () => void (phone.launchUrl = null),
   };
 });
 
