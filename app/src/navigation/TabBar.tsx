@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -7,12 +7,21 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useSpring } from '@/hooks/useSpring';
-import { colors, space } from '@/theme/tokens';
+import { colors, sizes, space } from '@/theme/tokens';
 
 import type { RouteTable } from './route-table';
 import { TABS } from './tabs';
 
 type Tab = RouteTable['tabs'][number];
+
+// iOS has no trait for a single tab, and knows a bar of them only by this older name.
+const BAR_ROLE =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar' } as const)
+    : ({ role: 'tablist' } as const);
+
+/** The width that the five labels need at the standard text size, with room to spare. */
+const LABELS_WIDTH = 280;
 
 export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const hidden = useKeyboardOpen();
@@ -24,7 +33,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   };
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE}
       style={[styles.bar, { paddingBottom: insets.bottom }, hidden && styles.hidden]}
     >
       {tabs.map((tab, index) => (
@@ -54,12 +63,19 @@ function TabButton({
   const count = useBadge();
   const scale = useSpring(selected ? 1.15 : 1);
   const { icon } = TABS[name];
+  const fittingScale = Math.max(
+    1,
+    Math.min(useWindowDimensions().width, sizes.column) / LABELS_WIDTH,
+  );
   const color = selected ? colors.brand : colors.caption;
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-label={count > 0 ? `${name}, ${count}` : name}
+      // With the largest text sizes, iOS then shows the name enlarged under a resting finger.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
       feedback="dim"
       onPress={onPress}
       style={styles.tab}
@@ -70,8 +86,7 @@ function TabButton({
         </Animated.View>
         <CountBadge count={count} style={styles.count} />
       </View>
-      {/* As in the platforms' own tab bars, five labels have no room to grow. */}
-      <Text variant="pill" color={color} allowFontScaling={false} style={styles.label}>
+      <Text variant="pill" color={color} maxFontSizeMultiplier={fittingScale} style={styles.label}>
         {name}
       </Text>
     </Touchable>

@@ -8,6 +8,7 @@ import { Fab } from '@/components/ui/Fab';
 import { colors, sizes, space } from '@/theme/tokens';
 
 import { BottomClearance } from './clearance';
+import { useFocusedInputInView } from './useFocusedInputInView';
 
 interface ScreenProps {
   header: ReactNode;
@@ -24,6 +25,7 @@ interface ScreenProps {
 
 export function Screen({ header, footer, fab, scroll = true, plain, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const followsInput = useFocusedInputInView();
   const aboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const edge = (footer ? 0 : homeBar) + space.lg;
@@ -35,6 +37,7 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
       <View style={styles.fill}>
         {scroll ? (
           <ScrollView
+            {...followsInput}
             keyboardShouldPersistTaps="handled"
             // A page of text alone must still scroll from a keyboard.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}

@@ -1,0 +1,128 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+
+import { openPath } from '@/navigation/open-path';
+import { renderApp, settle, tap } from '@/testing/render';
+
+import { toast } from './feedback/toast';
+import { Screen } from './layout/Screen';
+import { PickerField } from './ui/PickerField';
+import { Sheet } from './ui/Sheet';
+import { Text } from './ui/Text';
+
+afterEach(() => jest.restoreAllMocks());
+
+function OpenSheet({ title, dirty = false, children = null }) {
+  const [open, setOpen] = useState(true);
+  return (
+    <Sheet open={open} title={title} dirty={dirty} onClose={() => setOpen(false)}>
+      {children}
+    </Sheet>
+  );
+}
+
+const picker = (
+  <PickerField
+    label="Shift"
+    options={[{ value: 'day', label: 'Day' }]}
+    value={null}
+    onChange={jest.fn()}
+  />
+);
+const modals = () => screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
+
+describe('sheets', () => {
+  test('one that opens beside another waits, and holds up neither its picker nor a toast', async () => {
+    const home = () => (
+      <>
+        <OpenSheet title="First">{picker}</OpenSheet>
+        <OpenSheet title="Second" />
+      </>
+    );
+    await renderApp({ home });
+    expect(modals()).toEqual(['First']);
+
+    await tap('button', 'Shift');
+    act(() => toast.info('Hello'));
+    expect(modals()).toEqual(['First', 'Shift']);
+    expect(await screen.findByText('Hello')).toBeOnTheScreen();
+
+    await tap('radio', 'Day');
+    await tap('button', 'Close');
+    await settle(500);
+    expect(modals()).toEqual(['Second']);
+  });
+
+  test('they close, from the top down, for the screen that a notification opens', async () => {
+    await renderApp({ home: () => <OpenSheet title="Filters">{picker}</OpenSheet> });
+    await tap('button', 'Shift');
+    act(() => openPath('/feed'));
+    await settle(300);
+    expect(modals()).toEqual(['Filters']);
+    await settle(300);
+    expect(modals()).toEqual([]);
+  });
+
+  test('one with typed text asks first, and only once', async () => {
+    await renderApp({ home: () => <OpenSheet title="Notes" dirty /> });
+    act(() => openPath('/feed'));
+    await tap('button', 'Keep editing');
+    await settle(500);
+    expect(modals()).toEqual(['Notes']);
+  });
+});
+
+test.each([
+  ['behind the keyboard', 500, 52, [[{ y: 284 }]]],
+  ['taller than the room', 500, 400, [[{ y: 468 }]]],
+  ['in view', 100, 52, []],
+])('an input that is %s ends up in view', async (_, top, height, scrolls) => {
+  await renderApp({ home: () => <Screen header={null}>{null}</Screen> });
+  const view = screen.UNSAFE_getByType(ScrollView);
+  const { scrollTo } = view.instance;
+  scrollTo.mockClear();
+  if (view.props.innerViewRef) view.props.innerViewRef.current = {};
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({ measureLayout: (_to, report) => report(0, top, 300, height) });
+
+  fireEvent(view, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  await settle();
+  // Android's own scroll view does it.
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? scrolls : []);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
+});
+
+test("a tab's label grows with the system's text, and iOS can enlarge it further", async () => {
+  await renderApp();
+  expect(screen.getByText('Feed').props.allowFontScaling).not.toBe(false);
+  expect(screen.getByText('Feed').props.maxFontSizeMultiplier).toBeGreaterThan(1);
+  expect(screen.getByRole('tab', { name: 'Feed' }).props).toMatchObject({
+    accessibilityShowsLargeContentViewer: true,
+    accessibilityLargeContentTitle: 'Feed',
+  });
+});
+
+test('the stored cache stays within what Android can read, and keeps the smaller answers', async () => {
+  function Kept({ name, text }) {
+    useQuery({ queryKey: [name], queryFn: () => text, meta: { persist: true } });
+    return <Text>{name}</Text>;
+  }
+  const home = () => (
+    <>
+      <Kept name="long-notes" text={'看'.repeat(600_000)} />
+      <Kept name="the-brief" text={'a'.repeat(400_000)} />
+    </>
+  );
+  await renderApp({ home });
+  await settle(500);
+  const stored = await AsyncStorage.getItem('query-cache');
+  expect(Buffer.byteLength(stored)).toBeLessThan(2 * 1024 * 1024);
+  const keys = JSON.parse(stored).clientState.queries.map(({ queryKey }) => queryKey[0]);
+  expect(keys).toEqual(expect.arrayContaining(['me', 'the-brief']));
+});
