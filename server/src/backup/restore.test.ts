@@ -76,6 +76,7 @@ test.each(readdirSync(fixture('')))('the backup of %s restores and carries on', 
   };
   const like = (...patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
   expect(await sentBy(STORY.ends)).toEqual(like(/^message/));
+  expect(await server.ctx.db('users').whereNotNull('deletedAt')).toEqual([]);
   expect(await sentBy('2027-01-07T18:00:00Z')).toEqual(
     like(/^brief/, /^saved_search: 1 new job .*ICU Charge Nurse/),
   );

@@ -14,6 +14,8 @@ export const STORY = {
   nurse: 'nurse@example.com',
   recruiter: 'recruiter@example.com',
   invitee: 'invitee@example.com',
+  /** Has deleted the account, which is not purged yet. */
+  leaver: 'leaver@example.com',
   phone: 'phone-of-the-nurse',
   /** Its 30-day reminder is sent on the first day, and its 7-day one is due on January 28. */
   license: { name: 'Registered Nurse', number: '00951234', expiresOn: '2027-02-04' },
@@ -23,7 +25,8 @@ export const STORY = {
 } as const;
 
 /**
- * Uses the API until each table has rows and a push waits in the queue. The server's clock must
+ * Uses the API until each table has rows, but those of platform sign-in, and a push waits in the queue.
+ * The server's clock must
  * stand at `STORY.begins`. Resolves with the token of an invite that is still open.
  */
 export async function fillEveryTable(server: TestServer) {
@@ -50,6 +53,9 @@ export async function fillEveryTable(server: TestServer) {
   const application = await applyTo(nurse, applied.id, choices);
   const interview = { startsAt: '2027-01-08T20:00:00Z', type: 'video' };
   await nurse.post(`/applications/${application.id}/interviews`, interview).expect(201);
+  const formerRecruiter = await server.recruiter();
+  await server.postJob(formerRecruiter, { title: 'Clinic Nurse', licenseStateRequired: 'NV' });
+  await formerRecruiter.delete('/me').expect(204);
   await server.runDueWork();
 
   await post('ICU Float Nurse');
@@ -65,5 +71,6 @@ export async function fillEveryTable(server: TestServer) {
   await chat.say(conversationId, STORY.message);
   const dropped = await uploadNamed(nurse, 'dropped.pdf');
   await server.ctx.db('files').where({ id: dropped }).delete();
+  await (await server.signIn(STORY.leaver)).delete('/me').expect(204);
   return (invite.body as { token: string }).token;
 }

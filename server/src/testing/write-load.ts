@@ -73,6 +73,8 @@ export function createWriteLoad(recruiter: TestUser, jobId: string) {
       await user.put('/profile', ICU_NURSE).expect(200);
       const talkId = await introduce(via(target.url, recruiter), user);
       const chat = await connectChat(target.url, user);
+      // A refused message gets no ack, so closing is what ends the wait for one.
+      chat.socket.on('message', () => chat.all('error').length > 0 && chat.socket.close());
       try {
         for (let round = 0; round < ROUNDS_PER_CANDIDATE && !isOver(); round++) {
           await writeRound(user, chat, talkId, round === 0);
