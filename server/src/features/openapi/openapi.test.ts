@@ -40,7 +40,10 @@ test('gives a body its rules, and an answer and an error their names', () => {
   const { requestBody, responses } = paths['/credentials'].post;
   expect(requestBody.content['application/json'].schema).toMatchObject({
     required: ['kind', 'name', 'expiresOn'],
-    properties: { name: { type: 'string', minLength: 1, maxLength: 100 } },
+    properties: {
+      name: { type: 'string', minLength: 1, maxLength: 100 },
+      expiresOn: { format: 'date' },
+    },
   });
   expect(responses[201].content['application/json'].schema).toEqual(schemaRef('Credential'));
   expect(Object.keys(responses)).toEqual(expect.arrayContaining(['400', '401', '403', '429']));

@@ -27,12 +27,19 @@ const NAMED = {
 
 export const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
-function override({ jsonSchema }: { jsonSchema: z.core.JSONSchema.BaseSchema }) {
+const override: z.core.ToJSONSchemaParams['override'] = ({ zodSchema, jsonSchema }) => {
   // A later release may add fields to any answer.
   if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
-  // The format says it better than zod's long expression for it.
-  if (jsonSchema.format !== undefined) delete jsonSchema.pattern;
-}
+  // Text that is tidied before its format is checked still has that format.
+  if (zodSchema instanceof z.ZodPipe && zodSchema.out instanceof z.ZodStringFormat) {
+    jsonSchema.format = zodSchema.out.def.format;
+  }
+  // The format says it better than zod's long expressions for it.
+  if (jsonSchema.format !== undefined) {
+    delete jsonSchema.pattern;
+    delete jsonSchema.allOf;
+  }
+};
 
 const embedded = ({ $schema: _dialect, $id: _id, ...schema }: z.core.JSONSchema.BaseSchema) =>
   schema;
