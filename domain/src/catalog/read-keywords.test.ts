@@ -12,7 +12,7 @@ describe('readKeywords', () => {
       specialties: [{ id: 'labor_delivery', text: 'l and d', isHint: false }],
       shifts: [{ id: 'night', text: 'nights', isHint: false }],
       jobTypes: [{ id: 'travel', text: 'travel', isHint: false }],
-      words: ['canada'],
+      words: [['canada']],
     });
   });
 
@@ -21,9 +21,26 @@ describe('readKeywords', () => {
     expect(readKeywords('intern').professions).toEqual([]);
   });
 
-  it('tells the operating room from the word "or"', () => {
-    expect(specialties('or nurse')).toEqual(['operating_room']);
-    expect(specialties('icu or er')).toEqual(['icu', 'emergency']);
+  it.each([
+    ['or nurse', ['operating_room']],
+    ['travel OR nurse', ['operating_room']],
+    ['RN OR nights', ['operating_room']],
+    ['ER or OR', ['emergency', 'operating_room']],
+    ['ICU/OR/ER', ['icu', 'operating_room', 'emergency']],
+    ['ICU, OR, ER', ['icu', 'operating_room', 'emergency']],
+    ['ICU or ER', ['icu', 'emergency']],
+    ['ICU nurse or ER nurse', ['icu', 'emergency']],
+    ['ICU RN or ER', ['icu', 'emergency']],
+    ['icu nights or er days', ['icu', 'emergency']],
+    ['ICU or flight', ['icu']],
+    ['RN nights or LPN days', []],
+    ['kaiser or sutter', []],
+  ])('tells the operating room from the word "or" in %s', (text, expected) => {
+    expect(specialties(text)).toEqual(expected);
+  });
+
+  it('reads "or" between other words as a choice', () => {
+    expect(readKeywords('icu san jose or oakland').words).toEqual([['san', 'jose'], ['oakland']]);
   });
 
   it('finds each specialty by every one of its names', () => {

@@ -59,7 +59,6 @@ function readKeyword(keyword: string) {
   const typed = wordsOf(keyword);
   const offersChoice =
     typed.includes('or') && specialties.every(({ text }) => !text.split(' ').includes('or'));
-  const plainWords = [...words, ...jobTypes.filter(isHours).map(({ text }) => text)];
   return allOf([
     facetTerms('role', professions, ({ isHint }) => isHint && !offersChoice),
     specialtyTerms(specialties, offersChoice),
@@ -68,7 +67,8 @@ function readKeyword(keyword: string) {
       'type',
       jobTypes.filter((type) => !isHours(type)),
     ),
-    ...wordsOf(plainWords.join(' ')),
+    anyOf(words.map((list) => allOf(list.flatMap(wordsOf)))),
+    ...jobTypes.filter(isHours).flatMap(({ text }) => wordsOf(text)),
     // The alias reader passes over other scripts.
     ...typed.filter((word) => !/^[a-z\d]/.test(word)),
   ]);

@@ -66,6 +66,8 @@ describe('keywords', () => {
     ['nurse', [MICU, NICU, PICU, OR, EITHER, LABOR, FLOOR, PEDS_ONC, ONC]],
     ['lvn nurse', [EITHER, FLOOR]],
     ['icu or nicu', [MICU, NICU]],
+    ['icu nurse or nicu nurse', [MICU, NICU]],
+    ['espanola or portland', [PICU, EITHER]],
     ['peds oncology', [PEDS_ONC]],
     ['peds or oncology', [PICU, PEDS_ONC, ONC]],
     ['icu noc', [MICU]],
