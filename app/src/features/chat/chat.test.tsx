@@ -19,6 +19,7 @@ import { phone } from '@/testing/phone';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 
 import { MOST_TRIES } from './courier';
+import { useDrafts } from './drafts';
 import { chat } from './feature';
 import { ANSWER_MS, HEARTBEAT_MS } from './transport';
 
@@ -40,6 +41,25 @@ async function write(text) {
 const framesOf = (type) => server.received.filter((frame) => frame.type === type);
 const storedKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox'));
+
+test('a draft outlives a restart, but not its sending or a sign-out', async () => {
+  const draftAfterRestart = async () => {
+    await settle();
+    act(() => useDrafts.setState({}, true));
+    await relaunchApp({ features, path });
+    return screen.getByLabelText('Message').props.value;
+  };
+  await renderApp({ features, path });
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Is it 3 × 12?');
+  expect(await draftAfterRestart()).toBe('Is it 3 × 12?');
+
+  await tap('button', 'Send');
+  expect(await draftAfterRestart()).toBe('');
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'One more thing');
+  await act(chat.clearLocalData);
+  expect(await draftAfterRestart()).toBe('');
+});
 
 describe('notifications', () => {
   const reply = () => {

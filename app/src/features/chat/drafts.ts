@@ -1,9 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-/** What has been typed in each conversation, so that leaving its screen loses nothing. */
+import { createTurns } from '@/store/turns';
+
+import { storedKeys } from './stored-keys';
+
+const PREFIX = 'draft:';
+
+/** What has been typed in each conversation, so that leaving it or the app loses nothing. */
 export const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
 
-export const changeDraft = (conversationId: string, change: (draft: string) => string) =>
-  useDrafts.setState((drafts) => ({ [conversationId]: change(drafts[conversationId] ?? '') }));
+const inTurn = createTurns();
 
-export const clearDrafts = () => useDrafts.setState({}, true);
+// A draft that storage refuses is still on the screen.
+const keepInMemory = () => undefined;
+
+/** What was typed while this was loading stays. */
+export const loadDrafts = () =>
+  void inTurn(async () => {
+    const stored = await AsyncStorage.multiGet(await storedKeys(PREFIX));
+    const drafts = stored.map(([key, text]) => [key.slice(PREFIX.length), text ?? ''] as const);
+    useDrafts.setState((typed) => ({ ...Object.fromEntries(drafts), ...typed }));
+  }).catch(keepInMemory);
+
+export function changeDraft(conversationId: string, change: (draft: string) => string) {
+  const text = change(useDrafts.getState()[conversationId] ?? '');
+  useDrafts.setState({ [conversationId]: text });
+  const key = PREFIX + conversationId;
+  inTurn(() => (text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key))).catch(
+    keepInMemory,
+  );
+}
+
+export const clearDrafts = () =>
+  inTurn(async () => {
+    useDrafts.setState({}, true);
+    await AsyncStorage.multiRemove(await storedKeys(PREFIX));
+  });

@@ -17,8 +17,5 @@ export const chat: Feature = {
   tabs: { Inbox: { component: InboxScreen, useBadge: useUnreadCount } },
   screens: { Conversation: { component: ConversationScreen, path: 'conversations/:id' } },
   effects: [{ component: ChatConnection }],
-  clearLocalData() {
-    clearDrafts();
-    return clearOutbox();
-  },
+  clearLocalData: () => Promise.all([clearDrafts(), clearOutbox()]),
 };

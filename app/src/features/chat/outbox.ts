@@ -8,6 +8,8 @@ import { randomId } from '@/device/random-id';
 import { currentSession } from '@/store/session';
 import { createTurns } from '@/store/turns';
 
+import { storedKeys } from './stored-keys';
+
 const PREFIX = 'outbox:';
 
 const queued = z.object({
@@ -33,9 +35,6 @@ const change = (next: (items: readonly Unsent[]) => readonly Unsent[]) =>
 
 // A key for each message, so that two browser tabs never write over each other's.
 const keyOf = ({ senderId, clientId }: Queued) => `${PREFIX}${senderId}:${clientId}`;
-
-const storedKeys = async (prefix: string) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 const inTurn = createTurns();
 

@@ -5,6 +5,7 @@ import { useConversations } from '@/api/conversations';
 import { useSessionStore } from '@/store/session';
 
 import { keepConnected } from '../connection';
+import { loadDrafts } from '../drafts';
 
 export function ChatConnection() {
   const session = useSessionStore((now) => now.session);
@@ -13,6 +14,7 @@ export function ChatConnection() {
     () => (session ? keepConnected(session, queryClient) : undefined),
     [session, queryClient],
   );
+  useEffect(loadDrafts, []);
   // Loaded before the Inbox is first opened, so that it is there when the signal is not.
   useConversations();
   return null;

@@ -8,7 +8,6 @@ import { inputStyles } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
-import { useUnloadWarning } from '@/device/page';
 import { ShareCredentialsSheet } from '@/features/share-links/components/ShareCredentialsSheet';
 import { useRole } from '@/store/session';
 import { colors, sizes, space } from '@/theme/tokens';
@@ -31,7 +30,6 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const text = draft.trim();
   const fault = text === '' ? undefined : messageText.safeParse(text).error?.issues[0]?.message;
   const length = messageLength(text);
-  useUnloadWarning(text !== '');
 
   function send() {
     changeDraft(conversationId, () => '');
