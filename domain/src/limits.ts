@@ -9,6 +9,7 @@ export const LIMITS = {
   userCallsPerMinute: 600,
   anonymousCallsPerMinute: 3000,
   signInCallsPerQuarterHour: 1000,
+  idempotencyKeyHours: 24,
 
   // Sign-in
   codeMinutes: 10,

@@ -15,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 
 /** Starts the key of every query about the candidate's applications and interviews. */
 export const TRACKER_KEY = 'applications';
@@ -70,8 +71,10 @@ function useSaveApplication<Input>(mutationFn: (input: Input) => Promise<Applica
   return useMutation({ mutationFn, onSuccess: (saved) => cacheApplication(queryClient, saved) });
 }
 
-export const useAddExternal = () =>
-  useSaveApplication((body: ExternalInput) => call(applicationsApi.addExternal, { body }));
+export function useAddExternal() {
+  const create = useCreate();
+  return useSaveApplication((body: ExternalInput) => create(applicationsApi.addExternal, { body }));
+}
 
 export const useUpdateApplication = (id: string) =>
   useSaveApplication(async (body: ApplicationChanges) =>

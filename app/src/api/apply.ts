@@ -4,7 +4,7 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 
 import { applicationsQuery, cacheApplication } from './applications';
 import { call } from './client';
-import { ApiError } from './errors';
+import { mayHaveArrived } from './errors';
 import { dropFromFeed } from './feed';
 
 export const applyPreferencesQuery = queryOptions({
@@ -20,10 +20,6 @@ export const usePreview = (body: ApplyInput) =>
     queryFn: ({ signal }) => call(applicationsApi.preview, { body, signal }),
     gcTime: 0,
   });
-
-/** Only the server's own refusal proves that nothing was stored. */
-const mayHaveArrived = (error: unknown) =>
-  error instanceof ApiError && (error.status === undefined || error.status >= 500);
 
 async function send(body: ApplyInput) {
   try {

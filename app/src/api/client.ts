@@ -1,4 +1,5 @@
 import {
+  IDEMPOTENCY_HEADER,
   pathOf,
   type AnswerOf,
   type Endpoint,
@@ -7,7 +8,7 @@ import {
 } from '@hjs/domain/api/endpoint';
 import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 
-import { currentSession, expireSession } from '@/store/session';
+import { currentSession, endSession, expireSession } from '@/store/session';
 
 import { checkConnection } from './connection';
 import { offlineError, refusal, timeoutError } from './errors';
@@ -17,13 +18,15 @@ interface CallOptions {
   signal?: AbortSignal;
   /** Stands in for the current session's token, such as one that has just been signed out. */
   token?: string;
+  /** For a create; `useCreate` supplies it. */
+  idempotencyKey?: string;
   /** For an upload or a download: the share that is done, from 0 to 1. */
   onProgress?: (done: number) => void;
 }
 
 type Part<Name extends string, Value> = [Value] extends [undefined] ? unknown : Record<Name, Value>;
 
-type CallInput<E extends Endpoint> = CallOptions &
+export type CallInput<E extends Endpoint> = CallOptions &
   (keyof ParamsOf<E> extends never ? unknown : { params: ParamsOf<E> }) &
   Part<'query', InputOf<E, 'query'>> &
   Part<'body', E extends { transfer: 'upload' } ? FormData : InputOf<E, 'body'>>;
@@ -52,14 +55,19 @@ export async function call<E extends Endpoint>(
     signal,
     headers: {
       Authorization: token && `Bearer ${token}`,
+      [IDEMPOTENCY_HEADER]: given.idempotencyKey,
       // React Native's networking adds the boundary, but only to this type.
       ...(endpoint.transfer === 'upload' && { 'Content-Type': 'multipart/form-data' }),
     },
     ...transferOptions(endpoint, onProgress),
   });
 
-  if (status === 401 && token) expireSession(token);
-  if (status >= 400) throw refusal(status, data);
+  if (status >= 400) {
+    const error = refusal(status, data);
+    if (error.code === 'account_gone' && token === currentSession()?.token) await endSession();
+    else if (status === 401 && token) expireSession(token);
+    throw error;
+  }
   if (endpoint.transfer === 'download') return data as Answer<E>;
   return endpoint.answer?.parse(data) as Answer<E>;
 }

@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 
 /**
  * A credential as the phone keeps it. It has no `number`, so that none can reach the disk and no
@@ -61,9 +62,10 @@ async function showChange(queryClient: QueryClient, id: string, saved?: Credenti
 }
 
 export function useAddCredential() {
+  const create = useCreate();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: CredentialInput) => call(credentialsApi.create, { body }),
+    mutationFn: (body: CredentialInput) => create(credentialsApi.create, { body }),
     onSuccess: (saved) => showChange(queryClient, saved.id, saved),
   });
 }

@@ -55,6 +55,10 @@ export class UserError extends Error {}
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
+/** Only the server's own refusal proves that nothing was stored. */
+export const mayHaveArrived = (error: unknown) =>
+  error instanceof ApiError && (error.status === undefined || error.status >= 500);
+
 export const errorMessage = (error: unknown): string =>
   error instanceof ApiError || error instanceof UserError
     ? error.message

@@ -3,6 +3,7 @@ import type { ExperienceInput } from '@hjs/domain/schemas/experience';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 
 export const experiencesQuery = queryOptions({
   queryKey: ['experiences'],
@@ -26,12 +27,14 @@ function useExperienceMutation<Input>(mutationFn: (input: Input) => Promise<unkn
 }
 
 /** Edits the position with this id, or adds one. */
-export const useSaveExperience = (id?: string) =>
-  useExperienceMutation((body: ExperienceInput) =>
+export function useSaveExperience(id?: string) {
+  const create = useCreate();
+  return useExperienceMutation((body: ExperienceInput) =>
     id === undefined
-      ? call(experiencesApi.create, { body })
+      ? create(experiencesApi.create, { body })
       : call(experiencesApi.update, { params: { id }, body }),
   );
+}
 
 export const useDeleteExperience = () =>
   useExperienceMutation((id: string) => call(experiencesApi.remove, { params: { id } }));

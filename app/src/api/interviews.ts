@@ -4,6 +4,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { TRACKER_KEY } from './applications';
 import { call } from './client';
+import { useCreate } from './create';
 
 export const useUpcomingInterviews = () =>
   useQuery({
@@ -21,12 +22,14 @@ function useInterviewMutation<Input>(mutationFn: (input: Input) => Promise<unkno
   });
 }
 
-export const useSaveInterview = (applicationId: string, id: string | undefined) =>
-  useInterviewMutation((body: InterviewInput) =>
+export function useSaveInterview(applicationId: string, id: string | undefined) {
+  const create = useCreate();
+  return useInterviewMutation((body: InterviewInput) =>
     id === undefined
-      ? call(interviewsApi.create, { params: { id: applicationId }, body })
+      ? create(interviewsApi.create, { params: { id: applicationId }, body })
       : call(interviewsApi.update, { params: { id }, body }),
   );
+}
 
 export const useDeleteInterview = () =>
   useInterviewMutation((id: string) => call(interviewsApi.remove, { params: { id } }));

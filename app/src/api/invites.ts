@@ -4,10 +4,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
 import { CONVERSATIONS_KEY } from './conversations';
+import { useCreate } from './create';
 
 export const INVITES_KEY = 'invites';
 
-export const createInvite = (body: InviteInput) => call(invitesApi.create, { body });
+export function useCreateInvite() {
+  const create = useCreate();
+  return (body: InviteInput) => create(invitesApi.create, { body });
+}
 
 export function useAcceptInvite(token: string) {
   const queryClient = useQueryClient();

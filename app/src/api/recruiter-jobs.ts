@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 import { rememberJob } from './jobs';
 import { paging } from './paging';
 
@@ -60,7 +61,10 @@ function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
   });
 }
 
-export const usePostJob = () => useJobMutation((body: JobInput) => call(jobsApi.create, { body }));
+export function usePostJob() {
+  const create = useCreate();
+  return useJobMutation((body: JobInput) => create(jobsApi.create, { body }));
+}
 
 export const useUpdateJob = (id: string) =>
   useJobMutation((body: JobChanges) => call(jobsApi.update, { params: { id }, body }));

@@ -3,6 +3,7 @@ import type { SavedSearchChanges, SavedSearchInput } from '@hjs/domain/schemas/s
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 
 export const SAVED_SEARCHES_KEY = ['saved-searches'];
 
@@ -29,8 +30,10 @@ function useSearchMutation<Input, Result>(mutationFn: (input: Input) => Promise<
   });
 }
 
-export const useSaveSearch = () =>
-  useSearchMutation((body: SavedSearchInput) => call(savedSearchesApi.create, { body }));
+export function useSaveSearch() {
+  const create = useCreate();
+  return useSearchMutation((body: SavedSearchInput) => create(savedSearchesApi.create, { body }));
+}
 
 export const useEditSearch = (id: string) =>
   useSearchMutation((body: SavedSearchChanges) =>

@@ -3,6 +3,7 @@ import type { ShareLink, ShareLinkInput } from '@hjs/domain/schemas/share-link';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
+import { useCreate } from './create';
 
 // Not kept on the phone: whoever has a link can read the full numbers.
 const shareLinksQuery = queryOptions({
@@ -29,8 +30,10 @@ function useLinkMutation<Input>(mutationFn: (input: Input) => Promise<ShareLink>
   });
 }
 
-export const useCreateShareLink = () =>
-  useLinkMutation((body: ShareLinkInput) => call(shareLinksApi.create, { body }));
+export function useCreateShareLink() {
+  const create = useCreate();
+  return useLinkMutation((body: ShareLinkInput) => create(shareLinksApi.create, { body }));
+}
 
 export const useRevokeShareLink = () =>
   useLinkMutation((id: string) => call(shareLinksApi.revoke, { params: { id } }));

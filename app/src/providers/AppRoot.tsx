@@ -8,7 +8,7 @@ import { watchUnreportedSignOut } from '@/api/sign-out-report';
 import { watchLinks } from '@/device/page';
 import type { Feature } from '@/navigation/feature';
 import { openPath } from '@/navigation/open-path';
-import { registerLocalData } from '@/store/local-data';
+import { registerFeatureData } from '@/store/local-data';
 import { restoreSession, useSessionStore, useUserId } from '@/store/session';
 
 import { QueryProvider } from './QueryProvider';
@@ -19,9 +19,7 @@ export function AppRoot({ features }: { features: readonly Feature[] }) {
   const userId = useUserId();
 
   useEffect(() => {
-    for (const { clearLocalData } of features) {
-      if (clearLocalData) registerLocalData(clearLocalData);
-    }
+    registerFeatureData(features);
     void restoreSession();
   }, [features]);
   useEffect(() => watchConnection(), []);

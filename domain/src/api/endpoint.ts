@@ -23,6 +23,11 @@ export interface Endpoint {
 
 export const endpoint = <const E extends Endpoint>(declaration: E) => declaration;
 
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+
+/** Every create but an upload, whose spare copy is attached to nothing and is cleaned up. */
+export const takesIdempotencyKey = ({ status, transfer }: Endpoint) => status === 201 && !transfer;
+
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>
   : Path extends `${string}:${infer Name}`

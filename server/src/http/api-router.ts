@@ -1,4 +1,4 @@
-import { isIdParam, type Endpoint } from '@hjs/domain/api/endpoint';
+import { isIdParam, takesIdempotencyKey, type Endpoint } from '@hjs/domain/api/endpoint';
 import { LIMITS } from '@hjs/domain/limits';
 import { id } from '@hjs/domain/schemas/fields';
 import { json, Router, type Request, type RequestHandler } from 'express';
@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { ApiError, diskFull, notFound, parseInput } from './api-error';
 import { authenticate, requireRole, sessionOf } from './authenticate';
 import { anonymousLimit, signInLimit, userLimit } from './rate-limits';
+import { createOnce } from './receipts';
 import type { Route } from './route';
 
 const TOKEN = /^[\w-]{1,128}$/;
@@ -41,15 +42,19 @@ const respond =
   async (req, res) => {
     const { query, body, answer, status = 200, transfer } = route.endpoint;
     res.setHeader('Cache-Control', 'no-store');
-    const outcome = await route.handle({
+    const session = sessionOf(req);
+    const request = {
       ctx,
       req,
       res,
-      ...sessionOf(req),
+      ...session,
       params: checkedParams(req),
       query: query && parseInput(query, req.query),
       body: body && parseInput(body, req.body ?? {}),
-    });
+    };
+    const outcome = await (session && takesIdempotencyKey(route.endpoint)
+      ? createOnce(ctx, req, session.user.id, () => route.handle(request))
+      : route.handle(request));
     if (answer) res.status(status).json(outcome);
     else if (transfer !== 'download') res.status(204).end();
   };

@@ -2,11 +2,24 @@ import type { Role } from '@hjs/domain/schemas/user';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
 import { resumeSession, type Session } from '../features/auth/sessions';
+import { hashToken } from '../features/auth/tokens';
 import { ApiError, unauthenticated } from './api-error';
 
 const sessions = new WeakMap<Request, Session>();
 
 export const sessionOf = (req: Request) => sessions.get(req);
+
+/** A phone keeps its data and reminders when a session ends, but not when the account is gone. */
+async function refusalOf({ db }: Context, token = '') {
+  const orphan =
+    token &&
+    (await db('orphanedSessions')
+      .where({ tokenHash: hashToken(token) })
+      .first());
+  return orphan
+    ? new ApiError(401, 'account_gone', 'This account was deleted.')
+    : unauthenticated();
+}
 
 export const authenticate =
   (ctx: Context): RequestHandler =>
@@ -15,7 +28,7 @@ export const authenticate =
     const session = token === undefined ? null : await resumeSession(ctx, token);
     if (!session) {
       res.setHeader('WWW-Authenticate', 'Bearer');
-      throw unauthenticated();
+      throw await refusalOf(ctx, token);
     }
     sessions.set(req, session);
     next();

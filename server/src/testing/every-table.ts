@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { addRecruiter } from '../features/auth/recruiters';
 import { applyTo, giveCredential, giveResume, ICU_POSITION, uploadNamed } from './applying';
@@ -64,7 +65,12 @@ export async function fillEveryTable(server: TestServer) {
 
   await post(STORY.unannouncedJob);
   await recruiter.patch(`/jobs/${hidden.id}`, { status: 'closed' }).expect(200);
-  const invite = await recruiter.post('/invites', { email: STORY.invitee, sendEmail: false });
+  const invite = await recruiter
+    .post('/invites', { email: STORY.invitee, sendEmail: false })
+    .set('Idempotency-Key', randomUUID());
+  await server.ctx
+    .db('orphanedSessions')
+    .insert({ tokenHash: 'gone', lastUsedAt: server.clock.now() });
   const conversationId = await introduce(recruiter, nurse, applied.id);
   const chat = await connectChat(server.url, await server.signIn(STORY.recruiter));
   await chat.tell({ type: 'conversation.open', conversationId });

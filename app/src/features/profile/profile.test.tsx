@@ -2,8 +2,9 @@ import { accountApi } from '@hjs/domain/api/account';
 import { authApi } from '@hjs/domain/api/auth';
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { experiencesApi } from '@hjs/domain/api/experiences';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { call } from '@/api/client';
 import { currentSession } from '@/store/session';
 import { fakeApi, refuse } from '@/testing/fake-api';
 import { renderApp, tap } from '@/testing/render';
@@ -29,4 +30,30 @@ test('the phone forgets the account only once the server has deleted it', async 
   await tap('button', 'Delete');
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   expect(clearLocalData).toHaveBeenCalled();
+});
+
+describe('an account that is gone', () => {
+  const gone = refuse(401, 'account_gone', 'This account was deleted.');
+  const clearLocalData = jest.fn();
+  beforeEach(async () => {
+    fakeApi.on(credentialsApi.list, { items: [] });
+    fakeApi.on(experiencesApi.list, { items: [] });
+    await renderApp({ features: [profile, { clearLocalData }], path: '/profile' });
+    clearLocalData.mockClear();
+    fakeApi.on(accountApi.me, gone);
+  });
+
+  test('is forgotten when the answer to its deletion was lost', async () => {
+    fakeApi.on(accountApi.delete, refuse(502, 'bad_gateway', 'No answer.'));
+    await tap('button', 'Delete account');
+    await tap('button', 'Delete');
+    expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
+    expect(clearLocalData).toHaveBeenCalled();
+  });
+
+  test('is forgotten by a phone that did not delete it', async () => {
+    await act(() => call(accountApi.me).catch(() => undefined));
+    expect(currentSession()).toBeNull();
+    expect(clearLocalData).toHaveBeenCalled();
+  });
 });

@@ -13,6 +13,7 @@ import { chat } from './012-chat';
 import { experiences } from './013-experiences';
 import { identities } from './014-identities';
 import { purges } from './015-purges';
+import { lostAnswers } from './016-lost-answers';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -31,4 +32,5 @@ export const migrations = [
   experiences,
   identities,
   purges,
+  lostAnswers,
 ];

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
@@ -17,6 +18,7 @@ const IMPERSONAL = [
   'knex_migrations',
   'knex_migrations_lock',
   'open_edition',
+  'orphaned_sessions',
   'rate_counters',
   'secrets',
   'used_nonces',
@@ -65,7 +67,7 @@ async function addPassingState({ candidate, recruiter, sockets, conversationId, 
   for (const { email } of [candidate, recruiter]) await server.signIn(email);
   await sockets.candidate.tell({ type: 'conversation.open', conversationId });
   const search = { name: 'All', frequency: 'weekly', query: {} };
-  await candidate.post('/saved-searches', search).expect(201);
+  await candidate.post('/saved-searches', search).set('Idempotency-Key', randomUUID()).expect(201);
   await recruiter.patch(`/jobs/${job.id}`, { title: 'Night ICU Nurse' }).expect(200);
   const text = `${ctx.settings.publicUrl}/app/conversations/${conversationId}`;
   await queueMail(ctx, ctx.db, [
@@ -110,6 +112,27 @@ test.each(['candidate', 'recruiter'])('the purge leaves nothing of a %s', async 
   expect(recordsWith(places, others)).toEqual(before);
   await server.runDueWork();
   expect(placesWith(await everything(), leaver.traces)).toEqual([]);
+});
+
+test('each phone learns that the account is gone, also after the purge', async () => {
+  const nurse = await server.candidate();
+  const [otherPhone, signedOut] = [
+    await server.signIn(nurse.email),
+    await server.signIn(nurse.email),
+  ];
+  await signedOut.post('/auth/sign-out').expect(204);
+  await nurse.delete('/me').expect(204);
+  await server.runDueWork();
+
+  const codeFor = async (user) => (await user.get('/me').expect(401)).body.error.code;
+  expect(await Promise.all([nurse, otherPhone, signedOut].map(codeFor))).toEqual([
+    'account_gone',
+    'account_gone',
+    'unauthenticated',
+  ]);
+  server.clock.advance(31 * DAY_MS);
+  await server.runDueWork();
+  expect(await server.ctx.db('orphanedSessions')).toEqual([]);
 });
 
 test('nothing is left of a recruiter whose only applicant left first', async () => {

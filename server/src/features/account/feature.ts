@@ -1,4 +1,5 @@
 import { accountApi } from '@hjs/domain/api/account';
+import { receiptCleanUp } from '../../http/receipts';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { deleteAccount } from './deletion';
@@ -11,5 +12,5 @@ export const account: Feature = {
     route(accountApi.update, ({ ctx, user, body }) => updateAccount(ctx, user, body)),
     route(accountApi.delete, ({ ctx, user }) => deleteAccount(ctx, user)),
   ],
-  dueWork: [accountPurge],
+  dueWork: [accountPurge, receiptCleanUp],
 };

@@ -11,5 +11,6 @@ export const signInCleanUp: DueWork = {
     await db('rateCounters').where('resetsAt', '<', now).delete();
     await db('usedNonces').where('expiresAt', '<', now).delete();
     await db('sessions').where('lastUsedAt', '<=', idleCutOff(now)).delete();
+    await db('orphanedSessions').where('lastUsedAt', '<=', idleCutOff(now)).delete();
   },
 };

@@ -1,4 +1,9 @@
-import { isIdParam, type Endpoint } from '@hjs/domain/api/endpoint';
+import {
+  IDEMPOTENCY_HEADER,
+  isIdParam,
+  takesIdempotencyKey,
+  type Endpoint,
+} from '@hjs/domain/api/endpoint';
 import { errorAnswer } from '@hjs/domain/schemas/error';
 import { FILE_TYPES } from '@hjs/domain/schemas/file';
 import manifest from '../../../../package.json' with { type: 'json' };
@@ -26,6 +31,14 @@ const UPLOAD = {
     },
     encoding: { file: { contentType: FILE_TYPES.join(', ') } },
   },
+};
+
+const KEY = {
+  name: IDEMPOTENCY_HEADER,
+  in: 'header',
+  description:
+    'A random UUID. A repeat with the same one gets the first answer and creates nothing.',
+  schema: { type: 'string', format: 'uuid' },
 };
 
 function parametersOf({ path, query }: Endpoint) {
@@ -88,7 +101,7 @@ function operationOf(endpoint: Endpoint, components: Components) {
     tags: [path.split('/')[1]],
     ...(access !== 'public' && access !== 'user' && { description: `For a ${access} account.` }),
     security: access === 'public' ? [] : [{ session: [] }],
-    parameters: parametersOf(endpoint),
+    parameters: [...parametersOf(endpoint), ...(takesIdempotencyKey(endpoint) ? [KEY] : [])],
     requestBody: requestBodyOf(endpoint),
     responses: {
       ...successOf(endpoint, `${capitalized(operationId)}Answer`, components),

@@ -5,6 +5,7 @@ import { pagedItems } from '@/api/paging';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
 import { StatusSheet } from '@/features/applications/components/StatusSheet';
+import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 import { ApplicantCard } from './ApplicantCard';
@@ -13,6 +14,7 @@ import { ApplicantCard } from './ApplicantCard';
 export function ApplicantList({ jobId }: { jobId?: string }) {
   const query = useApplicants(jobId);
   useRefetchOnFocus(query.refetch);
+  useNotificationArrival('application', () => void query.refetch());
   const setStatus = useSetApplicantStatus();
   const [changingId, setChangingId] = useState<string | null>(null);
   const items = pagedItems(query.data);

@@ -3,7 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { inviteInput, type CreatedInvite } from '@hjs/domain/schemas/invite';
 import { useState } from 'react';
 
-import { createInvite } from '@/api/invites';
+import { useCreateInvite } from '@/api/invites';
 import { useJob } from '@/api/jobs';
 import { Banner } from '@/components/feedback/Banner';
 import { FormTextField, FormToggleRow } from '@/components/form/fields';
@@ -17,6 +17,7 @@ import { InviteLink } from '../components/InviteLink';
 export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>) {
   const jobId = route.params?.jobId;
   const form = useZodForm(inviteInput, { email: '', jobId, sendEmail: true });
+  const createInvite = useCreateInvite();
   const [invite, setInvite] = useState<CreatedInvite>();
 
   if (invite) {

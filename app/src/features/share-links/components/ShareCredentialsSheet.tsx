@@ -24,6 +24,11 @@ const LIFETIMES = [
   { value: 30, label: 'In 30 days' },
 ];
 
+const lifetimeOf = (days: number) => ({
+  days,
+  expiresAt: days === NO_EXPIRY ? null : new Date(Date.now() + days * DAY_MS).toISOString(),
+});
+
 interface ShareCredentialsSheetProps {
   open: boolean;
   onClose: () => void;
@@ -44,13 +49,13 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
   const today = useToday();
   const wallet = useCredentials();
   const [credentialIds, setCredentialIds] = useState(initialIds);
-  const [days, setDays] = useState(NO_EXPIRY);
+  // Fixed when chosen, so that a second try is the same request as the first.
+  const [{ days, expiresAt }, setLifetime] = useState(() => lifetimeOf(NO_EXPIRY));
   const create = useCreateShareLink();
 
   const submit = useMutation({
     mutationFn: async () => {
-      const expiry = days === NO_EXPIRY ? null : new Date(Date.now() + days * DAY_MS);
-      const link = await create.mutateAsync({ credentialIds, expiresAt: expiry?.toISOString() });
+      const link = await create.mutateAsync({ credentialIds, expiresAt });
       await onCreated(link.url);
     },
     onSuccess: onClose,
@@ -103,7 +108,12 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
                 value={credentialIds}
                 onChange={setCredentialIds}
               />
-              <ChipGroup label="Link expires" options={LIFETIMES} value={days} onChange={setDays} />
+              <ChipGroup
+                label="Link expires"
+                options={LIFETIMES}
+                value={days}
+                onChange={(chosen) => setLifetime(lifetimeOf(chosen))}
+              />
               <Banner
                 quiet
                 icon="lock-closed"
