@@ -38,7 +38,8 @@ function prepareConnection(client: pg.Client, done: (error?: Error) => void): vo
   client.connection.prependListener('rowDescription', ({ fields }: { fields: pg.FieldDef[] }) => {
     for (const field of fields) field.name = fieldNameOf(field.name);
   });
-  client.query(`SET TIME ZONE 'UTC'; SET DateStyle = 'ISO, MDY'`, done);
+  // Compiling a query takes longer than any of ours runs.
+  client.query(`SET TIME ZONE 'UTC'; SET DateStyle = 'ISO, MDY'; SET jit = off`, done);
 }
 
 interface PoolSettings extends Knex.PoolConfig {

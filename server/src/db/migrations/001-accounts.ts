@@ -24,6 +24,7 @@ export const accounts: Migration = {
       last_used_at timestamptz not null
     );
     create index sessions_user on sessions (user_id);
+    create index sessions_idle on sessions (last_used_at);
 
     create table sign_in_codes (
       id uuid primary key default gen_random_uuid(),

@@ -11,13 +11,13 @@ import {
   type Preferences,
   type Terms,
 } from '@hjs/domain/rules/match';
+import { holds, overlaps } from './boxes';
 import type { PackedJobs } from './job-group';
 import type { JobIndex, Shelf } from './job-index';
 import { Shortlist, type Picks } from './shortlist';
 
 interface Search {
   preferences: Preferences;
-  states: StateCode[];
   nowMs: number;
   /** Holds every place within the commute; null without a home. */
   reach: Box | null;
@@ -43,20 +43,11 @@ const tiersByAge = (preferences: Preferences, terms: Terms, near: boolean): Tier
 const rankIn = ({ recent, old }: TiersByAge, postedMs: number, nowMs: number) =>
   (isRecent(postedMs, nowMs) ? recent : old) + postedMs;
 
-const overlaps = (one: Box, other: Box) =>
-  one.south <= other.north &&
-  one.north >= other.south &&
-  one.west <= other.east &&
-  one.east >= other.west;
-
-const holds = ({ south, north, west, east }: Box, lat: number, lng: number) =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
-
 /** Reads newest first, and leaves once the best that an older job could rank cannot enter. */
 function scanGroup(search: Search, { near, far }: Tiers, jobs: PackedJobs) {
   const { preferences, nowMs, reach, shortlist } = search;
   const { ids, facts } = jobs;
-  const placeMatters = reach !== null && near.recent > far.recent && overlaps(reach, jobs);
+  const placeMatters = reach !== null && near.recent > far.recent && overlaps(reach, jobs.extent);
   const best = placeMatters ? near : far;
 
   for (let at = 0; at < facts.length; at += 3) {
@@ -98,21 +89,14 @@ function sectionsOf(shelves: Shelf[], { preferences, reach }: Search) {
   return sections.sort((one, other) => (one.ceiling < other.ceiling ? 1 : -1));
 }
 
-function scanSection(search: Search, { shelf, isOwn, terms }: Section) {
-  const { preferences } = search;
-  const { specialties } = preferences;
-  const tiers = {
-    near: tiersByAge(preferences, terms, true),
-    far: tiersByAge(preferences, terms, false),
-  };
-  for (const state of search.states) {
-    const groups = shelf.states.get(state);
-    if (!groups) continue;
-    for (const specialty of isOwn ? specialties : groups.keys()) {
-      if (!isOwn && specialty && specialties.includes(specialty)) continue;
-      const group = groups.get(specialty);
-      if (group) scanGroup(search, tiers, group.jobs);
-    }
+function scanState(search: Search, { shelf, isOwn }: Section, tiers: Tiers, state: StateCode) {
+  const { specialties } = search.preferences;
+  const groups = shelf.states.get(state);
+  if (!groups) return;
+  for (const specialty of isOwn ? specialties : groups.keys()) {
+    if (!isOwn && specialty && specialties.includes(specialty)) continue;
+    const group = groups.get(specialty);
+    if (group) scanGroup(search, tiers, group.jobs);
   }
 }
 
@@ -124,16 +108,23 @@ export function bestJobs(
   excluded?: ReadonlySet<string>,
 ): Picks {
   const home = homeOf(preferences);
-  const search = {
-    preferences,
-    states: coveredStates(preferences),
-    nowMs: now.getTime(),
-    reach: home && boxAround(home, preferences.maxCommuteMiles),
-    shortlist: new Shortlist(excluded),
-  };
-  for (const section of sectionsOf(index.shelvesOf(preferences.profession), search)) {
-    if (isTierBelow(section.ceiling, search.shortlist.floor)) break;
-    scanSection(search, section);
+  const reach = home && boxAround(home, preferences.maxCommuteMiles);
+  const shortlist = new Shortlist(excluded);
+  const search: Search = { preferences, nowMs: now.getTime(), reach, shortlist };
+  const [nearStates, farStates]: [StateCode[], StateCode[]] = [[], []];
+  for (const state of coveredStates(preferences)) {
+    (reach && index.mayHaveJobsIn(reach, state) ? nearStates : farStates).push(state);
   }
-  return search.shortlist.picks();
+
+  for (const section of sectionsOf(index.shelvesOf(preferences.profession), search)) {
+    if (isTierBelow(section.ceiling, shortlist.floor)) break;
+    const tiers = {
+      near: tiersByAge(preferences, section.terms, true),
+      far: tiersByAge(preferences, section.terms, false),
+    };
+    for (const state of nearStates) scanState(search, section, tiers, state);
+    if (isTierBelow(tiers.far.recent, shortlist.floor)) continue;
+    for (const state of farStates) scanState(search, section, tiers, state);
+  }
+  return shortlist.picks();
 }

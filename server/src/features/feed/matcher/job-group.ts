@@ -1,5 +1,6 @@
 import { outranks } from '@hjs/domain/rules/brief';
 import type { Box, Point } from '@hjs/domain/rules/distance';
+import { emptyBox, stretch } from './boxes';
 
 export interface Posting extends Point {
   id: string;
@@ -7,7 +8,8 @@ export interface Posting extends Point {
 }
 
 /** A group's jobs in the order of a brief, packed so that a scan reads memory in sequence. */
-export interface PackedJobs extends Box {
+export interface PackedJobs {
+  extent: Box;
   ids: string[];
   /** Three numbers for each id: when it was posted, its latitude and its longitude. */
   facts: number[];
@@ -17,14 +19,11 @@ const newestFirst = (one: Posting, other: Posting) =>
   outranks(one.postedMs, one.id, other.postedMs, other.id) ? -1 : 1;
 
 function pack(postings: Posting[]) {
-  const packed: PackedJobs = { south: 90, north: -90, west: 180, east: -180, ids: [], facts: [] };
-  for (const { id, postedMs, lat, lng } of postings.sort(newestFirst)) {
-    packed.ids.push(id);
-    packed.facts.push(postedMs, lat, lng);
-    packed.south = Math.min(packed.south, lat);
-    packed.north = Math.max(packed.north, lat);
-    packed.west = Math.min(packed.west, lng);
-    packed.east = Math.max(packed.east, lng);
+  const packed: PackedJobs = { extent: emptyBox(), ids: [], facts: [] };
+  for (const posting of postings.sort(newestFirst)) {
+    packed.ids.push(posting.id);
+    packed.facts.push(posting.postedMs, posting.lat, posting.lng);
+    stretch(packed.extent, posting);
   }
   return packed;
 }

@@ -2,7 +2,9 @@ import type { Profession } from '@hjs/domain/catalog/professions';
 import { SPECIALTIES, type Specialty } from '@hjs/domain/catalog/specialties';
 import { STATES, type StateCode } from '@hjs/domain/catalog/states';
 import { SHIFTS } from '@hjs/domain/catalog/work';
+import type { Box } from '@hjs/domain/rules/distance';
 import type { MatchableJob, Terms } from '@hjs/domain/rules/match';
+import { emptyBox, overlaps, stretch } from './boxes';
 import { JobGroup, type Posting } from './job-group';
 
 export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting;
@@ -28,6 +30,8 @@ const ownState = fromCatalog<StateCode>(STATES);
 export class JobIndex {
   private readonly shelves = new Map<Profession, Shelf[]>();
   private readonly groupOf = new Map<string, JobGroup>();
+  /** Where the jobs that require each state are, or ever were. */
+  private readonly extents = new Map<string, Box>(STATES.map((state) => [state, emptyBox()]));
 
   /** Adds the job, moves it after an edit, or removes it once it is closed. */
   put(job: IndexedJob) {
@@ -37,9 +41,14 @@ export class JobIndex {
       const group = this.groupFor(job);
       group.add({ id, lat, lng, postedMs });
       this.groupOf.set(id, group);
+      stretch(this.extents.get(job.licenseStateRequired) ?? emptyBox(), job);
     } else {
       this.groupOf.delete(id);
     }
+  }
+
+  mayHaveJobsIn(box: Box, state: StateCode) {
+    return overlaps(box, this.extents.get(state) ?? box);
   }
 
   shelvesOf(profession: Profession) {
