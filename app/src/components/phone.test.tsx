@@ -1,12 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Dimensions,
+  Modal,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 
 import { openPath } from '@/navigation/open-path';
 import { renderApp, settle, tap } from '@/testing/render';
 
+import { Banner } from './feedback/Banner';
 import { toast } from './feedback/toast';
 import { Screen } from './layout/Screen';
 import { PickerField } from './ui/PickerField';
@@ -97,6 +105,25 @@ test.each([
   expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? scrolls : []);
   act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
 });
+
+test.each([
+  [1, false],
+  [2, true],
+])(
+  'at %d times the text size, actions give way to the content: %s',
+  async (fontScale, givesWay) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 320, height: 640, scale: 2, fontScale });
+    const footer = <Banner message="Private" action={{ label: 'Preview', onPress: jest.fn() }} />;
+    const home = () => (
+      <Sheet open title="Apply" onClose={jest.fn()} footer={footer}>
+        {null}
+      </Sheet>
+    );
+    await renderApp({ home });
+    const scrolling = within(screen.UNSAFE_getByType(ScrollView));
+    expect(scrolling.queryByText('Private') !== null).toBe(givesWay);
+  },
+);
 
 test("a tab's label grows with the system's text, and iOS can enlarge it further", async () => {
   await renderApp();

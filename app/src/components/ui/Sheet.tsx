@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard } from '@/components/feedback/confirm';
@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 const SLIDE = { duration: 220 };
 const HANDLE_HEIGHT = 20;
+/** With less room than this for each step of the text size, pinned actions would hide the content. */
+const ROOM_TO_PIN = 380;
 
 interface SheetProps {
   open: boolean;
@@ -83,6 +85,8 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.xxl;
   const room = useSafeAreaFrame().height - topInset;
+  const { fontScale } = useWindowDimensions();
+  const pinned = fontScale > 1 && room / fontScale < ROOM_TO_PIN ? null : footer;
 
   // The library's own sizing measures one scroll view, and would miss the pinned parts.
   const [top, setTop] = useState(0);
@@ -142,12 +146,13 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
           tabIndex={0}
         >
           {children}
+          {!pinned && footer}
         </BottomSheetScrollView>
         <View
           onLayout={(event) => setBottom(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom + (footer ? space.lg : 0) }]}
+          style={[styles.footer, { paddingBottom: insets.bottom + (pinned ? space.lg : 0) }]}
         >
-          {footer}
+          {pinned}
         </View>
       </BottomSheet>
     </View>
