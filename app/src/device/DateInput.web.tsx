@@ -25,7 +25,7 @@ export function DateInput({ label, mode, value, onChange, invalid, min, max }: D
         borderRadius: radii.lg,
         outlineColor: colors.brand,
         background: colors.input,
-        color: colors.text,
+        color: value ? colors.text : colors.placeholder,
         font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
       }}
     />

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,
-    maxWidth: '45%',
+    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

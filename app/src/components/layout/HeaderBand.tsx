@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, radii, space } from '@/theme/tokens';
 
 interface HeaderBandProps {
@@ -47,7 +48,7 @@ export function HeaderTitle({ title, subtitle, large }: HeaderText & { large?: b
       </Text>
       {subtitle ? (
         <Text variant="detail" weight="500" color={colors.onBrandSoft} numberOfLines={2}>
-          {subtitle}
+          {wrapAtDots(subtitle)}
         </Text>
       ) : null}
     </View>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { wrapAtDots } from './wrap-at-dots';
 
 export interface RowContentProps {
   title: string;
@@ -53,7 +54,7 @@ export function RowContent({ title, subtitle, icon, tone }: RowContentProps) {
         <Text variant="strong">{title}</Text>
         {subtitle ? (
           <Text variant="detail" color={colors.caption}>
-            {subtitle}
+            {wrapAtDots(subtitle)}
           </Text>
         ) : null}
       </View>

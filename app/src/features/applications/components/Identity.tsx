@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, space } from '@/theme/tokens';
 
 interface IdentityProps {
@@ -19,7 +20,7 @@ export function Identity({ name, title, subtitle }: IdentityProps) {
       <View style={styles.text}>
         <Text variant="title">{title}</Text>
         <Text variant="detail" color={colors.secondary}>
-          {subtitle}
+          {wrapAtDots(subtitle)}
         </Text>
       </View>
     </View>

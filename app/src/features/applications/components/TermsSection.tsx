@@ -8,6 +8,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, space } from '@/theme/tokens';
 
 import { Section } from './Section';
@@ -24,7 +25,7 @@ export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
           </Text>
           <View style={styles.value}>
             <Text variant="small" weight="600">
-              {applied}
+              {wrapAtDots(applied)}
             </Text>
             {now !== null && <Badge tone="amber" icon="alert-circle" label={`Now ${now}`} />}
           </View>

@@ -14,6 +14,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { useToday } from '@/hooks/useToday';
 import { colors, space } from '@/theme/tokens';
 
@@ -43,7 +44,7 @@ export function ApplyChoices({ job, offer, locked }: ApplyChoicesProps) {
       <View style={styles.group}>
         <SectionLabel>Profile</SectionLabel>
         <Text variant="detail" color={colors.secondary}>
-          {`${profile.displayName} · ${formatQualifications(profile)}`}
+          {wrapAtDots(`${profile.displayName} · ${formatQualifications(profile)}`)}
         </Text>
         {experiences.length > 0 && (
           <ToggleRow

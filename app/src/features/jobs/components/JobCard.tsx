@@ -5,13 +5,14 @@ import type { Job } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { rememberJob } from '@/api/jobs';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { ApplyButton } from '@/features/apply/components/ApplyButton';
 import { SaveJobButton } from '@/features/saved-jobs/components/SaveJobButton';
 import { colors, space } from '@/theme/tokens';
@@ -79,7 +80,7 @@ export function JobCard({ job, score, isNew, chips = termChips(job), note }: Job
             {isNew && <Badge label="New" tone="blue" />}
           </View>
           <Text variant="detail" color={colors.secondary}>
-            {formatPlace(job)}
+            {wrapAtDots(formatPlace(job))}
           </Text>
         </View>
       </View>
@@ -97,14 +98,18 @@ export function JobCard({ job, score, isNew, chips = termChips(job), note }: Job
   );
 }
 
+/** With this much room a long range wraps at its dash; with less, the buttons go below it. */
+const PAY_WIDTH = 104;
+
 function Footer({ job }: { job: Job }) {
+  const { fontScale } = useWindowDimensions();
   const isStated = (job.payMin ?? job.payMax) !== null;
   return (
     <View style={styles.footer}>
       <Text
         variant={isStated ? 'title' : 'small'}
         color={isStated ? colors.brandDeep : colors.caption}
-        style={styles.pay}
+        style={[styles.pay, { flexBasis: PAY_WIDTH * fontScale }]}
       >
         {formatPay(job)}
       </Text>
