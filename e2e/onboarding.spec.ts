@@ -155,7 +155,46 @@ test('a session that the server has ended leads back to sign-in', async ({
   const user = await server.candidate();
   await openAs(page, user);
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+  // With the app still open, a request under way could be the one to learn of it.
+  await page.goto('/health');
   await user.post('/auth/sign-out').expect(204);
-  await page.reload();
+  await page.goto('/app/');
   await expect(page.getByText('Your session has ended.')).toBeVisible();
+});
+
+test("the browser's Back steps back through onboarding, and no step outlasts it", async ({
+  page,
+  signIn,
+}) => {
+  await signIn(page, 'new.nurse@example.com');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Dana Reyes');
+  await button(page, 'Role').click();
+  await page.getByRole('radio', { name: 'Registered nurse' }).click();
+  await button(page, 'Continue').click();
+  await addState(page, 'ca', 'California');
+  await button(page, 'Continue').click();
+  await checkbox(page, 'ICU').click();
+
+  await page.goBack();
+  await expect(button(page, 'License states: California')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toHaveValue('Dana Reyes');
+
+  for (const next of ['Where you work', 'What you do', 'How you work']) {
+    await button(page, 'Continue').click();
+    await expect(heading(page, next)).toBeVisible();
+  }
+  await checkbox(page, 'Nights').click();
+  await button(page, 'Finish').click();
+  await expect(heading(page, 'Your brief')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
+});
+
+test('on a small phone, signing in needs no scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/app/');
+  await page.getByRole('textbox', { name: 'Email' }).fill('a.nurse@example.com');
+  await button(page, 'Send code').click();
+  await expect(button(page, 'Resend code')).toBeInViewport({ ratio: 1 });
 });

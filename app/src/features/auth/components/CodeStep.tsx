@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRequestCode, useVerifyCode } from '@/api/auth';
 import { errorMessage } from '@/api/errors';
+import { useMeta } from '@/api/meta';
 import { Banner } from '@/components/feedback/Banner';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +20,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const [tooShort, setTooShort] = useState(false);
   const verify = useVerifyCode();
   const resend = useRequestCode();
+  const isDemo = useMeta().data?.sampleData;
   useHardwareBack(onBack);
 
   const submit = () => {
@@ -46,6 +48,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           minutes.
         </Text>
       </View>
+      {isDemo && <Banner message="This demo sends no email. The code is in its terminal." />}
       <TextField
         label="Six-digit code"
         value={code}

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeaderBand } from '@/components/layout/HeaderBand';
 import { Text } from '@/components/ui/Text';
@@ -8,9 +8,13 @@ import { colors, radii, space } from '@/theme/tokens';
 
 const MARK = require('../../../../assets/mark.png') as number;
 
-/** The name and logo above sign-in. It shrinks to the name to make room for the keyboard. */
+/** In a window lower than this, the whole greeting would push the form's button out of sight. */
+const FULL_GREETING_HEIGHT = 640;
+
+/** The name and logo above sign-in. It shrinks to the name when the form needs the room. */
 export function Welcome() {
-  const compact = useKeyboardOpen();
+  const { height } = useWindowDimensions();
+  const compact = useKeyboardOpen() || height < FULL_GREETING_HEIGHT;
   return (
     <HeaderBand radius={32} style={[styles.band, !compact && styles.tall]}>
       {!compact && (

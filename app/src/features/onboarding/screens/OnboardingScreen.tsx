@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useUnloadWarning } from '@/device/page';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useStepHistory } from '@/device/step-history';
 import { colors } from '@/theme/tokens';
 
 import { LicenseFields } from '../components/LicenseFields';
@@ -57,7 +57,8 @@ export function OnboardingScreen() {
   const isLast = index === STEPS.length - 1;
 
   const back = index > 0 ? () => setIndex(index - 1) : undefined;
-  useHardwareBack(back);
+  // Finishing takes the steps out of the history, so that none is left behind the Feed.
+  useStepHistory(save.isPending || save.isSuccess ? 0 : index, setIndex);
   useUnloadWarning(isDirty);
 
   // The form rechecks a field by itself only after a submit, and these steps come before one.

@@ -1,6 +1,7 @@
 import { useProfile, useSaveProfile } from '@/api/profile';
 import { toast } from '@/components/feedback/toast';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 
 import { LicenseFields } from '../components/LicenseFields';
 import { RoleFields } from '../components/RoleFields';
@@ -21,10 +22,12 @@ export function PreferencesScreen() {
         toast.success('Preferences saved');
       }}
     >
+      <SectionLabel>How you work</SectionLabel>
+      <WorkFields form={form} />
+      <SectionLabel>About you</SectionLabel>
       <RoleFields form={form} />
       <LicenseFields form={form} />
       <SpecialtyFields form={form} />
-      <WorkFields form={form} />
     </FormScreen>
   );
 }
