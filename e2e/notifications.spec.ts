@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { giveCredential } from '../server/src/testing/applying';
 import { expectAccessible } from './support/accessibility';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
@@ -72,7 +73,7 @@ test('permission is explained when the first credential is saved', async ({
   await notifications.deny();
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
   await expect(page.getByRole('button', { name: 'How to allow' })).toBeVisible();
-  await expect(page.getByText(/next reminder Dec 7/i)).toBeVisible();
+  await expect(page.getByText('next reminder Dec 7')).toBeVisible();
 });
 
 test.describe('at noon in Los Angeles', () => {
@@ -115,4 +116,24 @@ test('a recruiter is notified of an application', async ({ page, server, openAs 
   await expect.poll(notifications.titles).toHaveLength(1);
   await notifications.clickLatest();
   await expect(page).toHaveURL(new RegExp(`/recruiter/jobs/${job.id}/applicants$`));
+});
+
+test('with expiry reminders and email off, the wallet promises no reminder', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const nurse = await server.candidate();
+  await giveCredential(nurse, { name: 'ACLS', expiresOn: '2099-01-31' });
+  await nurse
+    .patch('/notification-settings', { email: false, kinds: { credential_expiry: false } })
+    .expect(200);
+  await openAs(page, nurse, '/credentials');
+  await expect(page.getByText('Expiry reminders are off')).toBeVisible();
+  await expect(page.getByText('days left')).not.toContainText('reminder');
+
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('switch', { name: 'Email' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('next reminder Dec 2, 2098')).toBeVisible();
 });

@@ -111,3 +111,13 @@ test('the public page shows text as text, loads only its own, and fits a phone a
   await expect(page.getByRole('banner')).not.toHaveCSS('color', 'rgb(255, 255, 255)');
   await screenshot(page, 'share-page-print');
 });
+
+test('a whole wallet is shared with one choice', async ({ page, server, openAs }) => {
+  const user = await server.candidate();
+  for (const credential of [LICENSE, PALS, { ...PALS, name: 'BLS' }]) await add(user, credential);
+  await openAs(page, user, '/share-links');
+  for (const name of ['New link', 'Select all', 'Create link'])
+    await page.getByRole('button', { name }).click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect((await user.get('/share-links')).body.items[0].credentialIds).toHaveLength(3);
+});

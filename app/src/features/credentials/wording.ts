@@ -43,5 +43,5 @@ function nextReminder(credential: WalletCredential, today: string) {
 }
 
 /** "25 days left · next reminder Jan 24" */
-export const countdownLine = (credential: WalletCredential, today: string) =>
-  joined([timeLeft(credential), nextReminder(credential, today)]);
+export const countdownLine = (credential: WalletCredential, today: string, isReminded: boolean) =>
+  joined([timeLeft(credential), isReminded && nextReminder(credential, today)]);

@@ -1,13 +1,15 @@
-import { credentialTitle } from '@hjs/domain/format/credential';
+import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/credential';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/theme/tokens';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
+import { colors, space, tones } from '@/theme/tokens';
 
 import type { WalletCredential } from '../hooks/useCredentials';
+import { useIsReminded } from '../hooks/useIsReminded';
 import { countdownLine, expiryLine, identityLine } from '../wording';
 import { CredentialHeading } from './CredentialHeading';
 
@@ -18,6 +20,7 @@ interface CredentialCardProps {
 
 export function CredentialCard({ credential, today }: CredentialCardProps) {
   const navigation = useNavigation();
+  const isReminded = useIsReminded();
   const { id, status } = credential;
   return (
     <Card
@@ -25,9 +28,19 @@ export function CredentialCard({ credential, today }: CredentialCardProps) {
       contentStyle={styles.content}
       footer={
         <View style={styles.footer}>
-          <Text variant="caption" color={colors.caption} style={styles.dates}>
-            {`${expiryLine(credential)}\n${countdownLine(credential, today)}`}
-          </Text>
+          <View style={styles.dates}>
+            <Text variant="caption" color={colors.caption}>
+              {wrapAtDots(expiryLine(credential))}
+            </Text>
+            <Text
+              variant="caption"
+              color={
+                status === 'valid' ? colors.caption : tones[CREDENTIAL_STATUS_TONES[status]].text
+              }
+            >
+              {wrapAtDots(countdownLine(credential, today, isReminded))}
+            </Text>
+          </View>
           {status !== 'valid' && (
             <Button
               label="Renew"

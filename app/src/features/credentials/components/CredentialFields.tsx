@@ -2,6 +2,7 @@ import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
 import { CREDENTIAL_KINDS } from '@hjs/domain/schemas/credential';
 import { useController, useWatch } from 'react-hook-form';
 
+import { useProfile } from '@/api/profile';
 import { STATE_OPTIONS } from '@/components/form/catalog-options';
 import { FormChipGroup, FormDateField, FormTextField } from '@/components/form/fields';
 import { PickerField } from '@/components/ui/PickerField';
@@ -17,11 +18,15 @@ const NO_STATE = { value: 'none', label: 'No state' };
 function StateField({ form }: { form: CredentialForm }) {
   const { value, onChange } = useController({ control: form.control, name: 'state' }).field;
   const isLicense = useWatch({ control: form.control, name: 'kind' }) === 'license';
+  const { licenseStates } = useProfile();
+  const ownFirst = [...STATE_OPTIONS].sort(
+    (a, b) => Number(licenseStates.includes(b.value)) - Number(licenseStates.includes(a.value)),
+  );
   return (
     <PickerField<string>
       label="State (optional)"
       hint={isLicense ? 'With it, we can warn you about jobs that need this license.' : undefined}
-      options={value ? [NO_STATE, ...STATE_OPTIONS] : STATE_OPTIONS}
+      options={value ? [NO_STATE, ...ownFirst] : ownFirst}
       value={value}
       onChange={(state) => onChange(state === NO_STATE.value ? null : state)}
     />

@@ -1,3 +1,4 @@
+import type { KnownCredential } from '@hjs/domain/catalog/credentials';
 import { knownCredential, suggestCredentials } from '@hjs/domain/catalog/find-credentials';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { space } from '@/theme/tokens';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
+import { useCredentials } from '../hooks/useCredentials';
 
 const MOST_SUGGESTIONS = 6;
 
@@ -19,7 +21,13 @@ export function NameField({ form }: { form: CredentialForm }) {
   const { value: name, onChange, ref } = field;
   const [suggesting, setSuggesting] = useState(name === '');
   const [filledIssuer, setFilledIssuer] = useState('');
-  const suggestions = suggesting ? suggestCredentials(profession, name) : [];
+  const held = useCredentials().data ?? [];
+  // A license can be held once per state, so it is offered again.
+  const isHeld = (known: KnownCredential) =>
+    known.kind === 'certification' && held.some((one) => one.name === known.name);
+  const suggestions = (suggesting ? suggestCredentials(profession, name) : []).filter(
+    (known) => name !== '' || !isHeld(known),
+  );
 
   const enter = (text: string) => {
     onChange(text);

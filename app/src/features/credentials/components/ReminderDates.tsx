@@ -1,6 +1,7 @@
 import { formatDate } from '@hjs/domain/format/dates';
 import { countOf } from '@hjs/domain/format/words';
 import { remindersOf } from '@hjs/domain/rules/reminders';
+import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -8,11 +9,16 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToday } from '@/hooks/useToday';
 
 import type { WalletCredential } from '../hooks/useCredentials';
+import { useIsReminded } from '../hooks/useIsReminded';
+import { RemindersOffBanner } from './RemindersOffBanner';
 
 export function ReminderDates({ credential }: { credential: WalletCredential }) {
+  const navigation = useNavigation();
+  const isReminded = useIsReminded();
   const today = useToday();
   const coming = remindersOf(credential).filter(({ date }) => date >= today);
   if (coming.length === 0) return null;
+  if (!isReminded) return <RemindersOffBanner />;
   return (
     <>
       <SectionLabel>Reminders</SectionLabel>
@@ -25,6 +31,12 @@ export function ReminderDates({ credential }: { credential: WalletCredential }) 
             subtitle={threshold === 0 ? 'On its last day' : `${countOf(threshold, 'day')} before`}
           />
         ))}
+        <Row
+          icon="settings"
+          tone="gray"
+          title="Reminder settings"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </Card>
     </>
   );

@@ -52,18 +52,20 @@ export function YearAhead({ credentials, today }: YearAheadProps) {
                 key={first.id}
                 style={[styles.label, { marginLeft: percent(gap), justifyContent: sideOf(start) }]}
               >
-                {[first.name, others > 0 && ` +${others}`].filter(Boolean).map((part, index) => (
-                  <Text
-                    key={index}
-                    variant="pill"
-                    color={colorOf(first)}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={LABEL_SCALE}
-                    style={{ flexShrink: index === 0 ? 1 : 0 }}
-                  >
-                    {part}
-                  </Text>
-                ))}
+                {[first.name, others > 0 && `\u00A0+${others}`]
+                  .filter(Boolean)
+                  .map((part, index) => (
+                    <Text
+                      key={index}
+                      variant="pill"
+                      color={colorOf(first)}
+                      numberOfLines={1}
+                      maxFontSizeMultiplier={LABEL_SCALE}
+                      style={{ flexShrink: index === 0 ? 1 : 0 }}
+                    >
+                      {part}
+                    </Text>
+                  ))}
               </View>
             ))}
           </View>

@@ -9,13 +9,16 @@ import { ShareLinksRow } from '@/features/share-links/components/ShareLinksRow';
 import { useToday } from '@/hooks/useToday';
 
 import { CredentialCard } from '../components/CredentialCard';
+import { RemindersOffBanner } from '../components/RemindersOffBanner';
 import { YearAhead } from '../components/YearAhead';
 import { useCredentials } from '../hooks/useCredentials';
+import { useIsReminded } from '../hooks/useIsReminded';
 import { walletSummary } from '../wording';
 
 export function CredentialsScreen() {
   const navigation = useNavigation();
   const today = useToday();
+  const isReminded = useIsReminded();
   const query = useCredentials();
   const credentials = query.data ?? [];
   const hasAny = credentials.length > 0;
@@ -41,7 +44,7 @@ export function CredentialsScreen() {
         header={
           hasAny && (
             <>
-              <NotificationsOffBanner />
+              {isReminded ? <NotificationsOffBanner /> : <RemindersOffBanner />}
               <YearAhead credentials={credentials} today={today} />
             </>
           )

@@ -70,6 +70,7 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
     label: credentialTitle(credential),
     detail: formatExpiry(credential.expiresOn, today) + (credential.fileId ? ' · with file' : ''),
   }));
+  const hasAll = credentialIds.length === options.length;
   const footer = options.length > 0 && (
     <>
       <ErrorBanner error={submit.error} />
@@ -108,6 +109,14 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
                 value={credentialIds}
                 onChange={setCredentialIds}
               />
+              {options.length > 2 && (
+                <Button
+                  label={hasAll ? 'Select none' : 'Select all'}
+                  variant="plain"
+                  size="small"
+                  onPress={() => setCredentialIds(hasAll ? [] : options.map(({ value }) => value))}
+                />
+              )}
               <ChipGroup
                 label="Link expires"
                 options={LIFETIMES}
