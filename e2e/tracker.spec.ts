@@ -45,7 +45,7 @@ test('check 5: an external application with an interview in 3 days is Upcoming a
 
   await expect(heading(page, 'Interviewing · 1')).toBeVisible();
   await expect(page.getByRole('region', { name: 'Upcoming' })).toContainText(
-    /Jan9PACU RNSat 2:30 PM · Video/,
+    'Jan9PACU RNSat 2:30 PM · Video',
   );
   await expectAccessible(page);
   await expectNothingCutOff(page);
@@ -162,4 +162,24 @@ test('hundreds of applications fold into groups and can be searched', async ({
   expect(await button(page, /Staff RN/).count()).toBeLessThan(50);
   await page.getByRole('searchbox', { name: 'Search applications' }).fill('mercy 257');
   await expect(button(page, /Staff RN/)).toHaveText([/Staff RN 257/]);
+});
+
+test('an upcoming interview can be read offline, before the Tracker was ever opened', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const nurse = await server.candidate();
+  const { id } = await applyTo(nurse, (await server.postJob(await server.recruiter())).id);
+  const interview = { startsAt: '2027-01-08T18:00:00Z', type: 'onsite', where: 'North lobby' };
+  await nurse.post(`/applications/${id}/interviews`, interview).expect(201);
+  await openAs(page, nurse, '/feed');
+  await page.waitForFunction(() =>
+    ['North lobby', 'ICU Registered Nurse'].every((part) =>
+      localStorage.getItem('query-cache')?.includes(part),
+    ),
+  );
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Tracker' }).click();
+  await expect(page.getByRole('region', { name: 'Upcoming' })).toContainText('North lobby');
 });

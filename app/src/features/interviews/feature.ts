@@ -1,5 +1,6 @@
 import type { Feature } from '@/navigation/feature';
 
+import { UpcomingLoader } from './components/UpcomingLoader';
 import { InterviewScreen } from './screens/InterviewScreen';
 
 declare module '@/navigation/routes' {
@@ -18,4 +19,5 @@ export const interviews: Feature = {
       form: true,
     },
   },
+  effects: [{ component: UpcomingLoader, role: 'candidate' }],
 };

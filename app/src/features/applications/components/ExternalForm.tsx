@@ -43,13 +43,13 @@ export function ExternalForm({ old, ...screen }: ExternalFormProps) {
       <FormTextField
         control={control}
         name="externalSource"
-        label="Source"
+        label="Source (optional)"
         hint="Where you found it, such as a job board or a colleague."
       />
       <FormTextField
         control={control}
         name="notes"
-        label="Notes"
+        label="Notes (optional)"
         hint="Only you see this application."
         multiline
       />

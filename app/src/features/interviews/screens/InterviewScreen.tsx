@@ -66,14 +66,14 @@ function InterviewForm({ application, id }: { application: ApplicationDetail; id
       <FormTextField
         control={control}
         name="where"
-        label="Location or link"
+        label="Location or link (optional)"
         autoCapitalize="none"
         autoCorrect={false}
       />
       <FormTextField
         control={control}
         name="notes"
-        label="Notes"
+        label="Notes (optional)"
         hint="Only you see this."
         multiline
       />
