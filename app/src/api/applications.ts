@@ -34,6 +34,13 @@ export const applicationQuery = (id: string) =>
     staleTime: 0,
   });
 
+export const useHasApplied = (jobId: string) =>
+  useQuery({
+    ...applicationsQuery,
+    select: ({ items }) => items.some((one) => one.jobId === jobId),
+    refetchOnMount: false,
+  }).data ?? false;
+
 export const useApplications = () => useQuery(applicationsQuery);
 export const useApplication = (id: string) => useQuery(applicationQuery(id));
 

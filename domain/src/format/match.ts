@@ -22,6 +22,8 @@ interface Wording {
   chip: string;
   /** "Days; you chose nights" */
   sentence: string;
+  /** The posting or the profile leaves it out, so it neither fits nor misses. */
+  isUnknown?: true;
 }
 
 export interface PartExplanation extends Wording {
@@ -30,14 +32,20 @@ export interface PartExplanation extends Wording {
   possible: number;
 }
 
+const notStated = (part: string): Wording => ({
+  chip: `${part} not stated`,
+  sentence: 'The posting does not say',
+  isUnknown: true,
+});
+
 function specialtyWording({ specialty }: Job, hit: boolean): Wording {
-  if (specialty === null) return { chip: 'Specialty not stated', sentence: 'Not stated' };
+  if (specialty === null) return notStated('Specialty');
   const chip = specialtyLabel(specialty);
   return { chip, sentence: `${chip} is ${hit ? '' : 'not '}one of yours` };
 }
 
 function shiftWording({ shifts }: Preferences, { shift }: Job, hit: boolean): Wording {
-  if (shift === null) return { chip: 'Shift not stated', sentence: 'Not stated' };
+  if (shift === null) return notStated('Shift');
   const chip = shiftLabel(shift);
   const chosen = shifts.map(shiftLabel).join(', ').toLowerCase();
   return { chip, sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}` };
@@ -49,21 +57,28 @@ function distanceWording(preferences: Preferences, job: Job, hit: boolean): Word
   }
   const exact = milesFromHome(preferences, job);
   if (exact === null) {
-    return { chip: 'No home city', sentence: 'Add a home city to score the distance' };
+    return {
+      chip: 'No home city',
+      sentence: 'Add a home city to score the distance',
+      isUnknown: true,
+    };
   }
   const limit = preferences.maxCommuteMiles;
-  if (exact < 1) return { chip: 'Under 1 mi', sentence: `Under 1 mi, within your ${limit}` };
+  if (exact < 1) return { chip: 'Nearby', sentence: `Under 1 mi, within your ${limit}` };
   // A job just past the limit must not read as if it were on it.
   const miles = Math.max(Math.round(exact), hit ? 0 : limit + 1).toLocaleString('en-US');
   const sentence = `About ${miles} mi, ${hit ? 'within' : 'beyond'} your ${limit}`;
   return { chip: `${miles} mi`, sentence };
 }
 
+const MONTH_DAYS = 30;
+
 function recencyWording(daysOld: number, hit: boolean): Wording {
-  const days = countOf(daysOld, 'day');
+  const months = Math.floor(daysOld / MONTH_DAYS);
+  const age = months >= 2 ? countOf(months, 'month') : countOf(daysOld, 'day');
   if (daysOld <= 0) return { chip: 'Posted today', sentence: 'Posted today' };
   const limit = hit || daysOld > RECENT_HOURS / 24 ? '' : `, over ${RECENT_HOURS} hours`;
-  return { chip: `${days} old`, sentence: `Posted ${days} ago${limit}` };
+  return { chip: `${age} old`, sentence: `Posted ${age} ago${limit}` };
 }
 
 /** Each part of a score in plain words. `daysOld` counts calendar days since the posting. */

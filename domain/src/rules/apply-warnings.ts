@@ -7,11 +7,26 @@ import { coversState, licenseSentence } from './license';
 import { expiredLicenseFor } from './license-backing';
 
 type Held = Pick<Credential, 'kind' | 'name' | 'issuer' | 'state' | 'expiresOn'>;
+type Requirement = Pick<Job, 'profession' | 'licenseStateRequired'>;
+type Licenses = Pick<Profile, 'profession' | 'licenseStates' | 'multistateFrom' | 'compactStates'>;
+
+/** Says so when the wallet's license for the job's state has expired. */
+export function lapseWarning(
+  { licenseStateRequired: state }: Requirement,
+  profile: Licenses,
+  credentials: readonly Held[],
+  today: string,
+) {
+  const expired = expiredLicenseFor(state, credentials, profile, today);
+  if (!expired) return null;
+  const lapse = `Your ${credentialTitle(expired)} ${expiryPhrase(expired.expiresOn, today)}`;
+  return `${lapse}, and this job needs a license for ${stateName(state)}.`;
+}
 
 /** What a candidate should know about their license before applying. None of it blocks. */
 export function licenseWarnings(
-  job: Pick<Job, 'profession' | 'licenseStateRequired'>,
-  profile: Pick<Profile, 'profession' | 'licenseStates' | 'multistateFrom' | 'compactStates'>,
+  job: Requirement,
+  profile: Licenses,
   credentials: readonly Held[],
   today: string,
 ) {
@@ -22,10 +37,6 @@ export function licenseWarnings(
   } else if (profile.profession !== job.profession) {
     warnings.push('This job is for a different role than the one in your profile.');
   }
-  const expired = expiredLicenseFor(state, credentials, profile, today);
-  if (expired) {
-    const lapse = `Your ${credentialTitle(expired)} ${expiryPhrase(expired.expiresOn, today)}`;
-    warnings.push(`${lapse}, and this job needs a license for ${stateName(state)}.`);
-  }
-  return warnings;
+  const lapse = lapseWarning(job, profile, credentials, today);
+  return lapse === null ? warnings : [...warnings, lapse];
 }

@@ -174,9 +174,20 @@ describe('the explanation', () => {
     expect(explain({ specialty: null, shift: null }, 0).map(({ chip }) => chip)).toEqual([
       'Specialty not stated',
       'Shift not stated',
-      'Under 1 mi',
+      'Nearby',
       'Posted today',
     ]);
+    expect(explain({ shift: null }, 0).filter(({ isUnknown }) => isUnknown)).toMatchObject([
+      { title: 'Shift' },
+    ]);
+  });
+
+  it.each([
+    [59, '59 days old'],
+    [60, '2 months old'],
+    [295, '9 months old'],
+  ])('gives an age of %i days as "%s"', (days, chip) => {
+    expect(explain({ postedAt: ago(days * 24 * HOUR_MS) }, days).at(-1)?.chip).toBe(chip);
   });
 });
 

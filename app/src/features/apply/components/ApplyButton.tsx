@@ -1,18 +1,13 @@
 import type { Job } from '@hjs/domain/schemas/job';
-import { useQuery } from '@tanstack/react-query';
 
-import { applicationsQuery } from '@/api/applications';
+import { useHasApplied } from '@/api/applications';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 
 import { openApplySheet } from '../store';
 
 /** Opens the Apply sheet. On an applied job that says "Already applied"; a closed job has none. */
 export function ApplyButton({ job, ...look }: { job: Job } & Pick<ButtonProps, 'size' | 'style'>) {
-  const { data: hasApplied = false } = useQuery({
-    ...applicationsQuery,
-    select: ({ items }) => items.some(({ jobId }) => jobId === job.id),
-    refetchOnMount: false,
-  });
+  const hasApplied = useHasApplied(job.id);
   if (job.status === 'closed') return null;
   return (
     <Button

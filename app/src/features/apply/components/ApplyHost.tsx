@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
 import { useApplications } from '@/api/applications';
 import { useResume } from '@/features/resume/hooks/useResume';
 
 import { useApplyChoices } from '../hooks/useApplyChoices';
-import { useApplyStore } from '../store';
+import { closeApplySheet, useApplyStore } from '../store';
 import { ApplySheet } from './ApplySheet';
 
 /** Shows the one Apply sheet, and keeps all that it needs loaded, so that it opens with no wait. */
@@ -11,5 +14,8 @@ export function ApplyHost() {
   const offer = useApplyChoices();
   const applications = useApplications().data;
   useResume();
+  const navigation = useNavigation();
+  // A browser's Back or a tapped notification must not leave it over another screen.
+  useEffect(() => navigation.addListener('state', closeApplySheet), [navigation]);
   return job && <ApplySheet key={job.id} job={job} offer={offer} applications={applications} />;
 }

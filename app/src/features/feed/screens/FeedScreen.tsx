@@ -1,3 +1,4 @@
+import { isStateLicensed } from '@hjs/domain/catalog/professions';
 import { formatWeekday } from '@hjs/domain/format/dates';
 import { countOf } from '@hjs/domain/format/words';
 import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
@@ -7,6 +8,7 @@ import { noop, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { feedQuery, reloadFeed, useFeed, useRebuildFeed } from '@/api/feed';
+import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
@@ -18,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { ExpiryBanner } from '@/features/credentials/components/ExpiryBanner';
 import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
 import { useOnline } from '@/hooks/useOnline';
+import { useOpenTab } from '@/navigation/useOpenTab';
 import { colors } from '@/theme/tokens';
 
 import { FeedCard } from '../components/FeedCard';
@@ -34,6 +37,8 @@ function summaryOf({ date, items }: Feed) {
 export function FeedScreen() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const openTab = useOpenTab();
+  const states = isStateLicensed(useProfile().profession) ? 'license state' : 'states';
   const online = useOnline();
   const query = useFeed();
   const rebuild = useRebuildFeed();
@@ -68,14 +73,14 @@ export function FeedScreen() {
               />
             )}
             <ExpiryBanner />
-            {online && <HomeCityOffer />}
+            {feed && online && <HomeCityOffer />}
           </>
         }
         empty={
           <EmptyState
             icon="sparkles-outline"
             title="No matches today."
-            message="No open job matches your license state and preferences closely enough."
+            message={`No open job matches your ${states} and preferences closely enough.`}
             action={{ label: 'Widen preferences', onPress: openPreferences }}
           />
         }
@@ -83,11 +88,18 @@ export function FeedScreen() {
           feed && (
             <>
               {online && feed.items.length < THIN_BRIEF_JOBS && <Suggestions />}
-              {feed.items.length > 0 && (
+              {feed.items.length === 0 ? (
+                <Button
+                  label="Search all jobs"
+                  icon="search"
+                  variant="plain"
+                  onPress={() => openTab('Discover')}
+                />
+              ) : (
                 <>
                   <Text variant="detail" color={colors.secondary} center>
-                    Each job here matches your license state and preferences. A new brief comes at
-                    6:00 AM.
+                    Each job here matches your {states} and preferences. A new brief comes at 6:00
+                    AM.
                   </Text>
                   <Button label="Edit preferences" variant="secondary" onPress={openPreferences} />
                 </>

@@ -2,6 +2,7 @@ import type { Job } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasApplied } from '@/api/applications';
 import { useIsHidden, useSetHidden } from '@/api/feed';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { space } from '@/theme/tokens';
 
 export function JobActions({ job }: { job: Job }) {
   const navigation = useNavigation();
+  const hasApplied = useHasApplied(job.id);
   const isHidden = useIsHidden(job.id);
   const { mutateAsync: setHidden, isPending } = useSetHidden(job.id);
 
@@ -23,14 +25,16 @@ export function JobActions({ job }: { job: Job }) {
 
   return (
     <View style={styles.actions}>
-      <Button
-        label={isHidden ? 'Unhide' : 'Not for me'}
-        variant="secondary"
-        size="large"
-        loading={isPending}
-        onPress={isHidden ? unhide : hide}
-        style={styles.secondary}
-      />
+      {!hasApplied && (
+        <Button
+          label={isHidden ? 'Unhide' : 'Not for me'}
+          variant="secondary"
+          size="large"
+          loading={isPending}
+          onPress={isHidden ? unhide : hide}
+          style={styles.secondary}
+        />
+      )}
       <ApplyButton job={job} size="large" style={styles.main} />
     </View>
   );

@@ -1,4 +1,5 @@
 import { exclusionSentence, travelPrefNote } from '@hjs/domain/format/match';
+import { lapseWarning } from '@hjs/domain/rules/apply-warnings';
 import { LOWEST_BRIEF_SCORE } from '@hjs/domain/rules/brief';
 import { licenseSentence } from '@hjs/domain/rules/license';
 import { exclusionOf, matchJob, type Match } from '@hjs/domain/rules/match';
@@ -9,10 +10,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { feedQuery } from '@/api/feed';
 import { useProfile } from '@/api/profile';
+import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useCredentials } from '@/features/credentials/hooks/useCredentials';
+import { useToday } from '@/hooks/useToday';
 import { colors, space, tones } from '@/theme/tokens';
 
 import { useExplanation } from '../hooks/useExplanation';
@@ -46,6 +50,7 @@ export function MatchCard({ job }: { job: Job }) {
 
 function Scored({ job, match: { score, parts } }: { job: Job; match: Match }) {
   const profile = useProfile();
+  const lapse = lapseWarning(job, profile, useCredentials().data ?? [], useToday());
   const isMatch = score >= LOWEST_BRIEF_SCORE;
   const notes = [
     travelPrefNote(profile, job),
@@ -59,7 +64,9 @@ function Scored({ job, match: { score, parts } }: { job: Job; match: Match }) {
       >
         <ScoreRing score={score} size={60} />
       </Heading>
-      {useExplanation(job, parts).map(({ title, sentence, points, possible }) => {
+      {lapse !== null && <Banner quiet tone="amber" message={lapse} />}
+      {useExplanation(job, parts).map(({ title, sentence, points, possible, isUnknown }) => {
+        const missIcon = isUnknown ? 'help-circle-outline' : 'close-circle-outline';
         const color = points > 0 ? tones.green.text : colors.caption;
         return (
           <View
@@ -69,7 +76,7 @@ function Scored({ job, match: { score, parts } }: { job: Job; match: Match }) {
             aria-label={`${title}: ${points} of ${possible} points. ${sentence}`}
             style={styles.part}
           >
-            <Icon name={points > 0 ? 'checkmark-circle' : 'close-circle-outline'} color={color} />
+            <Icon name={points > 0 ? 'checkmark-circle' : missIcon} color={color} />
             <View style={styles.words}>
               <Text variant="label" weight="700">
                 {title}

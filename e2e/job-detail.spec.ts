@@ -1,0 +1,66 @@
+import { applyTo, giveCredential } from '../server/src/testing/applying';
+import { expectAccessible } from './support/accessibility';
+import { button, heading, openApplySheet } from './support/applying';
+import { expectNothingCutOff } from './support/cut-off';
+import { expect, test } from './support/fixtures';
+
+test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });
+
+test('a match owns up to an expired license', async ({ page, server, openAs }) => {
+  const job = await server.postJob(await server.recruiter());
+  const nurse = await server.candidate();
+  await giveCredential(nurse, {
+    kind: 'license',
+    name: 'RN license',
+    state: 'CA',
+    expiresOn: '2026-12-31',
+  });
+  await openAs(page, nurse, `/jobs/${job.id}`);
+  await expect(
+    page.getByText('expired Dec 31, 2026, and this job needs a license for California.'),
+  ).toBeVisible();
+});
+
+test('a job that was applied to cannot be "Not for me"', async ({ page, server, openAs }) => {
+  const job = await server.postJob(await server.recruiter());
+  const nurse = await server.candidate();
+  await applyTo(nurse, job.id);
+  await openAs(page, nurse, `/jobs/${job.id}`);
+  await expect(button(page, `Applied to ${job.title}`)).toBeVisible();
+  await expect(button(page, 'Not for me')).toBeHidden();
+});
+
+test("the browser's Back takes the Apply sheet away with its job", async ({
+  page,
+  server,
+  openAs,
+}) => {
+  await server.postJob(await server.recruiter());
+  await openAs(page, await server.candidate(), '/feed');
+  await button(page, /Match score/).click();
+  await expect(heading(page, 'Why this matches')).toBeVisible();
+  await openApplySheet(page);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(heading(page, 'Your brief')).toBeVisible();
+});
+
+test('a job opened by its link names the multistate license, or why it is excluded', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const recruiter = await server.recruiter();
+  const covered = await server.postJob(recruiter, { city: 'Miami', state: 'FL' });
+  const excluded = await server.postJob(recruiter);
+  const nurse = await server.candidate({ licenseStates: ['TX'], multistateFrom: 'TX' });
+
+  await openAs(page, nurse, `/jobs/${covered.id}`);
+  await expect(page.getByText('Covered by your TX multistate license')).toBeVisible();
+  await page.goto(`/app/jobs/${excluded.id}`);
+  await expect(heading(page, 'Why this is not in your brief')).toBeVisible();
+  await expect(page.getByText('Your profile lists no California RN license')).toBeVisible();
+  await expectAccessible(page);
+  await expectNothingCutOff(page);
+});
