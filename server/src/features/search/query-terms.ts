@@ -4,7 +4,10 @@ import {
 } from '@hjs/domain/catalog/aliases/specialty-aliases';
 import { readKeywords, type Keyword } from '@hjs/domain/catalog/read-keywords';
 import type { Specialty } from '@hjs/domain/catalog/specialties';
+import { readState } from '@hjs/domain/catalog/read-state';
+import { stateName } from '@hjs/domain/catalog/states';
 import type { SearchQuery } from '@hjs/domain/schemas/search';
+import { findCity } from '../cities/gazetteer';
 import { fieldTerm, namedTerm, placeTerm, titleTerm, wordsOf, type Facet } from './terms';
 
 function joined(operator: string, parts: string[]) {
@@ -54,6 +57,20 @@ function specialtyTerms(keywords: Keyword<Specialty>[], offersChoice: boolean) {
 /** "Part time" is filed under staff, as "full time" is, so only the words tell them apart. */
 const isHours = ({ text }: Keyword<string>) => text.endsWith('time');
 
+const LONGEST_TOWN_WORDS = 4;
+
+/** After one of its towns, a last word such as "OR", "PA" or "MD" is the state. */
+function withStateName(keyword: string) {
+  const words = keyword.split(/[\s,]+/);
+  const code = words.pop() ?? '';
+  const state = code.length === 2 && readState(code);
+  if (!state) return keyword;
+  const followsTown = words
+    .slice(-LONGEST_TOWN_WORDS)
+    .some((_, at, last) => findCity({ city: last.slice(at).join(' '), state }));
+  return followsTown ? keyword.slice(0, -code.length) + stateName(state) : keyword;
+}
+
 function readKeyword(keyword: string) {
   const { professions, specialties, shifts, jobTypes, words } = readKeywords(keyword);
   const typed = wordsOf(keyword);
@@ -78,7 +95,7 @@ function readKeyword(keyword: string) {
 export function queryTermsOf({ keyword, jobType, specialty, shift }: SearchQuery) {
   const filter = (facet: Facet, ids: string[]) => anyOf(ids.map((id) => fieldTerm(facet, id)));
   return allOf([
-    readKeyword(keyword),
+    readKeyword(withStateName(keyword)),
     filter('type', jobType),
     filter('specialty', specialty),
     filter('shift', shift),
