@@ -1,3 +1,4 @@
+import { countOf } from '@hjs/domain/format/words';
 import type { Applicant } from '@hjs/domain/schemas/applicant';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -16,15 +17,29 @@ interface ApplicantCardProps {
   applicant: Applicant;
   /** For a list that mixes jobs. */
   namesJob: boolean;
+  open: boolean;
+  onToggle: () => void;
   onChangeStatus: () => void;
 }
 
-export function ApplicantCard({ applicant, namesJob, onChangeStatus }: ApplicantCardProps) {
+/** "resume, 2 positions, 6 credentials"; empty when nothing is shared. */
+const contentsOf = ({ resume, experience, credentials }: Applicant) =>
+  [
+    resume && 'resume',
+    experience.length > 0 && countOf(experience.length, 'position'),
+    credentials.length > 0 && countOf(credentials.length, 'credential'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+export function ApplicantCard(props: ApplicantCardProps) {
+  const { applicant, namesJob, open, onToggle, onChangeStatus } = props;
   const navigation = useNavigation();
   const { jobId, jobTitle, status, profile, canChangeStatus } = applicant;
+  const contents = contentsOf(applicant);
   return (
     <Card contentStyle={styles.card}>
-      <DisclosureView disclosure={applicant}>
+      <DisclosureView disclosure={applicant} folded={!open && contents !== ''}>
         <StatusLine {...applicant} />
         {namesJob && (
           <Row
@@ -34,24 +49,36 @@ export function ApplicantCard({ applicant, namesJob, onChangeStatus }: Applicant
             onPress={() => navigation.navigate('JobApplicants', { id: jobId })}
           />
         )}
+        {canChangeStatus && (
+          <InviteToChatButton
+            applicationId={applicant.id}
+            jobId={jobId}
+            name={profile.displayName}
+          />
+        )}
+        {canChangeStatus ? (
+          <Button
+            label="Change status"
+            aria-label={`Change status of ${profile.displayName}`}
+            variant="secondary"
+            onPress={onChangeStatus}
+          />
+        ) : (
+          <Banner
+            quiet
+            tone="gray"
+            message={`The candidate ${status === 'saved' ? 'has set this application aside' : 'has ended this application'}.`}
+          />
+        )}
+        {contents !== '' && (
+          <Button
+            label={`${open ? 'Hide' : 'Show'} ${contents}`}
+            icon={open ? 'chevron-up' : 'chevron-down'}
+            variant="plain"
+            onPress={onToggle}
+          />
+        )}
       </DisclosureView>
-      {canChangeStatus && (
-        <InviteToChatButton applicationId={applicant.id} jobId={jobId} name={profile.displayName} />
-      )}
-      {canChangeStatus ? (
-        <Button
-          label="Change status"
-          aria-label={`Change status of ${profile.displayName}`}
-          variant="secondary"
-          onPress={onChangeStatus}
-        />
-      ) : (
-        <Banner
-          quiet
-          tone="gray"
-          message={`The candidate ${status === 'saved' ? 'has set this application aside' : 'has ended this application'}.`}
-        />
-      )}
     </Card>
   );
 }

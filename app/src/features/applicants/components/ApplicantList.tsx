@@ -18,6 +18,9 @@ export function ApplicantList({ jobId }: { jobId?: string }) {
   const setStatus = useSetApplicantStatus();
   const [changingId, setChangingId] = useState<string | null>(null);
   const items = pagedItems(query.data);
+  // A full application can fill two screens, so only a lone one starts open.
+  const [toggled, setToggled] = useState<Partial<Record<string, boolean>>>({});
+  const isOpen = (id: string) => toggled[id] ?? items?.length === 1;
   const changing = items?.find(({ id }) => id === changingId);
 
   return (
@@ -30,6 +33,8 @@ export function ApplicantList({ jobId }: { jobId?: string }) {
           <ApplicantCard
             applicant={applicant}
             namesJob={jobId === undefined}
+            open={isOpen(applicant.id)}
+            onToggle={() => setToggled({ ...toggled, [applicant.id]: !isOpen(applicant.id) })}
             onChangeStatus={() => setChangingId(applicant.id)}
           />
         )}

@@ -18,16 +18,26 @@ interface DisclosureViewProps {
   disclosure: Disclosure;
   /** Stands under the name. */
   children?: ReactNode;
+  /** Leaves out the resume, experience and credentials. */
+  folded?: boolean;
 }
 
 /** An applicant as a recruiter sees them, and as the candidate previews it. */
-export function DisclosureView({ disclosure, children }: DisclosureViewProps) {
-  const { profile, experience, resume, credentials } = disclosure;
+export function DisclosureView({ disclosure, children, folded = false }: DisclosureViewProps) {
+  const { profile } = disclosure;
   const { displayName } = profile;
   return (
     <>
       <Identity name={displayName} title={displayName} subtitle={formatQualifications(profile)} />
       {children}
+      {!folded && <Attachments {...disclosure} />}
+    </>
+  );
+}
+
+function Attachments({ experience, resume, credentials }: Disclosure) {
+  return (
+    <>
       {resume && (
         <View>
           <SectionLabel>Resume</SectionLabel>
@@ -75,7 +85,7 @@ function SharedCredential(credential: Disclosure['credentials'][number]) {
         tone={CREDENTIAL_STATUS_TONES[status]}
         title={credentialTitle(credential)}
         subtitle={`${identity}\n${expiry}`.trim()}
-        trailing={<StatusBadge status={status} />}
+        trailing={status !== 'valid' && <StatusBadge status={status} />}
       />
       {fileId !== null && <FileRow fileId={fileId} />}
     </>
