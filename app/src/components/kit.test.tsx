@@ -22,6 +22,7 @@ import { STATE_OPTIONS } from './form/catalog-options';
 test.each([
   ['Dana Reyes', 'DR'],
   ['dana m. reyes, RN, BSN', 'DR'],
+  ['Sam Okafor Jr., RN', 'SO'],
   ['Élodie', 'É'],
   ['  ', ''],
 ])('the initials of "%s" are "%s"', (name, initials) => {

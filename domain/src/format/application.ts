@@ -20,13 +20,18 @@ export const applicationTitle = ({ terms, externalTitle }: Named) =>
 export const applicationPlace = ({ terms, externalEmployer }: Named) =>
   terms ? formatPlace(terms) : (externalEmployer ?? '');
 
+type Licensed = Pick<ApplicantProfile, 'licenseStates' | 'multistateFrom'>;
+
+export const formatLicenseStates = ({ licenseStates, multistateFrom }: Licensed) =>
+  licenseStates
+    .map((state) => (state === multistateFrom ? `${state} (multistate)` : state))
+    .join(', ');
+
 /** "RN · CA, TX (multistate) · ICU, CVICU · Nights": all of the profile that a recruiter gets. */
 export const formatQualifications = (profile: ApplicantProfile) =>
   [
     [professionShortLabel(profile.profession)],
-    profile.licenseStates.map((state) =>
-      state === profile.multistateFrom ? `${state} (multistate)` : state,
-    ),
+    [formatLicenseStates(profile)],
     profile.specialties.map(specialtyLabel),
     profile.shifts.map(shiftLabel),
   ]

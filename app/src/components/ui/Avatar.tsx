@@ -5,9 +5,11 @@ import { blue, colors, radii } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const SUFFIX = /\s(Jr|Sr|II|III|IV)\.?\s*$/;
+
 /** "Dana Reyes, RN" gives "DR": what follows a comma is a title, not a name. */
 export function initialsOf(name: string): string {
-  const words = (name.split(',')[0] ?? '').split(/\s+/);
+  const words = (name.split(',')[0] ?? '').replace(SUFFIX, '').split(/\s+/);
   const letters = words.flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 }

@@ -50,7 +50,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           <Text variant="title" style={styles.grow}>
             {name}
           </Text>
-          <Text variant="caption" color={colors.caption}>
+          <Text variant="caption" color={colors.caption} style={styles.when}>
             {when}
           </Text>
         </View>
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
+  when: { flexShrink: 0 },
+  grow: { flex: 1, minWidth: 0 },
 });

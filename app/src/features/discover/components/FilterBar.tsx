@@ -42,15 +42,15 @@ export function FilterBar({ filters, onChange, onSave }: FilterBarProps) {
         contentContainerStyle={styles.chips}
       >
         {onSave && <Chip icon="notifications-outline" label="Save search" onPress={onSave} />}
+        {activeFilters(filters).map(({ label, without }) => (
+          <Chip key={label} kind="remove" label={label} onPress={() => onChange(without)} />
+        ))}
         {isAnywhere && (
           <Chip icon="navigate" label={isLocating ? 'Locating…' : 'Near me'} onPress={locate} />
         )}
         {isAnywhere && !problem && (
           <Chip icon="location" label="Choose a city" onPress={() => setChoosing(true)} />
         )}
-        {activeFilters(filters).map(({ label, without }) => (
-          <Chip key={label} kind="remove" label={label} onPress={() => onChange(without)} />
-        ))}
       </ScrollView>
       {choosing && <CitySheet title="City" onPick={pickCity} onClose={() => setChoosing(false)} />}
     </>

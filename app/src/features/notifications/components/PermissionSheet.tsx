@@ -9,7 +9,8 @@ import { closeExplanation, promptForNotifications, usePermissionStore } from '..
 /** Our own explanation, before the system's prompt, which can be shown only once. */
 export function PermissionSheet() {
   const open = usePermissionStore((now) => now.explaining);
-  const rows = KIND_ROWS[useRole() ?? 'candidate'].slice(0, 3);
+  // The brief's notification starts off, so allowing them does not bring it.
+  const rows = KIND_ROWS[useRole() ?? 'candidate'].filter(({ kind }) => kind !== 'brief');
   return (
     <Sheet
       open={open}

@@ -1,5 +1,6 @@
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
 import { shiftLabel, travelPrefLabel } from '@hjs/domain/catalog/work';
+import { formatLicenseStates } from '@hjs/domain/format/application';
 import type { Profile } from '@hjs/domain/schemas/profile';
 import { useNavigation } from '@react-navigation/native';
 
@@ -11,10 +12,9 @@ import { walletSummary } from '@/features/credentials/wording';
 import { useOpenTab } from '@/navigation/useOpenTab';
 
 function summarize(profile: Profile) {
-  const { licenseStates, multistateFrom, specialties, shifts, homeCity } = profile;
-  const states = `${licenseStates.join(', ')}${multistateFrom ? ' (multistate)' : ''}`;
+  const { specialties, shifts, homeCity } = profile;
   return [
-    `${states} · ${specialties.map(specialtyLabel).join(', ')}`,
+    `${formatLicenseStates(profile)} · ${specialties.map(specialtyLabel).join(', ')}`,
     `${shifts.map(shiftLabel).join(', ')} · ${travelPrefLabel(profile.travelPref)}`,
     profile.homeLat === null
       ? 'No home city yet'

@@ -18,7 +18,7 @@ import { STATUS_BADGES } from '../status-badges';
 export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: () => void }) {
   const navigation = useNavigation();
   const { id, title, shift, applicantCount } = job;
-  const terms = [jobTypeLabel(job.jobType), shift && shiftLabel(shift), formatPay(job)];
+  const terms = [jobTypeLabel(job.jobType), shift && shiftLabel(shift)];
 
   const footer = (
     <View style={styles.row}>
@@ -43,10 +43,13 @@ export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: (
   return (
     <Card onPress={() => navigation.navigate('JobApplicants', { id })} footer={footer}>
       <Identity name={job.facility ?? title} title={title} subtitle={formatPlace(job)} />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrap]}>
         <Badge {...STATUS_BADGES[job.status]} />
-        <Text variant="detail" color={colors.secondary} style={styles.fill}>
+        <Text variant="detail" color={colors.secondary}>
           {terms.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="detail" weight="600" color={colors.brand}>
+          {formatPay(job)}
         </Text>
       </View>
     </Card>
@@ -55,5 +58,6 @@ export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexWrap: 'wrap', rowGap: space.xs },
   fill: { flex: 1 },
 });
