@@ -1,6 +1,7 @@
 import { compactStatesFor } from '@hjs/domain/catalog/compact';
 import type { Preferences } from '@hjs/domain/rules/match';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { ProfileRow } from '../../db/tables/profiles';
 import { profileRequired } from '../profile/service';
 
@@ -43,11 +44,13 @@ export interface CandidateRow extends PreferenceRow {
 export const excludedOf = ({ excludedIds }: CandidateRow) =>
   excludedIds.length === 0 ? undefined : new Set(excludedIds);
 
+const findCandidate = prepared<{ userId: string }, CandidateRow>(
+  'candidate',
+  `select ${CANDIDATE_COLUMNS} from profiles where user_id = :userId`,
+);
+
 export async function requireCandidate(db: Db, userId: string) {
-  const { rows } = await db.raw<{ rows: CandidateRow[] }>(
-    `select ${CANDIDATE_COLUMNS} from profiles where user_id = ?`,
-    [userId],
-  );
-  if (!rows[0]) throw profileRequired();
-  return rows[0];
+  const [candidate] = await findCandidate(db, { userId });
+  if (!candidate) throw profileRequired();
+  return candidate;
 }

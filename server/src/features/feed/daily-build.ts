@@ -1,6 +1,7 @@
 import { countOf } from '@hjs/domain/format/words';
 import type { Context } from '../../context';
 import { giveWay } from '../../db/give-way';
+import { prepared } from '../../db/prepared';
 import type { Worker } from '../../scheduler/queue';
 import { notify, type UserNotice } from '../notifications/notify';
 import { briefDay } from './brief-day';
@@ -28,7 +29,7 @@ const PAGES_AT_ONCE = 3;
 const MATCHES_PER_TURN = 16;
 
 // Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
-const WAITING_CANDIDATES = `
+const waitingCandidates = prepared<Page & Omit<BriefBatch, 'pages'>, CandidateRow & { wantsNotice: boolean | null }>('waiting candidates', `
   select candidate.*,
     (select 'brief' <> all(muted_kinds) from notification_settings where user_id = users.id)
       as wants_notice
@@ -41,7 +42,7 @@ const WAITING_CANDIDATES = `
       select date from briefs
       where user_id = users.id and date >= :date and (is_daily or date > :date) limit 1
     ) is null
-  order by id`;
+  order by id`);
 
 const readyNotice = (userId: string, date: string, matches: number) => ({
   userId,
@@ -59,10 +60,7 @@ async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page:
   // After downtime only the latest date is built.
   if (due > date) return;
 
-  const { rows } = await ctx.db.raw<{ rows: (CandidateRow & { wantsNotice: boolean | null })[] }>(
-    WAITING_CANDIDATES,
-    { timeZone, date, ...page },
-  );
+  const rows = await waitingCandidates(ctx.db, { timeZone, date, ...page });
   const briefs: Brief[] = [];
   const notices: UserNotice[] = [];
   for (const candidate of rows) {

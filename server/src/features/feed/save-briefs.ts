@@ -1,6 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { addDays } from '@hjs/domain/rules/calendar';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { BriefRow } from '../../db/tables/briefs';
 import { excludedOf, preferencesOf, type CandidateRow } from './candidates';
 import { bestJobs } from './matcher/best-jobs';
@@ -15,16 +16,10 @@ export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Da
   ...bestJobs(index, preferencesOf(candidate), now, excludedOf(candidate)),
 });
 
-/** When a new brief takes the place of one with the same date. */
-const REPLACES = {
-  // Once per date, whichever process or request came first.
-  scheduled: 'not briefs.is_daily',
-  // Of two requests that race, the one that read the newer preferences wins.
-  requested: 'briefs.match_version <= excluded.match_version',
-};
+type Columns = Record<'userIds' | 'versions' | 'jobIds' | 'scores', string>;
 
 // Each column travels as one string: binding thousands of values one by one is far slower.
-const upsert = (reason: keyof typeof REPLACES) => `
+const upsert = (replaces: string) => prepared<Build & Columns & { oldestKept: string }>('save briefs', `
   with pruned as (
     delete from briefs where user_id = any(cast(:userIds as uuid[])) and date < :oldestKept
   )
@@ -38,18 +33,26 @@ const upsert = (reason: keyof typeof REPLACES) => `
     (built_at, match_version, job_ids, scores) =
       (excluded.built_at, excluded.match_version, excluded.job_ids, excluded.scores),
     is_daily = briefs.is_daily or excluded.is_daily
-  where ${REPLACES[reason]}`;
+  where ${replaces}`);
+
+/** They differ in when a new brief takes the place of one with the same date. */
+const UPSERTS = {
+  // Once per date, whichever process or request came first.
+  scheduled: upsert('not briefs.is_daily'),
+  // Of two requests that race, the one that read the newer preferences wins.
+  requested: upsert('briefs.match_version <= excluded.match_version'),
+};
 
 const arrayText = (values: (string | number)[]) => `{${values.join()}}`;
 
 /** Writes the briefs and prunes their users' old ones, in one statement. */
 export async function saveBriefs(
   db: Db,
-  reason: keyof typeof REPLACES,
+  reason: keyof typeof UPSERTS,
   build: Build,
   briefs: Brief[],
 ) {
-  await db.raw(upsert(reason), {
+  await UPSERTS[reason](db, {
     ...build,
     oldestKept: addDays(build.date, -LIMITS.briefDaysKept),
     userIds: arrayText(briefs.map(({ userId }) => userId)),

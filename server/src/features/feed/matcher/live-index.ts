@@ -1,5 +1,8 @@
 import type { Context } from '../../../context';
-import type { Db } from '../../../db/database';
+import type { Database } from '../../../db/database';
+import { giveWay } from '../../../db/give-way';
+import { prepared } from '../../../db/prepared';
+import { found } from '../../../http/api-error';
 import { perContext } from '../../../per-context';
 import { JobIndex, type IndexedJob } from './job-index';
 
@@ -9,35 +12,39 @@ const ROWS_PER_QUERY = { embedded: 2000, server: 10_000 };
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 // Transactions below the horizon have all ended, so only those from it on can still show changes.
-const HORIZON = 'select pg_snapshot_xmin(pg_current_snapshot()) as horizon';
+const readMarks = prepared<object, { horizon: string; removals: number }>(
+  'index marks',
+  `select pg_snapshot_xmin(pg_current_snapshot()) as horizon, coalesce(max(count), 0) as removals
+   from job_removals`,
+);
 
-const REMOVALS = 'select coalesce(max(count), 0) as removals from job_removals';
+interface Cursor {
+  changedIn: string;
+  id: string;
+}
 
-const CHANGED_JOBS = `
-  select changed_in, id, status, profession, license_state_required, specialty, shift, job_type,
-    lat, lng, round(date_part('epoch', posted_at) * 1000) as posted_ms
-  from jobs
-  where (changed_in, id) > (?::xid8, ?::uuid) and (status = 'open' or ?)
-  order by changed_in, id limit ?`;
+const changedJobs = prepared<Cursor & { closedToo: boolean; limit: number }, IndexedJob & Cursor>(
+  'changed jobs',
+  `select changed_in, id, status, profession, license_state_required, specialty, shift, job_type,
+     lat, lng, round(date_part('epoch', posted_at) * 1000) as posted_ms
+   from jobs
+   where (changed_in, id) > (:changedIn::xid8, :id::uuid) and (status = 'open' or :closedToo)
+   order by changed_in, id limit :limit`,
+);
 
-type ChangedJob = IndexedJob & { changedIn: string };
-
-/** Applies every write from the horizon `since` on, or loads all. Gives the next horizon. */
-async function catchUp(db: Db, index: JobIndex, since: string | null, limit: number) {
-  const { rows: horizons } = await db.raw<{ rows: [{ horizon: string }] }>(HORIZON);
-  let after = { changedIn: since ?? '0', id: FIRST_ID };
-  for (;;) {
-    const values = [after.changedIn, after.id, since !== null, limit];
-    const { rows } = await db.raw<{ rows: ChangedJob[] }>(CHANGED_JOBS, values);
+/** Applies every write from the horizon `since` on, or loads all. */
+async function catchUp(database: Database, index: JobIndex, since: string | null) {
+  const limit = database.embedded ? ROWS_PER_QUERY.embedded : ROWS_PER_QUERY.server;
+  let after: Cursor | undefined = { changedIn: since ?? '0', id: FIRST_ID };
+  while (after) {
+    const rows: (IndexedJob & Cursor)[] = await changedJobs(database.knex, { ...after, closedToo: since !== null, limit });
     for (const job of rows) index.put(job);
-    const last = rows[limit - 1];
-    if (!last) return horizons[0].horizon;
-    after = last;
+    after = rows[limit - 1];
+    if (after) await giveWay(database);
   }
 }
 
 function followJobs({ db, database }: Context) {
-  const limit = database.embedded ? ROWS_PER_QUERY.embedded : ROWS_PER_QUERY.server;
   let index = new JobIndex();
   let horizon: string | null = null;
   let knownRemovals = 0;
@@ -46,13 +53,14 @@ function followJobs({ db, database }: Context) {
 
   async function update() {
     next = undefined;
+    const marks = found((await readMarks(db, {}))[0], 'index');
     // A deleted job has no row to follow. That is rare, so the index is simply loaded again.
-    const [{ removals }] = (await db.raw<{ rows: [{ removals: number }] }>(REMOVALS)).rows;
-    if (removals !== knownRemovals) horizon = null;
-    knownRemovals = removals;
+    if (marks.removals !== knownRemovals) horizon = null;
+    knownRemovals = marks.removals;
     // A first load that failed has skipped closed jobs, so it starts over.
     if (horizon === null) index = new JobIndex();
-    horizon = await catchUp(db, index, horizon, limit);
+    await catchUp(database, index, horizon);
+    horizon = marks.horizon;
     return index;
   }
 
