@@ -1,13 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { describeError } from '../log';
 import type { QueueRunner } from './queue-runner';
 import { LEASE_SECONDS, type QueueStore } from './queue-store';
 import { singleFlight } from './single-flight';
-import { retryDelaySeconds, type AnyWorker } from './worker';
+import { retryDelaySeconds, WORKER_DEFAULTS, type AnyWorker } from './worker';
 
 /** New work is announced. Polling is for retries, dead processes and a disk that has room again. */
 const POLL_MS = 5000;
 const STOP_GRACE_MS = 5000;
+/** Every process hears of every piece of work. Pausing once caught up lets one claim take several. */
+const PAUSE_MS = 50;
 
 export type Dispatcher = ReturnType<typeof startDispatcher>;
 
@@ -24,7 +27,9 @@ export function startDispatcher(
   const lanes = new Map(
     workers.map((worker) => {
       const lane = singleFlight(async () => {
-        if (await runner.runNext(ctx, worker, retryDelaySeconds)) lane.trigger();
+        const taken = await runner.runNext(ctx, worker, retryDelaySeconds);
+        if (taken === (worker.concurrency ?? WORKER_DEFAULTS.concurrency)) lane.trigger();
+        else await sleep(PAUSE_MS);
       }, report);
       return [worker.queue, lane];
     }),

@@ -8,9 +8,19 @@ import { WORKER_DEFAULTS, type AnyWorker } from './worker';
 export type QueueRunner = ReturnType<typeof createQueueRunner>;
 type RetryDelay = (retriesSoFar: number) => number;
 
+function runsOf(worker: AnyWorker, claims: Claim[]) {
+  const runs = new Map<string, Claim[]>();
+  for (const claim of claims.toSorted((one, other) => (one.id < other.id ? -1 : 1))) {
+    const key = worker.orderKey?.(claim.data as never) ?? claim.id;
+    runs.set(key, [...(runs.get(key) ?? []), claim]);
+  }
+  return [...runs.values()];
+}
+
 /** Claims work, runs it and records how it ended. */
 export function createQueueRunner(store: QueueStore, log: Logger) {
   const running = new Map<string, AbortController>();
+  const claimed = new Set<string>();
 
   async function attempt(ctx: Context, worker: AnyWorker, claim: Claim): Promise<void> {
     const seconds = worker.expireInSeconds ?? WORKER_DEFAULTS.expireInSeconds;
@@ -45,19 +55,23 @@ export function createQueueRunner(store: QueueStore, log: Logger) {
   }
 
   return {
-    /** Resolves to false when nothing could be taken. */
-    async runNext(ctx: Context, worker: AnyWorker, delay: RetryDelay): Promise<boolean> {
-      if (ctx.disk.isLow()) return false;
+    /** Resolves to how many pieces it took. */
+    async runNext(ctx: Context, worker: AnyWorker, delay: RetryDelay): Promise<number> {
+      if (ctx.disk.isLow()) return 0;
       const count = worker.concurrency ?? WORKER_DEFAULTS.concurrency;
       const claims = await store.claim(worker.queue, count);
+      for (const { id } of claims) claimed.add(id);
       const outcomes = await Promise.allSettled(
-        claims.map((claim) => settle(ctx, worker, claim, delay)),
+        runsOf(worker, claims).map(async (run) => {
+          for (const claim of run) await settle(ctx, worker, claim, delay);
+        }),
       );
+      for (const { id } of claims) claimed.delete(id);
       for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
-      return claims.length > 0;
+      return claims.length;
     },
 
-    renewClaims: () => store.renew([...running.keys()]),
+    renewClaims: () => store.renew([...claimed]),
 
     abandonRuns: (): void => {
       for (const cutOff of running.values()) cutOff.abort('the server is stopping');

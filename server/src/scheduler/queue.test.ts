@@ -46,6 +46,28 @@ describe('drain', () => {
     expect(await stored(db)).toEqual([]);
   });
 
+  it('runs work side by side, but in the order sent where it has the same key', async () => {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    const push = recorder('push', {
+      act: (_ctx, { n }) => n === 1 && held,
+      settings: { concurrency: 8, orderKey: ({ device }) => device },
+    });
+    const { queue, ctx, db } = await setUp(push);
+    await queue.send(
+      db,
+      push,
+      [...'aaba'].map((device, at) => ({ device, n: at + 1 })),
+    );
+
+    const drained = queue.drain(ctx);
+    await eventually(async () => expect(await stored(db)).toHaveLength(3));
+    expect(push.seen.map(({ n }) => n)).toEqual([1, 3]);
+    release();
+    await drained;
+    expect(push.seen.map(({ n }) => n)).toEqual([1, 3, 2, 4]);
+  });
+
   it('tries failing work once each time, until it succeeds or reaches its limit', async () => {
     const send = vi.fn().mockRejectedValue(new Error('down'));
     const mail = recorder('mail', { act: send });

@@ -47,7 +47,7 @@ export async function createQueue(
       busy = false;
       const due = await store.queuesWithDueWork();
       for (const worker of workers.filter(({ queue }) => due.includes(queue))) {
-        while (await runner.runNext(ctx, worker, () => BEYOND_ANY_DRAIN_SECONDS)) busy = true;
+        while ((await runner.runNext(ctx, worker, () => BEYOND_ANY_DRAIN_SECONDS)) > 0) busy = true;
       }
     }
     await store.makeRetriesDue();

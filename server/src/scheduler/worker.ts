@@ -11,6 +11,8 @@ export interface Worker<T> {
   retryLimit?: number;
   /** How many run at once in a process. With one, they run in the order sent. */
   concurrency?: number;
+  /** With more than one at once: work that has the same key still runs in the order sent. */
+  orderKey?(data: T): string;
 }
 
 export type AnyWorker = Worker<never>;

@@ -16,6 +16,7 @@ export const accounts: Migration = {
     );
     -- A deleted account frees its address at once, before the purge.
     create unique index users_email on users (email) where deleted_at is null;
+    create index users_deleted on users (id) where deleted_at is not null;
 
     create table sessions (
       id uuid primary key default gen_random_uuid(),

@@ -6,13 +6,17 @@ import { disclose } from './disclosure';
 
 export type ReceivedRow = ApplicationRow & { jobId: string; jobTitle: string };
 
-/** The applications to a recruiter's own jobs, from accounts that still exist. */
+/** Those of accounts that still exist. Few are deleted, so it looks among these, not all users. */
+export const liveApplications = (db: Db) =>
+  db('applications').whereNotExists(
+    db('users').whereRaw('id = applications.user_id').whereNotNull('deletedAt'),
+  );
+
+/** The applications to a recruiter's own jobs. */
 export const receivedBy = (db: Db, recruiterId: string) =>
-  db('applications')
+  liveApplications(db)
     .join('jobs', 'jobs.id', 'applications.jobId')
-    .join('users', 'users.id', 'applications.userId')
     .where('jobs.recruiterId', recruiterId)
-    .whereNull('users.deletedAt')
     .select<ReceivedRow[]>('applications.*', 'jobs.title as jobTitle');
 
 export const recruiterMayChange = ({ status, hiddenFromStatus }: ApplicationRow) =>

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test, vi } from 'vitest';
 import { connectChat, openSocket, startChat } from '../../testing/chat-socket';
 import { startTestServer } from '../../testing/test-server';
-import { conversationActivity } from '../conversations/activity';
+import { CARRIED_TEXT_LENGTH, conversationActivity } from '../conversations/activity';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -32,6 +32,22 @@ test('a message reaches the partner and the sender’s other devices', async () 
   });
   for (const reader of [candidate, tablet]) {
     expect(await reader.next('message.new')).toEqual({ ...ack, type: 'message.new' });
+  }
+});
+
+test('a message arrives whole, whether or not it fits in its event', async () => {
+  const { recruiter, candidate, conversationId } = await startChat(server);
+  for (const text of [
+    '界'.repeat(CARRIED_TEXT_LENGTH),
+    '界'.repeat(LIMITS.messageLength),
+    `a${'\u0001'.repeat(CARRIED_TEXT_LENGTH - 1)}`,
+  ]) {
+    const ack = await recruiter.say(
+      conversationId,
+      text,
+      String(text.length).padEnd(LIMITS.clientIdLength, text[0]),
+    );
+    expect(await candidate.next('message.new')).toEqual({ ...ack, text, type: 'message.new' });
   }
 });
 

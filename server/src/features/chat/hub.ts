@@ -17,6 +17,7 @@ async function frameFor({ db }: Context, activity: Activity): Promise<ServerFram
   if (activity.kind === 'read') {
     return { type: 'message.read', conversationId, seq, userId: activity.readerId };
   }
+  if (activity.message) return { type: 'message.new', ...activity.message };
   const [row] = await findMessage(db, { conversationId, seq });
   return { type: 'message.new', ...presentMessage(found(row, 'message')) };
 }

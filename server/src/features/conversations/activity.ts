@@ -1,8 +1,12 @@
+import type { Message } from '@hjs/domain/schemas/conversation';
 import { defineTopic } from '../../adapters/events';
+
+/** A message up to this long fits in its event however it is encoded, which saves reading it. */
+export const CARRIED_TEXT_LENGTH = 1000;
 
 export type Activity = { conversationId: string; userIds: string[] } & (
   | { kind: 'started' }
-  | { kind: 'message'; seq: number }
+  | { kind: 'message'; seq: number; message?: Message }
   | { kind: 'read'; seq: number; readerId: string }
 );
 

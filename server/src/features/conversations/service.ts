@@ -7,10 +7,11 @@ import type { Db } from '../../db/database';
 import type { ConversationRow, MessageRow } from '../../db/tables/chat';
 import { ApiError, found } from '../../http/api-error';
 import { notify, withdrawNotices } from '../notifications/notify';
-import { conversationActivity } from './activity';
+import { CARRIED_TEXT_LENGTH, conversationActivity } from './activity';
 import { addMessage, moveReadMark } from './messages';
 import { messageNotices } from './notices';
 import { lockMembership } from './policy';
+import { presentMessage } from './presenter';
 
 type Pair = Pick<ConversationRow, 'candidateId' | 'recruiterId'>;
 
@@ -54,6 +55,7 @@ async function deliver(ctx: Context, trx: Db, draft: Addressed) {
   await ctx.events.publish(trx, conversationActivity, {
     kind: 'message',
     ...{ conversationId, seq, userIds: [senderId, recipientId] },
+    ...(message.text.length <= CARRIED_TEXT_LENGTH && { message: presentMessage(message) }),
   });
   return message;
 }

@@ -78,7 +78,10 @@ export async function listApplicantChats(ctx: Context, recruiter: UserRow, jobId
       'conversations.candidateId': 'applications.userId',
       'conversations.recruiterId': 'jobs.recruiterId',
     })
-    .where((chat) => void chat.whereNotNull('conversations.id').orWhereIn('users.id', invited))
+    .where(
+      (chat) =>
+        void chat.whereNotNull('conversations.id').orWhereIn('applications.userId', invited),
+    )
     .orderBy('applications.createdAt', 'desc')
     .limit(LIMITS.applicantChats)
     .clearSelect()

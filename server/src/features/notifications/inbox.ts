@@ -3,7 +3,6 @@ import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
-import type { NotificationRow } from '../../db/tables/notifications';
 import { found } from '../../http/api-error';
 import type { DueWork } from '../../scheduler/due-work';
 import { stillCurrent } from './still-current';
@@ -15,13 +14,14 @@ const requireDevice = async (db: Db, userId: string, token: string) =>
 
 export async function readInbox(ctx: Context, user: UserRow, token: string) {
   const device = await requireDevice(ctx.db, user.id, token);
+  const waiting = ctx.db('deliveries').where({ deviceId: device.id }).select('notificationId');
   const rows = await ctx
-    .db('deliveries')
-    .join('notifications', 'id', 'notificationId')
-    .where({ deviceId: device.id, withdrawn: false })
+    .db('notifications')
+    // As a join, it would be planned as a scan of everybody's notifications.
+    .whereRaw('id = any(array(?))', [waiting])
+    .where({ withdrawn: false })
     .orderByRaw(`kind = 'credential_expiry' desc, created_at desc, id`)
-    .limit(LIMITS.inboxBacklog)
-    .select<NotificationRow[]>('notifications.*');
+    .limit(LIMITS.inboxBacklog);
   const items = await stillCurrent(ctx, user, rows.reverse());
   return { items: items.slice(0, LIMITS.inboxPageSize) };
 }

@@ -28,11 +28,17 @@ async function run(ctx: Context, push: Push) {
   if (item) await ctx.push.send(row.token, pushPayload.parse(item), row.platform);
 }
 
-const expireInSeconds = 60;
+const pusher = (queue: string): Worker<Push> => ({
+  queue,
+  run,
+  expireInSeconds: 60,
+  concurrency: 8,
+  orderKey: ({ deviceId }) => deviceId,
+});
 
 // Two queues, so that a person's reply never waits behind the morning's briefs.
-const fromPeople: Worker<Push> = { queue: 'push', run, expireInSeconds };
-const scheduled: Worker<Push> = { queue: 'push-scheduled', run, expireInSeconds, concurrency: 8 };
+const fromPeople = pusher('push');
+const scheduled = pusher('push-scheduled');
 
 export const pushWorkers = [fromPeople, scheduled];
 
