@@ -4,6 +4,9 @@ export const APP_SCHEME = 'healthcarejobs';
 /** Also the `url` of a message's notification. */
 export const conversationPath = (id: string) => `/conversations/${id}`;
 
+/** Also the `url` of a status change's or a chat invitation's notification. */
+export const applicationPath = (id: string) => `/applications/${id}`;
+
 /** Also the `url` of a digest's notification. */
 export const savedSearchPath = (id: string) => `/searches/${id}`;
 

@@ -1,3 +1,6 @@
+/** "1,200", whatever the language of the device. */
+export const formatNumber = (value: number) => value.toLocaleString('en-US');
+
 /** "1 day", "1,200 days", "2 matches" */
 export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  `${formatNumber(count)} ${count === 1 ? one : many}`;

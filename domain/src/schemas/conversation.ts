@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { formatNumber } from '../format/words';
 import { LIMITS } from '../limits';
-import { id, instant, isStorable, page, requiredText } from './fields';
+import { id, instant, isStorable, page, requiredText, UNSTORABLE_MESSAGE } from './fields';
 
 /** In code points, so that an emoji counts once. */
 export const messageLength = (text: string) => Array.from(text).length;
@@ -10,9 +11,9 @@ export const messageText = z
   .regex(/\S/, 'Write a message.')
   .refine(
     (text) => messageLength(text) <= LIMITS.messageLength,
-    `Use at most ${LIMITS.messageLength.toLocaleString('en-US')} characters.`,
+    `Use at most ${formatNumber(LIMITS.messageLength)} characters.`,
   )
-  .refine(isStorable, 'Remove the characters that cannot be saved.');
+  .refine(isStorable, UNSTORABLE_MESSAGE);
 
 /** Chosen by the sender. Sending the same one again stores nothing new. */
 export const clientId = requiredText(LIMITS.clientIdLength, 'Give the message a clientId.');

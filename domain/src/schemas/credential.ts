@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { STATES } from '../catalog/states';
 import { LIMITS } from '../limits';
-import { calendarDate, id, requiredText, text } from './fields';
+import { calendarDate, id, requiredText, text, withoutRepeats } from './fields';
 
 export const CREDENTIAL_KINDS = ['license', 'certification'] as const;
 export type CredentialKind = (typeof CREDENTIAL_KINDS)[number];
@@ -59,4 +59,4 @@ export type Credential = z.infer<typeof credential>;
 export const credentialIds = z
   .array(id, 'Choose credentials.')
   .max(LIMITS.credentialsPerUser, `Choose at most ${LIMITS.credentialsPerUser} credentials.`)
-  .overwrite((chosen) => [...new Set(chosen)]);
+  .overwrite(withoutRepeats);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatNumber } from '../format/words';
 import { LIMITS } from '../limits';
 
 // NUL and lone surrogates: JSON can carry them, PostgreSQL cannot store them.
@@ -7,13 +8,15 @@ const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
 
 export const isStorable = (value: string) => !UNSTORABLE.test(value);
 
+export const UNSTORABLE_MESSAGE = 'Remove the characters that cannot be saved.';
+
 /** Trimmed text that may be empty. `missing` is the message for a value that is no text. */
 export const text = (max: number, missing = 'Enter text.') =>
   z
     .string(missing)
     .trim()
-    .max(max, `Use at most ${max.toLocaleString('en-US')} characters.`)
-    .refine(isStorable, 'Remove the characters that cannot be saved.');
+    .max(max, `Use at most ${formatNumber(max)} characters.`)
+    .refine(isStorable, UNSTORABLE_MESSAGE);
 
 export const requiredText = (max: number, missing: string) => text(max, missing).min(1, missing);
 
@@ -51,12 +54,11 @@ export const instant = z.iso
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+export const withoutRepeats = <Item>(items: Item[]) => [...new Set(items)];
+
 /** One or more of a catalog's ids; repeats are dropped. */
 export const someOf = <const Id extends string>(ids: readonly Id[], missing: string) =>
-  z
-    .array(z.enum(ids, 'Choose from the list.'), missing)
-    .min(1, missing)
-    .overwrite((chosen) => [...new Set(chosen)]);
+  z.array(z.enum(ids, 'Choose from the list.'), missing).min(1, missing).overwrite(withoutRepeats);
 
 /** The `page` parameter of a query string. */
 export const page = z.coerce.number<number>().int().min(1).max(LIMITS.lastPage).default(1);

@@ -3,6 +3,7 @@ import { PROFESSIONS } from '../catalog/professions';
 import { SPECIALTIES } from '../catalog/specialties';
 import { STATES } from '../catalog/states';
 import { JOB_TYPES, PAY_UNITS, SHIFTS } from '../catalog/work';
+import { formatNumber } from '../format/words';
 import { LIMITS } from '../limits';
 import { id, instant, latitude, longitude, optionalText, requiredText } from './fields';
 import { belongsToRole } from './profile';
@@ -39,7 +40,7 @@ const PAY_MESSAGE = 'Enter an amount above 0.';
 const pay = z
   .number(PAY_MESSAGE)
   .min(0.01, PAY_MESSAGE)
-  .max(LIMITS.pay, `Enter at most ${LIMITS.pay.toLocaleString('en-US')}.`);
+  .max(LIMITS.pay, `Enter at most ${formatNumber(LIMITS.pay)}.`);
 
 const jobFields = z.object({
   title: requiredText(LIMITS.titleLength, 'Enter a title.'),

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { SPECIALTIES } from '../catalog/specialties';
 import { JOB_TYPES, SHIFTS } from '../catalog/work';
 import { LIMITS } from '../limits';
-import { id, instant, latitude, longitude, optionalText, page, requiredText, text } from './fields';
+import {
+  id,
+  instant,
+  latitude,
+  longitude,
+  optionalText,
+  page,
+  requiredText,
+  text,
+  withoutRepeats,
+} from './fields';
 import { job } from './job';
 
 /** Used when a search has a position and no radius. */
@@ -12,7 +22,7 @@ const keyword = text(LIMITS.keywordLength);
 const radius = z.number().min(0).max(LIMITS.searchRadiusMiles);
 
 const anyOf = <const Id extends string>(ids: readonly Id[]) =>
-  z.array(z.enum(ids, 'Choose from the list.')).overwrite((chosen) => [...new Set(chosen)]);
+  z.array(z.enum(ids, 'Choose from the list.')).overwrite(withoutRepeats);
 
 const wholePosition = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => (lat == null) === (lng == null),

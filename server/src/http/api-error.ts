@@ -34,6 +34,9 @@ export const diskFull = () =>
     'The server is out of disk space, so nothing was saved. Try again later.',
   );
 
+/** The user already keeps as many of something as they may. */
+export const limitReached = (message: string) => new ApiError(409, 'limit_reached', message);
+
 export const tooManyRequests = (message: string) => new ApiError(429, 'rate_limited', message);
 
 const MOST_FAULTS_LISTED = 20;

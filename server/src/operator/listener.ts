@@ -1,9 +1,10 @@
-import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type { Context } from '../context';
+import { randomToken } from '../features/auth/tokens';
 import { removeAddress, writeAddress } from './address-file';
 import type { OperatorCommand } from './command';
 import { errorLine } from './error-line';
@@ -20,7 +21,7 @@ function hasKey(request: IncomingMessage, key: string) {
  * database. It has a loopback port of its own, so that no proxy in front can ever reach it.
  */
 export async function startOperatorListener(ctx: Context, commands: OperatorCommand[]) {
-  const key = randomBytes(32).toString('base64url');
+  const key = randomToken(256);
   const running = new Map<AbortController, Promise<void>>();
 
   async function answer(request: IncomingMessage, response: ServerResponse, signal: AbortSignal) {

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, localDate, localMoment } from '@hjs/domain/rules/calendar';
+import { addDays, DAY_MS, localMoment } from '@hjs/domain/rules/calendar';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import { setApplicantStatus } from '../features/applicants/service';
@@ -7,6 +7,7 @@ import { addExternal } from '../features/applications/tracker';
 import { credentialsOf } from '../features/credentials/policy';
 import { addExperience } from '../features/experiences/service';
 import { logInterview } from '../features/interviews/service';
+import { todayOf } from '../today';
 
 async function loadExperience({ db }: Context, userId: string, today: string) {
   const monthStart = (daysAgo: number) => `${addDays(today, -daysAgo).slice(0, 8)}01`;
@@ -29,7 +30,7 @@ async function loadExperience({ db }: Context, userId: string, today: string) {
 export async function loadSampleApplications(ctx: Context, candidate: UserRow) {
   const { db, clock } = ctx;
   const { id: userId, timeZone } = candidate;
-  const today = localDate(clock.now(), timeZone);
+  const today = todayOf(ctx, candidate);
   const daysAgo = (days: number): Context => ({
     ...ctx,
     clock: { now: () => new Date(clock.now().getTime() - days * DAY_MS) },

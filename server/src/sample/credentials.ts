@@ -2,7 +2,8 @@ import { addDays } from '@hjs/domain/rules/calendar';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import { credentialsOf } from '../features/credentials/policy';
-import { addCredential, todayOf } from '../features/credentials/service';
+import { addCredential } from '../features/credentials/service';
+import { todayOf } from '../today';
 
 const CARD = { kind: 'certification', issuer: 'American Heart Association' } as const;
 const LICENSE = { kind: 'license', issuer: 'Board of Registered Nursing', state: 'CA' } as const;

@@ -122,6 +122,7 @@ export async function openQueueStore(knex: Db, names: string[]) {
   };
 }
 
+/** Deletes all work whose data has this `userId`. */
 export async function deleteWorkOf(db: Db, userId: string): Promise<void> {
   await db.raw(`DELETE FROM pgboss.job WHERE data ->> 'userId' = ?`, [userId]);
 }

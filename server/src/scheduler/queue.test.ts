@@ -1,6 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { scratchDatabase, scratchProcesses, silentLog } from '../testing/scratch-database';
-import { createQueue, forgetUser } from './queue';
+import { createQueue } from './queue';
+import { deleteWorkOf } from './queue-store';
 import { retryDelaySeconds, WORKER_DEFAULTS } from './worker';
 
 const eventually = (check) => vi.waitFor(check, 40_000);
@@ -95,7 +96,7 @@ describe('drain', () => {
     await queue.drain({ ...ctx, disk: { isLow: () => true } });
     expect(mail.seen).toEqual([]);
 
-    await db.transaction((trx) => forgetUser(trx, 'a'));
+    await db.transaction((trx) => deleteWorkOf(trx, 'a'));
     await queue.drain(ctx);
     expect(mail.seen).toEqual([{ userId: 'b' }, { to: 'a' }]);
   });

@@ -4,7 +4,7 @@ import type { Database, Db } from '../db/database';
 import { notify } from '../db/sql';
 import { startDispatcher, type Dispatcher } from './queue-dispatcher';
 import { createQueueRunner } from './queue-runner';
-import { deleteWorkOf, openQueueStore } from './queue-store';
+import { openQueueStore } from './queue-store';
 import { WORKER_DEFAULTS, type AnyWorker, type Worker } from './worker';
 
 export type { AnyWorker, Worker };
@@ -15,16 +15,12 @@ const BEYOND_ANY_DRAIN_SECONDS = 24 * 60 * 60;
 export interface Queue {
   /** Stored with `db`'s transaction: it runs after the commit, and never after a rollback. */
   send<T>(db: Db, worker: Worker<T>, data: NoInfer<T> | NoInfer<T>[]): Promise<void>;
-  /** Deletes all work whose data has this `userId`. */
-  forgetUser(db: Db, userId: string): Promise<void>;
   start(ctx: Context): Promise<void>;
   /** In place of `start`: runs all that waits and all that it causes. What fails is tried once. */
   drain(ctx: Context): Promise<void>;
   /** Gives running work a few seconds to finish. What does not is tried again later. */
   stop(): Promise<void>;
 }
-
-export const forgetUser = deleteWorkOf;
 
 export async function createQueue(
   database: Database,
@@ -61,7 +57,6 @@ export async function createQueue(
       await store.add(db, queue, items, retryLimit);
       await notify(db, CHANNEL, queue);
     },
-    forgetUser,
     async start(ctx) {
       await database.listen(
         CHANNEL,

@@ -1,7 +1,6 @@
 import { conversationPath } from '@hjs/domain/links';
 import type { Db } from '../../db/database';
-import { forgetUser } from '../../scheduler/queue';
-import { deleteWorkMentioning } from '../../scheduler/queue-store';
+import { deleteWorkMentioning, deleteWorkOf } from '../../scheduler/queue-store';
 
 export const conversationsOf = (db: Db, userId: string) =>
   db('conversations').where({ candidateId: userId }).orWhere({ recruiterId: userId });
@@ -9,7 +8,7 @@ export const conversationsOf = (db: Db, userId: string) =>
 /** Removes the user's queued work, and others' notifications and queued mail that name them. */
 export async function forgetMentions(trx: Db, userId: string) {
   const conversationIds = await conversationsOf(trx, userId).pluck('id');
-  await forgetUser(trx, userId);
+  await deleteWorkOf(trx, userId);
   await deleteWorkMentioning(trx, conversationIds);
   await trx('notifications')
     .whereRaw(

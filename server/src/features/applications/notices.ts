@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { applicationPath } from '@hjs/domain/links';
 import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
 import type { JobRow } from '../../db/tables/jobs';
 import type { ReceivedRow } from '../applicants/policy';
@@ -20,5 +21,5 @@ export const statusNotice = ({ id, userId, status, jobTitle }: ReceivedRow): Use
   key: `application:${id}:${randomUUID()}`,
   title: 'Your application has an update',
   body: `${jobTitle}: ${applicationStatusLabel(status)}`,
-  url: `/applications/${id}`,
+  url: applicationPath(id),
 });

@@ -1,7 +1,8 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import type { Db } from '../../db/database';
 import { takeTurn } from '../../db/locks';
-import { ApiError, found } from '../../http/api-error';
+import { found, limitReached } from '../../http/api-error';
 
 /** What the candidate's Tracker holds: their own applications, without the deleted ones. */
 export const trackedBy = (db: Db, userId: string) =>
@@ -19,8 +20,7 @@ export async function requireTrackerRoom(trx: Db, userId: string) {
     .offset(LIMITS.applications - 1)
     .first('id');
   if (last) {
-    const most = LIMITS.applications.toLocaleString('en-US');
-    const message = `The Tracker holds up to ${most} applications. Delete an old one first.`;
-    throw new ApiError(409, 'limit_reached', message);
+    const most = formatNumber(LIMITS.applications);
+    throw limitReached(`The Tracker holds up to ${most} applications. Delete an old one first.`);
   }
 }

@@ -1,6 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { statusAfterDeleting } from '@hjs/domain/rules/application-status';
-import { localDate } from '@hjs/domain/rules/calendar';
 import {
   externalInputOn,
   type ApplicationChanges,
@@ -12,6 +11,7 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { ApiError, found, parseInput } from '../../http/api-error';
+import { todayOf } from '../../today';
 import { lockTracked, requireTrackerRoom, takeTrackerTurn, trackedBy } from './policy';
 import { presentApplication } from './presenter';
 import { changeStatus, firstStatus } from './status';
@@ -29,8 +29,7 @@ export async function listApplications(db: Db, userId: string) {
   return { items: rows.map(presentApplication), deleted };
 }
 
-const externalRules = (ctx: Context, user: UserRow) =>
-  externalInputOn(localDate(ctx.clock.now(), user.timeZone));
+const externalRules = (ctx: Context, user: UserRow) => externalInputOn(todayOf(ctx, user));
 
 export const addExternal = (ctx: Context, user: UserRow, input: ExternalInput) =>
   ctx.db.transaction(async (trx) => {

@@ -3,6 +3,9 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { found } from '../../http/api-error';
 
+export const findActiveUser = (db: Db, id: string) =>
+  db('users').where({ id, deletedAt: null }).first();
+
 export const findUserByEmail = (db: Db, email: string) =>
   db('users').where({ email, deletedAt: null }).first();
 

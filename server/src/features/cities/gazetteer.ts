@@ -1,16 +1,10 @@
 import { STATES, stateName, type StateCode } from '@hjs/domain/catalog/states';
 import { LIMITS } from '@hjs/domain/limits';
 import { boxAround, milesBetween, type Point } from '@hjs/domain/rules/distance';
+import type { City } from '@hjs/domain/schemas/city';
 import list from './cities.generated.json' with { type: 'json' };
 import { splitPlace } from './place-text';
 import { abbreviatedKey, plainKey, townKey } from './town-key';
-
-export interface City {
-  name: string;
-  state: StateCode;
-  lat: number;
-  lng: number;
-}
 
 interface Entry {
   city: City;

@@ -1,9 +1,10 @@
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { route } from '../../http/route';
+import { todayOf } from '../../today';
 import type { Feature } from '../feature';
 import { credentialsOf, requireCredential } from './policy';
 import { presentCredential } from './presenter';
-import { addCredential, deleteCredential, editCredential, todayOf } from './service';
+import { addCredential, deleteCredential, editCredential } from './service';
 
 export const credentials: Feature = {
   routes: [

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
-import { localDate } from '@hjs/domain/rules/calendar';
 import {
   credentialInput,
   type CredentialChanges,
@@ -8,32 +7,29 @@ import {
 } from '@hjs/domain/schemas/credential';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { inTurn } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import type { CredentialRow } from '../../db/tables/credentials';
-import { ApiError, parseInput } from '../../http/api-error';
+import { limitReached, parseInput } from '../../http/api-error';
+import { todayOf } from '../../today';
 import { requireOwnFile } from '../files/policy';
 import { credentialsOf, requireCredential } from './policy';
 
 type Owner = Pick<UserRow, 'id' | 'timeZone'>;
 
-export const todayOf = (ctx: Context, owner: Owner) => localDate(ctx.clock.now(), owner.timeZone);
-
 const NOT_STATED = { number: '', issuer: '', state: null, issuedOn: null, fileId: null };
 
 /** One change to a wallet at a time, so the cap and the rule between the dates always hold. */
 const changeWallet = <Result>(ctx: Context, userId: string, change: (trx: Db) => Promise<Result>) =>
-  ctx.db.transaction(async (trx) => {
-    await takeTurn(trx, `credentials:${userId}`);
-    return change(trx);
-  });
+  inTurn(ctx.db, `credentials:${userId}`, change);
 
 export const addCredential = (ctx: Context, owner: Owner, input: CredentialInput) =>
   changeWallet(ctx, owner.id, async (trx) => {
     const held = await credentialsOf(trx, owner.id).pluck('id');
     if (held.length >= LIMITS.credentialsPerUser) {
-      const message = `You can keep ${LIMITS.credentialsPerUser} credentials. Delete one first.`;
-      throw new ApiError(409, 'limit_reached', message);
+      throw limitReached(
+        `You can keep ${LIMITS.credentialsPerUser} credentials. Delete one first.`,
+      );
     }
     if (input.fileId) await requireOwnFile(trx, owner.id, input.fileId);
     const row: CredentialRow = {

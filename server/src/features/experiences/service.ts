@@ -5,8 +5,8 @@ import {
   type ExperienceInput,
 } from '@hjs/domain/schemas/experience';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
-import { ApiError, found, parseInput } from '../../http/api-error';
+import { inTurn } from '../../db/locks';
+import { found, limitReached, parseInput } from '../../http/api-error';
 
 /** Current positions first, then the most recently ended. */
 export const experiencesOf = (db: Db, userIds: string[]) =>
@@ -15,12 +15,10 @@ export const experiencesOf = (db: Db, userIds: string[]) =>
     .orderByRaw('end_date desc nulls first, start_date desc, id');
 
 export const addExperience = (db: Db, userId: string, input: ExperienceInput) =>
-  db.transaction(async (trx) => {
-    await takeTurn(trx, `experiences:${userId}`);
+  inTurn(db, `experiences:${userId}`, async (trx) => {
     const existing = await trx('experiences').where({ userId }).pluck('id');
     if (existing.length >= LIMITS.experiences) {
-      const message = `You can list up to ${LIMITS.experiences} positions. Delete one first.`;
-      throw new ApiError(409, 'limit_reached', message);
+      throw limitReached(`You can list up to ${LIMITS.experiences} positions. Delete one first.`);
     }
     const [row] = await trx('experiences').insert({ ...input, userId }, '*');
     return found(row, 'position');

@@ -5,7 +5,7 @@ import type { InterviewChanges, InterviewInput } from '@hjs/domain/schemas/inter
 import type { Context } from '../../context';
 import { hasChanges } from '../../db/changes';
 import type { Db } from '../../db/database';
-import { ApiError, found } from '../../http/api-error';
+import { found, limitReached } from '../../http/api-error';
 import { lockTracked, trackedBy } from '../applications/policy';
 import { changeStatus } from '../applications/status';
 
@@ -32,8 +32,9 @@ export const logInterview = (
   ctx.db.transaction(async (trx) => {
     const application = await lockTracked(trx, userId, applicationId);
     if ((await interviewsOf(trx, applicationId)).length >= LIMITS.interviewsPerApplication) {
-      const message = `An application holds up to ${LIMITS.interviewsPerApplication} interviews.`;
-      throw new ApiError(409, 'limit_reached', message);
+      throw limitReached(
+        `An application holds up to ${LIMITS.interviewsPerApplication} interviews.`,
+      );
     }
     const status = statusAfterInterview(application.status);
     await changeStatus(ctx, trx, application, { status, by: 'candidate' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
+import { applicationPath } from '@hjs/domain/links';
 import type { ApplicantChat, ApplicationChat } from '@hjs/domain/schemas/invite';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
@@ -8,11 +9,11 @@ import { ApiError, found } from '../../http/api-error';
 import type { Worker } from '../../scheduler/queue';
 import { receivedBy, recruiterMayChange } from '../applicants/policy';
 import { keyedHash } from '../auth/keyed-hash';
+import { findActiveUser } from '../auth/users';
 import { findConversationId } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
 import { mailUser } from '../notifications/mail';
 import { notify } from '../notifications/notify';
-import { findActiveUser } from '../notifications/recipient';
 import { hashAddress } from './policy';
 import { addInvite, inviting } from './service';
 import { describeSender, invitation, inviteMail, inviteUrl } from './wording';
@@ -59,7 +60,7 @@ export async function inviteApplicant(
     await addInvite(ctx, trx, token, { id, ...pair, jobId, emailHash });
     await ctx.queue.send(trx, inviteMailWorker, { userId, inviteId: id });
     const notice = { title: 'Invitation to chat', body: invitation(recruiter, jobTitle) };
-    const url = `/applications/${applicationId}`;
+    const url = applicationPath(applicationId);
     await notify(ctx, trx, [
       { userId, kind: 'message', key: `invite:${recruiter.id}:${id}`, url, ...notice },
     ]);

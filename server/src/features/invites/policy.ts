@@ -19,7 +19,10 @@ export const findInvite = (db: Db, token: string) =>
     .join('users', 'users.id', 'recruiterId')
     .where({ tokenHash: hashToken(token) })
     .first<SentInvite | undefined>(
-      ...['invites.*', 'name', 'organization', 'deletedAt as senderDeletedAt'],
+      'invites.*',
+      'name',
+      'organization',
+      'deletedAt as senderDeletedAt',
     );
 
 export const inviteUsed = () =>

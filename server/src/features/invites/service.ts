@@ -5,7 +5,7 @@ import type { CreatedInvite, InviteInput } from '@hjs/domain/schemas/invite';
 import type { Mail } from '../../adapters/mail';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { inTurn } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import type { InviteRow } from '../../db/tables/chat';
 import { ApiError, tooManyRequests } from '../../http/api-error';
@@ -25,11 +25,7 @@ export const inviting = <Result>(
   ctx: Context,
   recruiterId: string,
   work: (trx: Db) => Promise<Result>,
-) =>
-  ctx.db.transaction(async (trx) => {
-    await takeTurn(trx, `invites:${recruiterId}`);
-    return work(trx);
-  });
+) => inTurn(ctx.db, `invites:${recruiterId}`, work);
 
 type NewInvite = Pick<InviteRow, 'id' | 'recruiterId' | 'jobId' | 'candidateId' | 'emailHash'>;
 

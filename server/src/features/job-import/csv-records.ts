@@ -1,6 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@hjs/domain/limits';
+import { inMegabytes } from '@hjs/domain/schemas/file';
 import { analyse } from 'chardet';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
@@ -8,7 +9,7 @@ import iconv from 'iconv-lite';
 
 const CHUNK_BYTES = 64 * 1024;
 const HEADER_SEARCH_ROWS = 30;
-const MAX_ROW = `${LIMITS.importRowBytes / 2 ** 20} MB`;
+const MAX_ROW = inMegabytes(LIMITS.importRowBytes);
 
 /** Spreadsheets in the US save Unicode or Windows-1252, and plain ASCII does not tell them apart. */
 export function encodingOf(bytes: Buffer) {

@@ -1,8 +1,7 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import type { ImportSummary } from './import-jobs';
 
 const LISTED_ROWS = 20;
-
-const number = (value: number) => value.toLocaleString('en-US');
 
 function section(heading: string, lines: string[]) {
   return lines.length > 0 ? [[heading, ...lines.map((line) => `  ${line}`)].join('\n')] : [];
@@ -11,13 +10,13 @@ function section(heading: string, lines: string[]) {
 const tally = (counts: Record<string, number>) =>
   Object.entries(counts)
     .sort(([, a], [, b]) => b - a)
-    .map(([name, total]) => `${number(total).padStart(7)}  ${name}`);
+    .map(([name, total]) => `${formatNumber(total).padStart(7)}  ${name}`);
 
 /** The summary as an operator reads it. */
 export function describeSummary(summary: ImportSummary, dryRun: boolean) {
   const { created, updated, unchanged, closed, skipped, closingHeldByLine } = summary;
   const totals = Object.entries({ created, updated, unchanged, closed, skipped: skipped.length })
-    .map(([name, total]) => `${number(total)} ${name}`)
+    .map(([name, total]) => `${formatNumber(total)} ${name}`)
     .join(', ');
   const skippedHeading =
     skipped.length > LISTED_ROWS

@@ -1,5 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
+import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
+import { inMegabytes } from '@hjs/domain/schemas/file';
 import { fileTypeFromBuffer } from 'file-type';
 import { cellsOf, headerProblem, readHeader, type Cells, type Column } from './columns';
 import { encodingOf, firstRecords, recordsOf } from './csv-records';
@@ -29,7 +31,7 @@ async function readBytes(path: string) {
   });
   if (!info.isFile()) throw new Error(`${path} is not a file.`);
   if (info.size > LIMITS.importBytes) {
-    throw new Error(`The file is over ${LIMITS.importBytes / 2 ** 20} MB. Import it in parts.`);
+    throw new Error(`The file is over ${inMegabytes(LIMITS.importBytes)}. Import it in parts.`);
   }
   if (info.size === 0) throw new Error('The file is empty.');
   return readFile(path);
@@ -70,7 +72,7 @@ export async function openJobFile(path: string, signal?: AbortSignal): Promise<J
       signal?.throwIfAborted();
       if (position > LIMITS.importRows) {
         throw new Error(
-          `The file has over ${LIMITS.importRows.toLocaleString('en-US')} rows. Import it in parts.`,
+          `The file has over ${formatNumber(LIMITS.importRows)} rows. Import it in parts.`,
         );
       }
       if (position++ <= index || !record.some(Boolean)) continue;

@@ -1,6 +1,7 @@
 import { readState } from '@hjs/domain/catalog/read-state';
 import { milesBetween } from '@hjs/domain/rules/distance';
-import { findCity, searchCities, type City } from '../cities/gazetteer';
+import type { City } from '@hjs/domain/schemas/city';
+import { findCity, searchCities } from '../cities/gazetteer';
 import { splitPlace } from '../cities/place-text';
 import type { Cells } from './columns';
 import { RowProblem } from './row-problem';

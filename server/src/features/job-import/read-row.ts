@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import { isStorable } from '@hjs/domain/schemas/fields';
 import type { JobRow } from '../../db/tables/jobs';
@@ -28,7 +29,7 @@ function textProblem(cells: Cells) {
   for (const [column, cell] of Object.entries(cells) as [Column, string][]) {
     const max = column === 'description' ? LIMITS.descriptionLength : LIMITS.titleLength;
     if (cell.length > max) {
-      return new RowProblem(`The ${column} is over ${max.toLocaleString('en-US')} characters`);
+      return new RowProblem(`The ${column} is over ${formatNumber(max)} characters`);
     }
     if (!isStorable(cell))
       return new RowProblem(`The ${column} has characters that cannot be saved`);

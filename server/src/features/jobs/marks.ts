@@ -1,13 +1,14 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import type { Context } from '../../context';
 import { takeTurn } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
-import { ApiError } from '../../http/api-error';
+import { limitReached } from '../../http/api-error';
 import { requireJob } from './policy';
 
 const WHEN_FULL = {
   savedJobs: `You can save up to ${LIMITS.savedJobs} jobs. Remove one first.`,
-  hiddenJobs: `You can hide up to ${LIMITS.hiddenJobs.toLocaleString('en-US')} jobs.`,
+  hiddenJobs: `You can hide up to ${formatNumber(LIMITS.hiddenJobs)} jobs.`,
 };
 
 /** Puts a job on one of the user's lists. Doing it again changes nothing. */
@@ -17,7 +18,7 @@ export const markJob = (ctx: Context, list: keyof typeof WHEN_FULL, user: UserRo
     await takeTurn(trx, `${list}:${user.id}`);
     const others = trx(list).where({ userId: user.id }).whereNot({ jobId });
     if (await others.offset(LIMITS[list] - 1).first('jobId')) {
-      throw new ApiError(409, 'limit_reached', WHEN_FULL[list]);
+      throw limitReached(WHEN_FULL[list]);
     }
     await trx(list)
       .insert({ userId: user.id, jobId, markedAt: ctx.clock.now() })

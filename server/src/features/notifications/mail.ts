@@ -2,7 +2,7 @@ import type { Mail } from '../../adapters/mail';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Worker } from '../../scheduler/queue';
-import { findActiveUser } from './recipient';
+import { findActiveUser } from '../auth/users';
 import { readSettings } from './settings';
 
 export interface UserMail extends Omit<Mail, 'to'> {

@@ -1,9 +1,9 @@
 import { reminderText, type Named } from '@hjs/domain/format/reminder';
-import { localDate } from '@hjs/domain/rules/calendar';
 import { inboxItem, type InboxItem } from '@hjs/domain/schemas/notification';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
 import type { NotificationRow } from '../../db/tables/notifications';
+import { todayOf } from '../../today';
 import { latestReminders } from '../reminders/ledger';
 import { readSettings } from './settings';
 
@@ -30,6 +30,6 @@ export async function stillCurrent(
     .map((row) => inboxItem.parse(row));
   if (items.every(({ reminderIds }) => reminderIds.length === 0)) return items;
   const latest = await latestReminders(ctx.db, [user.id]);
-  const today = localDate(ctx.clock.now(), user.timeZone);
+  const today = todayOf(ctx, user);
   return items.flatMap((item) => reworded(item, latest, today));
 }

@@ -19,9 +19,28 @@ import { user } from '@hjs/domain/schemas/user';
 import { z } from 'zod';
 
 const NAMED = {
-  ...{ applicant, application, applicationDetail, city, conversation, credential, disclosure },
-  ...{ errorAnswer, experience, feed, inboxItem, interview, job, message, notificationSettings },
-  ...{ profile, recruiterJob, savedSearch, savedSearchDetail, shareLink, signedIn, storedFile },
+  applicant,
+  application,
+  applicationDetail,
+  city,
+  conversation,
+  credential,
+  disclosure,
+  errorAnswer,
+  experience,
+  feed,
+  inboxItem,
+  interview,
+  job,
+  message,
+  notificationSettings,
+  profile,
+  recruiterJob,
+  savedSearch,
+  savedSearchDetail,
+  shareLink,
+  signedIn,
+  storedFile,
   user,
 };
 

@@ -1,8 +1,8 @@
 import { reminderMail } from '@hjs/domain/format/reminder';
-import { localDate } from '@hjs/domain/rules/calendar';
 import type { Worker } from '../../scheduler/queue';
+import { todayOf } from '../../today';
+import { findActiveUser } from '../auth/users';
 import { mailUser } from '../notifications/mail';
-import { findActiveUser } from '../notifications/recipient';
 import { latestReminders } from './ledger';
 
 /** Written when it is sent, so that an email held up for days still gives the true count. */
@@ -14,7 +14,7 @@ export const reminderMailWorker: Worker<{ userId: string; reminderIds: string[] 
     const latest = await latestReminders(ctx.db, [userId]);
     const credentials = reminderIds.flatMap((id) => latest.get(id) ?? []);
     if (!user || credentials.length === 0) return;
-    const today = localDate(ctx.clock.now(), user.timeZone);
+    const today = todayOf(ctx, user);
     const appUrl = `${ctx.settings.publicUrl}/app`;
     await mailUser(ctx, { userId, ...reminderMail(credentials, today, appUrl) });
   },

@@ -1,7 +1,7 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { reminderNotice } from '@hjs/domain/format/reminder';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { giveWay } from '../../db/give-way';
 import { takeTurn } from '../../db/locks';
 import type { DueWork } from '../../scheduler/due-work';
 import { notify, type UserNotice } from '../notifications/notify';
@@ -64,7 +64,7 @@ export const dueReminders: DueWork = {
   async run(ctx) {
     while (await dueChecks(ctx.db, ctx.clock.now()).orderBy('dueAt').first('id')) {
       await ctx.db.transaction((trx) => checkBatch(ctx, trx));
-      await letRequestsIn();
+      await giveWay(ctx.database);
     }
   },
 };

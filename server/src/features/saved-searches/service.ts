@@ -10,9 +10,9 @@ import {
 } from '@hjs/domain/schemas/search';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { inTurn } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
-import { ApiError, found, notFound } from '../../http/api-error';
+import { found, limitReached, notFound } from '../../http/api-error';
 import { withdrawNotices } from '../notifications/notify';
 import { closeEdition } from './editions';
 import { searchesOf } from './policy';
@@ -32,12 +32,10 @@ const withAllSeen = async (trx: Db, now: Date) => ({
 });
 
 export const saveSearch = (ctx: Context, owner: Owner, input: SavedSearchInput) =>
-  ctx.db.transaction(async (trx) => {
-    await takeTurn(trx, `saved-searches:${owner.id}`);
+  inTurn(ctx.db, `saved-searches:${owner.id}`, async (trx) => {
     const saved = await searchesOf(trx, owner.id).pluck('id');
     if (saved.length >= LIMITS.savedSearches) {
-      const message = `You can save up to ${LIMITS.savedSearches} searches. Delete one first.`;
-      throw new ApiError(409, 'limit_reached', message);
+      throw limitReached(`You can save up to ${LIMITS.savedSearches} searches. Delete one first.`);
     }
     const now = ctx.clock.now();
     const [row] = await trx('savedSearches').insert(
@@ -65,7 +63,10 @@ export const editSearch = (ctx: Context, owner: Owner, id: string, changes: Save
     const now = ctx.clock.now();
     const [row] = await own().update(
       {
-        ...{ name, frequency, query, place },
+        name,
+        frequency,
+        query,
+        place,
         ...(frequency !== old.frequency && scheduleFrom(now, frequency, owner.timeZone)),
         ...(!isDeepStrictEqual(query, old.query) && (await withAllSeen(trx, now))),
       },

@@ -1,7 +1,7 @@
-import { localDate } from '@hjs/domain/rules/calendar';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { sendPage, UNLISTED_HEADERS } from '../../http/page';
+import { todayOf } from '../../today';
 import { sendFile } from '../files/send-file';
 import { findShared, type Shared } from './policy';
 import { credentialsPage, INACTIVE_PAGE } from './views';
@@ -13,7 +13,7 @@ const filesOf = ({ db }: Context, { credentials }: Shared) =>
   );
 
 async function pageOf(ctx: Context, shared: Shared) {
-  const { link, timeZone, credentials } = shared;
+  const { link, credentials } = shared;
   const holder = await ctx.db('profiles').where({ userId: link.userId }).first('displayName');
   const files = await filesOf(ctx, shared);
   const withFiles = credentials.map((credential) => {
@@ -21,7 +21,7 @@ async function pageOf(ctx: Context, shared: Shared) {
     const shown = file && { url: `/s/${link.token}/files/${file.id}`, mime: file.mime };
     return { ...credential, file: shown ?? null };
   });
-  return credentialsPage(holder?.displayName, withFiles, localDate(ctx.clock.now(), timeZone));
+  return credentialsPage(holder?.displayName, withFiles, todayOf(ctx, shared));
 }
 
 /** Both routes read the link anew each time, so a revoke holds from the next request on. */

@@ -3,9 +3,9 @@ import { LIMITS } from '@hjs/domain/limits';
 import type { ShareLinkInput } from '@hjs/domain/schemas/share-link';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { inTurn } from '../../db/locks';
 import type { ShareLinkRow } from '../../db/tables/share-links';
-import { ApiError, found, invalidField } from '../../http/api-error';
+import { found, invalidField, limitReached } from '../../http/api-error';
 import { randomToken } from '../auth/tokens';
 import { requireOwnCredentials } from '../credentials/policy';
 import { linkStatus, shareLinksOf } from './policy';
@@ -16,8 +16,7 @@ async function makeRoom(trx: Db, userId: string, now: Date) {
   if (held.length < LIMITS.shareLinksPerUser) return;
   const ended = held.filter((link) => linkStatus(link, now) !== 'active').at(-1);
   if (!ended) {
-    const message = `You have ${LIMITS.shareLinksPerUser} active links. Revoke one first.`;
-    throw new ApiError(409, 'limit_reached', message);
+    throw limitReached(`You have ${LIMITS.shareLinksPerUser} active links. Revoke one first.`);
   }
   await trx('shareLinks').where({ id: ended.id }).delete();
 }
@@ -37,8 +36,7 @@ export async function createShareLink(ctx: Context, userId: string, input: Share
   if (linkStatus(link, now) !== 'active') {
     throw invalidField('expiresAt', 'Choose a time in the future.');
   }
-  await ctx.db.transaction(async (trx) => {
-    await takeTurn(trx, `share-links:${userId}`);
+  await inTurn(ctx.db, `share-links:${userId}`, async (trx) => {
     await requireOwnCredentials(trx, userId, link.credentialIds);
     await makeRoom(trx, userId, now);
     await trx('shareLinks').insert(link);

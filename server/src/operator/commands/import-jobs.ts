@@ -1,3 +1,4 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import { z } from 'zod';
 import { describeSummary } from '../../features/job-import/describe-summary';
 import { importJobs } from '../../features/job-import/import-jobs';
@@ -30,7 +31,7 @@ export const importJobsCommand = defineCommand({
         const step = Math.floor((done / total) * PROGRESS_STEPS);
         if (step === shownStep) return;
         shownStep = step;
-        progress(`${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')} rows`);
+        progress(`${formatNumber(done)} of ${formatNumber(total)} rows`);
       },
     );
     const { created, updated, unchanged, closed, skipped } = summary;
