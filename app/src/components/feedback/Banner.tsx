@@ -1,4 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,6 +19,9 @@ const ICONS: Record<Tone, IconName> = {
   blue: 'information-circle',
   gray: 'information-circle',
 };
+
+/** With less width than this for each step of the text size, the action takes a line of its own. */
+const WIDTH_FOR_ONE_ROW = 240;
 
 interface BannerProps {
   message: string;
@@ -29,20 +38,26 @@ export function Banner({ message, tone = 'blue', icon, action, quiet, style }: B
   const { fill, text } = tones[tone];
   const backgroundColor = quiet && tone === 'blue' ? colors.tint : fill;
   const variant = quiet ? 'detail' : 'small';
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < WIDTH_FOR_ONE_ROW;
   return (
-    <View style={[styles.banner, { backgroundColor }, style]}>
+    <View style={[styles.banner, stacked && styles.stacked, { backgroundColor }, style]}>
       <Icon name={icon ?? ICONS[tone]} size={18} color={text} />
       <Text
         role={tone === 'red' ? 'alert' : undefined}
         variant={variant}
         weight={quiet ? '400' : '600'}
         color={text}
-        style={styles.message}
+        style={[styles.message, stacked && styles.besideIcon]}
       >
         {message}
       </Text>
       {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={[styles.action, stacked && styles.ownLine]}
+        >
           <Text variant={variant} weight="700" color={text} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -62,7 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: 10 },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,
@@ -72,5 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.xs,
   },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  besideIcon: { flexBasis: '50%' },
+  ownLine: { width: '100%', maxWidth: '100%' },
   actionLabel: { flexShrink: 1 },
 });
