@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { MessageRecruiterButton } from '@/features/chat/components/MessageRecruiterButton';
 import { SaveJobButton } from '@/features/saved-jobs/components/SaveJobButton';
 import type { ScreenProps } from '@/navigation/routes';
-import { colors, radii, space } from '@/theme/tokens';
+import { colors, radii, sizes, space } from '@/theme/tokens';
 
 import { JobActions } from '../components/JobActions';
 import { JobFacts } from '../components/JobFacts';
@@ -55,15 +55,19 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
   );
 }
 
-/** What fits in the header's two lines on a narrow phone, in characters. */
-const HEADER_LENGTH = { title: 36, place: 48 };
+/** The header's two buttons and gutters. */
+const HEADER_MARGINS = 144;
+
+/** The width that one character is sure to fit in, when the text may take two lines. */
+const CHARACTER_WIDTH = { title: 5, place: 4.2 };
 
 /** Repeats a title or a place that the header may have had to shorten. */
 function FullName({ job }: { job: Job }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const place = formatPlace(job);
-  const fits = (text: string, room: number) => text.length * fontScale <= room;
-  if (fits(job.title, HEADER_LENGTH.title) && fits(place, HEADER_LENGTH.place)) return null;
+  const room = Math.min(width, sizes.column) - HEADER_MARGINS;
+  const fits = (text: string, each: number) => text.length * each * fontScale <= room;
+  if (fits(job.title, CHARACTER_WIDTH.title) && fits(place, CHARACTER_WIDTH.place)) return null;
   return (
     <View>
       <Text variant="strong">{job.title}</Text>
