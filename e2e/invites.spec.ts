@@ -41,6 +41,7 @@ test('check 8: an invite leads through sign-up to the conversation, and only onc
   await expectAccessible(page);
   await screenshot(page, 'invite-landing');
   await page.getByRole('link', { name: 'Continue in the browser' }).click();
+  await expect(page.getByText('Your invite opens once you have signed in.')).toBeVisible();
   await signIn(page, email);
 
   const tap = (role, name) => page.getByRole(role, { name, exact: true }).click();

@@ -15,5 +15,6 @@ export function watchLinks(listener: (url: string) => void): () => void {
 }
 
 // A phone has no address bar and no tab to close.
+export const currentAddress = () => '';
 export const resetAddress: (path: string) => void = () => undefined;
 export const useUnloadWarning: (active: boolean) => void = () => undefined;

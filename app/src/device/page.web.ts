@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 /** A browser keeps its link in the address bar, where the navigator reads it. */
 export const watchLinks = () => () => undefined;
 
+export const currentAddress = () => window.location.pathname;
+
 export function resetAddress(path: string) {
   window.history.replaceState(null, '', path);
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { resetAddress } from '@/device/page';
+import { currentAddress, resetAddress } from '@/device/page';
 
 /** Where the server serves the web build. */
 export const BASE_PATH = 'app';
@@ -21,6 +21,9 @@ export function toAppPath(link: string): string {
 export function openPath(link: string) {
   usePendingPath.setState(toAppPath(link), true);
 }
+
+/** The path that opens after sign-in. */
+export const useAwaitedPath = () => usePendingPath() ?? toAppPath(currentAddress());
 
 /** The next account starts at its first tab, and not where the last one left off. */
 export function forgetPath() {

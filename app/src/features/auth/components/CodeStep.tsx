@@ -41,14 +41,13 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     <>
       <View style={styles.intro}>
         <Text heading={2} variant="h3">
-          Check your email
+          {isDemo ? 'Check the terminal' : 'Check your email'}
         </Text>
         <Text color={colors.secondary}>
-          We sent a code to <Text weight="600">{email}</Text>. It works for {LIMITS.codeMinutes}{' '}
-          minutes.
+          {isDemo ? 'The demo printed a code there for' : 'We sent a code to'}{' '}
+          <Text weight="600">{email}</Text>. It works for {LIMITS.codeMinutes} minutes.
         </Text>
       </View>
-      {isDemo && <Banner message="This demo sends no email. The code is in its terminal." />}
       <TextField
         label="Six-digit code"
         value={code}
