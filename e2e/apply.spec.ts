@@ -9,16 +9,10 @@ import {
 import { pdfOf } from '../server/src/testing/files';
 import type { TestServer } from '../server/src/testing/test-server';
 import { expectAccessible } from './support/accessibility';
-import {
-  button,
-  choosePdf,
-  heading,
-  openApplySheet,
-  sendApplication,
-  toggle,
-} from './support/applying';
+import { choosePdf, openApplySheet, sendApplication } from './support/applying';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { button, heading, toggle } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });

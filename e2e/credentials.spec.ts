@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { pdfOf, uploaded } from '../server/src/testing/files';
-import { expectAccessible } from './support/accessibility';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
 import { watchNotifications } from './support/notifications';
+import { button, chooseFile, review, shown } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 // 8 PM on January 6 in Los Angeles: past any reminder hour, and already January 7 in UTC.
@@ -30,21 +30,9 @@ const WALLET = [
 const add = async (user, credential) =>
   (await user.post('/credentials', credential).expect(201)).body;
 const saved = async (user) => (await user.get('/credentials')).body.items;
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
-async function attach(page: Page, label: string, name: string, mimeType: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
-
-async function review(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
-}
+const attach = (page: Page, label: string, name: string, mimeType: string, buffer: Buffer) =>
+  chooseFile(page, label, { name, mimeType, buffer });
 
 test('with notifications denied, a banner says so and the list still shows reminders', async ({
   page,

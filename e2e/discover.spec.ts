@@ -1,23 +1,14 @@
 import { csvText } from '../server/src/testing/csv';
 import { createImporter } from '../server/src/testing/job-import';
 import { createSubscriber } from '../server/src/testing/saved-searches';
-import { expectAccessible } from './support/accessibility';
-import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
-import { screenshot } from './support/screenshot';
+import { button, review } from './support/screens';
 
 // A Wednesday. On Monday the 11th, 06:00 in Los Angeles is 14:00 UTC.
 test.use({ serverOptions: { now: '2027-01-06T18:00:00Z' }, timezoneId: 'America/Los_Angeles' });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}\\.`) });
 const searchFor = (page, text) => page.getByRole('searchbox', { name: 'Search jobs' }).fill(text);
-
-async function review(page, name) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
-}
 
 async function postJobs(server) {
   const recruiter = await server.recruiter();

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../server/src/testing/test-server';
-import { expectAccessible } from './support/accessibility';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { review } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 const NOW = '2027-01-06T20:00:00Z';
@@ -14,12 +14,6 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const cards = (page: Page) => button(page, /Match score/);
 const card = (page: Page, title: string) => button(page, new RegExp(`^${title}\\. `));
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
-
-async function expectWellMade(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
-}
 
 /** Jobs that score 100, 90, 75 and 65 for a night ICU nurse in Oakland. */
 async function postJobs(server: TestServer) {
@@ -70,7 +64,7 @@ test('check 1: a new RN who onboards for California sees only California RN jobs
   await expect(cards(page)).toHaveCount(2);
   await expect(card(page, 'Berkeley RN')).toHaveAccessibleName(/score 75.*No home city/);
   await expect(card(page, 'San Diego RN')).toBeVisible();
-  await expectWellMade(page, 'feed-no-home');
+  await review(page, 'feed-no-home');
 
   await button(page, 'Add home city').click();
   await page.getByRole('searchbox').fill('oakland');
@@ -99,7 +93,7 @@ test('cards show what fits and what does not, and a job explains its score', asy
   await expect(card(page, 'Travel RN, Medical ICU')).toContainText(/90.*Travel.*9 days old/);
   await expect(page.getByText('$2,850–$3,100/wk')).toBeVisible();
   await expect(button(page, 'Apply to Critical Care Nurse')).toBeInViewport({ ratio: 1 });
-  await expectWellMade(page, 'feed');
+  await review(page, 'feed');
 
   await card(page, 'Critical Care Nurse').click();
   await expect(heading(page, 'Why this matches')).toBeVisible();
@@ -114,7 +108,7 @@ test('cards show what fits and what does not, and a job explains its score', asy
   ]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
-  await expectWellMade(page, 'job-detail');
+  await review(page, 'job-detail');
 });
 
 test('a job that has closed hides Apply and leaves the Feed', async ({ page, server, openAs }) => {
@@ -188,7 +182,7 @@ test('an empty brief offers changes that fill it in one tap', async ({ page, ser
 
   await expect(heading(page, 'No matches today.')).toBeVisible();
   await expect(button(page, /: \d more/)).toHaveCount(3);
-  await expectWellMade(page, 'feed-empty');
+  await review(page, 'feed-empty');
 
   await button(page, 'Add day shifts: 2 more').click();
   await expect(cards(page)).toHaveCount(2);
@@ -221,7 +215,7 @@ test('offline, a cold start shows the last brief, but never to another account',
   await page.reload();
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByText('This is your saved brief from Wed, Jan 6.')).toBeVisible();
-  await expectWellMade(page, 'feed-offline');
+  await review(page, 'feed-offline');
   await card(page, days.title).click();
   await expect(page.getByText('Days; you chose nights')).toBeVisible();
   await expect(page.getByText('Three 12-hour shifts a week')).toBeVisible();
@@ -266,7 +260,7 @@ test('long names are shown in full on a narrow phone', async ({ page, server, op
   await openAs(page, await server.candidate(), '/feed');
 
   await expect(card(page, title)).toBeVisible();
-  await expectWellMade(page, 'feed-long');
+  await review(page, 'feed-long');
   await card(page, title).click();
   await expect(heading(page, 'Why this matches')).toBeVisible();
   await expect(heading(page, 'About the role').locator('..')).toContainText(title + facility);

@@ -1,8 +1,9 @@
 import { applyTo, giveCredential } from '../server/src/testing/applying';
 import { expectAccessible } from './support/accessibility';
-import { button, heading, openApplySheet } from './support/applying';
+import { openApplySheet } from './support/applying';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { button, heading } from './support/screens';
 
 test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });
 

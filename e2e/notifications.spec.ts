@@ -1,13 +1,12 @@
-import type { Page } from '@playwright/test';
 import { giveCredential } from '../server/src/testing/applying';
 import { expectAccessible } from './support/accessibility';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
 import { watchNotifications } from './support/notifications';
+import { toggle } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 const SETTINGS = '/profile/notifications';
-const toggle = (page: Page, name: RegExp) => page.getByRole('switch', { name });
 
 test('a nurse changes her notification settings', async ({ page, server, openAs }) => {
   await (await watchNotifications(page)).allow();

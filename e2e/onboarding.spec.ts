@@ -1,19 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible } from './support/accessibility';
-import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
-import { screenshot } from './support/screenshot';
+import { button, heading, review } from './support/screens';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-
-async function inspect(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
-}
 
 async function addState(page: Page, search: string, name: string) {
   await button(page, /^License states/).click();
@@ -35,18 +24,18 @@ test('check 1: a new RN onboards with CA, ICU and nights, and gets only CA RN jo
   await signIn(page, 'new.nurse@example.com');
   await button(page, 'Continue').click();
   await expect(page.getByText('Enter your name.')).toBeVisible();
-  await inspect(page, 'onboarding-role');
+  await review(page, 'onboarding-role');
   await page.getByRole('textbox', { name: 'Your name' }).fill('Dana Reyes');
   await button(page, 'Role').click();
   await page.getByRole('searchbox').fill('rn');
-  await inspect(page, 'onboarding-picker');
+  await review(page, 'onboarding-picker');
   await page.getByRole('radio', { name: 'Registered nurse' }).click();
   await button(page, 'Continue').click();
 
   await addState(page, 'ca', 'California');
   await button(page, 'Continue').click();
   await checkbox(page, 'ICU').click();
-  await inspect(page, 'onboarding-specialties');
+  await review(page, 'onboarding-specialties');
   await button(page, 'Back').click();
   await expect(button(page, 'License states: California')).toBeVisible();
   await button(page, 'Continue').click();
@@ -61,7 +50,7 @@ test('check 1: a new RN onboards with CA, ICU and nights, and gets only CA RN jo
   await expect(button(page, 'Portland, ME')).toBeVisible();
   await page.getByRole('searchbox').fill('94607');
   await button(page, 'Oakland, CA').click();
-  await inspect(page, 'onboarding-work');
+  await review(page, 'onboarding-work');
   await button(page, 'Finish').click();
 
   await expect(page.getByText('Night ICU nurse in Berkeley')).toBeVisible();
@@ -82,7 +71,7 @@ test('a wrong code is refused with its reason, and a resent one signs in', async
   const { email } = await server.candidate();
   await page.goto('/app/preferences');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await inspect(page, 'sign-in');
+  await review(page, 'sign-in');
   await page.getByRole('textbox', { name: 'Email' }).press('Enter');
 
   const code = page.getByRole('textbox', { name: 'Six-digit code' });
@@ -90,7 +79,7 @@ test('a wrong code is refused with its reason, and a resent one signs in', async
   await code.fill(server.codeFor(email) === '000000' ? '111111' : '000000');
   await code.press('Enter');
   await expect(page.getByRole('alert')).toContainText('code');
-  await inspect(page, 'sign-in-code');
+  await review(page, 'sign-in-code');
 
   await button(page, 'Resend code').click();
   await expect(page.getByText('We sent a new code')).toBeVisible();
@@ -107,7 +96,7 @@ test('the Feed follows a multistate license at once', async ({ page, server, ope
 
   await addState(page, 'tex', 'Texas');
   await page.getByRole('switch', { name: 'Multistate license' }).click();
-  await inspect(page, 'preferences');
+  await review(page, 'preferences');
 
   await page.context().setOffline(true);
   await button(page, 'Save').click();

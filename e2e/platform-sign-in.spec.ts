@@ -1,7 +1,6 @@
 import { startIssuer, type TestIssuer } from '../server/src/testing/issuer';
-import { expectAccessible } from './support/accessibility';
-import { expectNothingCutOff } from './support/cut-off';
 import { expect, test as base } from './support/fixtures';
+import { review } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 const test = base.extend<{ issuer: TestIssuer }>({
@@ -21,9 +20,7 @@ test('a new nurse signs in at the issuer and starts onboarding', async ({ page, 
   issuer.signsIn({ email: 'dana@example.com', email_verified: true });
   await page.goto('/app/');
   await expect(page.getByRole('button', BUTTON)).toBeVisible();
-  await screenshot(page, 'sign-in-platform');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
+  await review(page, 'sign-in-platform');
 
   await page.getByRole('button', BUTTON).click();
   await expect(page.getByText('Step 1 of 4')).toBeVisible();

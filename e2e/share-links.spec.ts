@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { uploaded } from '../server/src/testing/files';
 import { expectAccessible } from './support/accessibility';
-import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { review } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 test.use({
@@ -60,9 +60,7 @@ test('check 7: a link shows one credential and no contact details, until it is r
 
   await page.reload();
   await expect(page.getByText('1 view')).toBeVisible();
-  await screenshot(page, 'share-links');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
+  await review(page, 'share-links');
   const revoke = async () => {
     await page.getByRole('button', { name: /^Revoke the link/ }).click();
     await page.getByRole('button', { name: 'Revoke', exact: true }).click();
@@ -102,9 +100,7 @@ test('the public page shows text as text, loads only its own, and fits a phone a
   await expect(page.getByRole('img', { name: /RN license/ })).toHaveJSProperty('naturalWidth', 900);
   await expect(page.getByRole('banner')).toHaveCSS('color', 'rgb(255, 255, 255)');
   expect(requested).toEqual([url, `${url}/files/${photo.id}`]);
-  await screenshot(page, 'share-page');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
+  await review(page, 'share-page');
 
   await page.setViewportSize({ width: 720, height: 960 });
   await page.emulateMedia({ media: 'print' });

@@ -6,9 +6,10 @@ import {
   ICU_POSITION,
 } from '../server/src/testing/applying';
 import { expectAccessible } from './support/accessibility';
-import { button, chooseStatus, heading } from './support/applying';
+import { chooseStatus } from './support/applying';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { button, heading } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });

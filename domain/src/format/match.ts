@@ -15,7 +15,7 @@ import {
 } from '../rules/match';
 import type { Job } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
-import { countOf } from './words';
+import { countOf, formatNumber } from './words';
 
 interface Wording {
   /** A word or two for a card: "Nights". */
@@ -66,7 +66,7 @@ function distanceWording(preferences: Preferences, job: Job, hit: boolean): Word
   const limit = preferences.maxCommuteMiles;
   if (exact < 1) return { chip: 'Nearby', sentence: `Under 1 mi, within your ${limit}` };
   // A job just past the limit must not read as if it were on it.
-  const miles = Math.max(Math.round(exact), hit ? 0 : limit + 1).toLocaleString('en-US');
+  const miles = formatNumber(Math.max(Math.round(exact), hit ? 0 : limit + 1));
   const sentence = `About ${miles} mi, ${hit ? 'within' : 'beyond'} your ${limit}`;
   return { chip: `${miles} mi`, sentence };
 }

@@ -27,6 +27,8 @@ export const invalidField = (field: string, message: string) =>
 
 export const unauthenticated = () => new ApiError(401, 'unauthenticated', 'Sign in to continue.');
 
+export const forbidden = (message: string) => new ApiError(403, 'forbidden', message);
+
 export const diskFull = () =>
   new ApiError(
     507,

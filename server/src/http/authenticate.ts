@@ -3,7 +3,7 @@ import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
 import { resumeSession, type Session } from '../features/auth/sessions';
 import { hashToken } from '../features/auth/tokens';
-import { ApiError, unauthenticated } from './api-error';
+import { ApiError, forbidden, unauthenticated } from './api-error';
 
 const sessions = new WeakMap<Request, Session>();
 
@@ -38,7 +38,7 @@ export const requireRole =
   (role: Role): RequestHandler =>
   (req, _res, next) => {
     if (sessionOf(req)?.user.role !== role) {
-      throw new ApiError(403, 'forbidden', `Only a ${role} account can do this.`);
+      throw forbidden(`Only a ${role} account can do this.`);
     }
     next();
   };

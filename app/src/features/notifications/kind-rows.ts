@@ -9,7 +9,10 @@ import type { Tone } from '@/theme/tokens';
 type KindRow = RowContentProps & { kind: NotificationKind };
 
 const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: string): KindRow => ({
-  ...{ kind, icon, tone, subtitle },
+  kind,
+  icon,
+  tone,
+  subtitle,
   title: NOTIFICATION_LABELS[kind],
 });
 

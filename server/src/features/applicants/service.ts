@@ -3,7 +3,7 @@ import type { ApplicationChanges } from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
 import { hasChanges } from '../../db/changes';
 import { readPage } from '../../db/paging';
-import { ApiError, found } from '../../http/api-error';
+import { forbidden, found } from '../../http/api-error';
 import { statusNotice } from '../applications/notices';
 import { changeStatus } from '../applications/status';
 import { notify } from '../notifications/notify';
@@ -26,8 +26,6 @@ export async function listApplicants(
   const list = await readPage<ReceivedRow>(latestFirst, page);
   return { ...list, items: await presentAll(ctx, list.items) };
 }
-
-const forbidden = (message: string) => new ApiError(403, 'forbidden', message);
 
 export async function setApplicantStatus(
   ctx: Context,

@@ -54,7 +54,9 @@ async function deliver(ctx: Context, trx: Db, draft: Addressed) {
   if (!pushDueAt) await notify(ctx, trx, await messageNotices(trx, [{ ...message, recipientId }]));
   await ctx.events.publish(trx, conversationActivity, {
     kind: 'message',
-    ...{ conversationId, seq, userIds: [senderId, recipientId] },
+    conversationId,
+    seq,
+    userIds: [senderId, recipientId],
     ...(message.text.length <= CARRIED_TEXT_LENGTH && { message: presentMessage(message) }),
   });
   return message;
@@ -87,7 +89,10 @@ export const markRead = (ctx: Context, userId: string, conversationId: string, u
       await withdrawNotices(trx, { userId, url: conversationPath(conversationId) });
     await ctx.events.publish(trx, conversationActivity, {
       kind: 'read',
-      ...{ conversationId, seq, readerId: userId, userIds: [userId, partnerId] },
+      conversationId,
+      seq,
+      readerId: userId,
+      userIds: [userId, partnerId],
     });
   });
 

@@ -68,7 +68,8 @@ const addNotices = prepared<{ notices: string; createdAt: Date; muted: string[] 
 
 async function notifyBatch(ctx: Context, trx: Db, notices: UserNotice[]) {
   const rows = notices.map(({ title, body, reminderIds = [], ...notice }) => ({
-    ...{ ...notice, reminderIds },
+    ...notice,
+    reminderIds,
     // PostgreSQL refuses JSON that holds half of a surrogate pair.
     title: shortened(title).toWellFormed(),
     body: shortened(body).toWellFormed(),

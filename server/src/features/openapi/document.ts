@@ -43,7 +43,9 @@ const KEY = {
 
 function parametersOf({ path, query }: Endpoint) {
   const inPath = (path.match(/(?<=:)\w+/g) ?? []).map((name) => ({
-    ...{ name, in: 'path', required: true },
+    name,
+    in: 'path',
+    required: true,
     schema: { type: 'string', ...(isIdParam(name) && { format: 'uuid' }) },
   }));
   if (!query) return inPath;
@@ -51,7 +53,9 @@ function parametersOf({ path, query }: Endpoint) {
   const { properties = {} } = inlineSchema(query, 'output');
   const { required = [] } = inlineSchema(query, 'input');
   const inQuery = Object.entries(properties).map(([name, schema]) => ({
-    ...{ name, in: 'query', schema },
+    name,
+    in: 'query',
+    schema,
     required: required.includes(name),
   }));
   return [...inPath, ...inQuery];

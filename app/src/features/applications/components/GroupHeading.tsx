@@ -1,3 +1,4 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,7 @@ export function GroupHeading({ name, count, foldedSize, isOpen, onToggle }: Grou
   const label = isOpen ? 'Show fewer' : 'Show all';
   return (
     <View style={styles.row}>
-      <SectionLabel>{`${name} · ${count.toLocaleString('en-US')}`}</SectionLabel>
+      <SectionLabel>{`${name} · ${formatNumber(count)}`}</SectionLabel>
       {count > foldedSize && (
         <Button
           label={label}

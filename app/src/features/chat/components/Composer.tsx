@@ -1,3 +1,4 @@
+import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import { messageLength, messageText } from '@hjs/domain/schemas/conversation';
 import { useState } from 'react';
@@ -47,7 +48,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
           variant="caption"
           color={fault ? colors.danger : colors.caption}
         >
-          {fault} {length.toLocaleString('en-US')} of {LIMITS.messageLength.toLocaleString('en-US')}
+          {fault} {formatNumber(length)} of {formatNumber(LIMITS.messageLength)}
         </Text>
       )}
       <View style={styles.row}>
