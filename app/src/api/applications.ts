@@ -26,7 +26,7 @@ export const applicationsQuery = queryOptions({
   meta: { persist: true },
 });
 
-export const applicationQuery = (id: string) =>
+const applicationQuery = (id: string) =>
   queryOptions({
     queryKey: [TRACKER_KEY, 'detail', id],
     queryFn: ({ signal }) => call(applicationsApi.get, { params: { id }, signal }),

@@ -5,7 +5,7 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { call } from './client';
 import { useCreate } from './create';
 
-export const experiencesQuery = queryOptions({
+const experiencesQuery = queryOptions({
   queryKey: ['experiences'],
   queryFn: async ({ signal }) => (await call(experiencesApi.list, { signal })).items,
   meta: { persist: true },

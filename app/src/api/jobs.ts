@@ -14,7 +14,7 @@ import { feedQuery, reloadFeed } from './feed';
 const jobInFeed = (queryClient: QueryClient, id: string) =>
   queryClient.getQueryData(feedQuery.queryKey)?.items.find(({ job }) => job.id === id)?.job;
 
-export const jobQuery = (id: string) =>
+const jobQuery = (id: string) =>
   queryOptions({
     queryKey: ['job', id],
     queryFn: async ({ client, signal }) => {

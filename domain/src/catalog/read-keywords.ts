@@ -19,7 +19,7 @@ export interface Keyword<Id> {
   isHint: boolean;
 }
 
-export interface Keywords {
+interface Keywords {
   professions: Keyword<Profession>[];
   specialties: Keyword<Specialty>[];
   shifts: Keyword<Shift>[];

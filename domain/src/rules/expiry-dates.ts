@@ -9,7 +9,7 @@ const yearOf = (date: string) => Number(date.slice(0, 4));
 const monthOf = (date: string) => Number(date.slice(5, 7));
 
 /** A month past 12 runs into the next year. */
-export const lastDayOfMonth = (year: number, month: number) =>
+const lastDayOfMonth = (year: number, month: number) =>
   new Date(Date.UTC(year, month, 0)).toISOString().slice(0, 10);
 
 const monthEndOf = (date: string) => lastDayOfMonth(yearOf(date), monthOf(date));

@@ -3,7 +3,7 @@ import type { Shift } from '../catalog/work';
 import { addDays, localDate, localMoment } from './calendar';
 
 /** Days before expiry, earliest reminder first. */
-export const REMINDER_THRESHOLDS = [60, 30, 7, 0] as const;
+const REMINDER_THRESHOLDS = [60, 30, 7, 0] as const;
 
 const DAY_WORKER_HOUR = 9;
 const NIGHT_WORKER_HOUR = 17;
@@ -50,7 +50,7 @@ export interface ReminderGroup<Credential extends Expiry = Expiry> {
   reminders: Reminder<Credential>[];
 }
 
-export interface PlanInput<Credential extends Expiry> {
+interface PlanInput<Credential extends Expiry> {
   credentials: readonly Credential[];
   /** The ids of the reminders that have gone out. */
   sent: ReadonlySet<string>;
@@ -59,7 +59,7 @@ export interface PlanInput<Credential extends Expiry> {
   hour: number;
 }
 
-export interface ReminderPlan<Credential extends Expiry> {
+interface ReminderPlan<Credential extends Expiry> {
   /** What must go out now: today's, together with any that were missed, one per credential. */
   due: ReminderGroup<Credential> | null;
   /** One group per date, soonest first, each after `now`. */

@@ -7,7 +7,7 @@ import { interview } from './interview';
 import { job } from './job';
 import { ROLES } from './user';
 
-export const applicationStatus = z.enum(APPLICATION_STATUSES, 'Choose a status.');
+const applicationStatus = z.enum(APPLICATION_STATUSES, 'Choose a status.');
 
 /** The parts of a job that are frozen at applying. */
 export const jobTerms = job.pick({
@@ -84,7 +84,7 @@ export const applyPreferences = z.object({
 });
 export type ApplyPreferences = z.infer<typeof applyPreferences>;
 
-export const applicationNotes = text(LIMITS.notesLength);
+const applicationNotes = text(LIMITS.notesLength);
 const notesOrNone = applicationNotes.nullable().transform((notes) => notes ?? '');
 
 export const externalInput = z.object({

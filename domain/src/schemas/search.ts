@@ -16,7 +16,7 @@ import {
 import { job } from './job';
 
 /** Used when a search has a position and no radius. */
-export const USUAL_RADIUS_MILES = 50;
+const USUAL_RADIUS_MILES = 50;
 
 const keyword = text(LIMITS.keywordLength);
 const radius = z.number().min(0).max(LIMITS.searchRadiusMiles);

@@ -19,12 +19,12 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-export const timeZone = text(LIMITS.timeZoneLength).refine(
+const timeZone = text(LIMITS.timeZoneLength).refine(
   isTimeZone,
   'Use an IANA time zone, like America/Chicago.',
 );
 
-export const phone = optionalText(LIMITS.phoneLength).refine(
+const phone = optionalText(LIMITS.phoneLength).refine(
   (value) => value == null || /^\+?([\s().-]*\d){7,15}[\s)]*$/.test(value),
   'Enter a phone number, like (555) 010-0199.',
 );

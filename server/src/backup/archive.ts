@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 
-export interface Entry {
+interface Entry {
   name: string;
   content: Buffer;
 }

@@ -12,7 +12,7 @@ const AS_TEXT = { rowMode: 'array', types: { getTypeParser: () => String } };
 export const NO_TIME_LIMITS =
   'set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0';
 
-export type ReadBatches = (query: string) => AsyncIterable<TextRow[]>;
+type ReadBatches = (query: string) => AsyncIterable<TextRow[]>;
 
 function hasRoomForCopy({ settings }: Context, tables: Table[]) {
   const bytes = tables.reduce((sum, table) => sum + table.bytes, 0);

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 const READING_LIFETIME_MS = 250;
 
-export interface DiskGuard {
+interface DiskGuard {
   isLow(): boolean;
 }
 

@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import type { Context } from '../context';
 import type { Session } from '../features/auth/sessions';
 
-export type RouteRequest<E extends Endpoint> = {
+type RouteRequest<E extends Endpoint> = {
   ctx: Context;
   params: ParamsOf<E>;
   query: OutputOf<E, 'query'>;

@@ -1,4 +1,4 @@
-export interface SingleFlight {
+interface SingleFlight {
   /** Starts the task. If it is running, it runs once more when it ends. */
   trigger: () => void;
   /** Ignores later triggers, and resolves when the run under way has ended. */

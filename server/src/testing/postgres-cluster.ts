@@ -10,7 +10,7 @@ import { freePort } from './free-port';
 const run = promisify(execFile);
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
-export interface PostgresCluster {
+interface PostgresCluster {
   url: string;
   /** Drops every connection and comes back on the same port with the same data. */
   restart(): Promise<void>;

@@ -19,7 +19,7 @@ const OUTSIDE = { externalTitle: 'RN', externalEmployer: 'Summit', appliedAt: '2
 
 type Check = (user: Client) => Promise<void>;
 
-export interface Target {
+interface Target {
   url: string;
   /** Where that server's sign-in codes arrive. */
   dataDir: string;

@@ -10,7 +10,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { ToggleRow, type ToggleRowProps } from '@/components/ui/ToggleRow';
 
 /** A kit field's props, with `control` and `name` in place of its value and error. */
-export type Bound<Values extends FieldValues, Output, Props> = {
+type Bound<Values extends FieldValues, Output, Props> = {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 } & Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'error'>;

@@ -6,7 +6,7 @@ import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 import { PickerSheet } from './PickerSheet';
 
-export type PickerFieldProps<T> = ChipGroupProps<T> & { placeholder?: string };
+type PickerFieldProps<T> = ChipGroupProps<T> & { placeholder?: string };
 
 /** A labelled choice among many options, made in a searchable sheet. */
 export function PickerField<T extends string | number>(props: PickerFieldProps<T>) {

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeProps, type TextStyle } fro
 
 import { colors, MAX_FONT_SCALE, typography } from '@/theme/tokens';
 
-export interface TextProps extends NativeProps {
+interface TextProps extends NativeProps {
   variant?: keyof typeof typography;
   /** A color from the theme. */
   color?: string;

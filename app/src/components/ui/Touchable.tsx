@@ -13,7 +13,7 @@ import { useSpring } from '@/hooks/useSpring';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Buttons shrink under the finger; rows, which are too wide for that, only dim. */

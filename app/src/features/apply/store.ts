@@ -2,7 +2,7 @@ import type { Job } from '@hjs/domain/schemas/job';
 import { create } from 'zustand';
 
 /** The switches that the user has moved since their last application. */
-export interface Draft {
+interface Draft {
   includeExperience?: boolean;
   includeResume?: boolean;
   credentials: Record<string, boolean>;

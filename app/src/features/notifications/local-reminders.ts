@@ -17,7 +17,7 @@ import type { ScheduledNotice } from '@/device/notifier-types';
 import { hasSeen } from './seen';
 import { changeTray, raiseUnseen } from './tray';
 
-export interface ReminderFacts {
+interface ReminderFacts {
   userId: string;
   credentials: readonly (Expiry & Named)[];
   settings: NotificationSettings;

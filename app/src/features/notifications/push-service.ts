@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { hasSeen, markSeen, readSeen } from './seen';
 
-export interface PushService {
+interface PushService {
   /** The token under which the server knows this device. */
   register(): Promise<string>;
   /** Hears of each notification that reaches the running app. Returns a function that stops. */

@@ -5,7 +5,7 @@ import { isStorageKey, requireStorageKey, type Storage } from './storage';
 /** Until the answer begins. Its body then flows as fast as the reader takes it. */
 const ANSWER_TIMEOUT_MS = 60_000;
 
-export interface S3Settings {
+interface S3Settings {
   /** The bucket's address, with no slash at the end. */
   url: string;
   region: string;

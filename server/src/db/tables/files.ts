@@ -9,7 +9,7 @@ export interface FileRow extends StoredFile {
   seenAttachedAt: Date | null;
 }
 
-export interface FileTrashRow {
+interface FileTrashRow {
   path: string;
   removeAt: Date;
 }

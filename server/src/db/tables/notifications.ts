@@ -7,7 +7,7 @@ export interface NotificationSettingsRow {
   mutedKinds: NotificationKind[];
 }
 
-export interface DeviceRow extends Device {
+interface DeviceRow extends Device {
   id: string;
   userId: string;
   sessionId: string | null;

@@ -14,7 +14,7 @@ import type { Hub } from './hub';
 import type { Lanes } from './lanes';
 import { createPeer, sendFrame, type Peer } from './peer';
 
-export interface Shared {
+interface Shared {
   ctx: Context;
   hub: Hub;
   lanes: Lanes<WebSocket>;

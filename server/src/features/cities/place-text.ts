@@ -1,7 +1,7 @@
 import { readState } from '@hjs/domain/catalog/read-state';
 import type { StateCode } from '@hjs/domain/catalog/states';
 
-export interface PlaceText {
+interface PlaceText {
   city: string;
   state: StateCode | null;
   zip: string | null;

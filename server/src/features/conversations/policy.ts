@@ -3,7 +3,7 @@ import { prepared } from '../../db/prepared';
 import type { MemberRow } from '../../db/tables/chat';
 import { found } from '../../http/api-error';
 
-export interface Membership extends Pick<MemberRow, 'partnerId'> {
+interface Membership extends Pick<MemberRow, 'partnerId'> {
   lastSeq: number;
   partnerDeletedAt: Date | null;
 }

@@ -40,7 +40,7 @@ export async function startConversation(ctx: Context, trx: Db, pair: Pair, jobId
   return conversationId;
 }
 
-export type Draft = Pick<Message, 'conversationId' | 'clientId' | 'text'>;
+type Draft = Pick<Message, 'conversationId' | 'clientId' | 'text'>;
 
 type Addressed = Draft & { seq: number; senderId: string; recipientId: string };
 

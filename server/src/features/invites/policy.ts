@@ -10,7 +10,7 @@ export interface Sender {
   organization: string | null;
 }
 
-export type SentInvite = InviteRow & Sender & { senderDeletedAt: Date | null };
+type SentInvite = InviteRow & Sender & { senderDeletedAt: Date | null };
 
 export const hashAddress = (ctx: Context, email: string) => keyedHash(ctx, 'invitee', email);
 

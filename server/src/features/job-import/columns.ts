@@ -24,7 +24,7 @@ export type Column = keyof typeof OTHER_NAMES;
 /** A row's trimmed cells. A column that the file lacks is absent, which is not the same as blank. */
 export type Cells = Partial<Record<Column, string>>;
 
-export interface Header {
+interface Header {
   positions: Map<Column, number>;
   ignored: string[];
   width: number;

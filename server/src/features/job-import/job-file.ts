@@ -15,7 +15,7 @@ export interface FileRow {
   isTooWide: boolean;
 }
 
-export interface JobFile {
+interface JobFile {
   columns: ReadonlySet<Column>;
   ignoredColumns: string[];
   rowCount: number;

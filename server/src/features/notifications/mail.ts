@@ -5,7 +5,7 @@ import type { Worker } from '../../scheduler/queue';
 import { findActiveUser } from '../auth/users';
 import { readSettings } from './settings';
 
-export interface UserMail extends Omit<Mail, 'to'> {
+interface UserMail extends Omit<Mail, 'to'> {
   userId: string;
 }
 

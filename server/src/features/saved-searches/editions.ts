@@ -33,7 +33,7 @@ const NEW_MATCHES = `(
   having count(*) > 0
 )`;
 
-export interface NewMatches {
+interface NewMatches {
   searchId: string;
   count: number;
   jobIds: [string, ...string[]];

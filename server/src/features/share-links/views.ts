@@ -7,7 +7,7 @@ import type { CredentialRow } from '../../db/tables/credentials';
 import { html } from '../../http/html';
 import type { Page } from '../../http/page';
 
-export interface SharedCredential extends Pick<
+interface SharedCredential extends Pick<
   CredentialRow,
   'name' | 'issuer' | 'state' | 'number' | 'expiresOn'
 > {

@@ -1,4 +1,4 @@
-export type Path = string[];
+type Path = string[];
 
 const isBranch = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
