@@ -53,7 +53,9 @@ const respond =
       body: body && parseInput(body, req.body ?? {}),
     };
     const outcome = await (session && takesIdempotencyKey(route.endpoint)
-      ? createOnce(ctx, req, session.user.id, () => route.handle(request))
+      ? createOnce(ctx, req, { userId: session.user.id, checkedBody: request.body }, () =>
+          route.handle(request),
+        )
       : route.handle(request));
     if (answer) res.status(status).json(outcome);
     else if (transfer !== 'download') res.status(204).end();

@@ -82,3 +82,14 @@ test('a receipt shows neither the key nor the answer, and goes after a day', asy
   await server.runDueWork();
   expect(await server.ctx.db('receipts')).toEqual([]);
 });
+
+test('a field that the route ignores plays no part, however deeply it is nested', async () => {
+  const [nurse, key] = [await server.candidate(), randomUUID()];
+  const nested = '['.repeat(100_000) + ']'.repeat(100_000);
+  const first = await nurse
+    .post('/experiences', `{"extra":${nested},${JSON.stringify(ICU_POSITION).slice(1)}`)
+    .set({ 'Idempotency-Key': key, 'Content-Type': 'application/json' })
+    .expect(201);
+  await add(nurse, key).expect(201, first.body);
+  expect(await countOf(nurse)).toBe(1);
+});

@@ -38,7 +38,7 @@ const keyUsed = (outcome: string) =>
 export async function createOnce(
   ctx: Context,
   req: Request,
-  userId: string,
+  { userId, checkedBody }: { userId: string; checkedBody: unknown },
   create: () => unknown,
 ) {
   const given = req.get(IDEMPOTENCY_HEADER);
@@ -48,7 +48,7 @@ export async function createOnce(
 
   const createdAt = ctx.clock.now();
   const mine = { userId, keyHash: derive(key, 'key').toString('base64') };
-  const requestHash = derive(key, 'request', req.path, req.body).toString('base64');
+  const requestHash = derive(key, 'request', req.path, checkedBody).toString('base64');
   const receipt = () => ctx.db('receipts').where(mine);
   const claimed = await ctx
     .db('receipts')
