@@ -7,7 +7,7 @@ import { hasCode, mayHaveArrived } from './errors';
 
 async function deleteAccount() {
   try {
-    await call(accountApi.delete);
+    await call(accountApi.remove);
   } catch (error) {
     // After a lost answer, any call tells whether the account is gone.
     const outcome = mayHaveArrived(error)

@@ -23,7 +23,7 @@ export const accountApi = {
     body: accountChanges,
     answer: me,
   }),
-  delete: endpoint({
+  remove: endpoint({
     method: 'delete',
     path: '/me',
     access: 'user',

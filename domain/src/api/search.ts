@@ -1,12 +1,6 @@
 import { listOf } from '../schemas/fields';
 import { job } from '../schemas/job';
-import {
-  savedSearch,
-  savedSearchChanges,
-  savedSearchDetail,
-  savedSearchInput,
-  searchParams,
-} from '../schemas/search';
+import { searchParams } from '../schemas/search';
 import { endpoint } from './endpoint';
 
 export const searchApi = {
@@ -17,45 +11,5 @@ export const searchApi = {
     summary: "Search open jobs: the candidate's role first, then newest; recruiters find their own",
     query: searchParams,
     answer: listOf(job),
-  }),
-};
-
-export const savedSearchesApi = {
-  list: endpoint({
-    method: 'get',
-    path: '/saved-searches',
-    access: 'candidate',
-    summary: 'List saved searches, last saved first',
-    answer: listOf(savedSearch),
-  }),
-  get: endpoint({
-    method: 'get',
-    path: '/saved-searches/:id',
-    access: 'candidate',
-    summary: 'Read a saved search, with the jobs that it last announced',
-    answer: savedSearchDetail,
-  }),
-  create: endpoint({
-    method: 'post',
-    path: '/saved-searches',
-    access: 'candidate',
-    summary: 'Save a search; its present matches count as seen',
-    body: savedSearchInput,
-    answer: savedSearch,
-    status: 201,
-  }),
-  update: endpoint({
-    method: 'patch',
-    path: '/saved-searches/:id',
-    access: 'candidate',
-    summary: 'Edit a saved search',
-    body: savedSearchChanges,
-    answer: savedSearch,
-  }),
-  remove: endpoint({
-    method: 'delete',
-    path: '/saved-searches/:id',
-    access: 'candidate',
-    summary: 'Delete a saved search',
   }),
 };

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { Database, Db } from '../db/database';
-import { notify } from '../db/sql';
+import { notifyChannel } from '../db/sql';
 import { describeError, type Log } from '../log';
 
 const CHANNEL = 'events';
@@ -54,7 +54,7 @@ export async function createEvents(database: Database, log: Log): Promise<Events
 
   return {
     publish: (db, topic, event) =>
-      notify(db, CHANNEL, JSON.stringify({ topic: topic.name, event })),
+      notifyChannel(db, CHANNEL, JSON.stringify({ topic: topic.name, event })),
     subscribe: (topic, handler) => on(keyOf(topic.name), handler),
     onResume: (handler) => on(RESUMED, handler),
   };

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { operatorCommands } from '../operator/commands';
+import { operatorCommands } from '../operator/commands/all';
 import { demo } from './demo';
 import { operate } from './operate';
 import { start } from './start';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { operatorCommands } from '../operator/commands';
+import { operatorCommands } from '../operator/commands/all';
 import { startOperatorListener } from '../operator/listener';
 import { startServer, type ServerOptions } from '../server';
 import type { Settings } from '../settings';

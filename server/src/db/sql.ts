@@ -22,6 +22,6 @@ const sendNotification = prepared<{ channel: string; payload: string }>(
 );
 
 /** Reaches the channel's listeners in every process when `db` commits, and never if it rolls back. */
-export async function notify(db: Knex, channel: string, payload: string): Promise<void> {
+export async function notifyChannel(db: Knex, channel: string, payload: string): Promise<void> {
   await sendNotification(db, { channel, payload });
 }

@@ -1,7 +1,7 @@
 import type { Logger } from 'winston';
 import type { Context } from '../context';
 import type { Database, Db } from '../db/database';
-import { notify } from '../db/sql';
+import { notifyChannel } from '../db/sql';
 import { startDispatcher, type Dispatcher } from './queue-dispatcher';
 import { createQueueRunner } from './queue-runner';
 import { openQueueStore } from './queue-store';
@@ -55,7 +55,7 @@ export async function createQueue(
       const items = Array.isArray(data) ? data : [data];
       if (items.length === 0) return;
       await store.add(db, queue, items, retryLimit);
-      await notify(db, CHANNEL, queue);
+      await notifyChannel(db, CHANNEL, queue);
     },
     async start(ctx) {
       await database.listen(

@@ -19,13 +19,13 @@ test('the phone forgets the account only once the server has deleted it', async 
   await renderApp({ features: [profile, { clearLocalData }], path: '/profile' });
   clearLocalData.mockClear();
 
-  fakeApi.on(accountApi.delete, refuse(503, 'unavailable', 'Try again later.'));
+  fakeApi.on(accountApi.remove, refuse(503, 'unavailable', 'Try again later.'));
   await tap('button', 'Delete account');
   await tap('button', 'Delete');
   expect(currentSession()).not.toBeNull();
   expect(clearLocalData).not.toHaveBeenCalled();
 
-  fakeApi.on(accountApi.delete, () => undefined);
+  fakeApi.on(accountApi.remove, () => undefined);
   await tap('button', 'Delete account');
   await tap('button', 'Delete');
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
@@ -44,7 +44,7 @@ describe('an account that is gone', () => {
   });
 
   test('is forgotten when the answer to its deletion was lost', async () => {
-    fakeApi.on(accountApi.delete, refuse(502, 'bad_gateway', 'No answer.'));
+    fakeApi.on(accountApi.remove, refuse(502, 'bad_gateway', 'No answer.'));
     await tap('button', 'Delete account');
     await tap('button', 'Delete');
     expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ export const account: Feature = {
   routes: [
     route(accountApi.me, ({ ctx, user }) => readAccount(ctx, user)),
     route(accountApi.update, ({ ctx, user, body }) => updateAccount(ctx, user, body)),
-    route(accountApi.delete, ({ ctx, user }) => deleteAccount(ctx, user)),
+    route(accountApi.remove, ({ ctx, user }) => deleteAccount(ctx, user)),
   ],
   dueWork: [accountPurge, receiptCleanUp],
 };

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { JobRow } from '../../db/tables/jobs';
-import type { FileRow } from './job-file';
+import type { CsvRow } from './job-file';
 import { comparable, referenceKey } from './read-row';
 import type { ImportTarget } from './save-jobs';
 
@@ -15,7 +15,7 @@ export class ListedJobs {
   private readonly skippedKeys = new Set<string>();
   private readonly skippedTitles = new Set<string>();
 
-  addSkipped({ line, cells: { reference, title }, isTooWide }: FileRow) {
+  addSkipped({ line, cells: { reference, title }, isTooWide }: CsvRow) {
     if (isTooWide || !(reference || title)) this.unidentifiedLine ??= line;
     else if (reference) this.skippedKeys.add(referenceKey(reference));
     else if (title) this.skippedTitles.add(comparable(title));

@@ -7,7 +7,7 @@ import { cellsOf, headerProblem, readHeader, type Cells, type Column } from './c
 import { encodingOf, firstRecords, recordsOf } from './csv-records';
 import { DateOrderCheck } from './date-order';
 
-export interface FileRow {
+export interface CsvRow {
   /** Where the row starts in the file, from 1. */
   line: number;
   cells: Cells;
@@ -19,7 +19,7 @@ interface JobFile {
   columns: ReadonlySet<Column>;
   ignoredColumns: string[];
   rowCount: number;
-  rows(): AsyncGenerator<FileRow>;
+  rows(): AsyncGenerator<CsvRow>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];

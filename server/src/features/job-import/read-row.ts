@@ -4,7 +4,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { isStorable } from '@hjs/domain/schemas/fields';
 import type { JobRow } from '../../db/tables/jobs';
 import type { Cells, Column } from './columns';
-import type { FileRow } from './job-file';
+import type { CsvRow } from './job-file';
 import { readPay } from './read-pay';
 import { readPlace } from './read-place';
 import { postedReader } from './read-posted';
@@ -43,7 +43,7 @@ const oneLine = (cell = '') => cell.replace(/\s+/g, ' ');
 export function rowReader(now: Date) {
   const readPosted = postedReader(now);
 
-  return ({ cells, isTooWide }: FileRow, warn: Warn): ImportedJob | RowProblem => {
+  return ({ cells, isTooWide }: CsvRow, warn: Warn): ImportedJob | RowProblem => {
     if (isTooWide) return new RowProblem('More cells than the header has columns');
     const place = textProblem(cells) ?? readPlace(cells);
     if (place instanceof RowProblem) return place;

@@ -1,4 +1,4 @@
-import { savedSearchesApi } from '@hjs/domain/api/search';
+import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { presentJob } from '../jobs/presenter';

@@ -35,7 +35,7 @@ export const accountSamples = [
     as: w.candidate,
     body: { timeZone: 'America/Los_Angeles', phone: w.phone },
   })),
-  sample(accountApi.delete, async (w) => ({ as: await w.server.candidate() }), { signsOut: true }),
+  sample(accountApi.remove, async (w) => ({ as: await w.server.candidate() }), { signsOut: true }),
   ...[profileApi.save, profileApi.update].map((endpoint) =>
     sample(endpoint, (w) => ({
       as: w.candidate,

@@ -1,9 +1,9 @@
-// Draws the PNG files in ../assets. Run it after changing the mark: node scripts/draw-icons.mjs
+// Draws the PNG files in app/assets. After changing the mark, run: npx tsx scripts/draw-icons.ts
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 /** A briefcase with a heartbeat cut through it, centered in a square of 1024. */
-const mark = (scale) => `
+const mark = (scale: number) => `
   <mask id="pulse">
     <rect width="1024" height="1024" fill="white"/>
     <path d="M190 572h190l58-118 104 216 62-98h230" fill="none" stroke="black"
@@ -21,11 +21,11 @@ const ground = `
   </linearGradient>
   <rect width="1024" height="1024" fill="url(#blue)"/>`;
 
-const draw = (body) =>
+const draw = (body: string) =>
   sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${body}</svg>`),
   );
-const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
+const asset = (name: string) => fileURLToPath(new URL(`../app/assets/${name}`, import.meta.url));
 
 // The App Store refuses an icon with an alpha channel.
 await draw(ground + mark(1))
