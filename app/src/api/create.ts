@@ -15,21 +15,22 @@ export function useCreate() {
   const queryClient = useQueryClient();
   const key = useRef<string>(undefined);
 
-  return async <E extends Endpoint & { status: 201 }>(endpoint: E, input: CallInput<E>) => {
+  function onFailure(error: unknown): never {
+    const isSpent = hasCode(error, 'key_used');
+    if (isSpent) key.current = undefined;
+    // Whoever leaves the form to check must find the record, if it was stored.
+    if (isSpent || mayHaveArrived(error)) {
+      const refetchType = onlineManager.isOnline() ? 'active' : 'none';
+      void queryClient.invalidateQueries({ refetchType });
+    }
+    throw error;
+  }
+
+  return <E extends Endpoint & { status: 201 }>(endpoint: E, input: CallInput<E>) => {
     key.current ??= randomId();
-    try {
-      const answer = await call(endpoint, { ...input, idempotencyKey: key.current });
+    return call(endpoint, { ...input, idempotencyKey: key.current }).then((answer) => {
       key.current = undefined;
       return answer;
-    } catch (error) {
-      const isSpent = hasCode(error, 'key_used');
-      if (isSpent) key.current = undefined;
-      // Whoever leaves the form to check must find the record, if it was stored.
-      if (isSpent || mayHaveArrived(error)) {
-        const refetchType = onlineManager.isOnline() ? 'active' : 'none';
-        void queryClient.invalidateQueries({ refetchType });
-      }
-      throw error;
-    }
+    }, onFailure);
   };
 }
