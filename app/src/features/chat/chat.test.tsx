@@ -140,8 +140,10 @@ describe('the outbox', () => {
   test('a message that the phone cannot store is not sent, and its text stays', async () => {
     await renderApp({ features, path });
     await settle(1000);
+    fireEvent.changeText(screen.getByLabelText('Message'), 'precious');
+    await settle();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('Full.'));
-    await write('precious');
+    await tap('button', 'Send');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('precious');
     expect(framesOf('message.send')).toEqual([]);
   });

@@ -26,7 +26,7 @@ const LIFETIMES = [
 
 const lifetimeOf = (days: number) => ({
   days,
-  expiresAt: days === NO_EXPIRY ? null : new Date(Date.now() + days * DAY_MS).toISOString(),
+  expiresAt: days === NO_EXPIRY ? undefined : new Date(Date.now() + days * DAY_MS).toISOString(),
 });
 
 interface ShareCredentialsSheetProps {
