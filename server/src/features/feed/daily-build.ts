@@ -29,7 +29,12 @@ const PAGES_AT_ONCE = 3;
 const MATCHES_PER_TURN = 16;
 
 // Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
-const waitingCandidates = prepared<Page & Omit<BriefBatch, 'pages'>, CandidateRow & { wantsNotice: boolean | null }>('waiting candidates', `
+const waitingCandidates = prepared<
+  Page & Omit<BriefBatch, 'pages'>,
+  CandidateRow & { wantsNotice: boolean | null }
+>(
+  'waiting candidates',
+  `
   select candidate.*,
     (select 'brief' <> all(muted_kinds) from notification_settings where user_id = users.id)
       as wants_notice
@@ -42,7 +47,8 @@ const waitingCandidates = prepared<Page & Omit<BriefBatch, 'pages'>, CandidateRo
       select date from briefs
       where user_id = users.id and date >= :date and (is_daily or date > :date) limit 1
     ) is null
-  order by id`);
+  order by id`,
+);
 
 const readyNotice = (userId: string, date: string, matches: number) => ({
   userId,

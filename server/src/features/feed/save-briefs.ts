@@ -19,7 +19,10 @@ export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Da
 type Columns = Record<'userIds' | 'versions' | 'jobIds' | 'scores', string>;
 
 // Each column travels as one string: binding thousands of values one by one is far slower.
-const upsert = (replaces: string) => prepared<Build & Columns & { oldestKept: string }>('save briefs', `
+const upsert = (replaces: string) =>
+  prepared<Build & Columns & { oldestKept: string }>(
+    'save briefs',
+    `
   with pruned as (
     delete from briefs where user_id = any(cast(:userIds as uuid[])) and date < :oldestKept
   )
@@ -33,7 +36,8 @@ const upsert = (replaces: string) => prepared<Build & Columns & { oldestKept: st
     (built_at, match_version, job_ids, scores) =
       (excluded.built_at, excluded.match_version, excluded.job_ids, excluded.scores),
     is_daily = briefs.is_daily or excluded.is_daily
-  where ${replaces}`);
+  where ${replaces}`,
+  );
 
 /** They differ in when a new brief takes the place of one with the same date. */
 const UPSERTS = {

@@ -37,7 +37,11 @@ async function catchUp(database: Database, index: JobIndex, since: string | null
   const limit = database.embedded ? ROWS_PER_QUERY.embedded : ROWS_PER_QUERY.server;
   let after: Cursor | undefined = { changedIn: since ?? '0', id: FIRST_ID };
   while (after) {
-    const rows: (IndexedJob & Cursor)[] = await changedJobs(database.knex, { ...after, closedToo: since !== null, limit });
+    const rows: (IndexedJob & Cursor)[] = await changedJobs(database.knex, {
+      ...after,
+      closedToo: since !== null,
+      limit,
+    });
     for (const job of rows) index.put(job);
     after = rows[limit - 1];
     if (after) await giveWay(database);
