@@ -1,5 +1,5 @@
 import type { Knex } from 'knex';
-import { takeTurn } from './locks';
+import { acquireLock } from './locks';
 import { runVerbatim } from './sql';
 
 export interface Migration {
@@ -20,7 +20,7 @@ export function withMigrator<Result>(
   work: (trx: Knex, migrateTo: MigrateTo) => Promise<Result>,
 ): Promise<Result> {
   return knex.withUserParams({}).transaction(async (trx) => {
-    await takeTurn(trx, 'migrations');
+    await acquireLock(trx, 'migrations');
     return work(trx, async (migrations) => {
       await refuseNewerDatabase(trx, migrations);
       await trx.migrate.latest({

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import PgBoss from 'pg-boss';
 import type { Db } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { acquireLock } from '../db/locks';
 import { runVerbatim } from '../db/sql';
 
 /** A claim that is not renewed for this long belongs to a dead process. */
@@ -36,7 +36,7 @@ function lend(db: Db): PgBoss.Db {
 const bossOn = (db: Db) => new PgBoss({ db: lend(db), supervise: false, schedule: false });
 
 async function install(trx: Db, names: string[]): Promise<void> {
-  await takeTurn(trx, 'queue set-up');
+  await acquireLock(trx, 'queue set-up');
   const boss = bossOn(trx);
   const isNew = !(await trx.schema.withSchema('pgboss').hasTable('job'));
   await boss.start();

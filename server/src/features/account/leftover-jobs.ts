@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { giveWay } from '../../db/give-way';
+import { yieldToRequests } from '../../db/yield-to-requests';
 
 /** Far more than one recruiter posts by hand, and few enough to hold up no other request. */
 const BATCH_SIZE = 2000;
@@ -47,6 +47,6 @@ const disposeOfBatch = (ctx: Context, recruiterId: string) =>
 
 /** Keeps the jobs that candidates applied to, and deletes the others. */
 export async function disposeOfJobs(ctx: Context, recruiterId: string) {
-  while ((await closeSomeJobs(ctx.db, recruiterId)) > 0) await giveWay(ctx.database);
-  while ((await disposeOfBatch(ctx, recruiterId)) > 0) await giveWay(ctx.database);
+  while ((await closeSomeJobs(ctx.db, recruiterId)) > 0) await yieldToRequests(ctx.database);
+  while ((await disposeOfBatch(ctx, recruiterId)) > 0) await yieldToRequests(ctx.database);
 }

@@ -1,7 +1,7 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { acquireLock } from '../../db/locks';
 import { found, limitReached } from '../../http/api-error';
 
 /** What the candidate's Tracker holds: their own applications, without the deleted ones. */
@@ -13,7 +13,7 @@ export const lockTracked = async (trx: Db, userId: string, id: string) =>
   found(await trackedBy(trx, userId).where({ id }).forUpdate().first(), 'application');
 
 /** Every write that adds to a Tracker starts with this. */
-export const takeTrackerTurn = (trx: Db, userId: string) => takeTurn(trx, `tracker:${userId}`);
+export const takeTrackerTurn = (trx: Db, userId: string) => acquireLock(trx, `tracker:${userId}`);
 
 export async function requireTrackerRoom(trx: Db, userId: string) {
   const last = await trackedBy(trx, userId)

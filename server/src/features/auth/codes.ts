@@ -3,7 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { HOUR_MS, MINUTE_MS } from '@hjs/domain/rules/calendar';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { acquireLock } from '../../db/locks';
 import type { SignInCodeRow } from '../../db/tables/accounts';
 import { ApiError, tooManyRequests } from '../../http/api-error';
 import { describeError } from '../../log';
@@ -21,7 +21,7 @@ const isWithin = (span: number, moment: Date | null, now: Date) =>
 
 /** An address's codes, latest first, held against parallel requests until the transaction ends. */
 async function holdCodes(trx: Db, emailHash: string) {
-  await takeTurn(trx, `sign-in:${emailHash}`);
+  await acquireLock(trx, `sign-in:${emailHash}`);
   return trx('signInCodes').where({ emailHash }).orderBy('serial', 'desc');
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@hjs/domain/schemas/credential';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import type { CredentialRow } from '../../db/tables/credentials';
 import { limitReached, parseInput } from '../../http/api-error';
@@ -21,7 +21,7 @@ const NOT_STATED = { number: '', issuer: '', state: null, issuedOn: null, fileId
 
 /** One change to a wallet at a time, so the cap and the rule between the dates always hold. */
 const changeWallet = <Result>(ctx: Context, userId: string, change: (trx: Db) => Promise<Result>) =>
-  inTurn(ctx.db, `credentials:${userId}`, change);
+  withLock(ctx.db, `credentials:${userId}`, change);
 
 export const addCredential = (ctx: Context, owner: Owner, input: CredentialInput) =>
   changeWallet(ctx, owner.id, async (trx) => {

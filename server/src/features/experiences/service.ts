@@ -5,7 +5,7 @@ import {
   type ExperienceInput,
 } from '@hjs/domain/schemas/experience';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import { found, limitReached, parseInput } from '../../http/api-error';
 
 /** Current positions first, then the most recently ended. */
@@ -15,7 +15,7 @@ export const experiencesOf = (db: Db, userIds: string[]) =>
     .orderByRaw('end_date desc nulls first, start_date desc, id');
 
 export const addExperience = (db: Db, userId: string, input: ExperienceInput) =>
-  inTurn(db, `experiences:${userId}`, async (trx) => {
+  withLock(db, `experiences:${userId}`, async (trx) => {
     const existing = await trx('experiences').where({ userId }).pluck('id');
     if (existing.length >= LIMITS.experiences) {
       throw limitReached(`You can list up to ${LIMITS.experiences} positions. Delete one first.`);

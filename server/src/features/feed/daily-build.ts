@@ -1,6 +1,6 @@
 import { countOf } from '@hjs/domain/format/words';
 import type { Context } from '../../context';
-import { giveWay } from '../../db/give-way';
+import { yieldToRequests } from '../../db/yield-to-requests';
 import { prepared } from '../../db/prepared';
 import type { Worker } from '../../scheduler/queue';
 import { notify, type UserNotice } from '../notifications/notify';
@@ -76,7 +76,7 @@ async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page:
     if (candidate.wantsNotice && brief.jobIds.length > 0 && date === today) {
       notices.push(readyNotice(brief.userId, date, brief.jobIds.length));
     }
-    if (briefs.length % MATCHES_PER_TURN === 0) await giveWay(ctx.database);
+    if (briefs.length % MATCHES_PER_TURN === 0) await yieldToRequests(ctx.database);
   }
 
   const build = { date, builtAt, isDaily: true };
@@ -98,7 +98,7 @@ export const briefBuilder: Worker<BriefBatch> = {
     const waiting = batch.pages.values();
     const lanes = Array.from({ length: ctx.database.embedded ? 1 : PAGES_AT_ONCE }, async () => {
       for (const page of waiting) {
-        await giveWay(ctx.database);
+        await yieldToRequests(ctx.database);
         await buildPage(ctx, index, batch, page);
       }
     });

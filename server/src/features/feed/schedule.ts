@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { giveWay } from '../../db/give-way';
+import { yieldToRequests } from '../../db/yield-to-requests';
 import type { DueWork } from '../../scheduler/due-work';
 import { briefDay } from './brief-day';
 import { briefBuilder, type BriefBatch } from './daily-build';
@@ -63,7 +63,7 @@ export const dailyBriefs: DueWork = {
     for (const { timeZone, date } of rows) {
       const { due } = briefDay(ctx.clock.now(), timeZone);
       if (date !== null && date >= due) continue;
-      await giveWay(ctx.database);
+      await yieldToRequests(ctx.database);
       await queueZone(ctx, timeZone, due);
     }
   },

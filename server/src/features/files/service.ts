@@ -4,7 +4,7 @@ import { HOUR_MS } from '@hjs/domain/rules/calendar';
 import { inMegabytes } from '@hjs/domain/schemas/file';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { FileRow } from '../../db/tables/files';
 import { ApiError } from '../../http/api-error';
 import { safeFileName } from './file-name';
@@ -41,7 +41,7 @@ export async function storeFile(ctx: Context, ownerId: string, upload: Upload): 
   const removeAt = new Date(file.createdAt.getTime() + HOUR_MS);
   await ctx.db('fileTrash').insert({ path: file.path, removeAt });
   await ctx.storage.put(file.path, content);
-  await inTurn(ctx.db, `files:${ownerId}`, async (trx) => {
+  await withLock(ctx.db, `files:${ownerId}`, async (trx) => {
     await requireRoom(trx, ownerId, file.bytes);
     await trx('fileTrash').where({ path: file.path }).delete();
     await trx('files').insert(file);

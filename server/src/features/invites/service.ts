@@ -5,7 +5,7 @@ import type { CreatedInvite, InviteInput } from '@hjs/domain/schemas/invite';
 import type { Mail } from '../../adapters/mail';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import type { InviteRow } from '../../db/tables/chat';
 import { ApiError, tooManyRequests } from '../../http/api-error';
@@ -25,7 +25,7 @@ export const inviting = <Result>(
   ctx: Context,
   recruiterId: string,
   work: (trx: Db) => Promise<Result>,
-) => inTurn(ctx.db, `invites:${recruiterId}`, work);
+) => withLock(ctx.db, `invites:${recruiterId}`, work);
 
 type NewInvite = Pick<InviteRow, 'id' | 'recruiterId' | 'jobId' | 'candidateId' | 'emailHash'>;
 

@@ -1,6 +1,6 @@
 import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { JobRow } from '../../db/tables/jobs';
 import { searchTermsOf } from '../search/job-terms';
 import type { Column } from './columns';
@@ -81,7 +81,7 @@ export const saveJobs = (
   jobs: ImportedJob[],
   columns: ReadonlySet<Column>,
 ) =>
-  inTurn(db, `import-jobs:${recruiterId}`, async (trx) => {
+  withLock(db, `import-jobs:${recruiterId}`, async (trx) => {
     const keys = jobs.map((job) => job.importKey);
     const { rows } = await trx.raw<{ rows: JobRow[] }>(SAVED, [keys, recruiterId]);
     const saved = new Map(rows.map((row) => [row.importKey, row]));

@@ -1,7 +1,7 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import type { Context } from '../../context';
-import { takeTurn } from '../../db/locks';
+import { acquireLock } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import { limitReached } from '../../http/api-error';
 import { requireJob } from './policy';
@@ -15,7 +15,7 @@ const WHEN_FULL = {
 export const markJob = (ctx: Context, list: keyof typeof WHEN_FULL, user: UserRow, jobId: string) =>
   ctx.db.transaction(async (trx) => {
     await requireJob(trx, user, jobId);
-    await takeTurn(trx, `${list}:${user.id}`);
+    await acquireLock(trx, `${list}:${user.id}`);
     const others = trx(list).where({ userId: user.id }).whereNot({ jobId });
     if (await others.offset(LIMITS[list] - 1).first('jobId')) {
       throw limitReached(WHEN_FULL[list]);

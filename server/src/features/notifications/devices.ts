@@ -2,15 +2,15 @@ import { LIMITS } from '@hjs/domain/limits';
 import type { Device } from '@hjs/domain/schemas/notification';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { acquireLock } from '../../db/locks';
 import type { Session } from '../auth/sessions';
 
 /** A device gets what is sent from now on. Past the limit, the one unheard from longest goes. */
 export const registerDevice = (ctx: Context, { user, sessionId }: Session, device: Device) =>
   ctx.db.transaction(async (trx) => {
     const userId = user.id;
-    await takeTurn(trx, `devices:${userId}`);
-    await takeTurn(trx, `device:${device.token}`);
+    await acquireLock(trx, `devices:${userId}`);
+    await acquireLock(trx, `device:${device.token}`);
     // A moved token gets a new row, which leaves the other user's waiting notifications behind.
     await trx('devices').where({ token: device.token }).whereNot({ userId }).delete();
     await trx('devices')

@@ -7,7 +7,7 @@ import {
 } from '@hjs/domain/schemas/notification';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import { prepared } from '../../db/prepared';
 import type { NotificationSettingsRow } from '../../db/tables/notifications';
 
@@ -31,7 +31,7 @@ export async function readSettings(db: Db, userId: string): Promise<Notification
 }
 
 export const saveSettings = (ctx: Context, userId: string, changes: NotificationSettingsChanges) =>
-  inTurn(ctx.db, `notification-settings:${userId}`, async (trx) => {
+  withLock(ctx.db, `notification-settings:${userId}`, async (trx) => {
     const settings = withSettingsChanges(await readSettings(trx, userId), changes);
     const { reminderHour, email, kinds } = settings;
     const mutedKinds = NOTIFICATION_KINDS.filter((kind) => !kinds[kind]);

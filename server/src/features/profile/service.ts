@@ -2,7 +2,7 @@ import { canHoldMultistate } from '@hjs/domain/catalog/compact';
 import { profileInput, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { ProfileRow } from '../../db/tables/profiles';
 import { ApiError, invalidField, parseInput } from '../../http/api-error';
 import { requireOwnFile } from '../files/policy';
@@ -60,7 +60,7 @@ function applyChanges(userId: string, old: ProfileRow | undefined, changes: Prof
 
 /** Creates the profile or changes it. Fields that `changes` omits keep their values. */
 export const saveProfile = (ctx: Context, userId: string, changes: ProfileChanges) =>
-  inTurn(ctx.db, `profile:${userId}`, async (trx) => {
+  withLock(ctx.db, `profile:${userId}`, async (trx) => {
     const row = applyChanges(userId, await trx('profiles').where({ userId }).first(), changes);
     if (changes.resumeFileId) await requireResume(trx, userId, changes.resumeFileId);
     await trx('profiles').insert(row).onConflict('userId').merge();

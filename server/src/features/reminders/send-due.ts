@@ -1,8 +1,8 @@
 import { reminderNotice } from '@hjs/domain/format/reminder';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { giveWay } from '../../db/give-way';
-import { takeTurn } from '../../db/locks';
+import { yieldToRequests } from '../../db/yield-to-requests';
+import { acquireLock } from '../../db/locks';
 import type { DueWork } from '../../scheduler/due-work';
 import { notify, type UserNotice } from '../notifications/notify';
 import { reminderMailWorker } from './mail';
@@ -29,7 +29,7 @@ async function withUnusedKeys<Notice extends UserNotice>(trx: Db, notices: Notic
 
 /** The ledger, the inbox, the pushes, the emails and the next check commit together. */
 async function checkBatch(ctx: Context, trx: Db) {
-  await takeTurn(trx, 'reminders');
+  await acquireLock(trx, 'reminders');
   const now = ctx.clock.now();
   const userIds = await dueChecks(trx, now).orderBy('dueAt').limit(USERS_PER_BATCH).pluck('userId');
   // Deleted before the plans are read: a change that commits in between leaves its own check.
@@ -64,7 +64,7 @@ export const dueReminders: DueWork = {
   async run(ctx) {
     while (await dueChecks(ctx.db, ctx.clock.now()).orderBy('dueAt').first('id')) {
       await ctx.db.transaction((trx) => checkBatch(ctx, trx));
-      await giveWay(ctx.database);
+      await yieldToRequests(ctx.database);
     }
   },
 };

@@ -4,7 +4,7 @@ import { savedSearchPath } from '@hjs/domain/links';
 import { nextDigestAt } from '@hjs/domain/rules/digests';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { giveWay } from '../../db/give-way';
+import { yieldToRequests } from '../../db/yield-to-requests';
 import type { JobRow } from '../../db/tables/jobs';
 import type { SavedSearchRow } from '../../db/tables/search';
 import type { DueWork } from '../../scheduler/due-work';
@@ -100,7 +100,7 @@ export const digests: DueWork = {
     const now = ctx.clock.now();
     if (await dueSearches(ctx.db, now).first('id')) {
       const edition = await ctx.db.transaction(closeEdition);
-      while ((await runBatch(ctx, now, edition)) > 0) await giveWay(ctx.database);
+      while ((await runBatch(ctx, now, edition)) > 0) await yieldToRequests(ctx.database);
     }
     await forgetPastListings(ctx.db);
   },

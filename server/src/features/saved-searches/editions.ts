@@ -1,6 +1,6 @@
 import { LIMITS } from '@hjs/domain/limits';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/locks';
+import { acquireLock } from '../../db/locks';
 import type { SavedSearchRow } from '../../db/tables/search';
 import { matching } from '../search/conditions';
 
@@ -9,7 +9,7 @@ import { matching } from '../search/conditions';
  * is. Later writes belong to a higher one, and wait until `trx` ends.
  */
 export async function closeEdition(trx: Db) {
-  await takeTurn(trx, 'editions');
+  await acquireLock(trx, 'editions');
   const { rows } = await trx.raw<{ rows: [{ closed: number }] }>(
     'update open_edition set edition = edition + 1 returning edition - 1 as closed',
   );

@@ -10,7 +10,7 @@ import {
 } from '@hjs/domain/schemas/search';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import { found, limitReached, notFound } from '../../http/api-error';
 import { withdrawNotices } from '../notifications/notify';
@@ -32,7 +32,7 @@ const withAllSeen = async (trx: Db, now: Date) => ({
 });
 
 export const saveSearch = (ctx: Context, owner: Owner, input: SavedSearchInput) =>
-  inTurn(ctx.db, `saved-searches:${owner.id}`, async (trx) => {
+  withLock(ctx.db, `saved-searches:${owner.id}`, async (trx) => {
     const saved = await searchesOf(trx, owner.id).pluck('id');
     if (saved.length >= LIMITS.savedSearches) {
       throw limitReached(`You can save up to ${LIMITS.savedSearches} searches. Delete one first.`);

@@ -3,7 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import type { ShareLinkInput } from '@hjs/domain/schemas/share-link';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { inTurn } from '../../db/locks';
+import { withLock } from '../../db/locks';
 import type { ShareLinkRow } from '../../db/tables/share-links';
 import { found, invalidField, limitReached } from '../../http/api-error';
 import { randomToken } from '../auth/tokens';
@@ -36,7 +36,7 @@ export async function createShareLink(ctx: Context, userId: string, input: Share
   if (linkStatus(link, now) !== 'active') {
     throw invalidField('expiresAt', 'Choose a time in the future.');
   }
-  await inTurn(ctx.db, `share-links:${userId}`, async (trx) => {
+  await withLock(ctx.db, `share-links:${userId}`, async (trx) => {
     await requireOwnCredentials(trx, userId, link.credentialIds);
     await makeRoom(trx, userId, now);
     await trx('shareLinks').insert(link);

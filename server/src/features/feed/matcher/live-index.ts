@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
-import { giveWay } from '../../../db/give-way';
+import { yieldToRequests } from '../../../db/yield-to-requests';
 import { prepared } from '../../../db/prepared';
 import { found } from '../../../http/api-error';
 import { perContext } from '../../../per-context';
@@ -44,7 +44,7 @@ async function catchUp(database: Database, index: JobIndex, since: string | null
     });
     for (const job of rows) index.put(job);
     after = rows[limit - 1];
-    if (after) await giveWay(database);
+    if (after) await yieldToRequests(database);
   }
 }
 

@@ -13,7 +13,7 @@ interface Pool {
  * For the steps of long work: lets requests run. On the embedded engine's one connection, each of
  * a request's queries would otherwise queue behind another step, so it waits until that is free.
  */
-export async function giveWay({ knex, embedded }: Database) {
+export async function yieldToRequests({ knex, embedded }: Database) {
   const { pool } = knex.client as { pool?: Pool };
   const isWanted = () => pool !== undefined && pool.numUsed() + pool.numPendingAcquires() > 0;
   const deadline = performance.now() + LONGEST_WAIT_MS;
