@@ -22,6 +22,7 @@ export interface JobText {
   profession(): Profession | null;
   specialty(profession: Profession): Specialty | null;
   shift(): Shift | null;
+  shifts(): Shift[];
   jobTypes(): JobType[];
   /** Every id that the text names outright, such as both units in "RN, Med-Surg/Tele". */
   named(): { professions: Profession[]; specialties: Specialty[]; shifts: Shift[] };
@@ -93,6 +94,7 @@ function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobT
     profession: () => chooseProfession(findProfessions(tokens).filter(counts), tokens),
     specialty: (profession) => chooseSpecialty(findSpecialties(tokens).filter(counts), profession),
     shift: () => chooseShift(findShifts(tokens).filter(counts), tokens.length),
+    shifts: () => [...new Set(named(findShifts(tokens)))],
     jobTypes: () => findJobTypes(tokens).map((term) => term.id),
     named: () => ({
       professions: named(findProfessions(tokens)),

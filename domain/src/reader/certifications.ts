@@ -1,0 +1,1 @@
+export { certificationsNamed as readCertifications } from '../catalog/find-certifications';
