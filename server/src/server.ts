@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { closeContext, openContext, type Context, type Overrides } from './context';
 import { attachments, dueWork, pages, routes, workers } from './features/all';
+import { issuerOrigins } from './features/auth/issuers';
 import { createApp } from './http/app';
-import { httpServerFor } from './http/http-server';
 import { databaseMaintenance, startDueWork } from './scheduler/due-work';
 import type { Settings } from './settings';
 
@@ -62,7 +62,7 @@ export async function startServer(
   };
   try {
     await prepare?.(ctx);
-    const server = httpServerFor(createApp(ctx, routes, pages));
+    const server = createServer(createApp(ctx, { routes, pages, origins: issuerOrigins }));
     cleanUps.push(() => close(server), ...attachments.map((attach) => attach(ctx, server)));
     const url = await listen(server, settings);
     // With PORT=0 the default public URL learns its port only now.

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { issuerList } from './features/auth/issuer-list';
+import { issuerList } from './issuer-list';
 
 const urlOf = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL like ${example}` });

@@ -1,9 +1,25 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
+import { mailLogPath } from '../adapters/mail';
 import { operatorCommands } from '../operator/commands/all';
+import { holdsSampleData } from '../sample/load';
+import { readSettings } from '../settings';
 import { demo } from './demo';
+import { environment } from './environment';
 import { operate } from './operate';
-import { start } from './start';
+import { serve } from './serve';
+
+async function start() {
+  const settings = readSettings(environment());
+  const { dataDir, smtpUrl } = settings;
+  if (holdsSampleData(dataDir)) {
+    throw new Error(`${dataDir} holds the demo's sample data. Choose another DATA_DIR.`);
+  }
+  const notes = [`Data folder: ${dataDir}`];
+  if (!smtpUrl)
+    notes.push(`SMTP_URL is not set, so mail is shown here and in ${mailLogPath(dataDir)}`);
+  await serve(settings, { notes });
+}
 
 /** Commander holds options by name and arguments by position; a command takes both by name. */
 function inputOf(command: Command) {

@@ -1,28 +1,22 @@
 import { account } from './account/feature';
-import { applicants } from './applicants/feature';
 import { applications } from './applications/feature';
+import { applicantFiles } from './applications/policy';
 import { auth } from './auth/feature';
-import { chat } from './chat/feature';
 import { cities } from './cities/feature';
 import { conversations } from './conversations/feature';
 import { credentials } from './credentials/feature';
-import { experiences } from './experiences/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
 import { files } from './files/feature';
-import { interviews } from './interviews/feature';
 import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { notifications } from './notifications/feature';
-import { withOpenApi } from './openapi/route';
+import { withOpenApi } from './openapi/document';
 import { profile } from './profile/feature';
-import { recruiterJobs } from './recruiter-jobs/feature';
-import { reminders } from './reminders/feature';
-import { savedJobs } from './saved-jobs/feature';
-import { savedSearches } from './saved-searches/feature';
 import { search } from './search/feature';
 import { shareLinks } from './share-links/feature';
+import { socket } from './socket/feature';
 
 const features: Feature[] = [
   meta,
@@ -31,23 +25,16 @@ const features: Feature[] = [
   profile,
   cities,
   jobs,
-  recruiterJobs,
-  files,
+  files(applicantFiles),
   credentials,
   shareLinks,
   notifications,
-  reminders,
-  experiences,
   applications,
-  interviews,
-  applicants,
-  savedJobs,
   feed,
   search,
-  savedSearches,
   invites,
   conversations,
-  chat,
+  socket,
 ];
 
 export const routes = withOpenApi(features.flatMap((feature) => feature.routes ?? []));

@@ -5,8 +5,8 @@ import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import { ApiError, diskFull, notFound, parseInput } from './api-error';
 import { authenticate, requireRole, sessionOf } from './authenticate';
+import { createOnce } from './idempotency';
 import { anonymousLimit, signInLimit, userLimit } from './rate-limits';
-import { createOnce } from './receipts';
 import type { Route } from './route';
 
 const TOKEN = /^[\w-]{1,128}$/;

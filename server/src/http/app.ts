@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Router } from 'express';
+import express, { Router } from 'express';
 import type { Context } from '../context';
 import { notFound } from './api-error';
 import { apiRouter } from './api-router';
@@ -9,9 +10,34 @@ import { anonymousLimit } from './rate-limits';
 import { requestLog } from './request-log';
 import type { Route } from './route';
 import { securityHeaders } from './security-headers';
-import { webApp } from './web-app';
 
-export function createApp(ctx: Context, routes: Route[], pages: ((ctx: Context) => Router)[]) {
+/** The app's web build under /app/. Any path that is not one of its files opens the app. */
+function webApp(webDir: string) {
+  const router = Router();
+  router.get('/', (_req, res) => {
+    res.redirect('/app/');
+  });
+  // The names in these folders hold a hash of their content.
+  for (const folder of ['_expo', 'assets']) {
+    const options = { immutable: true, maxAge: '1y', fallthrough: false };
+    router.use(`/app/${folder}`, express.static(join(webDir, folder), options));
+  }
+  router.use('/app', express.static(webDir));
+  router.get('/app/{*screen}', (_req, res) => {
+    res.sendFile('index.html', { root: webDir });
+  });
+  return router;
+}
+
+export interface AppParts {
+  routes: Route[];
+  /** Public pages and files for browsers, outside the JSON API. */
+  pages: ((ctx: Context) => Router)[];
+  /** Other servers that the web app may connect to. */
+  origins: (ctx: Context) => Iterable<string>;
+}
+
+export function createApp(ctx: Context, { routes, pages, origins }: AppParts) {
   const { settings, log } = ctx;
   const app = express();
   app.set('trust proxy', settings.trustProxy);
@@ -20,7 +46,11 @@ export function createApp(ctx: Context, routes: Route[], pages: ((ctx: Context) 
 
   if (settings.logLevel === 'http') app.use(requestLog(log));
   // Any origin may call: a session is a bearer token, which a browser never adds by itself.
-  app.use(securityHeaders(ctx), cors({ maxAge: 7200 }), compression());
+  app.use(
+    securityHeaders(ctx, () => origins(ctx)),
+    cors({ maxAge: 7200 }),
+    compression(),
+  );
   app.use(apiRouter(ctx, routes));
   if (settings.webDir !== undefined) app.use(webApp(settings.webDir));
   app.use(anonymousLimit(), ...pages.map((page) => page(ctx)));

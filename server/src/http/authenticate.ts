@@ -1,9 +1,9 @@
 import type { Role } from '@hjs/domain/schemas/user';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
-import { resumeSession, type Session } from '../features/auth/sessions';
-import { hashToken } from '../features/auth/tokens';
+import { hashToken } from '../tokens';
 import { ApiError, forbidden, unauthenticated } from './api-error';
+import { resumeSession, type Session } from './session';
 
 const sessions = new WeakMap<Request, Session>();
 

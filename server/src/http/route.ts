@@ -1,7 +1,7 @@
 import type { AnswerOf, Endpoint, OutputOf, ParamsOf } from '@hjs/domain/api/endpoint';
 import type { Request, Response } from 'express';
 import type { Context } from '../context';
-import type { Session } from '../features/auth/sessions';
+import type { Session } from './session';
 
 type RouteRequest<E extends Endpoint> = {
   ctx: Context;

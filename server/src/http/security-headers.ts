@@ -2,7 +2,6 @@ import { SIGN_IN_RETURN_PATH } from '@hjs/domain/links';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Context } from '../context';
-import { issuerOrigins } from '../features/auth/issuers';
 
 /** Platform sign-in runs in a popup, whose last page must still reach the app that opened it. */
 function openerPolicy({ settings }: Context, path: string) {
@@ -10,10 +9,10 @@ function openerPolicy({ settings }: Context, path: string) {
   return path === `/app${SIGN_IN_RETURN_PATH}` ? 'unsafe-none' : 'same-origin-allow-popups';
 }
 
-export function securityHeaders(ctx: Context): RequestHandler {
+export function securityHeaders(ctx: Context, origins: () => Iterable<string>): RequestHandler {
   const { publicUrl } = ctx.settings;
   const secure = publicUrl.startsWith('https:');
-  const otherOrigins = () => [publicUrl.replace(/^http/, 'ws'), ...issuerOrigins(ctx)].join(' ');
+  const otherOrigins = () => [publicUrl.replace(/^http/, 'ws'), ...origins()].join(' ');
   const headers = helmet({
     crossOriginOpenerPolicy: false,
     // A plain-http installation must stay reachable from a phone on the same network.

@@ -1,6 +1,6 @@
 import type { Store } from 'express-rate-limit';
 import type { Context } from '../context';
-import { keyedHash } from '../features/auth/keyed-hash';
+import { keyedHash } from '../tokens';
 
 /** An express-rate-limit store in the database. Addresses are kept only as keyed hashes. */
 export function sharedRateStore(ctx: Context): Store {

@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type { Context } from '../context';
-import { randomToken } from '../features/auth/tokens';
+import { randomToken } from '../tokens';
 import { removeAddress, writeAddress } from './address-file';
 import type { OperatorCommand } from './command';
 import { errorLine } from './error-line';

@@ -1,12 +1,12 @@
 import { addDays, DAY_MS, localMoment } from '@hjs/domain/rules/calendar';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
-import { setApplicantStatus } from '../features/applicants/service';
+import { setApplicantStatus } from '../features/applications/applicants';
 import { apply } from '../features/applications/apply';
+import { logInterview } from '../features/applications/interviews';
 import { addExternal } from '../features/applications/tracker';
 import { credentialsOf } from '../features/credentials/policy';
-import { addExperience } from '../features/experiences/service';
-import { logInterview } from '../features/interviews/service';
+import { addExperience } from '../features/profile/experiences';
 import { todayOf } from '../today';
 
 async function loadExperience({ db }: Context, userId: string, today: string) {

@@ -1,9 +1,8 @@
 import type { SavedSearchInput } from '@hjs/domain/schemas/search';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
-import { markJob } from '../features/jobs/marks';
-import { searchesOf } from '../features/saved-searches/policy';
-import { saveSearch } from '../features/saved-searches/service';
+import { addToList } from '../features/jobs/job-lists';
+import { saveSearch, searchesOf } from '../features/search/saved-searches';
 
 const SEARCHES: SavedSearchInput[] = [
   { name: 'Travel ICU', frequency: 'weekly', query: { specialty: ['icu'], jobType: ['travel'] } },
@@ -26,5 +25,5 @@ export async function loadSampleSaved(ctx: Context, candidate: UserRow) {
     .orderBy('importKey')
     .limit(2)
     .pluck('id');
-  for (const id of jobIds) await markJob(ctx, 'savedJobs', candidate, id);
+  for (const id of jobIds) await addToList(ctx, 'savedJobs', candidate, id);
 }

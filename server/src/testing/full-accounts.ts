@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addDays, DAY_MS, HOUR_MS, localDate } from '@hjs/domain/rules/calendar';
-import { keyedHash } from '../features/auth/keyed-hash';
 import { hashAddress } from '../features/invites/policy';
+import { keyedHash } from '../tokens';
 import { applyTo, giveCredential, giveResume, ICU_POSITION, uploadNamed } from './applying';
 import { connectChat } from './chat-socket';
 import { ICU_SEARCH } from './saved-searches';

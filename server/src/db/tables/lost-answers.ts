@@ -1,4 +1,4 @@
-export interface ReceiptRow {
+export interface IdempotencyKeyRow {
   userId: string;
   keyHash: string;
   requestHash: string;
@@ -8,7 +8,7 @@ export interface ReceiptRow {
 
 declare module 'knex/types/tables' {
   interface Tables {
-    receipts: ReceiptRow;
+    receipts: IdempotencyKeyRow;
     orphanedSessions: { tokenHash: string; lastUsedAt: Date };
   }
 }

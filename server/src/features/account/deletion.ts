@@ -2,7 +2,7 @@ import { endOfLog } from '../../adapters/json-lines';
 import { mailLogPath } from '../../adapters/mail';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
-import { keyedHash } from '../auth/keyed-hash';
+import { keyedHash } from '../../tokens';
 import { endSessions } from '../auth/sessions';
 import { hashAddress } from '../invites/policy';
 import { closeSomeJobs } from './leftover-jobs';

@@ -1,10 +1,29 @@
-import { accountApi } from '@hjs/domain/api/account';
-import { receiptCleanUp } from '../../http/receipts';
+import { accountApi, type Me } from '@hjs/domain/api/account';
+import type { Context } from '../../context';
+import { hasChanges } from '../../db/changes';
+import type { UserRow } from '../../db/tables/accounts';
+import { idempotencyKeyCleanUp } from '../../http/idempotency';
 import { route } from '../../http/route';
+import { presentUser } from '../auth/users';
 import type { Feature } from '../feature';
+import { findProfile } from '../profile/service';
 import { deleteAccount } from './deletion';
 import { accountPurge } from './purge';
-import { readAccount, updateAccount } from './service';
+
+const readAccount = async ({ db }: Context, user: UserRow): Promise<Me> => ({
+  user: presentUser(user),
+  profile: await findProfile(db, user.id),
+});
+
+async function updateAccount(
+  ctx: Context,
+  user: UserRow,
+  changes: Partial<Pick<UserRow, 'timeZone' | 'phone'>>,
+) {
+  if (!hasChanges(changes)) return readAccount(ctx, user);
+  const [saved = user] = await ctx.db('users').where({ id: user.id }).update(changes, '*');
+  return readAccount(ctx, saved);
+}
 
 export const account: Feature = {
   routes: [
@@ -12,5 +31,5 @@ export const account: Feature = {
     route(accountApi.update, ({ ctx, user, body }) => updateAccount(ctx, user, body)),
     route(accountApi.remove, ({ ctx, user }) => deleteAccount(ctx, user)),
   ],
-  dueWork: [accountPurge, receiptCleanUp],
+  dueWork: [accountPurge, idempotencyKeyCleanUp],
 };

@@ -4,7 +4,7 @@ import { pushLogPath } from '../../adapters/push';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
-import { hashToken } from '../auth/tokens';
+import { hashToken } from '../../tokens';
 import { inviteMail, LANDING_PATH } from '../invites/wording';
 import { conversationsOf } from './mentions';
 

@@ -5,15 +5,15 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { ApiError, found } from '../../http/api-error';
-import { disclose } from '../applicants/disclosure';
-import { presentDisclosure } from '../applicants/presenter';
 import { requireOwnCredentials } from '../credentials/policy';
 import { requireJob } from '../jobs/policy';
 import { notify } from '../notifications/notify';
 import { requireProfile, requireResume } from '../profile/service';
+import { disclose } from './disclosure';
 import { newApplicantNotice } from './notices';
-import { requireTrackerRoom, takeTrackerTurn } from './policy';
+import { requireTrackerRoom, lockTracker } from './policy';
 import { savePreferences } from './preferences';
+import { presentDisclosure } from './presenter';
 import { firstStatus } from './status';
 
 /** The choices as they are stored, once each is known to be the candidate's own. */
@@ -49,7 +49,7 @@ const alreadyApplied = ({ id, hiddenFromStatus }: ApplicationRow) =>
 export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
   ctx.db.transaction(async (trx) => {
     const { jobId, clientId } = input;
-    await takeTrackerTurn(trx, user.id);
+    await lockTracker(trx, user.id);
     const earlier = await trx('applications').where({ userId: user.id, jobId }).first();
     if (earlier) {
       if (earlier.clientId === clientId && earlier.hiddenFromStatus === null) return earlier;

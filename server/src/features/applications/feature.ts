@@ -1,9 +1,18 @@
+import { applicantsApi } from '@hjs/domain/api/applicants';
 import { applicationsApi } from '@hjs/domain/api/applications';
+import { interviewsApi } from '@hjs/domain/api/interviews';
 import { route } from '../../http/route';
-import { setApplicantStatus } from '../applicants/service';
 import type { Feature } from '../feature';
+import { requireJob } from '../jobs/policy';
+import { listApplicants, setApplicantStatus } from './applicants';
 import { apply, previewApplication } from './apply';
-import { readDetail } from './detail';
+import {
+  deleteInterview,
+  editInterview,
+  logInterview,
+  presentInterview,
+  upcomingInterviews,
+} from './interviews';
 import { readPreferences } from './preferences';
 import { presentApplication } from './presenter';
 import {
@@ -11,6 +20,7 @@ import {
   deleteApplication,
   editApplication,
   listApplications,
+  readDetail,
   restoreApplication,
 } from './tracker';
 
@@ -37,5 +47,22 @@ export const applications: Feature = {
     route(applicationsApi.restore, async ({ ctx, user, params }) =>
       presentApplication(await restoreApplication(ctx, user.id, params.id)),
     ),
+    route(interviewsApi.upcoming, async ({ ctx, user }) => ({
+      items: (await upcomingInterviews(ctx, user.id)).map(presentInterview),
+    })),
+    route(interviewsApi.create, async ({ ctx, user, params, body }) =>
+      presentInterview(await logInterview(ctx, user.id, params.id, body)),
+    ),
+    route(interviewsApi.update, async ({ ctx, user, params, body }) =>
+      presentInterview(await editInterview(ctx.db, user.id, params.id, body)),
+    ),
+    route(interviewsApi.remove, ({ ctx, user, params }) =>
+      deleteInterview(ctx.db, user.id, params.id),
+    ),
+    route(applicantsApi.latest, ({ ctx, user, query }) => listApplicants(ctx, user.id, query)),
+    route(applicantsApi.ofJob, async ({ ctx, user, params, query }) => {
+      const job = await requireJob(ctx.db, user, params.id);
+      return listApplicants(ctx, user.id, { ...query, jobId: job.id });
+    }),
   ],
 };

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { applicationPath } from '@hjs/domain/links';
 import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
 import type { JobRow } from '../../db/tables/jobs';
-import type { ReceivedRow } from '../applicants/policy';
 import type { UserNotice } from '../notifications/notify';
+import type { ReceivedRow } from './policy';
 
 /** It names nobody: it shows on a lock screen, and outlives the candidate's account. */
 export const newApplicantNotice = (applicationId: string, job: JobRow): UserNotice => ({

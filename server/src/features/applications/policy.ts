@@ -1,8 +1,12 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
+import { isCandidateOnly } from '@hjs/domain/rules/application-status';
 import type { Db } from '../../db/database';
 import { acquireLock } from '../../db/locks';
+import { liveApplications, type ApplicationRow } from '../../db/tables/applications';
 import { found, limitReached } from '../../http/api-error';
+import type { FileGrant } from '../files/policy';
+import { disclose } from './disclosure';
 
 /** What the candidate's Tracker holds: their own applications, without the deleted ones. */
 export const trackedBy = (db: Db, userId: string) =>
@@ -13,7 +17,7 @@ export const lockTracked = async (trx: Db, userId: string, id: string) =>
   found(await trackedBy(trx, userId).where({ id }).forUpdate().first(), 'application');
 
 /** Every write that adds to a Tracker starts with this. */
-export const takeTrackerTurn = (trx: Db, userId: string) => acquireLock(trx, `tracker:${userId}`);
+export const lockTracker = (trx: Db, userId: string) => acquireLock(trx, `tracker:${userId}`);
 
 export async function requireTrackerRoom(trx: Db, userId: string) {
   const last = await trackedBy(trx, userId)
@@ -24,3 +28,24 @@ export async function requireTrackerRoom(trx: Db, userId: string) {
     throw limitReached(`The Tracker holds up to ${most} applications. Delete an old one first.`);
   }
 }
+
+export type ReceivedRow = ApplicationRow & { jobId: string; jobTitle: string };
+
+/** The applications to a recruiter's own jobs. */
+export const receivedBy = (db: Db, recruiterId: string) =>
+  liveApplications(db)
+    .join('jobs', 'jobs.id', 'applications.jobId')
+    .where('jobs.recruiterId', recruiterId)
+    .select<ReceivedRow[]>('applications.*', 'jobs.title as jobTitle');
+
+export const recruiterMayChange = ({ status, hiddenFromStatus }: ApplicationRow) =>
+  hiddenFromStatus === null && !isCandidateOnly(status);
+
+/** A recruiter downloads exactly the files that their Applicants view names. */
+export const applicantFiles: FileGrant = async (db, viewer, file) => {
+  const received = await receivedBy(db, viewer.id).where('applications.userId', file.ownerId);
+  return (await disclose(db, received)).some(
+    ({ resume, credentials }) =>
+      resume?.id === file.id || credentials.some(({ fileId }) => fileId === file.id),
+  );
+};

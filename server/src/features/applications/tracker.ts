@@ -3,6 +3,7 @@ import { statusAfterDeleting } from '@hjs/domain/rules/application-status';
 import {
   externalInputOn,
   type ApplicationChanges,
+  type ApplicationDetail,
   type ExternalInput,
 } from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
@@ -12,7 +13,9 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { ApiError, found, parseInput } from '../../http/api-error';
 import { todayOf } from '../../today';
-import { lockTracked, requireTrackerRoom, takeTrackerTurn, trackedBy } from './policy';
+import { presentJob } from '../jobs/presenter';
+import { interviewsOf, presentInterview } from './interviews';
+import { lockTracked, requireTrackerRoom, lockTracker, trackedBy } from './policy';
 import { presentApplication } from './presenter';
 import { changeStatus, firstStatus } from './status';
 
@@ -34,7 +37,7 @@ const externalRules = (ctx: Context, user: UserRow) => externalInputOn(todayOf(c
 export const addExternal = (ctx: Context, user: UserRow, input: ExternalInput) =>
   ctx.db.transaction(async (trx) => {
     parseInput(externalRules(ctx, user), input);
-    await takeTrackerTurn(trx, user.id);
+    await lockTracker(trx, user.id);
     await requireTrackerRoom(trx, user.id);
     const [row] = await trx('applications').insert(
       { ...input, ...firstStatus(trx, ctx.clock.now()), userId: user.id },
@@ -81,7 +84,7 @@ export const deleteApplication = (ctx: Context, userId: string, id: string) =>
 
 export const restoreApplication = (ctx: Context, userId: string, id: string) =>
   ctx.db.transaction(async (trx) => {
-    await takeTrackerTurn(trx, userId);
+    await lockTracker(trx, userId);
     const own = trx('applications').where({ id, userId });
     const old = found(await own.forUpdate().first(), 'application');
     if (old.hiddenFromStatus === null) return old;
@@ -89,3 +92,14 @@ export const restoreApplication = (ctx: Context, userId: string, id: string) =>
     const row = await update(trx, old, { hiddenFromStatus: null });
     return changeStatus(ctx, trx, row, { status: old.hiddenFromStatus, by: 'candidate' });
   });
+
+export async function readDetail(db: Db, userId: string, id: string): Promise<ApplicationDetail> {
+  const row = found(await trackedBy(db, userId).where({ id }).first(), 'application');
+  const job = row.jobId && (await db('jobs').where({ id: row.jobId }).first());
+  return {
+    ...presentApplication(row),
+    job: job ? presentJob(job) : null,
+    history: row.history,
+    interviews: (await interviewsOf(db, id)).map(presentInterview),
+  };
+}

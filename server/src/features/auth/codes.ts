@@ -7,7 +7,7 @@ import { acquireLock } from '../../db/locks';
 import type { SignInCodeRow } from '../../db/tables/accounts';
 import { ApiError, tooManyRequests } from '../../http/api-error';
 import { describeError } from '../../log';
-import { keyedHash } from './keyed-hash';
+import { keyedHash } from '../../tokens';
 import { startSession } from './sessions';
 import { findOrCreateUser } from './users';
 

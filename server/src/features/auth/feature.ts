@@ -1,12 +1,26 @@
 import { authApi } from '@hjs/domain/api/auth';
 import { LIMITS } from '@hjs/domain/limits';
 import { route } from '../../http/route';
+import { idleCutOff } from '../../http/session';
+import type { DueWork } from '../../scheduler/due-work';
 import type { Feature } from '../feature';
-import { signInCleanUp } from './clean-up';
-import { sendCode, signInWithCode } from './codes';
+import { CODE_RETENTION_MS, sendCode, signInWithCode } from './codes';
 import { issuerDiscovery } from './issuers';
 import { signInWithIdentity } from './platform';
 import { endSessions } from './sessions';
+
+const signInCleanUp: DueWork = {
+  name: 'sign-in clean-up',
+  async run({ db, clock }) {
+    const now = clock.now();
+    const oldest = new Date(now.getTime() - CODE_RETENTION_MS);
+    await db('signInCodes').where('createdAt', '<', oldest).delete();
+    await db('rateCounters').where('resetsAt', '<', now).delete();
+    await db('usedNonces').where('expiresAt', '<', now).delete();
+    await db('sessions').where('lastUsedAt', '<=', idleCutOff(now)).delete();
+    await db('orphanedSessions').where('lastUsedAt', '<=', idleCutOff(now)).delete();
+  },
+};
 
 export const auth: Feature = {
   routes: [

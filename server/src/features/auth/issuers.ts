@@ -2,9 +2,9 @@ import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { trustedUrl } from '../../issuer-list';
 import { perContext } from '../../per-context';
 import type { DueWork } from '../../scheduler/due-work';
-import { trustedUrl } from './issuer-list';
 
 // With the 5 s that jose allows for the keys, still under the app's 15 s.
 const DISCOVERY_TIMEOUT_MS = 5000;

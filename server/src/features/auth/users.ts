@@ -1,3 +1,4 @@
+import type { User } from '@hjs/domain/schemas/user';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
@@ -21,3 +22,15 @@ export async function findOrCreateUser(
     .ignore();
   return found(await findUserByEmail(db, fields.email), 'account');
 }
+
+/** For the account's owner alone: it holds the email and the phone. */
+export const presentUser = (row: UserRow): User => ({
+  id: row.id,
+  role: row.role,
+  email: row.email,
+  phone: row.phone,
+  name: row.name,
+  organization: row.organization,
+  timeZone: row.timeZone,
+  createdAt: row.createdAt.toISOString(),
+});

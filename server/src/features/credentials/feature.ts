@@ -3,8 +3,9 @@ import { route } from '../../http/route';
 import { todayOf } from '../../today';
 import type { Feature } from '../feature';
 import { credentialsOf, requireCredential } from './policy';
-import { presentCredential } from './presenter';
-import { addCredential, deleteCredential, editCredential } from './service';
+import { reminderMailWorker } from './reminders/mail';
+import { dueReminders } from './reminders/send-due';
+import { addCredential, deleteCredential, editCredential, presentCredential } from './service';
 
 export const credentials: Feature = {
   routes: [
@@ -26,4 +27,6 @@ export const credentials: Feature = {
       deleteCredential(ctx, user.id, params.id),
     ),
   ],
+  workers: [reminderMailWorker],
+  dueWork: [dueReminders],
 };

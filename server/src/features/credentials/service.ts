@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
+import { credentialStatus } from '@hjs/domain/rules/credential-status';
 import {
   credentialInput,
+  type Credential,
   type CredentialChanges,
   type CredentialInput,
 } from '@hjs/domain/schemas/credential';
@@ -63,3 +65,19 @@ export const deleteCredential = (ctx: Context, userId: string, id: string) =>
     await requireCredential(trx, userId, id);
     await trx('credentials').where({ id }).delete();
   });
+
+/** `today` is the date in the owner's time zone, whoever is looking. */
+export const presentCredential = (row: CredentialRow, today: string): Credential => ({
+  id: row.id,
+  userId: row.userId,
+  kind: row.kind,
+  name: row.name,
+  number: row.number,
+  issuer: row.issuer,
+  state: row.state,
+  issuedOn: row.issuedOn,
+  expiresOn: row.expiresOn,
+  expirySavedOn: row.expirySavedOn,
+  fileId: row.fileId,
+  status: credentialStatus(row.expiresOn, today),
+});

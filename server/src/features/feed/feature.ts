@@ -1,11 +1,10 @@
 import { feedApi, hiddenJobsApi } from '@hjs/domain/api/feed';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { markJob } from '../jobs/marks';
+import { addToList } from '../jobs/job-lists';
 import { briefBuilder } from './daily-build';
-import { isHidden, unhideJob } from './hidden-jobs';
 import { dailyBriefs, warmIndex } from './schedule';
-import { readFeed, rebuildFeed, suggestChanges } from './service';
+import { isHidden, readFeed, rebuildFeed, suggestChanges, unhideJob } from './service';
 
 export const feed: Feature = {
   routes: [
@@ -18,7 +17,7 @@ export const feed: Feature = {
       hidden: await isHidden(ctx.db, user.id, params.jobId),
     })),
     route(hiddenJobsApi.hide, ({ ctx, user, params }) =>
-      markJob(ctx, 'hiddenJobs', user, params.jobId),
+      addToList(ctx, 'hiddenJobs', user, params.jobId),
     ),
     route(hiddenJobsApi.unhide, ({ ctx, user, params }) =>
       unhideJob(ctx.db, user.id, params.jobId),

@@ -2,14 +2,15 @@ import { filesApi } from '@hjs/domain/api/files';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { fileCleanUp } from './clean-up';
-import { requireReadableFile } from './policy';
+import { requireReadableFile, type FileGrant } from './policy';
 import { presentFile } from './presenter';
 import { receiveUpload } from './receive-upload';
 import { sendFile } from './send-file';
 import { storeFile } from './service';
 import { inUploadSlot } from './upload-slots';
 
-export const files: Feature = {
+/** `isGranted` is the one way in which a signed-in user may read a file that is not their own. */
+export const files = (isGranted: FileGrant): Feature => ({
   routes: [
     route(filesApi.upload, ({ ctx, user, req, res }) =>
       inUploadSlot(ctx, user.id, async () =>
@@ -17,11 +18,11 @@ export const files: Feature = {
       ),
     ),
     route(filesApi.download, async ({ ctx, user, params, res }) =>
-      sendFile(ctx, res, await requireReadableFile(ctx.db, user, params.id)),
+      sendFile(ctx, res, await requireReadableFile(ctx.db, user, params.id, isGranted)),
     ),
     route(filesApi.describe, async ({ ctx, user, params }) =>
-      presentFile(await requireReadableFile(ctx.db, user, params.id)),
+      presentFile(await requireReadableFile(ctx.db, user, params.id, isGranted)),
     ),
   ],
   dueWork: [fileCleanUp],
-};
+});

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
 import { pdfOf, upload, uploaded } from '../../testing/files';
 import { startTestServer } from '../../testing/test-server';
-import { safeFileName } from './file-name';
+import { safeFileName } from './service';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

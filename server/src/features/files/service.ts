@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
 import { HOUR_MS } from '@hjs/domain/rules/calendar';
-import { inMegabytes } from '@hjs/domain/schemas/file';
+import { FILE_EXTENSIONS, inMegabytes, type FileType } from '@hjs/domain/schemas/file';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
 import type { FileRow } from '../../db/tables/files';
 import { ApiError } from '../../http/api-error';
-import { safeFileName } from './file-name';
 import { cleanImage, readFileType } from './inspect-upload';
 import type { Upload } from './receive-upload';
 
@@ -47,4 +46,14 @@ export async function storeFile(ctx: Context, ownerId: string, upload: Upload): 
     await trx('files').insert(file);
   });
   return file;
+}
+
+/** A name that is safe in a header and on any disk, and whose extension tells the true type. */
+export function safeFileName(given: string, mime: FileType) {
+  const words = given
+    .replace(/\.[a-z]\w{1,3}$/i, '')
+    .replace(/[^\p{L}\p{M}\p{N}_.,()&'+-]+/gu, ' ')
+    .replace(/^[ .]+/, '');
+  const kept = Array.from(words).slice(0, LIMITS.fileNameLength).join('').trimEnd();
+  return `${kept || 'document'}.${FILE_EXTENSIONS[mime]}`;
 }

@@ -2,8 +2,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { InviteRow } from '../../db/tables/chat';
 import { ApiError, notFound } from '../../http/api-error';
-import { keyedHash } from '../auth/keyed-hash';
-import { hashToken } from '../auth/tokens';
+import { hashToken, keyedHash } from '../../tokens';
 
 export interface Sender {
   name: string | null;

@@ -11,7 +11,7 @@ import type { InviteRow } from '../../db/tables/chat';
 import { ApiError, tooManyRequests } from '../../http/api-error';
 import { describeError } from '../../log';
 import type { DueWork } from '../../scheduler/due-work';
-import { hashToken, randomToken } from '../auth/tokens';
+import { hashToken, randomToken } from '../../tokens';
 import { startConversation } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
 import { findInvite, hashAddress, inviteUsed, requireUsable } from './policy';

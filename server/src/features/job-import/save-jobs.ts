@@ -2,7 +2,7 @@ import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
 import type { JobRow } from '../../db/tables/jobs';
-import { searchTermsOf } from '../search/job-terms';
+import { searchTermsOf } from '../jobs/terms/job-terms';
 import type { Column } from './columns';
 import type { ImportedJob } from './read-row';
 

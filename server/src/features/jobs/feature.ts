@@ -1,8 +1,13 @@
 import { jobsApi } from '@hjs/domain/api/jobs';
+import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
+import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { addToList } from './job-lists';
 import { requireJob } from './policy';
 import { presentJob } from './presenter';
+import { listRecruiterJobs } from './recruiter-jobs';
+import { listSavedJobs, savedJobIds, unsaveJob } from './saved-jobs';
 import { editJob, postJob } from './service';
 
 export const jobs: Feature = {
@@ -16,5 +21,16 @@ export const jobs: Feature = {
     route(jobsApi.update, async ({ ctx, user, params, body }) =>
       presentJob(await editJob(ctx, user, params.id, body)),
     ),
+    route(recruiterJobsApi.list, ({ ctx, user, query }) =>
+      listRecruiterJobs(ctx.db, user.id, query),
+    ),
+    route(savedJobsApi.list, ({ ctx, user, query }) => listSavedJobs(ctx.db, user.id, query.page)),
+    route(savedJobsApi.ids, async ({ ctx, user }) => ({
+      items: await savedJobIds(ctx.db, user.id),
+    })),
+    route(savedJobsApi.save, ({ ctx, user, params }) =>
+      addToList(ctx, 'savedJobs', user, params.jobId),
+    ),
+    route(savedJobsApi.unsave, ({ ctx, user, params }) => unsaveJob(ctx.db, user.id, params.jobId)),
   ],
 };

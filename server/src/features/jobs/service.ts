@@ -6,8 +6,8 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { JobRow } from '../../db/tables/jobs';
 import { found, invalidField, parseInput } from '../../http/api-error';
 import { findCity } from '../cities/gazetteer';
-import { searchTermsOf } from '../search/job-terms';
 import { jobsVisibleTo } from './policy';
+import { searchTermsOf } from './terms/job-terms';
 
 const editedJob = z.custom<JobRow>().check(consistentTerms);
 

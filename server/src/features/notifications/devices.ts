@@ -1,9 +1,8 @@
 import { LIMITS } from '@hjs/domain/limits';
 import type { Device } from '@hjs/domain/schemas/notification';
 import type { Context } from '../../context';
-import type { Db } from '../../db/database';
 import { acquireLock } from '../../db/locks';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../../http/session';
 
 /** A device gets what is sent from now on. Past the limit, the one unheard from longest goes. */
 export const registerDevice = (ctx: Context, { user, sessionId }: Session, device: Device) =>
@@ -26,7 +25,3 @@ export const registerDevice = (ctx: Context, { user, sessionId }: Session, devic
     await trx('devices').whereIn('id', surplus).delete();
     return device;
   });
-
-export async function removeDevices(db: Db, of: { userId: string; sessionId?: string }) {
-  await db('devices').where(of).delete();
-}

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
 import type { NotificationRow } from '../../db/tables/notifications';
 import { todayOf } from '../../today';
-import { latestReminders } from '../reminders/ledger';
+import { latestReminders } from './sent-reminders';
 import { readSettings } from './settings';
 
 /** A reminder that has waited gives today's count, and only for what is still to be renewed. */

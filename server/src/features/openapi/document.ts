@@ -4,9 +4,12 @@ import {
   takesIdempotencyKey,
   type Endpoint,
 } from '@hjs/domain/api/endpoint';
+import { openApiDocument } from '@hjs/domain/api/openapi';
 import { errorAnswer } from '@hjs/domain/schemas/error';
 import { FILE_TYPES } from '@hjs/domain/schemas/file';
 import manifest from '../../../../package.json' with { type: 'json' };
+import { route, type Route } from '../../http/route';
+import { perContext } from '../../per-context';
 import { capitalized, createComponents, inlineSchema, type Components } from './schemas';
 
 const ERRORS = {
@@ -142,4 +145,11 @@ export function describeApi(endpoints: Endpoint[], publicUrl: string) {
       schemas: components.schemas(),
     },
   };
+}
+
+/** The routes, and one more that describes them all. */
+export function withOpenApi(routes: Route[]) {
+  const endpoints = [...routes.map(({ endpoint }) => endpoint), openApiDocument];
+  const documentOf = perContext(({ settings }) => describeApi(endpoints, settings.publicUrl));
+  return [...routes, route(openApiDocument, ({ ctx }) => documentOf(ctx))];
 }

@@ -1,12 +1,30 @@
-import { canHoldMultistate } from '@hjs/domain/catalog/compact';
-import { profileInput, type ProfileChanges } from '@hjs/domain/schemas/profile';
+import { canHoldMultistate, compactStatesFor } from '@hjs/domain/catalog/compact';
+import { profileInput, type Profile, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
 import type { ProfileRow } from '../../db/tables/profiles';
 import { ApiError, invalidField, parseInput } from '../../http/api-error';
 import { requireOwnFile } from '../files/policy';
-import { presentProfile } from './presenter';
+
+/** For the profile's owner alone: it holds the home position. */
+const presentProfile = (row: ProfileRow): Profile => ({
+  userId: row.userId,
+  displayName: row.displayName,
+  profession: row.profession,
+  licenseStates: row.licenseStates,
+  multistateFrom: row.multistateFrom,
+  compactStates: compactStatesFor(row.profession, row.multistateFrom),
+  specialties: row.specialties,
+  shifts: row.shifts,
+  travelPref: row.travelPref,
+  maxCommuteMiles: row.maxCommuteMiles,
+  homeLat: row.homeLat,
+  homeLng: row.homeLng,
+  homeCity: row.homeCity,
+  resumeFileId: row.resumeFileId,
+  visibility: row.visibility,
+});
 
 const ALL_VISIBLE = { experience: true, credentials: true, resume: true };
 

@@ -1,7 +1,7 @@
 import { boxAround, EARTH_RADIUS_MILES, type Point } from '@hjs/domain/rules/distance';
 import type { SearchQuery } from '@hjs/domain/schemas/search';
 import type { Db } from '../../db/database';
-import { allOf, queryTermsOf } from './query-terms';
+import { allOf, queryTermsOf } from '../jobs/terms/query-terms';
 
 /** PostgreSQL's sine may differ from JavaScript's in the last digit, and the edge is inside. */
 const ROUNDING_MILES = 1e-9;

@@ -1,9 +1,19 @@
+import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
 import { searchApi } from '@hjs/domain/api/search';
 import { completeQuery } from '@hjs/domain/schemas/search';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { presentJob } from '../jobs/presenter';
-import { searchJobs } from './service';
+import { digests } from './digests';
+import {
+  deleteSearch,
+  editSearch,
+  presentSavedSearch,
+  requireSavedSearch,
+  saveSearch,
+  searchesOf,
+} from './saved-searches';
+import { jobsInOrder, searchJobs } from './service';
 
 export const search: Feature = {
   routes: [
@@ -12,5 +22,28 @@ export const search: Feature = {
       const { items, ...paging } = await searchJobs(ctx.db, user, query, page);
       return { items: items.map(presentJob), ...paging };
     }),
+    route(savedSearchesApi.list, async ({ ctx, user }) => {
+      const rows = await searchesOf(ctx.db, user.id).orderBy([
+        { column: 'createdAt', order: 'desc' },
+        'id',
+      ]);
+      return { items: rows.map(presentSavedSearch) };
+    }),
+    route(savedSearchesApi.get, async ({ ctx, user, params }) => {
+      const row = await requireSavedSearch(ctx.db, user.id, params.id);
+      const announced = await jobsInOrder(ctx.db, row.newJobIds);
+      const newJobs = announced.filter(({ status }) => status === 'open').map(presentJob);
+      return { ...presentSavedSearch(row), newJobs };
+    }),
+    route(savedSearchesApi.create, async ({ ctx, user, body }) =>
+      presentSavedSearch(await saveSearch(ctx, user, body)),
+    ),
+    route(savedSearchesApi.update, async ({ ctx, user, params, body }) =>
+      presentSavedSearch(await editSearch(ctx, user, params.id, body)),
+    ),
+    route(savedSearchesApi.remove, ({ ctx, user, params }) =>
+      deleteSearch(ctx, user.id, params.id),
+    ),
   ],
+  dueWork: [digests],
 };

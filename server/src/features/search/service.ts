@@ -5,8 +5,8 @@ import type { Knex } from 'knex';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { JobRow } from '../../db/tables/jobs';
+import { fieldTerm } from '../jobs/terms/terms';
 import { matching } from './conditions';
-import { fieldTerm } from './terms';
 
 type Searcher = Pick<UserRow, 'id' | 'role'>;
 

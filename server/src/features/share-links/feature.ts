@@ -3,8 +3,7 @@ import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { sharePages } from './pages';
 import { shareLinksOf } from './policy';
-import { presentShareLink } from './presenter';
-import { createShareLink, revokeShareLink } from './service';
+import { createShareLink, presentShareLink, revokeShareLink } from './service';
 
 export const shareLinks: Feature = {
   routes: [

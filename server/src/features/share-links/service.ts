@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
-import type { ShareLinkInput } from '@hjs/domain/schemas/share-link';
+import type { ShareLink, ShareLinkInput } from '@hjs/domain/schemas/share-link';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
 import type { ShareLinkRow } from '../../db/tables/share-links';
 import { found, invalidField, limitReached } from '../../http/api-error';
-import { randomToken } from '../auth/tokens';
+import { randomToken } from '../../tokens';
 import { requireOwnCredentials } from '../credentials/policy';
 import { linkStatus, shareLinksOf } from './policy';
 
@@ -48,3 +48,14 @@ export async function revokeShareLink({ db, clock }: Context, userId: string, id
   await db('shareLinks').where({ id, userId, revokedAt: null }).update({ revokedAt: clock.now() });
   return found(await db('shareLinks').where({ id, userId }).first(), 'link');
 }
+
+export const presentShareLink = ({ settings, clock }: Context, row: ShareLinkRow): ShareLink => ({
+  id: row.id,
+  url: `${settings.publicUrl}/s/${row.token}`,
+  credentialIds: row.credentialIds,
+  createdAt: row.createdAt.toISOString(),
+  expiresAt: row.expiresAt?.toISOString() ?? null,
+  revokedAt: row.revokedAt?.toISOString() ?? null,
+  viewCount: row.viewCount,
+  status: linkStatus(row, clock.now()),
+});

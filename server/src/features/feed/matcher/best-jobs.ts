@@ -13,7 +13,7 @@ import {
 } from '@hjs/domain/rules/match';
 import { holds, overlaps } from './boxes';
 import type { PackedJobs } from './job-group';
-import type { JobIndex, Shelf } from './job-index';
+import type { JobIndex, Bucket } from './job-index';
 import { Shortlist, type Picks } from './shortlist';
 
 interface Search {
@@ -66,32 +66,32 @@ function scanGroup(search: Search, { near, far }: Tiers, jobs: PackedJobs) {
   }
 }
 
-/** The part of a shelf that is in the user's specialties, or the rest of it. */
+/** The part of a bucket that is in the user's specialties, or the rest of it. */
 interface Section {
-  shelf: Shelf;
+  bucket: Bucket;
   isOwn: boolean;
   terms: Terms;
   /** The highest tier that any of its jobs could be in. */
   ceiling: number;
 }
 
-function sectionsOf(shelves: Shelf[], { preferences, reach }: Search) {
+function sectionsOf(buckets: Bucket[], { preferences, reach }: Search) {
   const sections: Section[] = [];
   // The rule tells specialties apart only as the user's or not, so one of each stands for all.
   for (const specialty of [preferences.specialties[0] ?? null, null]) {
-    for (const shelf of shelves) {
-      const terms = { specialty, shift: shelf.shift, jobType: shelf.jobType };
+    for (const bucket of buckets) {
+      const terms = { specialty, shift: bucket.shift, jobType: bucket.jobType };
       if (refusesTravel(preferences, terms)) continue;
       const ceiling = tierFor(preferences, terms, reach !== null, true);
-      if (ceiling > -Infinity) sections.push({ shelf, isOwn: specialty !== null, terms, ceiling });
+      if (ceiling > -Infinity) sections.push({ bucket, isOwn: specialty !== null, terms, ceiling });
     }
   }
   return sections.sort((one, other) => (one.ceiling < other.ceiling ? 1 : -1));
 }
 
-function scanState(search: Search, { shelf, isOwn }: Section, tiers: Tiers, state: StateCode) {
+function scanState(search: Search, { bucket, isOwn }: Section, tiers: Tiers, state: StateCode) {
   const { specialties } = search.preferences;
-  const groups = shelf.states.get(state);
+  const groups = bucket.states.get(state);
   if (!groups) return;
   for (const specialty of isOwn ? specialties : groups.keys()) {
     if (!isOwn && specialty && specialties.includes(specialty)) continue;
@@ -116,7 +116,7 @@ export function bestJobs(
     (reach && index.mayHaveJobsIn(reach, state) ? nearStates : farStates).push(state);
   }
 
-  for (const section of sectionsOf(index.shelvesOf(preferences.profession), search)) {
+  for (const section of sectionsOf(index.bucketsOf(preferences.profession), search)) {
     if (isTierBelow(section.ceiling, shortlist.floor)) break;
     const tiers = {
       near: tiersByAge(preferences, section.terms, true),

@@ -12,7 +12,7 @@ export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting;
 export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
 
 /** One profession's jobs on one shift, travel or not, by required state and then specialty. */
-export interface Shelf extends Omit<Terms, 'specialty'> {
+export interface Bucket extends Omit<Terms, 'specialty'> {
   states: Map<StateCode, GroupsBySpecialty>;
 }
 
@@ -28,7 +28,7 @@ const ownState = fromCatalog<StateCode>(STATES);
 
 /** All open jobs, in memory, with only what the match rule reads. */
 export class JobIndex {
-  private readonly shelves = new Map<Profession, Shelf[]>();
+  private readonly buckets = new Map<Profession, Bucket[]>();
   private readonly groupOf = new Map<string, JobGroup>();
   /** Where the jobs that require each state are, or ever were. */
   private readonly extents = new Map<string, Box>(STATES.map((state) => [state, emptyBox()]));
@@ -51,23 +51,23 @@ export class JobIndex {
     return overlaps(box, this.extents.get(state) ?? box);
   }
 
-  shelvesOf(profession: Profession) {
-    let shelves = this.shelves.get(profession);
-    if (!shelves) this.shelves.set(profession, (shelves = []));
-    return shelves;
+  bucketsOf(profession: Profession) {
+    let buckets = this.buckets.get(profession);
+    if (!buckets) this.buckets.set(profession, (buckets = []));
+    return buckets;
   }
 
   private groupFor(job: IndexedJob) {
-    const shelves = this.shelvesOf(job.profession);
+    const buckets = this.bucketsOf(job.profession);
     const shift = ownShift(job.shift);
     // The rule tells job types apart only as travel or not.
     const jobType = job.jobType === 'travel' ? 'travel' : 'staff';
-    let shelf = shelves.find((one) => one.shift === shift && one.jobType === jobType);
-    if (!shelf) shelves.push((shelf = { shift, jobType, states: new Map() }));
+    let bucket = buckets.find((one) => one.shift === shift && one.jobType === jobType);
+    if (!bucket) buckets.push((bucket = { shift, jobType, states: new Map() }));
 
     const state = ownState(job.licenseStateRequired);
-    let groups = shelf.states.get(state);
-    if (!groups) shelf.states.set(state, (groups = new Map<Specialty | null, JobGroup>()));
+    let groups = bucket.states.get(state);
+    if (!groups) bucket.states.set(state, (groups = new Map<Specialty | null, JobGroup>()));
 
     const specialty = ownSpecialty(job.specialty);
     let group = groups.get(specialty);

@@ -124,7 +124,7 @@ it('follows a write of more jobs than one query reads', async () => {
   );
   const indexed = async () =>
     (await currentIndex(ctx))
-      .shelvesOf('pharmacist')
+      .bucketsOf('pharmacist')
       .flatMap(({ states }) => [...(states.get('CA')?.values() ?? [])])
       .reduce((count, group) => count + group.jobs.ids.length, 0);
   expect(await indexed()).toBe(10_501);

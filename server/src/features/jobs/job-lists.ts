@@ -1,0 +1,32 @@
+import { formatNumber } from '@hjs/domain/format/words';
+import { LIMITS } from '@hjs/domain/limits';
+import type { Context } from '../../context';
+import { acquireLock } from '../../db/locks';
+import type { UserRow } from '../../db/tables/accounts';
+import { limitReached } from '../../http/api-error';
+import { requireJob } from './policy';
+
+const WHEN_FULL = {
+  savedJobs: `You can save up to ${LIMITS.savedJobs} jobs. Remove one first.`,
+  hiddenJobs: `You can hide up to ${formatNumber(LIMITS.hiddenJobs)} jobs.`,
+};
+
+/** Puts a job on one of the user's lists. Doing it again changes nothing. */
+export const addToList = (
+  ctx: Context,
+  list: keyof typeof WHEN_FULL,
+  user: UserRow,
+  jobId: string,
+) =>
+  ctx.db.transaction(async (trx) => {
+    await requireJob(trx, user, jobId);
+    await acquireLock(trx, `${list}:${user.id}`);
+    const others = trx(list).where({ userId: user.id }).whereNot({ jobId });
+    if (await others.offset(LIMITS[list] - 1).first('jobId')) {
+      throw limitReached(WHEN_FULL[list]);
+    }
+    await trx(list)
+      .insert({ userId: user.id, jobId, markedAt: ctx.clock.now() })
+      .onConflict()
+      .ignore();
+  });

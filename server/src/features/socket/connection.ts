@@ -1,0 +1,107 @@
+import { LIMITS } from '@hjs/domain/limits';
+import { clientFrame, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
+import { clientId } from '@hjs/domain/schemas/conversation';
+import type { MemoryStore } from 'express-rate-limit';
+import type { WebSocket } from 'ws';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { ApiError, parseInput, tooManyRequests, unauthenticated } from '../../http/api-error';
+import { resumeSession } from '../../http/session';
+import { describeError } from '../../log';
+import { closeConversation } from '../conversations/presence';
+import { createClient, sendFrame, type Client } from './client';
+import { actOn } from './frames';
+import type { Hub } from './hub';
+import type { Lanes } from './lanes';
+
+interface Shared {
+  ctx: Context;
+  hub: Hub;
+  lanes: Lanes<WebSocket>;
+  frameCounts: MemoryStore;
+}
+
+/** After these, a later message could be stored ahead of the refused one, so the socket closes. */
+const CLOSING_REFUSALS: Record<string, number> = {
+  unauthenticated: CLOSE_CODES.unauthenticated,
+  rate_limited: CLOSE_CODES.rateLimited,
+};
+
+const withClientId = z.object({ clientId });
+
+/** What is not JSON fails the frame's schema like any other wrong value. */
+function parseJson(data: Buffer): unknown {
+  try {
+    return JSON.parse(data.toString());
+  } catch {
+    return undefined;
+  }
+}
+
+/** Serves one socket: signs it in, then handles its frames one at a time, in order. */
+export function serveSocket({ ctx, hub, lanes, frameCounts }: Shared, socket: WebSocket) {
+  let client: Client | undefined;
+  let waiting = 0;
+  const deadline = setTimeout(() => refuse(unauthenticated()), LIMITS.chatSignInSeconds * 1000);
+
+  function refuse(error: unknown, input?: unknown) {
+    if (!(error instanceof ApiError)) {
+      ctx.log.error('A chat frame failed', describeError(error));
+      socket.close(CLOSE_CODES.serverFault);
+      return;
+    }
+    const { code, message } = error;
+    sendFrame(socket, { type: 'error', code, message, ...withClientId.safeParse(input).data });
+    if (code in CLOSING_REFUSALS) socket.close(CLOSING_REFUSALS[code]);
+  }
+
+  async function count(userId: string) {
+    const { totalHits } = await frameCounts.increment(userId);
+    if (totalHits > LIMITS.chatFramesPerMinute) {
+      throw tooManyRequests('Too many messages. Wait a minute and try again.');
+    }
+  }
+
+  async function signIn(input: unknown) {
+    const frame = clientFrame.safeParse(input).data;
+    const session = frame?.type === 'auth' && (await resumeSession(ctx, frame.token));
+    if (!session) throw unauthenticated();
+    await count(session.user.id);
+    client = createClient(socket, session.user.id, session.sessionId);
+    await hub.join(client);
+    sendFrame(socket, { type: 'ready' });
+  }
+
+  async function handle(input: unknown) {
+    if (!client) return signIn(input);
+    await count(client.userId);
+    const answer = await actOn(ctx, client, parseInput(clientFrame, input));
+    if (answer) sendFrame(socket, answer);
+  }
+
+  socket.on('message', (data: Buffer) => {
+    clearTimeout(deadline);
+    // Reading no further leaves a fast sender's backlog in its own buffers, not in our memory.
+    if (++waiting > 1) socket.pause();
+    lanes.run(socket, async () => {
+      if (socket.readyState === socket.OPEN) {
+        const input = parseJson(data);
+        await handle(input).catch((error: unknown) => refuse(error, input));
+      }
+      if (--waiting === 0) socket.resume();
+    });
+  });
+
+  // An oversized or broken frame: `ws` has already closed the socket with the matching code.
+  socket.on('error', () => undefined);
+
+  socket.on('close', () => {
+    clearTimeout(deadline);
+    lanes.run(socket, async () => {
+      if (!client) return;
+      hub.leave(client);
+      if (client.hasOpenConversation)
+        await closeConversation(ctx.db, client.socketId).catch(refuse);
+    });
+  });
+}

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { LIMITS } from '@hjs/domain/limits';
+import { MINUTE_MS } from '@hjs/domain/rules/calendar';
+import { CHAT_PATH, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
+import { MemoryStore, type Options } from 'express-rate-limit';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { Feature } from '../feature';
+import { serveSocket } from './connection';
+import { createHub } from './hub';
+import { createLanes } from './lanes';
+
+const HEARTBEAT_MS = 30_000;
+const GOODBYE_MS = 1000;
+
+/** Drops each socket that has shown no life since the beat before. */
+function startHeartbeat(sockets: WebSocketServer) {
+  const silent = new WeakSet<WebSocket>();
+  sockets.on('connection', (socket) => {
+    for (const sign of ['pong', 'message']) socket.on(sign, () => silent.delete(socket));
+  });
+  return setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (silent.has(socket)) socket.terminate();
+      else socket.ping();
+      silent.add(socket);
+    }
+  }, HEARTBEAT_MS).unref();
+}
+
+async function closeAll(sockets: WebSocketServer) {
+  const closed = once(sockets, 'close');
+  sockets.close();
+  for (const socket of sockets.clients) socket.close(CLOSE_CODES.restarting);
+  const deadline = setTimeout(() => {
+    for (const socket of sockets.clients) socket.terminate();
+  }, GOODBYE_MS);
+  await closed;
+  clearTimeout(deadline);
+}
+
+export const socket: Feature = {
+  attach(ctx, server) {
+    const maxPayload = LIMITS.chatFrameBytes;
+    const sockets = new WebSocketServer({ noServer: true, path: CHAT_PATH, maxPayload });
+    const hub = createHub(ctx);
+    const lanes = createLanes<WebSocket>();
+    const frameCounts = new MemoryStore();
+    frameCounts.init({ windowMs: MINUTE_MS } as Options);
+    const heartbeat = startHeartbeat(sockets);
+
+    sockets.on('connection', (client) => serveSocket({ ctx, hub, lanes, frameCounts }, client));
+    server.on('upgrade', (request, stream, head) => {
+      sockets.handleUpgrade(request, stream, head, (client) => sockets.emit('connection', client));
+    });
+
+    return async () => {
+      clearInterval(heartbeat);
+      await closeAll(sockets);
+      await lanes.settled();
+      await hub.stop();
+      frameCounts.shutdown();
+    };
+  },
+};
