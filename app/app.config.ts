@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.healthcarejobs';
 const BRAND = '#2563A8';
@@ -10,14 +11,18 @@ const inviteHosts = server?.protocol === 'https:' ? [server.hostname] : [];
 const config: ExpoConfig = {
   name: 'Healthcare Jobs',
   slug: 'healthcare-job-search',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'healthcarejobs',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: inviteHosts.map((host) => `applinks:${host}`),
+    // A free Apple team cannot sign this entitlement, and it does nothing until the server names
+    // the app under the same setting.
+    ...(process.env.IOS_APP_ID && {
+      associatedDomains: inviteHosts.map((host) => `applinks:${host}`),
+    }),
   },
   android: {
     package: APP_ID,
@@ -44,9 +49,11 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-background-task',
+    // Built with the iOS 27 SDK, an app without the scene life cycle dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
-    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -62,10 +69,16 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Find jobs near where you are now.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links the motion API, and Apple refuses an upload that does not explain it.
+        motionUsagePermission: 'This app does not read your motion or fitness activity.',
       },
     ],
   ],
 };
 
-export default config;
+// expo-notifications always adds the push entitlement. Every notification here is local, and a free
+// Apple team cannot sign it.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

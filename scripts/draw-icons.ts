@@ -33,3 +33,5 @@ await draw(ground + mark(1))
   .toFile(asset('icon.png'));
 // Android may crop an adaptive icon to its middle two thirds.
 await draw(mark(0.78)).toFile(asset('mark.png'));
+// Android draws a notification's icon whole, at 24 dp with 1 dp of margin.
+await draw(mark(1.56)).resize(96).toFile(asset('notification.png'));

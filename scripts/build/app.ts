@@ -8,7 +8,7 @@ import type { Target } from './target';
 const inputs = ['app', 'domain/src', 'package-lock.json', 'scripts/build/app.ts'];
 
 /** Exports aside and then swaps, so a running server keeps its files until the build has worked. */
-function expoExport(output: string, flags: string[]) {
+function expoExport(output: string, flags: string[], env: NodeJS.ProcessEnv = {}) {
   const expo = createRequire(resolve('app/package.json')).resolve('expo/bin/cli');
   const draft = resolve(`${output}.draft`);
   // Each worker loads Babel again, so more of them only slow a mostly cached build.
@@ -18,7 +18,13 @@ function expoExport(output: string, flags: string[]) {
     [expo, 'export', '--output-dir', draft, '--max-workers', workers, ...flags],
     {
       cwd: 'app',
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        ...env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
     },
   );
   rmSync(output, { recursive: true, force: true });
@@ -42,9 +48,10 @@ export const phones: Target = {
   label: 'the iOS and Android bundles',
   output: 'dist/phones',
   build: () =>
-    expoExport(phones.output, [
-      '--platform=ios',
-      '--platform=android',
-      ...(hasHermesCompiler ? [] : ['--no-bytecode']),
-    ]),
+    expoExport(
+      phones.output,
+      ['--platform=ios', '--platform=android', ...(hasHermesCompiler ? [] : ['--no-bytecode'])],
+      // These bundles are only checked, never installed.
+      { EXPO_PUBLIC_API_URL: 'https://jobs.example.com' },
+    ),
 };
