@@ -12,6 +12,8 @@ export const STORY = {
   /** 10:00 on a Tuesday in Los Angeles. The story ends a day later. */
   begins: '2027-01-05T18:00:00Z',
   ends: '2027-01-06T18:00:00Z',
+  /** When the kept installations were saved, with that morning's work still queued. */
+  isSaved: '2027-01-07T18:00:00Z',
   nurse: 'nurse@example.com',
   recruiter: 'recruiter@example.com',
   invitee: 'invitee@example.com',
