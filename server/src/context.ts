@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@hjs/domain/limits';
 import type { Profile } from '@hjs/domain/schemas/profile';
+import { createClock, type Clock } from './adapters/clock';
 import { createEvents, type Events } from './adapters/events';
 import { createMailer, type Mailer } from './adapters/mail';
 import { createPushSender, type PushSender } from './adapters/push';
@@ -15,10 +16,6 @@ import { migrations } from './db/migrations/all';
 import { createLog, type Log } from './log';
 import { createQueue, type AnyWorker, type Queue } from './scheduler/queue';
 import type { Settings } from './settings';
-
-export interface Clock {
-  now(): Date;
-}
 
 /** All that a service needs from outside itself. Time comes from `clock`, never from SQL. */
 export interface Context {
@@ -54,7 +51,7 @@ export async function openContext(
     await migrate(database.knex, migrations);
     return {
       settings,
-      clock: { now: () => new Date() },
+      clock: createClock(settings.dataDir),
       log,
       database,
       db: database.knex,

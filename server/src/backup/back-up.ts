@@ -8,12 +8,12 @@ import type { Context } from '../context';
 import { syncPath } from '../db/embedded/synced-fs';
 import { MIGRATIONS_TABLE } from '../db/migrate';
 import { holdingTrash } from '../features/files/trash-hold';
+import { ALL_WORK } from '../scheduler/queue-store';
 import { writeArchive, type AddEntry } from './archive';
 import { readTables, type Table } from './catalog';
 import { FORMAT, MANIFEST, SUMMARY, type Manifest, type Summary } from './format';
 import { withSnapshot } from './snapshot';
 
-const WORK = 'select name, data from pgboss.job order by created_on, id';
 const FILES = 'select path from files';
 
 const rowsOf = ({ name, columns }: Table) =>
@@ -34,7 +34,7 @@ async function addAll(ctx: Context, add: AddEntry, summary: Summary, missing: st
   const tables = await readTables(ctx.db);
   await add(MANIFEST, JSON.stringify(await describe(ctx, tables)));
 
-  await withSnapshot(ctx, tables, [...tables.map(rowsOf), WORK, FILES], async (read) => {
+  await withSnapshot(ctx, tables, [...tables.map(rowsOf), ALL_WORK, FILES], async (read) => {
     async function addRows(folder: string, query: string) {
       let count = 0;
       for await (const rows of read(query)) {
@@ -49,7 +49,7 @@ async function addAll(ctx: Context, add: AddEntry, summary: Summary, missing: st
       summary.records += count;
       if (table.name === 'users') summary.accounts = count;
     }
-    await addRows('work', WORK);
+    await addRows('work', ALL_WORK);
     for await (const rows of read(FILES)) {
       for (const key of rows.flat().map(String)) {
         const content = await ctx.storage.get(key);

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { describeError } from '../log';
 import { perContext } from '../per-context';
+import { reasonToWait } from './reason-to-wait';
 import { singleFlight } from './single-flight';
 
 const LOOK_EVERY_MS = 60_000;
@@ -12,26 +13,30 @@ export interface DueWork {
   run(ctx: Context): Promise<void>;
 }
 
-async function runUnlessDiskIsLow(ctx: Context, work: DueWork): Promise<void> {
-  if (ctx.disk.isLow()) ctx.log.warn('The disk is nearly full; work waits', { work: work.name });
+async function runUnlessWaiting(ctx: Context, work: DueWork): Promise<void> {
+  const reason = reasonToWait(ctx);
+  if (reason) ctx.log.warn(`${reason}; work waits`, { work: work.name });
   else await work.run(ctx);
 }
 
 /** Runs the list once, in order, and throws the first failure. */
 export async function runDueWork(ctx: Context, list: readonly DueWork[]): Promise<void> {
-  for (const work of list) await runUnlessDiskIsLow(ctx, work);
+  for (const work of list) await runUnlessWaiting(ctx, work);
 }
 
 /** Runs each now and every minute, on its own: a slow or failing one holds up no other. */
 export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): Promise<void> } {
   const tasks = list.map((work) =>
     singleFlight(
-      () => runUnlessDiskIsLow(ctx, work),
+      () => runUnlessWaiting(ctx, work),
       (error) =>
         ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
     ),
   );
-  const triggerAll = () => tasks.forEach((task) => task.trigger());
+  const triggerAll = () => {
+    ctx.clock.record?.();
+    for (const task of tasks) task.trigger();
+  };
   const timer = setInterval(triggerAll, LOOK_EVERY_MS);
   triggerAll();
   return {

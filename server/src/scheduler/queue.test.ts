@@ -2,7 +2,6 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { scratchDatabase, scratchProcesses, silentLog } from '../testing/scratch-database';
 import { createQueue } from './queue';
 import { deleteWorkOf } from './queue-store';
-import { retryDelaySeconds, WORKER_DEFAULTS } from './worker';
 
 const eventually = (check) => vi.waitFor(check, 40_000);
 const stored = (knex) => knex('pgboss.job').orderBy('id').pluck('data');
@@ -20,7 +19,7 @@ function recorder(queue, options = {}) {
 async function join(database, workers) {
   const queue = await createQueue(database, workers, silentLog);
   onTestFinished(() => queue.stop());
-  const ctx = { database, db: database.knex, queue, log: silentLog, disk: { isLow: () => false } };
+  const ctx = { database, db: database.knex, queue, clock: {}, disk: { isLow: () => false } };
   return { queue, ctx, db: database.knex };
 }
 
@@ -72,7 +71,10 @@ describe('drain', () => {
   it('tries failing work once each time, until it succeeds or reaches its limit', async () => {
     const send = vi.fn().mockRejectedValue(new Error('down'));
     const mail = recorder('mail', { act: send });
-    const push = recorder('push', { act: never, settings: { retryLimit: 1, expireInSeconds: 0 } });
+    const push = recorder('push', {
+      act: never,
+      settings: { retryDelaySeconds: 36 * 60 * 60, expireInSeconds: 1 },
+    });
     const { queue, ctx, db } = await setUp(mail, push);
     await queue.send(db, mail, { to: 1 });
     await queue.send(db, push, { to: 2 });
@@ -137,22 +139,48 @@ describe('once started', () => {
     expect(seconds).toBeLessThanOrEqual(180);
   });
 
-  it('takes over a claim that is no longer renewed, and keeps its own', async () => {
-    let finish;
-    const slow = recorder('slow', { act: () => new Promise((done) => (finish = done)) });
+  it('takes over the work of a process that died, once it has expired', async () => {
     const mail = recorder('mail');
-    const { queue, ctx, db } = await setUp(slow, mail);
-    await queue.send(db, mail, {});
-    await db('pgboss.job').update({ state: 'active', startedOn: db.raw(`now() + '1 hour'`) });
-    await queue.send(db, slow, {});
+    const { queue, ctx, db } = await setUp(mail);
+    await queue.send(db, mail, [{ minutes: 6 }, { minutes: 1 }]);
+    const startedOn = db.raw(`now() - make_interval(mins => (data ->> 'minutes')::int)`);
+    await db('pgboss.job').update({ state: 'active', startedOn, retryDelay: -1 });
     await queue.start(ctx);
-    await eventually(() => expect(slow.seen).toHaveLength(1));
-    expect(mail.seen).toEqual([]);
+    await eventually(async () => expect(await stored(db)).toEqual([{ minutes: 1 }]));
+    expect(mail.seen).toEqual([{ minutes: 6 }]);
+  });
 
-    await db('pgboss.job').update({ startedOn: db.raw(`now() - interval '25 seconds'`) });
-    await eventually(() => expect(mail.seen).toHaveLength(1));
-    expect(await db('pgboss.job').where({ name: 'slow' }).pluck('state')).toEqual(['active']);
-    finish();
+  it('runs as many at once as allowed, and the rest as each ends', async () => {
+    const finishers = [];
+    const act = () => new Promise((done) => finishers.push(done));
+    const mail = recorder('mail', { act, settings: { concurrency: 5 } });
+    const { queue, ctx, db } = await setUp(mail);
+    await queue.start(ctx);
+    await queue.send(
+      db,
+      mail,
+      [...'abcdefg'].map((to) => ({ to })),
+    );
+    for (const started of [5, 6, 7]) {
+      await eventually(() => expect(mail.seen).toHaveLength(started));
+      expect(await db('pgboss.job').where({ state: 'active' })).toHaveLength(5);
+      finishers.pop()();
+    }
+    for (const finish of finishers) finish();
+  });
+
+  it('outlives a database that fails while an outcome is stored', async () => {
+    const mail = recorder('mail', {
+      act: ({ db }, { breaks }) => breaks && db.raw('ALTER SCHEMA pgboss RENAME TO away'),
+    });
+    const { queue, ctx, db } = await setUp(mail);
+    const failures = vi.spyOn(silentLog, 'error');
+    await queue.start(ctx);
+    await queue.send(db, mail, { breaks: true });
+    await eventually(() => expect(failures.mock.calls.length).toBeGreaterThan(1));
+    await db.raw('ALTER SCHEMA away RENAME TO pgboss');
+    await queue.send(db, mail, { breaks: false });
+    await eventually(() => expect(mail.seen).toHaveLength(2));
   });
 
   it('stops despite stuck work, which the next server runs', async () => {
@@ -172,8 +200,15 @@ describe('once started', () => {
   });
 });
 
-it('retries for three days by default', () => {
-  const delays = Array.from({ length: WORKER_DEFAULTS.retryLimit }, (_, n) => retryDelaySeconds(n));
-  expect(delays.slice(0, 3)).toEqual([5, 10, 20]);
-  expect(delays.reduce((sum, delay) => sum + delay)).toBeGreaterThan(3 * 24 * 60 * 60);
+it('gives waiting work the options that its worker has now', async () => {
+  const [database] = await scratchProcesses(1);
+  const before = await join(database, [recorder('mail', { settings: { retryDelaySeconds: 1 } })]);
+  await before.queue.send(before.db, { queue: 'mail' }, [{ n: 1 }, { n: 2 }]);
+
+  const mail = recorder('mail');
+  const { queue, ctx, db } = await join(database, [mail]);
+  const options = await db('pgboss.job').distinct('retryDelay', 'retryLimit');
+  expect(options).toEqual([{ retryDelay: 120, retryLimit: (3 * 24 * 60 * 60) / 120 }]);
+  await queue.drain(ctx);
+  expect(mail.seen).toEqual([{ n: 1 }, { n: 2 }]);
 });

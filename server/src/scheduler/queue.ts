@@ -2,15 +2,15 @@ import type { Logger } from 'winston';
 import type { Context } from '../context';
 import type { Database, Db } from '../db/database';
 import { notifyChannel } from '../db/sql';
-import { startDispatcher, type Dispatcher } from './queue-dispatcher';
-import { createQueueRunner } from './queue-runner';
-import { openQueueStore } from './queue-store';
-import { WORKER_DEFAULTS, type AnyWorker, type Worker } from './worker';
+import { FETCH_OPTIONS, lend, newJob, openBoss } from './boss';
+import { jobHandler, type Job } from './job-handler';
+import { reasonToWait } from './reason-to-wait';
+import { startWorkers } from './start-workers';
+import type { AnyWorker, Worker } from './worker';
 
 export type { AnyWorker, Worker };
 
 const CHANNEL = 'queue';
-const BEYOND_ANY_DRAIN_SECONDS = 24 * 60 * 60;
 
 export interface Queue {
   /** Stored with `db`'s transaction: it runs after the commit, and never after a rollback. */
@@ -30,40 +30,45 @@ export async function createQueue(
   const names = new Set(workers.map(({ queue }) => queue));
   if (names.size < workers.length) throw new Error('Two workers have the same queue name.');
 
-  const store = await openQueueStore(database.knex, [...names]);
-  // The embedded database has one process, so any claim found now was left by a crash.
-  if (database.embedded) await store.releaseAbandoned(0);
-  const runner = createQueueRunner(store, log);
-  let dispatcher: Dispatcher | undefined;
+  const boss = await openBoss(database.knex, workers);
+  let started: ReturnType<typeof startWorkers> | undefined;
   let lastDrain: Promise<unknown> = Promise.resolve();
 
   async function drain(ctx: Context): Promise<void> {
-    await store.makeRetriesDue();
+    if (reasonToWait(ctx)) return;
+    await boss.expire();
+    // These stay claimed until the end, so that none is fetched again.
+    const failed: Job[] = [];
     for (let busy = true; busy;) {
       busy = false;
-      const due = await store.queuesWithDueWork();
-      for (const worker of workers.filter(({ queue }) => due.includes(queue))) {
-        while ((await runner.runNext(ctx, worker, () => BEYOND_ANY_DRAIN_SECONDS)) > 0) busy = true;
+      for (const worker of workers) {
+        const handler = jobHandler(ctx, worker, boss, log);
+        const options = { ...FETCH_OPTIONS, ignoreStartAfter: true };
+        const batchSize = worker.concurrency ?? 1;
+        const jobs = await boss.fetch<never>(worker.queue, { ...options, batchSize });
+        jobs.sort((one, other) => (one.id < other.id ? -1 : 1));
+        await Promise.all(jobs.map((job) => handler.handle(job).catch(() => failed.push(job))));
+        busy ||= jobs.length > 0;
       }
     }
-    await store.makeRetriesDue();
+    for (const { name, id } of failed) await boss.fail(name, id);
   }
 
   return {
-    async send(db, { queue, retryLimit = WORKER_DEFAULTS.retryLimit }, data) {
+    async send(db, { queue }, data) {
       if (!names.has(queue)) throw new Error(`No worker is registered for the queue "${queue}".`);
-      const items = Array.isArray(data) ? data : [data];
-      if (items.length === 0) return;
-      await store.add(db, queue, items, retryLimit);
+      const jobs = (Array.isArray(data) ? data : [data]).map((item) => newJob(queue, item));
+      if (jobs.length === 0) return;
+      await boss.insert(jobs, { db: lend(db) });
       await notifyChannel(db, CHANNEL, queue);
     },
     async start(ctx) {
       await database.listen(
         CHANNEL,
-        (queue) => dispatcher?.wake(queue),
-        () => dispatcher?.poll(),
+        (queue) => started?.wake(queue),
+        () => started?.poll(),
       );
-      dispatcher ??= startDispatcher(ctx, workers, store, runner);
+      started ??= startWorkers(ctx, workers, database, log);
     },
     drain(ctx) {
       // Drains take turns, or one could resolve while another still held some of the work.
@@ -72,8 +77,9 @@ export async function createQueue(
       return done;
     },
     async stop() {
-      await dispatcher?.stop();
-      dispatcher = undefined;
+      const stopping = started;
+      started = undefined;
+      await stopping?.stop();
     },
   };
 }

@@ -11,11 +11,12 @@ const database = await openDatabase({ dataDir, log });
 await database.knex.raw('CREATE TABLE IF NOT EXISTS written (n int PRIMARY KEY, filler text)');
 
 await new Promise<void>((claimed, failed) => {
-  const held: Worker<object> = { queue: 'held', run: () => new Promise(() => claimed()) };
+  const run = () => new Promise<void>(() => claimed());
+  const held: Worker<object> = { queue: 'held', run };
   createQueue(database, [held], log)
     .then(async (queue) => {
       await queue.send(database.knex, held, { firstRow });
-      await queue.start({ log, disk: { isLow: () => false } } as Context);
+      await queue.start({ clock: {}, disk: { isLow: () => false } } as Context);
     })
     .catch(failed);
 });

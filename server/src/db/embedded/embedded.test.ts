@@ -102,7 +102,8 @@ it('loses no acknowledged row or claimed work to kill -9, and restarts without h
   expect(await database.knex('written').pluck('n')).toEqual(expect.arrayContaining(acknowledged));
   const run = vi.fn(async () => {});
   const queue = await createQueue(database, [{ queue: 'held', run }], silentLog);
-  await queue.drain({ disk: { isLow: () => false } });
+  await database.knex('pgboss.job').update({ startedOn: new Date(0) });
+  await queue.drain({ clock: {}, disk: { isLow: () => false } });
   expect(run.mock.calls.map(([, data]) => data.firstRow)).toEqual(['0', '1000000']);
 });
 

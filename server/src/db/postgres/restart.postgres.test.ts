@@ -21,7 +21,7 @@ it('recovers queries, events and queued work by itself after each restart', asyn
   events.onResume(resumed);
   const worker = { queue: 'mail', run: async (_ctx, data) => done(data) };
   const queue = await createQueue(database, [worker], silentLog);
-  await queue.start({ log: silentLog, disk: { isLow: () => false } });
+  await queue.start({ clock: {}, disk: { isLow: () => false } });
   await knex.raw('CREATE TABLE notes (round int)');
 
   for (const round of [1, 2]) {
