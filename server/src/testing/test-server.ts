@@ -12,7 +12,7 @@ import { runDueWork } from '../scheduler/due-work';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { createClient, type Client } from './client';
-import { createTestDatabase } from './database';
+import { createTestDatabase, migratedTemplate } from './database';
 import { lastCodeIn, mailsIn, readJsonLines, signInByCode } from './mail-log';
 import { ICU_JOB, ICU_NURSE } from './samples';
 import { createTestClock } from './test-clock';
@@ -38,7 +38,7 @@ export const uniqueEmail = (name = 'user') => `${name}-${randomUUID().slice(0, 8
 /** The real server on a free port and a fresh database, with its mail and pushes in local logs. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { env, now, background = false, overrides } = options;
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(undefined, migratedTemplate);
   const clock = createTestClock(now);
   const start = (port: string) =>
     startServer(
@@ -52,6 +52,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       { clock, background, ...overrides },
     );
   let running = await start('0');
+  // Copies of the template would share a key, which no two installations do.
+  await running.ctx.db('secrets').where({ name: 'hash_key' }).update({ value: randomUUID() });
 
   const url = () => running.url;
   const anonymous = createClient(url);
