@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 import { watchNotifications } from './support/notifications';
 import { screenshot } from './support/screenshot';
 
-test('two people chat, with a badge, receipts and links', async ({
+test('two people chat, with a badge, read marks and links', async ({
   page,
   otherPage,
   server,

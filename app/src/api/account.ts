@@ -5,9 +5,10 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { useTimeZone } from '@/device/time-zone';
 
 import { call } from './client';
+import { queryKeys } from './query-keys';
 
 export const meQuery = queryOptions({
-  queryKey: ['me'],
+  queryKey: queryKeys.me,
   queryFn: ({ signal }) => call(accountApi.me, { signal }),
   meta: { persist: true },
 });
@@ -38,7 +39,7 @@ export function useTimeZoneSync() {
   const timeZone = useTimeZone();
   // As a query, a send that failed is repeated on reconnecting and on coming to the front.
   useQuery({
-    queryKey: ['time-zone', timeZone],
+    queryKey: queryKeys.timeZone(timeZone),
     staleTime: Infinity,
     gcTime: 0,
     queryFn: async ({ client }) => {

@@ -13,13 +13,12 @@ import {
 import { call } from './client';
 import { fileDetailsQuery } from './files';
 import { paging } from './paging';
-
-export const APPLICANTS_KEY = 'applicants';
+import { queryKeys } from './query-keys';
 
 /** One job's applicants, or all. Never stored on the phone, and never trusted for long. */
 export const useApplicants = (jobId?: string) =>
   useInfiniteQuery({
-    queryKey: [APPLICANTS_KEY, jobId ?? 'latest'],
+    queryKey: queryKeys.applicants.ofJob(jobId),
     queryFn: async ({ client, pageParam: page, signal }) => {
       const list = await (jobId === undefined
         ? call(applicantsApi.latest, { query: { page }, signal })
@@ -39,7 +38,7 @@ export const useApplicants = (jobId?: string) =>
 
 export function useSetApplicantStatus() {
   const queryClient = useQueryClient();
-  const lists = { queryKey: [APPLICANTS_KEY] };
+  const lists = { queryKey: queryKeys.applicants.all };
   return useMutation({
     mutationFn: async ({ id, status }: { id: string; status: ApplicationStatus }) =>
       applicant.parse(await call(applicationsApi.update, { params: { id }, body: { status } })),

@@ -16,19 +16,17 @@ import {
 
 import { call } from './client';
 import { useCreate } from './create';
-
-/** Starts the key of every query about the candidate's applications and interviews. */
-export const TRACKER_KEY = 'applications';
+import { queryKeys } from './query-keys';
 
 export const applicationsQuery = queryOptions({
-  queryKey: [TRACKER_KEY, 'list'],
+  queryKey: queryKeys.applications.list,
   queryFn: ({ signal }) => call(applicationsApi.list, { signal }),
   meta: { persist: true },
 });
 
 const applicationQuery = (id: string) =>
   queryOptions({
-    queryKey: [TRACKER_KEY, 'detail', id],
+    queryKey: queryKeys.applications.one(id),
     queryFn: ({ signal }) => call(applicationsApi.get, { params: { id }, signal }),
     // The recruiter writes the status too.
     staleTime: 0,
@@ -44,8 +42,8 @@ export const useHasApplied = (jobId: string) =>
 export const useApplications = () => useQuery(applicationsQuery);
 export const useApplication = (id: string) => useQuery(applicationQuery(id));
 
-export const refreshTracker = (queryClient: QueryClient) =>
-  void queryClient.invalidateQueries({ queryKey: [TRACKER_KEY] });
+const refreshTracker = (queryClient: QueryClient) =>
+  void queryClient.invalidateQueries({ queryKey: queryKeys.applications.all });
 
 /** Shows a change at once, then lets the server confirm it. */
 async function changeList(
@@ -53,7 +51,7 @@ async function changeList(
   change: (list: ApplicationList) => ApplicationList,
 ) {
   // An answer that is still on its way predates this change.
-  await queryClient.cancelQueries({ queryKey: [TRACKER_KEY] });
+  await queryClient.cancelQueries({ queryKey: queryKeys.applications.all });
   queryClient.setQueryData(applicationsQuery.queryKey, (list) => list && change(list));
   refreshTracker(queryClient);
 }

@@ -6,9 +6,10 @@ import { applicationsQuery, cacheApplication } from './applications';
 import { call } from './client';
 import { mayHaveArrived } from './errors';
 import { dropFromFeed } from './feed';
+import { queryKeys } from './query-keys';
 
 export const applyPreferencesQuery = queryOptions({
-  queryKey: ['apply-preferences'],
+  queryKey: queryKeys.applyPreferences,
   queryFn: ({ signal }) => call(applicationsApi.preferences, { signal }),
   meta: { persist: true },
 });
@@ -16,7 +17,7 @@ export const applyPreferencesQuery = queryOptions({
 /** What the recruiter would get. It holds full credential numbers, so it is not kept. */
 export const usePreview = (body: ApplyInput) =>
   useQuery({
-    queryKey: ['apply-preview', body],
+    queryKey: queryKeys.applyPreview(body),
     queryFn: ({ signal }) => call(applicationsApi.preview, { body, signal }),
     gcTime: 0,
   });

@@ -3,7 +3,7 @@ import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { useMutation } from '@tanstack/react-query';
 
 import { proveIdentity } from '@/device/identity';
-import { forgetPath } from '@/navigation/open-path';
+import { forgetPath } from '@/routes/open-path';
 import { currentSession, endSession, startSession } from '@/store/session';
 
 import { call } from './client';

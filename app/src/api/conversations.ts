@@ -13,18 +13,12 @@ import {
 
 import { call } from './client';
 import { pagedItems, paging } from './paging';
-
-/** Everything about conversations but their messages. */
-export const CONVERSATIONS_KEY = 'conversations';
-export const THREADS_KEY = 'threads';
-
-const inboxKey = [CONVERSATIONS_KEY, 'inbox'];
-const threadKey = (id: string) => [THREADS_KEY, id];
+import { queryKeys } from './query-keys';
 
 /** Kept on the phone, so that a conversation can be opened and written to offline. */
 export const useConversations = () =>
   useInfiniteQuery({
-    queryKey: inboxKey,
+    queryKey: queryKeys.conversations.inbox,
     queryFn: ({ pageParam: page, signal }) =>
       call(conversationsApi.list, { query: { page }, signal }),
     ...paging,
@@ -33,7 +27,7 @@ export const useConversations = () =>
 
 export function useUnreadCount() {
   const { data } = useQuery({
-    queryKey: [CONVERSATIONS_KEY, 'unread'],
+    queryKey: queryKeys.conversations.unread,
     queryFn: ({ signal }) => call(conversationsApi.unread, { signal }),
   });
   return data?.count ?? 0;
@@ -42,24 +36,24 @@ export function useUnreadCount() {
 export function useConversation(id: string) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: [CONVERSATIONS_KEY, 'one', id],
+    queryKey: queryKeys.conversations.one(id),
     queryFn: ({ signal }) => call(conversationsApi.get, { params: { id }, signal }),
     initialData: () =>
-      pagedItems(queryClient.getQueryData<InfiniteData<List<Conversation>>>(inboxKey))?.find(
-        (one) => one.id === id,
-      ),
+      pagedItems(
+        queryClient.getQueryData<InfiniteData<List<Conversation>>>(queryKeys.conversations.inbox),
+      )?.find((one) => one.id === id),
     staleTime: 0,
   });
 }
 
 export const useConversationWith = (partnerId: string) =>
   useQuery({
-    queryKey: [CONVERSATIONS_KEY, 'with', partnerId],
+    queryKey: queryKeys.conversations.withPartner(partnerId),
     queryFn: ({ signal }) => call(conversationsApi.list, { query: { partnerId }, signal }),
   }).data?.items[0];
 
 const knownThread = (queryClient: QueryClient, id: string) =>
-  queryClient.getQueryData<Message[]>(threadKey(id)) ?? [];
+  queryClient.getQueryData<Message[]>(queryKeys.threads.one(id)) ?? [];
 
 /** The cache is read again after each request, since the socket may have added to it meanwhile. */
 async function catchUp(queryClient: QueryClient, id: string, signal: AbortSignal) {
@@ -80,15 +74,15 @@ async function catchUp(queryClient: QueryClient, id: string, signal: AbortSignal
 
 export const useThread = (id: string) =>
   useQuery({
-    queryKey: threadKey(id),
+    queryKey: queryKeys.threads.one(id),
     queryFn: ({ client, signal }) => catchUp(client, id, signal),
     staleTime: 0,
   });
 
 /** Returns the thread, unless the conversation has not been opened and so has none. */
 export function addToThread(queryClient: QueryClient, id: string, messages: Message[]) {
-  if (!queryClient.getQueryState(threadKey(id))) return undefined;
-  return queryClient.setQueryData<Message[]>(threadKey(id), (known = []) =>
+  if (!queryClient.getQueryState(queryKeys.threads.one(id))) return undefined;
+  return queryClient.setQueryData<Message[]>(queryKeys.threads.one(id), (known = []) =>
     mergeThread(known, messages),
   );
 }

@@ -1,9 +1,12 @@
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { maskNumber } from '@hjs/domain/format/credential';
+import { daysBetween } from '@hjs/domain/rules/calendar';
+import { credentialStatus } from '@hjs/domain/rules/credential-status';
 import type {
   Credential,
   CredentialChanges,
   CredentialInput,
+  CredentialStatus,
 } from '@hjs/domain/schemas/credential';
 import {
   queryOptions,
@@ -12,9 +15,13 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useToday } from '@/hooks/useToday';
 
 import { call } from './client';
 import { useCreate } from './create';
+import { queryKeys } from './query-keys';
 
 /**
  * A credential as the phone keeps it. It has no `number`, so that none can reach the disk and no
@@ -31,14 +38,14 @@ const replaceIn = (list: ListedCredential[] | undefined, id: string, by?: Creden
   list?.filter((one) => one.id !== id).concat(by ? toListed(by) : []);
 
 export const credentialsQuery = queryOptions({
-  queryKey: ['credentials'],
+  queryKey: queryKeys.credentials,
   queryFn: async ({ signal }) => (await call(credentialsApi.list, { signal })).items.map(toListed),
   meta: { persist: true },
 });
 
 const credentialQuery = (id: string) =>
   queryOptions({
-    queryKey: ['credential', id],
+    queryKey: queryKeys.credential(id),
     queryFn: async ({ signal, client }) => {
       const credential = await call(credentialsApi.get, { params: { id }, signal });
       // It may have been added or renewed on another phone since the list was read.
@@ -85,3 +92,25 @@ export function useDeleteCredential(id: string) {
     onSuccess: () => showChange(queryClient, id),
   });
 }
+
+export type WalletCredential = ListedCredential & { status: CredentialStatus; daysLeft: number };
+
+const asOf = (today: string, credentials: ListedCredential[]): WalletCredential[] =>
+  credentials
+    .map((one) => ({
+      ...one,
+      status: credentialStatus(one.expiresOn, today),
+      daysLeft: daysBetween(today, one.expiresOn),
+    }))
+    .sort((a, b) => a.daysLeft - b.daysLeft || a.name.localeCompare(b.name));
+
+/** The wallet, most urgent first. Status follows the phone's date, so it stays right offline. */
+export function useCredentials() {
+  const today = useToday();
+  const select = useCallback((list: ListedCredential[]) => asOf(today, list), [today]);
+  return useQuery({ ...credentialsQuery, select });
+}
+
+/** How many are expiring or expired. */
+export const useUrgentCount = () =>
+  useCredentials().data?.filter(({ status }) => status !== 'valid').length ?? 0;

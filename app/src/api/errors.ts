@@ -1,5 +1,7 @@
 import { errorAnswer } from '@hjs/domain/schemas/error';
 
+import { UserError } from '@/utils/user-error';
+
 interface ApiErrorFacts {
   /** `refused`: the server answered with an error. After a `timeout` a write may have arrived. */
   kind: 'offline' | 'timeout' | 'refused';
@@ -48,9 +50,6 @@ export function refusal(status: number, body: unknown): ApiError {
   const { code, message, fields, ...details } = answer.data.error;
   return new ApiError(message, { kind: 'refused', status, code, fields, details });
 }
-
-/** An error of the app's own whose message is written for the user. */
-export class UserError extends Error {}
 
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;

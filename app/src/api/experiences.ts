@@ -4,15 +4,19 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 
 import { call } from './client';
 import { useCreate } from './create';
+import { queryKeys } from './query-keys';
 
 const experiencesQuery = queryOptions({
-  queryKey: ['experiences'],
+  queryKey: queryKeys.experiences,
   queryFn: async ({ signal }) => (await call(experiencesApi.list, { signal })).items,
   meta: { persist: true },
 });
 
 /** The candidate's positions, the current ones first. */
 export const useExperiences = () => useQuery(experiencesQuery);
+
+export const useExperience = (id: string) =>
+  useQuery({ ...experiencesQuery, select: (all) => all.find((one) => one.id === id) ?? null });
 
 function useExperienceMutation<Input>(mutationFn: (input: Input) => Promise<unknown>) {
   const queryClient = useQueryClient();

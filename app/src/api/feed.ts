@@ -8,24 +8,23 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from './client';
-
-const FEED_KEY = 'feed';
+import { queryKeys } from './query-keys';
 
 export const feedQuery = queryOptions({
-  queryKey: [FEED_KEY, 'brief'],
+  queryKey: queryKeys.feed.brief,
   queryFn: ({ signal }) => call(feedApi.get, { signal }),
   meta: { persist: true },
 });
 
 const suggestionsQuery = queryOptions({
-  queryKey: [FEED_KEY, 'suggestions'],
+  queryKey: queryKeys.feed.suggestions,
   queryFn: ({ signal }) => call(feedApi.suggestions, { signal }),
   staleTime: 0,
 });
 
 const hiddenQuery = (jobId: string) =>
   queryOptions({
-    queryKey: ['hidden-job', jobId],
+    queryKey: queryKeys.hiddenJob(jobId),
     queryFn: ({ signal }) => call(hiddenJobsApi.get, { params: { jobId }, signal }),
   });
 
@@ -34,7 +33,7 @@ export const useSuggestions = () => useQuery(suggestionsQuery);
 export const useIsHidden = (jobId: string) => useQuery(hiddenQuery(jobId)).data?.hidden ?? false;
 
 export const reloadFeed = (queryClient: QueryClient) =>
-  void queryClient.invalidateQueries({ queryKey: [FEED_KEY] });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.feed.all });
 
 /** Takes a job that was applied to or hidden off the Feed at once. */
 export async function dropFromFeed(queryClient: QueryClient, jobId: string) {

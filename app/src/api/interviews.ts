@@ -2,13 +2,13 @@ import { interviewsApi } from '@hjs/domain/api/interviews';
 import type { InterviewInput } from '@hjs/domain/schemas/interview';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { TRACKER_KEY } from './applications';
 import { call } from './client';
 import { useCreate } from './create';
+import { queryKeys } from './query-keys';
 
 export const useUpcomingInterviews = () =>
   useQuery({
-    queryKey: [TRACKER_KEY, 'upcoming'],
+    queryKey: queryKeys.applications.upcomingInterviews,
     queryFn: async ({ signal }) => (await call(interviewsApi.upcoming, { signal })).items,
     meta: { persist: true },
   });
@@ -18,7 +18,7 @@ function useInterviewMutation<Input>(mutationFn: (input: Input) => Promise<unkno
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [TRACKER_KEY] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.applications.all }),
   });
 }
 

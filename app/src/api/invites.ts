@@ -3,10 +3,8 @@ import type { InviteInput } from '@hjs/domain/schemas/invite';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
-import { CONVERSATIONS_KEY } from './conversations';
 import { useCreate } from './create';
-
-export const INVITES_KEY = 'invites';
+import { queryKeys } from './query-keys';
 
 export function useCreateInvite() {
   const create = useCreate();
@@ -19,8 +17,8 @@ export function useAcceptInvite(token: string) {
     mutationFn: (confirm: boolean) =>
       call(invitesApi.accept, { params: { token }, body: { confirm } }),
     onSettled() {
-      for (const key of [CONVERSATIONS_KEY, INVITES_KEY]) {
-        void queryClient.invalidateQueries({ queryKey: [key] });
+      for (const queryKey of [queryKeys.conversations.all, queryKeys.invites.all]) {
+        void queryClient.invalidateQueries({ queryKey });
       }
     },
   });
@@ -29,7 +27,7 @@ export function useAcceptInvite(token: string) {
 /** One request for all of a job's applicants. */
 export const useApplicantChats = (jobId: string) =>
   useQuery({
-    queryKey: [INVITES_KEY, 'job', jobId],
+    queryKey: queryKeys.invites.ofJob(jobId),
     queryFn: ({ signal }) => call(invitesApi.applicantChats, { params: { id: jobId }, signal }),
   });
 
@@ -37,13 +35,13 @@ export function useInviteApplicant() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => call(invitesApi.inviteApplicant, { params: { id } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [INVITES_KEY] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.invites.all }),
   });
 }
 
 export const useApplicationChat = (id: string) =>
   useQuery({
-    queryKey: [INVITES_KEY, 'application', id],
+    queryKey: queryKeys.invites.ofApplication(id),
     queryFn: ({ signal }) => call(invitesApi.applicationChat, { params: { id }, signal }),
     staleTime: 0,
   });

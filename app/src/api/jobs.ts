@@ -10,13 +10,14 @@ import {
 
 import { call } from './client';
 import { feedQuery, reloadFeed } from './feed';
+import { queryKeys } from './query-keys';
 
 const jobInFeed = (queryClient: QueryClient, id: string) =>
   queryClient.getQueryData(feedQuery.queryKey)?.items.find(({ job }) => job.id === id)?.job;
 
 const jobQuery = (id: string) =>
   queryOptions({
-    queryKey: ['job', id],
+    queryKey: queryKeys.job(id),
     queryFn: async ({ client, signal }) => {
       const job = await call(jobsApi.get, { params: { id }, signal });
       const shown = jobInFeed(client, id);

@@ -5,37 +5,34 @@ import {
 } from '@hjs/domain/schemas/notification';
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { toast } from '@/components/feedback/toast';
-
 import { call } from './client';
-
-const KEY = ['notification-settings'];
+import { queryKeys } from './query-keys';
 
 export const useNotificationSettings = () =>
   useQuery({
-    queryKey: KEY,
+    queryKey: queryKeys.notificationSettings,
     queryFn: ({ signal }) => call(notificationsApi.settings, { signal }),
     meta: { persist: true },
   });
 
-/** The settings as the user has just set them. A change that fails is undone, with a message. */
-export function useEditableNotificationSettings() {
+/** The settings as the user has just set them. A change that fails is undone. */
+export function useEditableNotificationSettings(onError: (error: unknown) => void) {
   const queryClient = useQueryClient();
   const query = useNotificationSettings();
   const { mutate } = useMutation({
-    mutationKey: KEY,
+    mutationKey: queryKeys.notificationSettings,
     // Quick taps reach the server in the order in which they were made.
     scope: { id: 'notification-settings' },
     mutationFn: (body: NotificationSettingsChanges) =>
       call(notificationsApi.updateSettings, { body }),
     async onSuccess(saved) {
-      await queryClient.cancelQueries({ queryKey: KEY });
-      queryClient.setQueryData(KEY, saved);
+      await queryClient.cancelQueries({ queryKey: queryKeys.notificationSettings });
+      queryClient.setQueryData(queryKeys.notificationSettings, saved);
     },
-    onError: toast.error,
+    onError,
   });
   const unsaved = useMutationState({
-    filters: { mutationKey: KEY, status: 'pending' },
+    filters: { mutationKey: queryKeys.notificationSettings, status: 'pending' },
     select: ({ state }) => state.variables as NotificationSettingsChanges,
   });
   const data = query.data && unsaved.reduce(withSettingsChanges, query.data);

@@ -14,8 +14,7 @@ import { call } from './client';
 import { useCreate } from './create';
 import { rememberJob } from './jobs';
 import { paging } from './paging';
-
-const KEY = 'recruiter-jobs';
+import { queryKeys } from './query-keys';
 
 export interface JobFilter {
   status: JobStatus;
@@ -26,7 +25,7 @@ export interface JobFilter {
 export const useRecruiterJobs = (filter: JobFilter) =>
   useInfiniteQuery({
     ...paging,
-    queryKey: [KEY, filter],
+    queryKey: queryKeys.recruiterJobs.of(filter),
     queryFn: ({ pageParam: page, signal }) =>
       call(recruiterJobsApi.list, { query: { ...filter, page }, signal }),
     // A list that has been left starts again from its first page.
@@ -49,7 +48,7 @@ const withSaved = (data: Pages, saved: Job): Pages => ({
 
 function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
   const queryClient = useQueryClient();
-  const lists = { queryKey: [KEY] };
+  const lists = { queryKey: queryKeys.recruiterJobs.all };
   return useMutation({
     mutationFn,
     onSuccess: (saved) => {

@@ -9,11 +9,10 @@ import {
 
 import { call } from './client';
 import { paging } from './paging';
-
-const SAVED_JOBS_KEY = ['saved-jobs'];
+import { queryKeys } from './query-keys';
 
 const savedIdsQuery = queryOptions({
-  queryKey: [...SAVED_JOBS_KEY, 'ids'],
+  queryKey: queryKeys.savedJobs.ids,
   queryFn: async ({ signal }) => (await call(savedJobsApi.ids, { signal })).items,
   meta: { persist: true },
 });
@@ -22,7 +21,7 @@ const savedIdsQuery = queryOptions({
 export const useSavedJobs = () =>
   useInfiniteQuery({
     ...paging,
-    queryKey: [...SAVED_JOBS_KEY, 'list'],
+    queryKey: queryKeys.savedJobs.list,
     queryFn: async ({ pageParam: page, signal }) => {
       const { items, nextPage } = await call(savedJobsApi.list, { query: { page }, signal });
       return { items: items.map(({ job }) => job), nextPage };
@@ -47,7 +46,7 @@ export function useSetSaved() {
     });
 
   return useMutation({
-    mutationKey: SAVED_JOBS_KEY,
+    mutationKey: queryKeys.savedJobs.all,
     // Quick taps reach the server in the order made.
     scope: { id: 'saved-jobs' },
     mutationFn: ({ jobId, saved }: SavedChange) =>
@@ -58,8 +57,8 @@ export function useSetSaved() {
     },
     onError: (_error, { jobId, saved }) => show({ jobId, saved: !saved }),
     onSettled: () => {
-      if (queryClient.isMutating({ mutationKey: SAVED_JOBS_KEY }) > 1) return;
-      void queryClient.invalidateQueries({ queryKey: SAVED_JOBS_KEY });
+      if (queryClient.isMutating({ mutationKey: queryKeys.savedJobs.all }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey: queryKeys.savedJobs.all });
     },
   });
 }

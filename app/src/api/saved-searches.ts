@@ -4,18 +4,17 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
 import { useCreate } from './create';
-
-export const SAVED_SEARCHES_KEY = ['saved-searches'];
+import { queryKeys } from './query-keys';
 
 export const useSavedSearches = () =>
   useQuery({
-    queryKey: [...SAVED_SEARCHES_KEY, 'list'],
+    queryKey: queryKeys.savedSearches.list,
     queryFn: async ({ signal }) => (await call(savedSearchesApi.list, { signal })).items,
   });
 
 export const useSavedSearch = (id: string) =>
   useQuery({
-    queryKey: [...SAVED_SEARCHES_KEY, id],
+    queryKey: queryKeys.savedSearches.one(id),
     queryFn: ({ signal }) => call(savedSearchesApi.get, { params: { id }, signal }),
     // A notification may open it before the app has heard of the digest.
     staleTime: 0,
@@ -26,7 +25,7 @@ function useSearchMutation<Input, Result>(mutationFn: (input: Input) => Promise<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED_SEARCHES_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.savedSearches.all }),
   });
 }
 

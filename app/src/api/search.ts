@@ -4,8 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { call } from './client';
 import { paging } from './paging';
-
-export const JOB_SEARCH_KEY = ['job-search'];
+import { queryKeys } from './query-keys';
 
 const toParams = (query: SearchQuery) => ({
   keyword: query.keyword || undefined,
@@ -21,7 +20,7 @@ const toParams = (query: SearchQuery) => ({
 export const useJobSearch = (query: SearchQuery) =>
   useInfiniteQuery({
     ...paging,
-    queryKey: [...JOB_SEARCH_KEY, query],
+    queryKey: queryKeys.jobSearch.of(query),
     queryFn: ({ pageParam: page, signal }) =>
       call(searchApi.jobs, { query: { ...toParams(query), page }, signal }),
   });

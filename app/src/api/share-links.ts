@@ -4,10 +4,11 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 
 import { call } from './client';
 import { useCreate } from './create';
+import { queryKeys } from './query-keys';
 
 // Not kept on the phone: whoever has a link can read the full numbers.
 const shareLinksQuery = queryOptions({
-  queryKey: ['share-links'],
+  queryKey: queryKeys.shareLinks,
   queryFn: async ({ signal }) => (await call(shareLinksApi.list, { signal })).items,
   staleTime: 0,
 });

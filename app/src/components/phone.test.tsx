@@ -11,7 +11,7 @@ import {
   TextInput,
 } from 'react-native';
 
-import { openPath } from '@/navigation/open-path';
+import { openPath } from '@/routes/open-path';
 import { renderApp, settle, tap } from '@/testing/render';
 
 import { Banner } from './feedback/Banner';

@@ -4,7 +4,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { UserError } from '@/api/errors';
+import { UserError } from '@/utils/user-error';
 
 import { pickDocument } from './pick-document';
 import type { FileSource, PickedFile } from './picked-file';

@@ -1,14 +1,15 @@
 import type { IdentityProof, Issuer } from '@hjs/domain/schemas/sign-in';
-// By file: the package's index would add its hooks and providers to the web bundle.
 import { AuthRequest } from 'expo-auth-session/build/AuthRequest';
 import { fetchDiscoveryAsync, type DiscoveryDocument } from 'expo-auth-session/build/Discovery';
 import { exchangeCodeAsync } from 'expo-auth-session/build/TokenRequest';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import { UserError } from '@/api/errors';
+import { UserError } from '@/utils/user-error';
 
 import { randomId } from './random-id';
 import { returnAddress } from './return-address';
+
+// By file: the package's index would add its hooks and providers to the web bundle.
 
 const TIMEOUT_MS = 15_000;
 

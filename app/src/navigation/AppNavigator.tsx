@@ -1,26 +1,44 @@
 import type { Role } from '@hjs/domain/schemas/user';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useState } from 'react';
 
-import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { PhoneScreen } from '@/features/account/screens/PhoneScreen';
+import {
+  EditExternalScreen,
+  NewExternalScreen,
+} from '@/features/applications/screens/ExternalScreens';
+import { InterviewScreen } from '@/features/applications/screens/InterviewScreen';
+import { NotesScreen } from '@/features/applications/screens/NotesScreen';
+import { ConversationScreen } from '@/features/conversations/screens/ConversationScreen';
+import {
+  AddCredentialScreen,
+  EditCredentialScreen,
+} from '@/features/credentials/screens/CredentialFormScreens';
+import { CredentialScreen } from '@/features/credentials/screens/CredentialScreen';
+import { RenewCredentialScreen } from '@/features/credentials/screens/RenewCredentialScreen';
+import { InviteCandidateScreen } from '@/features/invites/screens/InviteCandidateScreen';
+import { InviteScreen } from '@/features/invites/screens/InviteScreen';
+import { EditJobScreen } from '@/features/jobs/screens/EditJobScreen';
+import { JobDetailScreen } from '@/features/jobs/screens/JobDetailScreen';
+import { PostJobScreen } from '@/features/jobs/screens/PostJobScreen';
+import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
+import { ExperienceScreen } from '@/features/profile/screens/ExperienceScreen';
+import { PreferencesScreen } from '@/features/profile/screens/PreferencesScreen';
+import { ProfileScreen } from '@/features/profile/screens/ProfileScreen';
+import type { RootRoutes } from '@/routes/routes';
 import { colors } from '@/theme/tokens';
 
-import type { Feature } from './feature';
-import { routeTable, type RouteTable } from './route-table';
-import type { Routes, TabRoutes } from './routes';
-import { TabBar } from './TabBar';
-import { usePendingPathOpener } from './usePendingPathOpener';
+import { linking, usePendingPathOpener } from './linking';
+import { screenLayout, useSlideFrom } from './screen-options';
+import { SignedInEffects } from './SignedInEffects';
+import { TabNavigator } from './TabNavigator';
 
-const Stack = createNativeStackNavigator<Routes>();
-const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<RootRoutes>();
 
 const theme = {
   ...DefaultTheme,
@@ -28,25 +46,13 @@ const theme = {
 };
 const documentTitle = { formatter: () => 'Healthcare Job Search' };
 
-const guarded = ({ children }: { children: ReactElement }) => (
-  <ErrorBoundary>{children}</ErrorBoundary>
-);
-
-/** The signed-in app: a role's tabs, and one stack above them that any tab can reach. */
-export function AppNavigator({ features, role }: { features: readonly Feature[]; role: Role }) {
-  const { tabs, screens, effects, links } = useMemo(
-    () => routeTable(features, role),
-    [features, role],
-  );
-  // On a phone, links arrive through `openPath`, so that they can wait for sign-in.
-  const linking = useMemo(
-    () => ({ enabled: Platform.OS === 'web', prefixes: [], config: links }),
-    [links],
-  );
-  const navigation = useNavigationContainerRef<Routes>();
+/** The signed-in app: the role's tabs, and the screens that cover them. */
+export function AppNavigator({ role }: { role: Role }) {
+  const navigation = useNavigationContainerRef<RootRoutes>();
   const [ready, setReady] = useState(false);
-  usePendingPathOpener(navigation, links, ready);
-  const still = useReducedMotion();
+  usePendingPathOpener(navigation, ready);
+  const detail = useSlideFrom('right');
+  const form = useSlideFrom('bottom');
 
   return (
     <NavigationContainer
@@ -56,37 +62,38 @@ export function AppNavigator({ features, role }: { features: readonly Feature[];
       documentTitle={documentTitle}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
-        <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</Stack.Screen>
-        {screens.map(({ name, component, form }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{
-              animation: still ? 'fade' : form ? 'slide_from_bottom' : 'slide_from_right',
-            }}
-          />
-        ))}
+      <Stack.Navigator screenOptions={detail} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        {role === 'candidate' ? (
+          <>
+            <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+            <Stack.Screen name="Credential" component={CredentialScreen} />
+            <Stack.Group screenOptions={form}>
+              <Stack.Screen name="Preferences" component={PreferencesScreen} />
+              <Stack.Screen name="Experience" component={ExperienceScreen} />
+              <Stack.Screen name="Phone" component={PhoneScreen} />
+              <Stack.Screen name="AddCredential" component={AddCredentialScreen} />
+              <Stack.Screen name="EditCredential" component={EditCredentialScreen} />
+              <Stack.Screen name="RenewCredential" component={RenewCredentialScreen} />
+              <Stack.Screen name="NewExternal" component={NewExternalScreen} />
+              <Stack.Screen name="EditExternal" component={EditExternalScreen} />
+              <Stack.Screen name="ApplicationNotes" component={NotesScreen} />
+              <Stack.Screen name="Interview" component={InterviewScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Group screenOptions={form}>
+            <Stack.Screen name="PostJob" component={PostJobScreen} />
+            <Stack.Screen name="EditJob" component={EditJobScreen} />
+            <Stack.Screen name="InviteCandidate" component={InviteCandidateScreen} />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
-      {effects.map(({ component: Effect }, index) => (
-        <Effect key={index} />
-      ))}
+      <SignedInEffects role={role} />
     </NavigationContainer>
-  );
-}
-
-function TabNavigator({ tabs }: Pick<RouteTable, 'tabs'>) {
-  return (
-    <Tabs.Navigator
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenOptions={{ headerShown: false }}
-      screenLayout={guarded}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
   );
 }

@@ -1,18 +1,29 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useUnreadCount } from '@/api/conversations';
+import { useUrgentCount } from '@/api/credentials';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useSpring } from '@/hooks/useSpring';
+import type { TabName } from '@/routes/routes';
 import { colors, sizes, space } from '@/theme/tokens';
 
-import type { RouteTable } from './route-table';
-import { TABS } from './tabs';
+const useNoBadge = () => 0;
 
-type Tab = RouteTable['tabs'][number];
+/** `icon` is the filled Ionicon; an idle tab shows its outline. A badge of 0 is hidden. */
+const TABS = {
+  FeedTab: { label: 'Feed', icon: 'sparkles', useBadge: useNoBadge },
+  DiscoverTab: { label: 'Discover', icon: 'search', useBadge: useNoBadge },
+  InboxTab: { label: 'Inbox', icon: 'chatbubbles', useBadge: useUnreadCount },
+  TrackerTab: { label: 'Tracker', icon: 'checkmark-done', useBadge: useNoBadge },
+  CredentialsTab: { label: 'Credentials', icon: 'ribbon', useBadge: useUrgentCount },
+  JobsTab: { label: 'Jobs', icon: 'briefcase', useBadge: useNoBadge },
+  ApplicantsTab: { label: 'Applicants', icon: 'people', useBadge: useNoBadge },
+} as const;
 
 // iOS has no trait for a single tab, and knows a bar of them only by this older name.
 const BAR_ROLE =
@@ -23,23 +34,23 @@ const BAR_ROLE =
 /** The width that the five labels need at the standard text size, with room to spare. */
 const LABELS_WIDTH = 280;
 
-export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const hidden = useKeyboardOpen();
   const open = (index: number) => {
     const route = state.routes[index];
     if (!route) return;
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name, route.params);
+    if (index !== state.index) navigation.navigate(route.name);
   };
   return (
     <View
       {...BAR_ROLE}
       style={[styles.bar, { paddingBottom: insets.bottom }, hidden && styles.hidden]}
     >
-      {tabs.map((tab, index) => (
+      {state.routes.map((route, index) => (
         <TabButton
-          key={tab.name}
-          tab={tab}
+          key={route.key}
+          tab={route.name as TabName}
           selected={index === state.index}
           onPress={() => open(index)}
         />
@@ -48,21 +59,18 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   );
 }
 
-const useNoBadge = () => 0;
-
 function TabButton({
   tab,
   selected,
   onPress,
 }: {
-  tab: Tab;
+  tab: TabName;
   selected: boolean;
   onPress: () => void;
 }) {
-  const { name, useBadge = useNoBadge } = tab;
+  const { label, icon, useBadge } = TABS[tab];
   const count = useBadge();
   const scale = useSpring(selected ? 1.15 : 1);
-  const { icon } = TABS[name];
   const fittingScale = Math.max(
     1,
     Math.min(useWindowDimensions().width, sizes.column) / LABELS_WIDTH,
@@ -72,10 +80,10 @@ function TabButton({
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? `${name}, ${count}` : name}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
       // With the largest text sizes, iOS then shows the name enlarged under a resting finger.
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={name}
+      accessibilityLargeContentTitle={label}
       feedback="dim"
       onPress={onPress}
       style={styles.tab}
@@ -87,7 +95,7 @@ function TabButton({
         <CountBadge count={count} style={styles.count} />
       </View>
       <Text variant="pill" color={color} maxFontSizeMultiplier={fittingScale} style={styles.label}>
-        {name}
+        {label}
       </Text>
     </Touchable>
   );

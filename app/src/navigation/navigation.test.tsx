@@ -1,28 +1,25 @@
+import { conversationsApi } from '@hjs/domain/api/conversations';
+import { credentialsApi } from '@hjs/domain/api/credentials';
 import { act, screen } from '@testing-library/react-native';
 
-import { DetailHeader } from '@/components/layout/DetailHeader';
-import { Text } from '@/components/ui/Text';
-import { recruiter } from '@/testing/accounts';
+import { openPath, toAppPath } from '@/routes/open-path';
+import { candidate, recruiter } from '@/testing/accounts';
+import { fakeApi, refuse } from '@/testing/fake-api';
 import { phone } from '@/testing/phone';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 
-import { openPath, toAppPath } from './open-path';
+const HIDDEN_TOO = { includeHiddenElements: true };
+const tab = (name) => screen.getByRole('tab', { name });
+const heading = (name) => screen.queryByRole('heading', { name });
 
-const Inbox = () => <Text>Messages</Text>;
-const Note = ({ route }) => <DetailHeader title={`Note ${route.params.id}`} />;
-
-const features = [
-  {
-    tabs: { Inbox: { component: Inbox, useBadge: () => 2 } },
-    screens: {
-      Note: {
-        component: Note,
-        path: 'notes/:id',
-        role: 'candidate',
-      },
-    },
-  },
-];
+beforeEach(() => {
+  fakeApi.on(conversationsApi.unread, { count: 2 });
+  // A credential's screen says which one it was opened for.
+  fakeApi.on(credentialsApi.list, { items: [] });
+  fakeApi.on(credentialsApi.get, ({ params }) =>
+    refuse(403, 'forbidden', `Credential ${params.id}`),
+  );
+});
 
 async function open(path) {
   act(() => openPath(path));
@@ -44,44 +41,62 @@ test.each([
 });
 
 test('a link that launches the app opens its screen, with the tabs behind it', async () => {
-  phone.launchUrl = 'healthcarejobs://notes/7';
-  await renderApp({ features });
-  expect(screen.getByText('Note 7')).toBeOnTheScreen();
+  phone.launchUrl = 'healthcarejobs://credentials/7';
+  await renderApp();
+  expect(await screen.findByText('Credential 7')).toBeOnTheScreen();
   await tap('button', 'Back');
-  expect(screen.getByText('Home')).toBeOnTheScreen();
+  expect(tab('Feed')).toBeSelected();
 });
 
 test('a link is followed once, also when the system rebuilds the screen', async () => {
-  phone.launchUrl = 'healthcarejobs://notes/7';
-  await renderApp({ features });
-  await relaunchApp({ features });
-  expect(screen.getByText('Home')).toBeOnTheScreen();
-  expect(screen.queryByText('Note 7')).toBeNull();
+  phone.launchUrl = 'healthcarejobs://credentials/7';
+  await renderApp();
+  await relaunchApp();
+  expect(tab('Feed')).toBeSelected();
+  expect(screen.queryByText('Credential 7')).toBeNull();
 });
 
 test('a screen that is already shown is not opened twice', async () => {
-  await renderApp({ features, path: '/notes/7' });
-  await open('/notes/8');
-  await open('/notes/8');
+  await renderApp({ path: '/credentials/7' });
+  await open('/credentials/8');
+  await open('/credentials/8');
   await tap('button', 'Back');
-  expect(screen.getByText('Note 7')).toBeOnTheScreen();
+  expect(screen.getByText('Credential 7')).toBeOnTheScreen();
 });
 
 test("a tab's path closes the screens above the tabs", async () => {
-  await renderApp({ features, path: '/notes/7' });
+  await renderApp({ path: '/credentials/7' });
   await open('/inbox');
-  expect(screen.getByRole('tab', { name: 'Inbox, 2' })).toBeSelected();
-  expect(screen.queryByText('Note 7', { includeHiddenElements: true })).toBeNull();
+  expect(tab('Inbox, 2')).toBeSelected();
+  expect(screen.queryByText('Credential 7', HIDDEN_TOO)).toBeNull();
+});
+
+test('each tab keeps its own stack, and a second tap on it returns to the start', async () => {
+  await renderApp({ path: '/share-links' });
+  expect(tab('Credentials')).toBeSelected();
+  await open('/saved');
+  await tap('tab', 'Credentials');
+  expect(heading('Share links')).toBeOnTheScreen();
+  await tap('button', 'Back');
+  expect(heading('Credentials')).toBeOnTheScreen();
+
+  await tap('tab', 'Discover');
+  expect(heading('Saved')).toBeOnTheScreen();
+  await tap('tab', 'Discover');
+  expect(heading('Saved')).toBeNull();
+  expect(heading('Discover')).toBeOnTheScreen();
 });
 
 test("a recruiter has their own tabs, and stays put on a candidate's or an unknown link", async () => {
-  await renderApp({ features, me: recruiter, path: '/notes/7' });
+  await renderApp({ me: recruiter, path: '/credentials/7' });
+  await open('/saved');
   await open('/nowhere');
-  expect(screen.getByRole('tab', { name: 'Jobs' })).toBeSelected();
+  expect(tab('Jobs')).toBeSelected();
   expect(screen.queryByRole('tab', { name: 'Feed' })).toBeNull();
 });
 
 test('a malformed link is dropped', async () => {
-  await renderApp({ features, path: '/notes/%E0%A4%A' });
+  await renderApp({ path: '/credentials/%E0%A4%A' });
+  expect(tab('Feed')).toBeSelected();
   expect(screen.queryByText('Something went wrong')).toBeNull();
 });

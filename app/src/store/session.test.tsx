@@ -15,6 +15,7 @@ import { fakeApi, refuse } from '@/testing/fake-api';
 import { keychain, phone } from '@/testing/phone';
 import { relaunchApp, renderApp, serveAccount, settle, tap } from '@/testing/render';
 
+import { registerLocalData } from './local-data';
 import { startSession } from './session';
 
 function Town({ q, persist }) {
@@ -37,7 +38,8 @@ const stored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 const clearLocalData = jest.fn();
-const launch = { home, features: [{ clearLocalData }] };
+registerLocalData(clearLocalData);
+const launch = { home };
 
 beforeEach(async () => {
   fakeApi.on(authApi.signOut, undefined);
@@ -118,7 +120,8 @@ describe('signing out', () => {
     await settle(500);
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
     expect(clearLocalData).toHaveBeenCalledTimes(1);
-    expect(await stored()).toBe('[]');
+    // The id of the installation belongs to no account.
+    expect(await AsyncStorage.getAllKeys()).toEqual(['installation-id']);
 
     await relaunchApp(launch);
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();

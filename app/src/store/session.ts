@@ -1,12 +1,12 @@
 import { ROLES, type Role, type User } from '@hjs/domain/schemas/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 import { secrets } from '@/device/secrets';
 
 import { clearLocalData } from './local-data';
-import { createTurns } from './turns';
 
 const SESSION_KEY = 'session';
 
@@ -33,7 +33,7 @@ export const useUserId = (): string | undefined => useSessionStore((now) => now.
 export const useRole = (): Role | undefined => useSessionStore((now) => now.session?.role);
 
 // Changes run one after another, so a slow clean-up cannot erase the next account's data.
-const inTurn = createTurns();
+const mutex = new Mutex();
 
 async function readSession(): Promise<SessionState> {
   try {
@@ -52,7 +52,7 @@ async function readSession(): Promise<SessionState> {
 
 /** Loads the stored session, once. A background task calls this before it uses the API. */
 export const restoreSession = (): Promise<Session | null> =>
-  inTurn(async () => {
+  mutex.runExclusive(async () => {
     const { status } = useSessionStore.getState();
     if (status === 'restoring' || status === 'unreadable') {
       useSessionStore.setState(await readSession());
@@ -62,7 +62,7 @@ export const restoreSession = (): Promise<Session | null> =>
 
 /** Signs in with the server's answer, after clearing what another account left behind. */
 export const startSession = ({ token, user }: { token: string; user: User }) =>
-  inTurn(async () => {
+  mutex.runExclusive(async () => {
     if ((await AsyncStorage.getItem(OWNER_KEY)) !== user.id) await clearLocalData();
     const session = { token, userId: user.id, role: user.role };
     await AsyncStorage.setItem(OWNER_KEY, user.id);
@@ -74,17 +74,19 @@ export const startSession = ({ token, user }: { token: string; user: User }) =>
 export function expireSession(token: string) {
   if (currentSession()?.token !== token) return;
   useSessionStore.setState({ status: 'expired', session: null });
-  inTurn(async () => {
-    // Another browser tab may have signed in since.
-    const { session } = await readSession();
-    if (session?.token === token) await secrets.remove(SESSION_KEY);
-  }).catch(() => undefined); // A token that stays behind is refused again at the next launch.
+  mutex
+    .runExclusive(async () => {
+      // Another browser tab may have signed in since.
+      const { session } = await readSession();
+      if (session?.token === token) await secrets.remove(SESSION_KEY);
+    })
+    .catch(() => undefined); // A token that stays behind is refused again at the next launch.
 }
 
 /** Forgets the session and everything of the account that is on this phone. It needs no network. */
 export function endSession() {
   useSessionStore.setState({ status: 'signed-out', session: null });
-  return inTurn(async () => {
+  return mutex.runExclusive(async () => {
     // Either removal alone ends the session, and the next sign-in clears the data again.
     await Promise.allSettled([AsyncStorage.removeItem(OWNER_KEY), secrets.remove(SESSION_KEY)]);
     await clearLocalData();

@@ -5,7 +5,7 @@ import { configure } from '@testing-library/react-native';
 
 import { useQuestion } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
-import { usePendingPath } from '@/navigation/open-path';
+import { usePendingPath } from '@/routes/open-path';
 import { useSessionStore } from '@/store/session';
 
 import { fakeApi } from './fake-api';
@@ -25,6 +25,10 @@ beforeEach(async () => {
   }
   toast.hide();
   onlineManager.setOnline(true);
+  // A socket that never opens, unless the test calls `serveChat`.
+  globalThis.WebSocket = class {
+    close = jest.fn();
+  };
   fakeApi.reset();
   fakeApi.on(metaApi.health, { status: 'ok' });
   fakeApi.on(metaApi.get, { sampleData: false, platformSignIn: [] });

@@ -2,19 +2,15 @@ import { accountApi, type Me } from '@hjs/domain/api/account';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { Text } from '@/components/ui/Text';
-import type { Feature } from '@/navigation/feature';
-import { openPath } from '@/navigation/open-path';
-import { AppRoot } from '@/providers/AppRoot';
+import { App } from '@/App';
+import { openPath } from '@/routes/open-path';
 import { startSession, useSessionStore } from '@/store/session';
 
 import { candidate } from './accounts';
 import { fakeApi } from './fake-api';
 
 interface Launch {
-  /** The features under test. The first tab says "Home" unless one of them fills it. */
-  features?: Feature[];
-  /** Draws a component of the test's own as the first tab. */
+  /** Draws a component of the test's own in place of the first tab's screen. */
   home?: ComponentType;
   /** Who is signed in. With `null`, the app starts from whatever the phone has stored. */
   me?: Me | null;
@@ -22,7 +18,10 @@ interface Launch {
   path?: string;
 }
 
-const Home = () => <Text>Home</Text>;
+const firstScreens = [
+  [require('@/features/feed/screens/FeedScreen'), 'FeedScreen'],
+  [require('@/features/jobs/screens/RecruiterJobsScreen'), 'RecruiterJobsScreen'],
+].map(([module, name]) => [module, name, module[name]]);
 
 /** Lets pending promises, and timers up to `ms` away, run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -39,21 +38,16 @@ export function serveAccount(me: Me) {
   fakeApi.on(accountApi.update, ({ body }) => ({ ...me, user: { ...me.user, ...body } }));
 }
 
-/** Launches the real app, with its providers and navigator, over `fakeApi`. */
-export async function renderApp({
-  features = [],
-  home: First = Home,
-  me = candidate,
-  path,
-}: Launch = {}) {
+/** Launches the whole app over `fakeApi`. */
+export async function renderApp({ home: Home, me = candidate, path }: Launch = {}) {
   if (me) {
     serveAccount(me);
     await startSession({ token: `token-${me.user.id}`, user: me.user });
   }
   if (path) openPath(path);
-  const FirstTab = () => <First />;
-  const firstTabs = { tabs: { Feed: { component: FirstTab }, Jobs: { component: FirstTab } } };
-  render(<AppRoot features={[...features, firstTabs]} />);
+  const FirstScreen = () => <Home />;
+  for (const [module, name, real] of firstScreens) module[name] = Home ? FirstScreen : real;
+  render(<App />);
   // The stored session, the stored queries, the account, and the first screen's own queries.
   for (let stage = 0; stage < 4; stage++) await settle();
 }

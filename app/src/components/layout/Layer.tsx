@@ -15,7 +15,7 @@ import { create } from 'zustand';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { ToastHost } from '@/components/feedback/ToastHost';
-import { usePendingPath } from '@/navigation/open-path';
+import { usePendingPath } from '@/routes/open-path';
 import { colors } from '@/theme/tokens';
 
 // react-native-web drops the role of a modal that another one covers, but leaves `aria-modal`.
@@ -57,7 +57,7 @@ interface LayerProps {
 
 /**
  * A modal over a scrim. It holds the focus, and hides the app behind it from screen readers.
- * iOS never shows a modal that opens beside another, so such a one waits for its turn.
+ * iOS never shows a modal that opens beside another, so such a one waits until the other has closed.
  */
 export function Layer(props: LayerProps) {
   const id = useId();
@@ -76,7 +76,7 @@ export function Layer(props: LayerProps) {
 }
 
 /** A tapped notification opens its screen behind the layers, so they close, from the top down. */
-function useGiveWayToLinks(close: () => void) {
+function useCloseOnLink(close: () => void) {
   const covered = useLayerAbove(useContext(CurrentLayer)) !== undefined;
   const [links, setLinks] = useState(0);
   const answered = useRef(0);
@@ -92,7 +92,7 @@ function useGiveWayToLinks(close: () => void) {
 }
 
 function ShownLayer({ label, onRequestClose, children }: LayerProps) {
-  useGiveWayToLinks(onRequestClose);
+  useCloseOnLink(onRequestClose);
   return (
     <Modal
       transparent

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { discStyle } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { openPath } from '@/navigation/open-path';
+import { openPath } from '@/routes/open-path';
 import { colors, sizes } from '@/theme/tokens';
 
 import { HeaderBand, HeaderTitle, type HeaderText } from './HeaderBand';

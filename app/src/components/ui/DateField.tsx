@@ -2,9 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 
-import { DATE_PATTERNS, type DateInputProps } from '@/device/date-input-props';
-import { DateInput } from '@/device/DateInput';
-
+import { DATE_PATTERNS, type DateInputProps } from './date-input-props';
+import { DateInput } from './DateInput';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import { authApi } from '@hjs/domain/api/auth';
 import { metaApi } from '@hjs/domain/api/meta';
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { createHash } from 'node:crypto';
 
 import { watchLinks } from '@/device/page';
 import { candidate } from '@/testing/accounts';
@@ -52,7 +51,7 @@ beforeEach(() => {
 
 test('signs in by code and PKCE, and shows the issuer only the hash of the nonce', async () => {
   await continueWithIssuer();
-  expect(await screen.findByText('Home')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
 
   const [[grant]] = tokenEndpoint.mock.calls;
   const [{ body }] = fakeApi.callsTo(authApi.platform);

@@ -29,7 +29,7 @@ beforeEach(async () => {
 test('signs in with a pasted code', async () => {
   await askForCode(' Nurse@Example.com ');
   await enterCode('012 345\n');
-  expect(await screen.findByText('Home')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
   expect(fakeApi.callsTo(authApi.verify)).toMatchObject([{ body: { email: 'nurse@example.com' } }]);
 });
 

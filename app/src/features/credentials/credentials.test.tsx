@@ -6,14 +6,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 
-import { notifications } from '@/features/notifications/feature';
-import { openPath } from '@/navigation/open-path';
+import { openPath } from '@/routes/open-path';
 import { candidate } from '@/testing/accounts';
 import { fakeApi } from '@/testing/fake-api';
+import { notificationCenter } from '@/testing/fake-notifications';
 import { relaunchApp, renderApp, settle } from '@/testing/render';
 
 import { ExpiryBanner } from './components/ExpiryBanner';
-import { credentials } from './feature';
 import { LABEL_WIDTH, placeLabels } from './year-ahead';
 
 const LICENSE = {
@@ -30,7 +29,6 @@ const LICENSE = {
   fileId: null,
   status: 'expiring',
 };
-const features = [credentials];
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -47,7 +45,7 @@ beforeEach(() => {
 });
 
 test('the banner turns to expired at midnight, with no call to the server', async () => {
-  await renderApp({ features, home: ExpiryBanner });
+  await renderApp({ home: ExpiryBanner });
   expect(screen.getByText('RN license · CA expires today')).toBeOnTheScreen();
   fakeApi.network = 'offline';
   await settle(MINUTE_MS);
@@ -64,7 +62,7 @@ test('every lapsed license that the profile rests on gets a banner', async () =>
   fakeApi.on(credentialsApi.list, { items: lapsed });
   const compact = { multistateFrom: 'TX', compactStates: compactStatesFor('rn', 'TX') };
   const profile = { ...candidate.profile, ...compact, licenseStates: ['CA', 'TX'] };
-  await renderApp({ features, home: ExpiryBanner, me: { ...candidate, profile } });
+  await renderApp({ home: ExpiryBanner, me: { ...candidate, profile } });
   expect(screen.getAllByText(/expired/).map(({ props }) => props.children)).toEqual([
     'RN license · TX expired Dec 3, 2026. This affects every compact state.',
     'RN license · CA expired Dec 2, 2026',
@@ -72,11 +70,11 @@ test('every lapsed license that the profile rests on gets a banner', async () =>
 });
 
 test('offline from a cold start, the list is there with the status of that day', async () => {
-  await renderApp({ features, path: `/credentials/${LICENSE.id}` });
+  await renderApp({ path: `/credentials/${LICENSE.id}` });
   expect(screen.getByText(LICENSE.number)).toBeOnTheScreen();
   fakeApi.network = 'offline';
   jest.setSystemTime(Date.now() + 3 * DAY_MS);
-  await relaunchApp({ features, path: '/credentials' });
+  await relaunchApp({ path: '/credentials' });
   expect(screen.getByText('1 expired')).toBeOnTheScreen();
   expect(screen.getByText(/••••4471/)).toBeOnTheScreen();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -84,9 +82,9 @@ test('offline from a cold start, the list is there with the status of that day',
 });
 
 test('an edit never starts from the stored list, and sends only what changed', async () => {
-  await renderApp({ features });
+  await renderApp();
   fakeApi.network = 'offline';
-  await relaunchApp({ features, path: `/credentials/${LICENSE.id}/edit` });
+  await relaunchApp({ path: `/credentials/${LICENSE.id}/edit` });
   expect(screen.queryByLabelText('Number (optional)')).toBeNull();
 
   fakeApi.network = 'up';
@@ -102,7 +100,7 @@ test('an edit never starts from the stored list, and sends only what changed', a
 
 test('saving the first credential explains notifications before the system asks', async () => {
   fakeApi.on(credentialsApi.create, LICENSE);
-  await renderApp({ features: [credentials, notifications], path: '/credentials/new' });
+  await renderApp({ path: '/credentials/new' });
   await press('RN license');
   await press('Month and year only');
   fireEvent.changeText(screen.getByLabelText('Expiry date (month and year)'), '022029');
@@ -113,12 +111,13 @@ test('saving the first credential explains notifications before the system asks'
 
 test('a credential that the stored list does not know yet still opens', async () => {
   fakeApi.on(credentialsApi.list, { items: [] });
-  await renderApp({ features });
+  await renderApp();
   act(() => openPath(`/credentials/${LICENSE.id}`));
   expect(await screen.findByText(LICENSE.number)).toBeOnTheScreen();
 });
 
 test("a new link goes to the system's share sheet", async () => {
+  notificationCenter.permission = 'granted';
   const url = 'https://jobs.example.org/s/token';
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   fakeApi.on(shareLinksApi.create, ({ body }) => ({
@@ -131,7 +130,7 @@ test("a new link goes to the system's share sheet", async () => {
     viewCount: 0,
     status: 'active',
   }));
-  await renderApp({ features, path: `/credentials/${LICENSE.id}` });
+  await renderApp({ path: `/credentials/${LICENSE.id}` });
   await press('Share');
   await press('Create link');
   expect(fakeApi.callsTo(shareLinksApi.create)[0].body).toEqual({ credentialIds: [LICENSE.id] });

@@ -5,7 +5,7 @@ import { daysBetween } from '@hjs/domain/rules/calendar';
 import { nextReminderDate } from '@hjs/domain/rules/reminders';
 import { CREDENTIAL_STATUSES } from '@hjs/domain/schemas/credential';
 
-import type { WalletCredential } from './hooks/useCredentials';
+import type { WalletCredential } from '@/api/credentials';
 
 /** Further ahead than this, a date without its year could be misread. */
 const NEAR_DAYS = 300;

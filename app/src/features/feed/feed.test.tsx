@@ -4,13 +4,9 @@ import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { jobs } from '@/features/jobs/feature';
 import { fakeApi, refuse } from '@/testing/fake-api';
 import { relaunchApp, renderApp, tap } from '@/testing/render';
 
-import { feed } from './feature';
-
-const features = [feed, jobs];
 const ID = '00000000-0000-4000-8000-000000000001';
 const job = {
   ...{ id: ID, recruiterId: ID, title: 'ICU Nurse', facility: null, unit: null },
@@ -34,7 +30,7 @@ beforeEach(() => {
 test('pulling down rebuilds the brief', async () => {
   fakeApi.on(feedApi.get, empty);
   fakeApi.on(feedApi.refresh, brief);
-  await renderApp({ features });
+  await renderApp();
   expect(await screen.findByText('No matches today.')).toBeOnTheScreen();
 
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
@@ -43,10 +39,10 @@ test('pulling down rebuilds the brief', async () => {
 });
 
 test('a cold start offline shows the last brief, and its jobs open', async () => {
-  await renderApp({ features });
+  await renderApp();
   await screen.findByText('ICU Nurse');
   fakeApi.network = 'offline';
-  await relaunchApp({ features });
+  await relaunchApp();
 
   expect(await screen.findByText('This is your saved brief from Wed, Jan 6.')).toBeOnTheScreen();
   await tap('button', /^ICU Nurse\./);
@@ -55,7 +51,7 @@ test('a cold start offline shows the last brief, and its jobs open', async () =>
 
 test('a job that could not be hidden stays, with the reason', async () => {
   fakeApi.on(hiddenJobsApi.hide, refuse(409, 'limit_reached', 'You can hide up to 5,000 jobs.'));
-  await renderApp({ features });
+  await renderApp();
   await tap('button', /^ICU Nurse\./);
   await tap('button', 'Not for me');
 

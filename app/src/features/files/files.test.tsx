@@ -1,7 +1,7 @@
 import { filesApi } from '@hjs/domain/api/files';
 import { LIMITS } from '@hjs/domain/limits';
 import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, PDF_ONLY } from '@hjs/domain/schemas/file';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -14,7 +14,6 @@ import { fakeApi, refuse } from '@/testing/fake-api';
 import { renderApp, settle } from '@/testing/render';
 
 import { FileAttachment } from './components/FileAttachment';
-import { files } from './feature';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
@@ -55,7 +54,7 @@ async function launch({ value = null, pdfOnly = false } = {}) {
     onChange.mockImplementation(setFileId);
     return <FileAttachment label="Scan" value={fileId} onChange={onChange} pdfOnly={pdfOnly} />;
   }
-  await renderApp({ features: [files], home: Form });
+  await renderApp({ home: Form });
   return onChange;
 }
 
@@ -172,6 +171,6 @@ test('a PDF goes to the system under its name, and signing out removes it', asyn
   const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
   expect([new File(uri).name, options.mimeType]).toEqual(['card.pdf', PDF.mime]);
   expect(await new File(uri).text()).toBe('%PDF-1.7');
-  await clearLocalData();
+  await act(clearLocalData);
   expect(new File(uri).exists).toBe(false);
 });

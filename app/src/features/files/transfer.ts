@@ -3,10 +3,10 @@ import { LIMITS } from '@hjs/domain/limits';
 import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, PDF_ONLY } from '@hjs/domain/schemas/file';
 
 import { call } from '@/api/client';
-import { UserError } from '@/api/errors';
 import { discardCopy, keepDownload, toFileForm } from '@/device/local-files';
 import { reencodePhoto } from '@/device/photo';
 import type { PickedFile } from '@/device/picked-file';
+import { UserError } from '@/utils/user-error';
 
 interface UploadOptions {
   pdfOnly: boolean;

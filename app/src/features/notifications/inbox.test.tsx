@@ -2,37 +2,36 @@ import { notificationsApi } from '@hjs/domain/api/notifications';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { clearLocalData } from '@/store/local-data';
+import { useSessionStore } from '@/store/session';
 import { recruiter } from '@/testing/accounts';
 import { controlAppState } from '@/testing/app-state';
 import { fakeApi, refuse } from '@/testing/fake-api';
 import { serveInbox } from '@/testing/fake-inbox';
 import { notificationCenter, runBackgroundTasks } from '@/testing/fake-notifications';
 import { relaunchApp, renderApp, settle } from '@/testing/render';
-import { useSessionStore } from '@/store/session';
 
-import { notifications } from './feature';
 import { useNotificationArrival } from './hooks/useNotificationArrival';
 import { drainInbox } from './inbox';
 import { dismissNotifications } from './tray';
 
-const features = [notifications];
 const SETTINGS = '/profile/notifications';
 let inbox: ReturnType<typeof serveInbox>;
 let moveTo: ReturnType<typeof controlAppState>;
 
 beforeEach(async () => {
-  await notifications.clearLocalData();
+  await clearLocalData();
   notificationCenter.permission = 'granted';
   inbox = serveInbox();
   moveTo = controlAppState();
 });
 
-const launch = (more = {}) => renderApp({ features, me: recruiter, ...more });
+const launch = (more = {}) => renderApp({ me: recruiter, ...more });
 
 describe('the inbox', () => {
   it('registers one lasting token, and again when the server has dropped it', async () => {
     await launch();
-    await relaunchApp({ features });
+    await relaunchApp();
     const lost = jest.fn(() => ({ items: [] })).mockReturnValueOnce(refuse(404, 'not_found', '.'));
     fakeApi.on(notificationsApi.inbox, lost);
     await moveTo('active');
@@ -41,14 +40,14 @@ describe('the inbox', () => {
     expect(later).toEqual([first, first]);
   });
 
-  it('raises each item once, through overlapping calls and a lost receipt', async () => {
+  it('raises each item once, through overlapping calls and a lost confirmation', async () => {
     await launch();
     for (let item = 0; item < 55; item++) inbox.add({ title: `Reply ${item}` });
     const waiting = inbox.waiting;
     await act(() => Promise.all([drainInbox(), drainInbox(), drainInbox()]));
     inbox.waiting = waiting;
     notificationCenter.swipeAllAway();
-    await relaunchApp({ features });
+    await relaunchApp();
     expect(notificationCenter.titles()).toEqual(waiting.map(({ title }) => title));
     expect(inbox.waiting).toEqual([]);
   });
@@ -115,9 +114,9 @@ describe('a tap', () => {
     screen.unmount();
     notificationCenter.tap();
     useSessionStore.setState(useSessionStore.getInitialState(), true);
-    await renderApp({ features, me: null });
+    await renderApp({ me: null });
     expect(await screen.findByText('Notify me about')).toBeTruthy();
-    await relaunchApp({ features });
+    await relaunchApp();
     expect(screen.queryByText('Notify me about')).toBeNull();
   });
 });
@@ -136,7 +135,7 @@ describe('permission', () => {
     notificationCenter.permission = 'undetermined';
     await launch();
     fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
-    await relaunchApp({ features, path: SETTINGS });
+    await relaunchApp({ path: SETTINGS });
     expect(screen.queryByText('Turn on notifications?')).toBeNull();
     expect(screen.getByRole('button', { name: 'Turn on' })).toBeTruthy();
   });

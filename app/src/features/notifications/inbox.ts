@@ -1,6 +1,7 @@
 import { notificationsApi } from '@hjs/domain/api/notifications';
 import { LIMITS } from '@hjs/domain/limits';
 import { device } from '@hjs/domain/schemas/notification';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 
 import { call } from '@/api/client';
@@ -30,7 +31,7 @@ async function readInbox(session: Session, token: string) {
   return read();
 }
 
-/** The receipt comes last, so an item that could not be raised is offered again. */
+/** The confirmation comes last, so an item that could not be raised is offered again. */
 async function drain(session: Session) {
   const token = await pushService.register();
   const { items } = await readInbox(session, token);
@@ -44,7 +45,7 @@ async function drain(session: Session) {
   if (items.length === LIMITS.inboxPageSize) await drain(session);
 }
 
-let running: Promise<void> = Promise.resolve();
+const mutex = new Mutex();
 let waiting: Promise<void> | undefined;
 
 /**
@@ -52,8 +53,8 @@ let waiting: Promise<void> | undefined;
  * never overlaps itself, and after a failure the items wait for the next call.
  */
 export function drainInbox(): Promise<void> {
-  waiting ??= running = running
-    .then(() => {
+  waiting ??= mutex
+    .runExclusive(() => {
       waiting = undefined;
       const session = currentSession();
       return session ? drain(session) : undefined;

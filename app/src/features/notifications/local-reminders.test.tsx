@@ -5,6 +5,7 @@ import { remindersOf } from '@hjs/domain/rules/reminders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { signOut } from '@/api/auth';
+import { clearLocalData } from '@/store/local-data';
 import { expireSession } from '@/store/session';
 import { candidate, recruiter } from '@/testing/accounts';
 import { controlAppState } from '@/testing/app-state';
@@ -14,9 +15,6 @@ import { notificationCenter, runBackgroundTasks } from '@/testing/fake-notificat
 import { phone } from '@/testing/phone';
 import { relaunchApp, renderApp, settle } from '@/testing/render';
 
-import { notifications } from './feature';
-
-const features = [notifications];
 const userId = candidate.user.id;
 const TODAY = '2027-01-11';
 const clockInLosAngeles = (time: string, date = TODAY) =>
@@ -47,7 +45,7 @@ const todaysPush = (...credentials) =>
   });
 
 beforeEach(async () => {
-  await notifications.clearLocalData();
+  await clearLocalData();
   clockInLosAngeles('08:00');
   notificationCenter.permission = 'granted';
   inbox = serveInbox();
@@ -59,14 +57,14 @@ beforeEach(async () => {
 describe('local reminders', () => {
   it('check 6: a license expiring in 30 days has its reminders scheduled, and they need no network', async () => {
     add('RN license', 30);
-    await renderApp({ features });
+    await renderApp();
     expect(notificationCenter.schedule()).toEqual([
       '2027-01-11T17:00:00.000Z',
       '2027-02-03T17:00:00.000Z',
       '2027-02-10T17:00:00.000Z',
     ]);
     fakeApi.network = 'offline';
-    await relaunchApp({ features });
+    await relaunchApp();
     clockInLosAngeles('09:00');
     await act(notificationCenter.fireDue);
     expect(notificationCenter.titles()).toEqual(['RN license expires in 30 days']);
@@ -75,12 +73,12 @@ describe('local reminders', () => {
 
   it('check 6: one added after the hour is raised that day, once, and nothing is set in the past', async () => {
     clockInLosAngeles('14:00');
-    await renderApp({ features });
+    await renderApp();
     const license = add('RN license', 30);
     await moveTo('active');
     notificationCenter.swipeAllAway();
     inbox.add(todaysPush(license));
-    await relaunchApp({ features });
+    await relaunchApp();
     expect(notificationCenter.titles()).toEqual(['RN license expires in 30 days']);
     expect(notificationCenter.schedule()).toHaveLength(2);
   });
@@ -91,7 +89,7 @@ describe('local reminders', () => {
       .map(({ date }) => date);
     const dates = [...new Set(all)].sort();
     const scheduled = () => notificationCenter.schedule().map((moment) => moment.slice(0, 10));
-    await renderApp({ features });
+    await renderApp();
     expect(scheduled()).toEqual(dates.slice(0, 60));
 
     await moveTo('background');
@@ -104,7 +102,7 @@ describe('local reminders', () => {
 
   it('move with the hour and the zone, without duplicates', async () => {
     add('BLS', 8);
-    await renderApp({ features, path: '/profile/notifications' });
+    await renderApp({ path: '/profile/notifications' });
     fireEvent.press(screen.getByText('Reminder time'));
     fireEvent.press(await screen.findByText('Follow my shifts'));
     await settle(500);
@@ -123,7 +121,7 @@ describe('local reminders', () => {
 
   it('raise one that a move east has put in the past, also offline', async () => {
     add('BLS', 7);
-    await renderApp({ features });
+    await renderApp();
     fakeApi.network = 'offline';
     phone.timeZone = 'Pacific/Guam';
     await moveTo('active');
@@ -136,7 +134,7 @@ describe('local reminders', () => {
     clockInLosAngeles('10:00');
     const renewed = add('ACLS', 7);
     add('BLS', 20);
-    await renderApp({ features, path: '/profile/notifications' });
+    await renderApp({ path: '/profile/notifications' });
     expect(notificationCenter.tray.size).toBe(1);
     wallet = [{ ...renewed, expiresOn: '2029-01-31' }];
     await moveTo('active');
@@ -154,7 +152,7 @@ describe('local reminders', () => {
     add('BLS', 35);
     clockInLosAngeles('10:00', '2027-01-20');
     notificationCenter.permission = 'undetermined';
-    await renderApp({ features });
+    await renderApp();
     fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
     await settle();
     await settle();
@@ -163,7 +161,7 @@ describe('local reminders', () => {
 
   it('go at sign-out, also offline', async () => {
     add('BLS', 30);
-    await renderApp({ features });
+    await renderApp();
     fakeApi.network = 'offline';
     await act(signOut);
     expect([notificationCenter.schedule(), [...notificationCenter.tasks]]).toEqual([[], []]);
@@ -171,13 +169,13 @@ describe('local reminders', () => {
 
   it('outlast an expired session, until another user signs in', async () => {
     add('BLS', 30);
-    await renderApp({ features });
+    await renderApp();
     act(() => expireSession(`token-${userId}`));
     clockInLosAngeles('09:00');
     await act(notificationCenter.fireDue);
     expect([notificationCenter.titles().length, notificationCenter.pending.size]).toEqual([1, 2]);
     screen.unmount();
-    await renderApp({ features, me: recruiter });
+    await renderApp({ me: recruiter });
     expect([notificationCenter.tray.size, notificationCenter.pending.size]).toEqual([0, 0]);
   });
 });
@@ -186,7 +184,7 @@ describe('a reminder and its push', () => {
   let push;
   beforeEach(async () => {
     push = todaysPush(add('ACLS', 30));
-    await renderApp({ features });
+    await renderApp();
     clockInLosAngeles('09:00');
   });
 
@@ -217,7 +215,7 @@ describe('a reminder and its push', () => {
     inbox.add(push);
     await moveTo('active');
     await act(notificationCenter.fireDue);
-    await relaunchApp({ features });
+    await relaunchApp();
     expect(notificationCenter.titles()).toEqual(['ACLS expires in 30 days']);
     expect(inbox.waiting).toEqual([]);
   });

@@ -1,17 +1,17 @@
 import type { Notice } from '@hjs/domain/schemas/notification';
+import { Mutex } from 'async-mutex';
 
 import { notifier } from '@/device/notifications';
 import { currentSession } from '@/store/session';
-import { createTurns } from '@/store/turns';
 
 import { forgetSeen, hasSeen, markSeen, readSeen } from './seen';
 
 /** One change at a time, or the inbox and the local plan could each raise the same reminder. */
-const inTurn = createTurns();
+const mutex = new Mutex();
 
 /** Runs `change` with all that is known to be seen, unless the user has signed out meanwhile. */
 export const changeTray = (userId: string, change: (seen: ReadonlySet<string>) => Promise<void>) =>
-  inTurn(async () => {
+  mutex.runExclusive(async () => {
     if (currentSession()?.userId !== userId) return;
     await markSeen(await notifier.inTray());
     await change(await readSeen());
@@ -35,7 +35,7 @@ export function dismissNotifications(url: string) {
 }
 
 export const clearTray = () =>
-  inTurn(async () => {
+  mutex.runExclusive(async () => {
     await notifier.clear();
     await forgetSeen();
   });

@@ -6,14 +6,14 @@ import {
 } from '@hjs/domain/format/credential';
 import type { Application } from '@hjs/domain/schemas/application';
 
+import { useCredentials } from '@/api/credentials';
 import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { Row } from '@/components/ui/Row';
-import { HiddenNotice } from '@/features/apply/components/HiddenNotice';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 import { FileRow } from '@/features/files/components/FileRow';
 import { useToday } from '@/hooks/useToday';
 
+import { HiddenNotice } from './HiddenNotice';
 import { Section } from './Section';
 
 export function SentSection({ application }: { application: Application }) {

@@ -11,12 +11,12 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { InterviewList } from '@/features/interviews/components/InterviewList';
 import { PendingInvite } from '@/features/invites/components/PendingInvite';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 import { colors } from '@/theme/tokens';
 
 import { HistorySection } from '../components/HistorySection';
+import { InterviewList } from '../components/InterviewList';
 import { Section } from '../components/Section';
 import { SentSection } from '../components/SentSection';
 import { StatusSection } from '../components/StatusSection';

@@ -1,8 +1,64 @@
-import { useAddExternal, useUpdateApplication } from '@/api/applications';
-import type { ScreenProps } from '@/navigation/routes';
+import {
+  externalInputOn,
+  type Application,
+  type ExternalInput,
+} from '@hjs/domain/schemas/application';
 
-import { ExternalForm } from '../components/ExternalForm';
-import { WithApplication } from '../components/WithApplication';
+import { useAddExternal, useApplication, useUpdateApplication } from '@/api/applications';
+import { FormDateField, FormTextField } from '@/components/form/fields';
+import { useZodForm } from '@/components/form/useZodForm';
+import { FormLoader } from '@/components/layout/FormLoader';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { useToday } from '@/hooks/useToday';
+import type { ScreenProps } from '@/routes/routes';
+
+interface ExternalFormProps {
+  title: string;
+  old?: Application;
+  onSubmit: (input: ExternalInput) => Promise<Application>;
+}
+
+function ExternalForm({ old, ...screen }: ExternalFormProps) {
+  const today = useToday();
+  const form = useZodForm(externalInputOn(today), {
+    externalTitle: old?.externalTitle ?? '',
+    externalEmployer: old?.externalEmployer ?? '',
+    appliedAt: old?.appliedAt ?? today,
+    externalSource: old?.externalSource ?? '',
+    notes: old?.notes ?? '',
+  });
+  const { control } = form;
+  return (
+    <FormScreen form={form} subtitle="A job you applied to elsewhere" {...screen}>
+      <FormTextField
+        control={control}
+        name="externalTitle"
+        label="Job title"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="externalEmployer"
+        label="Employer"
+        autoCapitalize="words"
+      />
+      <FormDateField control={control} name="appliedAt" label="Date applied" max={today} />
+      <FormTextField
+        control={control}
+        name="externalSource"
+        label="Source (optional)"
+        hint="Where you found it, such as a job board or a colleague."
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes (optional)"
+        hint="Only you see this application."
+        multiline
+      />
+    </FormScreen>
+  );
+}
 
 export function NewExternalScreen() {
   return <ExternalForm title="Add external" onSubmit={useAddExternal().mutateAsync} />;
@@ -12,8 +68,8 @@ export function EditExternalScreen({ route: { params } }: ScreenProps<'EditExter
   const update = useUpdateApplication(params.id);
   const title = 'Edit application';
   return (
-    <WithApplication id={params.id} title={title}>
+    <FormLoader query={useApplication(params.id)} title={title}>
       {(old) => <ExternalForm title={title} old={old} onSubmit={update.mutateAsync} />}
-    </WithApplication>
+    </FormLoader>
   );
 }

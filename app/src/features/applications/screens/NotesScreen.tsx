@@ -1,21 +1,20 @@
 import { applicationTitle } from '@hjs/domain/format/application';
 import { applicationChanges, type Application } from '@hjs/domain/schemas/application';
 
-import { useUpdateApplication } from '@/api/applications';
+import { useApplication, useUpdateApplication } from '@/api/applications';
 import { FormTextField } from '@/components/form/fields';
 import { useZodForm } from '@/components/form/useZodForm';
+import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
-import type { ScreenProps } from '@/navigation/routes';
-
-import { WithApplication } from '../components/WithApplication';
+import type { ScreenProps } from '@/routes/routes';
 
 const notesInput = applicationChanges.pick({ notes: true });
 
 export function NotesScreen({ route }: ScreenProps<'ApplicationNotes'>) {
   return (
-    <WithApplication id={route.params.id} title="Notes">
+    <FormLoader query={useApplication(route.params.id)} title="Notes">
       {(application) => <NotesForm application={application} />}
-    </WithApplication>
+    </FormLoader>
   );
 }
 

@@ -14,13 +14,13 @@ import { QueryList } from '@/components/feedback/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { SearchBar } from '@/components/ui/SearchBar';
-import { useApplyStore } from '@/features/apply/store';
-import { UpcomingInterviews } from '@/features/interviews/components/UpcomingInterviews';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { useOpenTab } from '@/navigation/useOpenTab';
+import { useOpenTab } from '@/routes/useOpenTab';
 
+import { useApplyStore } from '../apply-store';
 import { ApplicationCard } from '../components/ApplicationCard';
 import { GroupHeading } from '../components/GroupHeading';
+import { UpcomingInterviews } from '../components/UpcomingInterviews';
 import { FOLDED_SIZE, trackerRows, type TrackerRow } from '../tracker-rows';
 
 /** A Tracker up to this long is quicker to scroll than to search. */

@@ -10,7 +10,7 @@ import { ErrorBanner } from '@/components/feedback/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useHardwareBack } from '@/device/hardware-back';
 import { colors, space } from '@/theme/tokens';
 
 const CODE_LENGTH = 6;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
-import { useAwaitedPath } from '@/navigation/open-path';
+import { useAwaitedPath } from '@/routes/open-path';
 
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';

@@ -2,13 +2,13 @@ import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/cre
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import type { WalletCredential } from '@/api/credentials';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, space, tones } from '@/theme/tokens';
 
-import type { WalletCredential } from '../hooks/useCredentials';
 import { useIsReminded } from '../hooks/useIsReminded';
 import { countdownLine, expiryLine, identityLine } from '../wording';
 import { CredentialHeading } from './CredentialHeading';

@@ -3,11 +3,11 @@ import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
 import { formatDate } from '@hjs/domain/format/dates';
 import { StyleSheet, View } from 'react-native';
 
+import type { WalletCredential } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
 
-import type { WalletCredential } from '../hooks/useCredentials';
 import { timeLeft } from '../wording';
 import { CredentialHeading } from './CredentialHeading';
 

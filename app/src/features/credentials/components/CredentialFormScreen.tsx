@@ -2,11 +2,11 @@ import type { Credential, CredentialInput } from '@hjs/domain/schemas/credential
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { UserError } from '@/api/errors';
 import { toast } from '@/components/feedback/toast';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useIsUploading } from '@/features/files/hooks/useFileUpload';
 import { askForNotifications } from '@/features/notifications/permission';
+import { UserError } from '@/utils/user-error';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
 import { useStateOffer } from '../hooks/useStateOffer';

@@ -1,11 +1,11 @@
 import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/credential';
 import { StyleSheet, View } from 'react-native';
 
+import type { WalletCredential } from '@/api/credentials';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
 
-import type { WalletCredential } from '../hooks/useCredentials';
 import { StatusBadge } from './StatusBadge';
 
 interface CredentialHeadingProps {

@@ -7,11 +7,11 @@ import { mostUrgent } from '@hjs/domain/rules/credential-status';
 import { statesBackedBy } from '@hjs/domain/rules/license-backing';
 import { useNavigation } from '@react-navigation/native';
 
+import { useCredentials, type WalletCredential } from '@/api/credentials';
 import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { useToday } from '@/hooks/useToday';
 
-import { useCredentials, type WalletCredential } from '../hooks/useCredentials';
 import { STATUS_ICONS } from './StatusBadge';
 
 /** The most urgent credential, and each lapsed license that the brief's states rest on. */

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useCredentials } from '@/api/credentials';
 import { useProfile } from '@/api/profile';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/theme/tokens';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
-import { useCredentials } from '../hooks/useCredentials';
 
 const MOST_SUGGESTIONS = 6;
 

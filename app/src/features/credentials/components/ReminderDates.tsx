@@ -3,12 +3,12 @@ import { countOf } from '@hjs/domain/format/words';
 import { remindersOf } from '@hjs/domain/rules/reminders';
 import { useNavigation } from '@react-navigation/native';
 
+import type { WalletCredential } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToday } from '@/hooks/useToday';
 
-import type { WalletCredential } from '../hooks/useCredentials';
 import { useIsReminded } from '../hooks/useIsReminded';
 import { RemindersOffBanner } from './RemindersOffBanner';
 

@@ -5,11 +5,11 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 
+import type { WalletCredential } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { blue, colors, radii, space, tones } from '@/theme/tokens';
 
-import type { WalletCredential } from '../hooks/useCredentials';
 import { LABEL_WIDTH, placeLabels, withinYear, YEAR_DAYS } from '../year-ahead';
 
 const DOT = 16;

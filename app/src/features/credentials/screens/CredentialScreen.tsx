@@ -1,7 +1,7 @@
 import { credentialTitle } from '@hjs/domain/format/credential';
 import { useState } from 'react';
 
-import { useDeleteCredential, useFullCredential } from '@/api/credentials';
+import { useCredentials, useDeleteCredential, useFullCredential } from '@/api/credentials';
 import { hasCode } from '@/api/errors';
 import { confirm } from '@/components/feedback/confirm';
 import { MissingData } from '@/components/feedback/QueryView';
@@ -14,12 +14,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FileRow } from '@/features/files/components/FileRow';
 import { ShareCredentialsSheet } from '@/features/share-links/components/ShareCredentialsSheet';
 import { offerLink } from '@/features/share-links/offer-link';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 
 import { CredentialFacts } from '../components/CredentialFacts';
 import { CredentialGone } from '../components/CredentialGone';
 import { ReminderDates } from '../components/ReminderDates';
-import { useCredentials } from '../hooks/useCredentials';
 
 export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'>) {
   const { id } = route.params;
@@ -42,7 +41,12 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (removal.isSuccess || hasCode(full.error, 'not_found')) return <CredentialGone />;
+  if (removal.isSuccess || hasCode(full.error, 'not_found'))
+    return (
+      <Screen header={<DetailHeader title="Credential" />}>
+        <CredentialGone />
+      </Screen>
+    );
   if (!credential) {
     return (
       <Screen header={<DetailHeader title="Credential" />}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useCredentials } from '@/api/credentials';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
 import { Screen } from '@/components/layout/Screen';
@@ -11,7 +12,6 @@ import { useToday } from '@/hooks/useToday';
 import { CredentialCard } from '../components/CredentialCard';
 import { RemindersOffBanner } from '../components/RemindersOffBanner';
 import { YearAhead } from '../components/YearAhead';
-import { useCredentials } from '../hooks/useCredentials';
 import { useIsReminded } from '../hooks/useIsReminded';
 import { walletSummary } from '../wording';
 

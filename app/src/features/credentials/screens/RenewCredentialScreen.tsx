@@ -3,17 +3,18 @@ import { formatDate } from '@hjs/domain/format/dates';
 import { suggestRenewal } from '@hjs/domain/rules/expiry-dates';
 import { credentialInput, type Credential } from '@hjs/domain/schemas/credential';
 
-import { useUpdateCredential } from '@/api/credentials';
+import { useFullCredential, useUpdateCredential } from '@/api/credentials';
 import { Banner } from '@/components/feedback/Banner';
 import { FormDateField } from '@/components/form/fields';
 import { useZodForm } from '@/components/form/useZodForm';
+import { FormLoader } from '@/components/layout/FormLoader';
 import { useToday } from '@/hooks/useToday';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 
 import { CredentialFormScreen } from '../components/CredentialFormScreen';
+import { CredentialGone } from '../components/CredentialGone';
 import { ExpiryField } from '../components/ExpiryField';
 import { ScanField } from '../components/ScanField';
-import { WithFullCredential } from '../components/WithFullCredential';
 import { changesFrom } from '../hooks/useCredentialForm';
 
 const renewalOf = (old: Credential) =>
@@ -60,8 +61,8 @@ function RenewForm({ old }: { old: Credential }) {
 
 export function RenewCredentialScreen({ route }: ScreenProps<'RenewCredential'>) {
   return (
-    <WithFullCredential id={route.params.id} title="Renew">
+    <FormLoader query={useFullCredential(route.params.id)} gone={<CredentialGone />} title="Renew">
       {(old) => <RenewForm old={old} />}
-    </WithFullCredential>
+    </FormLoader>
   );
 }

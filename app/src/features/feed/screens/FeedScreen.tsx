@@ -1,8 +1,9 @@
 import { isStateLicensed } from '@hjs/domain/catalog/professions';
 import { formatWeekday } from '@hjs/domain/format/dates';
+import { travelPrefNote, type PartExplanation } from '@hjs/domain/format/match';
 import { countOf } from '@hjs/domain/format/words';
 import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
-import type { Feed } from '@hjs/domain/schemas/feed';
+import type { Feed, FeedItem } from '@hjs/domain/schemas/feed';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { noop, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -18,12 +19,13 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { ExpiryBanner } from '@/features/credentials/components/ExpiryBanner';
+import { JobCard, type JobChip } from '@/features/jobs/components/JobCard';
+import { useExplanation } from '@/features/jobs/hooks/useExplanation';
 import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
 import { useOnline } from '@/hooks/useOnline';
-import { useOpenTab } from '@/navigation/useOpenTab';
+import { useOpenTab } from '@/routes/useOpenTab';
 import { colors } from '@/theme/tokens';
 
-import { FeedCard } from '../components/FeedCard';
 import { HomeCityOffer } from '../components/HomeCityOffer';
 import { Suggestions } from '../components/Suggestions';
 
@@ -117,4 +119,16 @@ export function FeedScreen() {
       />
     </Screen>
   );
+}
+
+function chipFor({ chip: label, points, isUnknown }: PartExplanation): JobChip {
+  if (points > 0) return { label, tone: 'green', icon: 'checkmark', spoken: `${label}, fits` };
+  if (isUnknown) return { label, tone: 'gray', icon: 'help' };
+  return { label, tone: 'gray', icon: 'close', spoken: `${label}, does not fit` };
+}
+
+function FeedCard({ item: { job, score, parts, isNew } }: { item: FeedItem }) {
+  const note = travelPrefNote(useProfile(), job);
+  const chips = useExplanation(job, parts).map(chipFor);
+  return <JobCard job={job} score={score} isNew={isNew} chips={chips} note={note} />;
 }

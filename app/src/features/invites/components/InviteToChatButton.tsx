@@ -2,7 +2,7 @@ import { useApplicantChats, useInviteApplicant } from '@/api/invites';
 import { Banner } from '@/components/feedback/Banner';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
-import { OpenConversationButton } from '@/features/chat/components/OpenConversationButton';
+import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
 
 interface InviteToChatButtonProps {
   applicationId: string;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useApplicationChat } from '@/api/invites';
 import { Banner } from '@/components/feedback/Banner';
-import { OpenConversationButton } from '@/features/chat/components/OpenConversationButton';
+import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
 
 /** On a candidate's application: its recruiter's invite, and once accepted the conversation. */
 export function PendingInvite({ applicationId }: { applicationId: string }) {

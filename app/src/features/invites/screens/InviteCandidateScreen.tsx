@@ -10,7 +10,7 @@ import { FormTextField, FormToggleRow } from '@/components/form/fields';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Row } from '@/components/ui/Row';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 
 import { InviteLink } from '../components/InviteLink';
 

@@ -10,7 +10,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { useOnline } from '@/hooks/useOnline';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 
 const NEW_LINK = 'Ask the recruiter for a new link.';
 

@@ -6,7 +6,7 @@ import { useHasApplied } from '@/api/applications';
 import { useIsHidden, useSetHidden } from '@/api/feed';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
-import { ApplyButton } from '@/features/apply/components/ApplyButton';
+import { ApplyButton } from '@/features/applications/components/ApplyButton';
 import { space } from '@/theme/tokens';
 
 export function JobActions({ job }: { job: Job }) {

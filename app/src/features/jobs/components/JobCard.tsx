@@ -1,5 +1,5 @@
-import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
+import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
 import { formatPay, formatPlace } from '@hjs/domain/format/job';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
@@ -13,10 +13,10 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { wrapAtDots } from '@/components/ui/wrap-at-dots';
-import { ApplyButton } from '@/features/apply/components/ApplyButton';
-import { SaveJobButton } from '@/features/saved-jobs/components/SaveJobButton';
+import { ApplyButton } from '@/features/applications/components/ApplyButton';
 import { colors, space } from '@/theme/tokens';
 
+import { SaveJobButton } from './SaveJobButton';
 import { ScoreRing } from './ScoreRing';
 
 /** `spoken` replaces the label for screen readers, which cannot see a tick or a cross. */

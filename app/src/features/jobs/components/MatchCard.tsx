@@ -8,6 +8,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCredentials } from '@/api/credentials';
 import { feedQuery } from '@/api/feed';
 import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
@@ -15,7 +16,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 import { useToday } from '@/hooks/useToday';
 import { colors, space, tones } from '@/theme/tokens';
 

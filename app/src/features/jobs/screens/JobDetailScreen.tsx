@@ -2,20 +2,21 @@ import { formatPlace } from '@hjs/domain/format/job';
 import type { Job } from '@hjs/domain/schemas/job';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useConversationWith } from '@/api/conversations';
 import { useJob } from '@/api/jobs';
 import { QueryView } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { MessageRecruiterButton } from '@/features/chat/components/MessageRecruiterButton';
-import { SaveJobButton } from '@/features/saved-jobs/components/SaveJobButton';
-import type { ScreenProps } from '@/navigation/routes';
+import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
+import type { ScreenProps } from '@/routes/routes';
 import { colors, radii, sizes, space } from '@/theme/tokens';
 
 import { JobActions } from '../components/JobActions';
 import { JobFacts } from '../components/JobFacts';
 import { MatchCard } from '../components/MatchCard';
+import { SaveJobButton } from '../components/SaveJobButton';
 
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
   const query = useJob(route.params.id);
@@ -81,3 +82,10 @@ function FullName({ job }: { job: Job }) {
 const styles = StyleSheet.create({
   description: { padding: space.md, borderRadius: radii.md, backgroundColor: colors.tint },
 });
+
+/** Only a recruiter can start a conversation, so this shows only where there is one. */
+function MessageRecruiterButton({ job }: { job: Pick<Job, 'recruiterId'> }) {
+  const conversation = useConversationWith(job.recruiterId);
+  if (!conversation?.partner) return null;
+  return <OpenConversationButton id={conversation.id} label="Message recruiter" />;
+}

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMe } from '@/api/account';
+import { useCredentials } from '@/api/credentials';
 import { useNotificationSettings } from '@/api/notifications';
 import { toast } from '@/components/feedback/toast';
 import { notifier } from '@/device/notifications';
 import { useTimeZone } from '@/device/time-zone';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 import { useForeground } from '@/hooks/useForeground';
 
 import { useNotificationArrival } from '../hooks/useNotificationArrival';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { notifier } from '@/device/notifications';
 import { useForeground } from '@/hooks/useForeground';
 import { useOnline } from '@/hooks/useOnline';
-import { openPath } from '@/navigation/open-path';
+import { openPath } from '@/routes/open-path';
 import { useRole } from '@/store/session';
 
 import { backgroundRefresh } from '../background-refresh';

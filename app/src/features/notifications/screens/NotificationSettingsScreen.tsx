@@ -2,6 +2,7 @@ import { useMe } from '@/api/account';
 import { useEditableNotificationSettings } from '@/api/notifications';
 import { Banner } from '@/components/feedback/Banner';
 import { QueryView } from '@/components/feedback/QueryView';
+import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +15,7 @@ import { KIND_ROWS } from '../kind-rows';
 
 export function NotificationSettingsScreen() {
   const { role, email: address } = useMe().user;
-  const { query, change } = useEditableNotificationSettings();
+  const { query, change } = useEditableNotificationSettings(toast.error);
   const isCandidate = role === 'candidate';
 
   return (

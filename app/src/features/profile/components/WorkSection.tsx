@@ -4,12 +4,12 @@ import { formatLicenseStates } from '@hjs/domain/format/application';
 import type { Profile } from '@hjs/domain/schemas/profile';
 import { useNavigation } from '@react-navigation/native';
 
+import { useCredentials } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 import { walletSummary } from '@/features/credentials/wording';
-import { useOpenTab } from '@/navigation/useOpenTab';
+import { useOpenTab } from '@/routes/useOpenTab';
 
 function summarize(profile: Profile) {
   const { specialties, shifts, homeCity } = profile;

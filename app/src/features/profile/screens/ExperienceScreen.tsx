@@ -1,19 +1,17 @@
 import { experienceInput, type Experience } from '@hjs/domain/schemas/experience';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useDeleteExperience, useExperiences, useSaveExperience } from '@/api/experiences';
+import { useDeleteExperience, useExperience, useSaveExperience } from '@/api/experiences';
 import { confirm } from '@/components/feedback/confirm';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { MissingData } from '@/components/feedback/QueryView';
 import { toast } from '@/components/feedback/toast';
 import { FormDateField, FormTextField } from '@/components/form/fields';
 import { useZodForm } from '@/components/form/useZodForm';
-import { DetailHeader } from '@/components/layout/DetailHeader';
+import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/routes/routes';
 
 const EDIT_TITLE = 'Edit experience';
 
@@ -22,24 +20,17 @@ export function ExperienceScreen({ route: { params } }: ScreenProps<'Experience'
 }
 
 function EditedExperience({ id }: { id: string }) {
-  const query = useExperiences();
-  // Kept, so that the form outlasts the position's deletion and can leave by itself.
-  const [position, setPosition] = useState<Experience>();
-  if (position) return <ExperienceForm old={position} />;
-  const found = query.data?.find((one) => one.id === id);
-  if (found) setPosition(found);
+  const gone = (
+    <EmptyState
+      icon="briefcase-outline"
+      title="This position was deleted"
+      message="Go back to your profile to add it again."
+    />
+  );
   return (
-    <Screen header={<DetailHeader title={EDIT_TITLE} />}>
-      {query.data && !query.isFetching ? (
-        <EmptyState
-          icon="briefcase-outline"
-          title="This position was deleted"
-          message="Go back to your profile to add it again."
-        />
-      ) : (
-        <MissingData query={query} />
-      )}
-    </Screen>
+    <FormLoader query={useExperience(id)} title={EDIT_TITLE} gone={gone}>
+      {(position) => <ExperienceForm old={position} />}
+    </FormLoader>
   );
 }
 

@@ -4,11 +4,11 @@ import { useDisplayName, useMe } from '@/api/account';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
-import { Identity } from '@/features/applications/components/Identity';
-import { ResumeField } from '@/features/resume/components/ResumeField';
+import { Identity } from '@/components/ui/Identity';
+import { AccountSection } from '@/features/account/components/AccountSection';
 
-import { AccountSection } from '../components/AccountSection';
 import { ExperienceSection } from '../components/ExperienceSection';
+import { ResumeField } from '../components/ResumeField';
 import { VisibilitySection } from '../components/VisibilitySection';
 import { WorkSection } from '../components/WorkSection';
 

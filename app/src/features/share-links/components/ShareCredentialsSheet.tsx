@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useCredentials } from '@/api/credentials';
 import { useCreateShareLink } from '@/api/share-links';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -13,7 +14,6 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 import { useToday } from '@/hooks/useToday';
 
 const NO_EXPIRY = 0;

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useShareLinks } from '@/api/share-links';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useOpenTab } from '@/routes/useOpenTab';
 import { colors, space } from '@/theme/tokens';
 
 export function ShareLinksRow() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const active = useShareLinks().data?.filter(({ status }) => status === 'active').length ?? 0;
   return (
-    <Card onPress={() => navigation.navigate('ShareLinks')} contentStyle={styles.row}>
+    <Card onPress={() => openTab('ShareLinks')} contentStyle={styles.row}>
       <Icon name="link" size={20} color={colors.brand} />
       <Text variant="strong" style={styles.title}>
         Share links

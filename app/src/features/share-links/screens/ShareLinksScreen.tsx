@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useCredentials } from '@/api/credentials';
 import { errorMessage } from '@/api/errors';
 import { useRevokeShareLink, useShareLinks } from '@/api/share-links';
 import { confirm } from '@/components/feedback/confirm';
@@ -9,7 +10,6 @@ import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { useCredentials } from '@/features/credentials/hooks/useCredentials';
 
 import { ShareCredentialsSheet } from '../components/ShareCredentialsSheet';
 import { ShareLinkCard } from '../components/ShareLinkCard';

@@ -1,0 +1,54 @@
+import type { ApplyInput } from '@hjs/domain/schemas/application';
+import type { SearchQuery } from '@hjs/domain/schemas/search';
+
+/** The key of every query. A group's `all` starts each of its keys, so it matches them all. */
+export const queryKeys = {
+  meta: ['meta'],
+  me: ['me'],
+  timeZone: (zone: string) => ['time-zone', zone],
+  experiences: ['experiences'],
+  notificationSettings: ['notification-settings'],
+  cities: (text: string) => ['cities', text],
+  file: (id: string) => ['files', id],
+
+  feed: { all: ['feed'], brief: ['feed', 'brief'], suggestions: ['feed', 'suggestions'] },
+  job: (id: string) => ['job', id],
+  hiddenJob: (id: string) => ['hidden-job', id],
+  jobSearch: { all: ['job-search'], of: (query: SearchQuery) => ['job-search', query] },
+  savedJobs: { all: ['saved-jobs'], ids: ['saved-jobs', 'ids'], list: ['saved-jobs', 'list'] },
+  savedSearches: {
+    all: ['saved-searches'],
+    list: ['saved-searches', 'list'],
+    one: (id: string) => ['saved-searches', id],
+  },
+  recruiterJobs: { all: ['recruiter-jobs'], of: (filter: object) => ['recruiter-jobs', filter] },
+
+  applyPreferences: ['apply-preferences'],
+  applyPreview: (input: ApplyInput) => ['apply-preview', input],
+  applications: {
+    all: ['applications'],
+    list: ['applications', 'list'],
+    one: (id: string) => ['applications', 'detail', id],
+    upcomingInterviews: ['applications', 'upcoming'],
+  },
+  applicants: { all: ['applicants'], ofJob: (id = 'latest') => ['applicants', id] },
+
+  credentials: ['credentials'],
+  credential: (id: string) => ['credential', id],
+  shareLinks: ['share-links'],
+
+  /** Everything about conversations but their messages, which are `threads`. */
+  conversations: {
+    all: ['conversations'],
+    inbox: ['conversations', 'inbox'],
+    unread: ['conversations', 'unread'],
+    one: (id: string) => ['conversations', 'one', id],
+    withPartner: (id: string) => ['conversations', 'with', id],
+  },
+  threads: { all: ['threads'], one: (id: string) => ['threads', id] },
+  invites: {
+    all: ['invites'],
+    ofJob: (id: string) => ['invites', 'job', id],
+    ofApplication: (id: string) => ['invites', 'application', id],
+  },
+};

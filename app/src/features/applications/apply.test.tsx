@@ -1,0 +1,99 @@
+import { applicationsApi } from '@hjs/domain/api/applications';
+import { credentialsApi } from '@hjs/domain/api/credentials';
+import { experiencesApi } from '@hjs/domain/api/experiences';
+import { interviewsApi } from '@hjs/domain/api/interviews';
+import { FIRST_PREFERENCES } from '@hjs/domain/rules/apply-choices';
+import { screen } from '@testing-library/react-native';
+
+import { haptics } from '@/device/haptics';
+import { candidate, recruiter } from '@/testing/accounts';
+import { fakeApi } from '@/testing/fake-api';
+import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
+
+import { forgetApplying } from './apply-store';
+import { ApplyButton } from './components/ApplyButton';
+
+const JOB = {
+  id: '3f0c7f0e-0000-4000-8000-000000000001',
+  recruiterId: recruiter.user.id,
+  title: 'ICU Nurse',
+  facility: 'Harbor General',
+  city: 'Oakland',
+  state: 'CA',
+  licenseStateRequired: 'CA',
+  profession: 'rn',
+  jobType: 'staff',
+  shift: 'night',
+  payMin: 78,
+  payMax: 96,
+  payUnit: 'hour',
+  status: 'open',
+};
+
+const stored = ({ clientId }) => ({
+  id: '3f0c7f0e-0000-4000-8000-000000000002',
+  userId: candidate.user.id,
+  jobId: JOB.id,
+  clientId,
+  source: 'in_app',
+  externalTitle: null,
+  externalEmployer: null,
+  externalSource: null,
+  status: 'applied',
+  appliedAt: '2027-01-06',
+  notes: '',
+  terms: JOB,
+  includeExperience: false,
+  includeResume: false,
+  resumeFileId: null,
+  sharedCredentialIds: [],
+});
+
+const launch = (job = JOB) => ({
+  home: () => <ApplyButton job={job} />,
+});
+const sent = () => fakeApi.callsTo(applicationsApi.apply).map(({ body }) => body);
+
+beforeEach(() => {
+  forgetApplying();
+  fakeApi.on(applicationsApi.preferences, FIRST_PREFERENCES);
+  fakeApi.on(applicationsApi.apply, ({ body }) => stored(body));
+  fakeApi.on(applicationsApi.list, () => ({ items: sent().map(stored), deleted: [] }));
+  for (const { list } of [credentialsApi, experiencesApi]) fakeApi.on(list, { items: [] });
+  fakeApi.on(interviewsApi.upcoming, { items: [] });
+});
+
+test('a double tap sends nothing, and sending gives a haptic and the Tracker', async () => {
+  const success = jest.spyOn(haptics, 'success');
+  await renderApp(launch());
+  await tap('button', 'Apply to ICU Nurse');
+  await tap('button', 'Send application');
+  expect(sent()).toEqual([]);
+
+  await settle(500);
+  await tap('button', 'Send application');
+  expect(await screen.findByText('Application sent')).toBeTruthy();
+  expect(sent()).toMatchObject([{ jobId: JOB.id, sharedCredentialIds: [] }]);
+  expect(success).toHaveBeenCalledTimes(1);
+});
+
+test('after a start with no connection the sheet opens whole, and queues nothing', async () => {
+  await renderApp(launch());
+  fakeApi.network = 'offline';
+  await relaunchApp(launch());
+  await tap('button', 'Apply to ICU Nurse');
+  expect(screen.getByText('Sample Nurse · RN · CA · ICU · Nights')).toBeTruthy();
+  await settle(500);
+  await tap('button', 'Send application');
+  expect(await screen.findByText(/Your choices are kept/)).toBeTruthy();
+
+  fakeApi.network = 'up';
+  await settle(10_000);
+  expect(sent()).toEqual([]);
+});
+
+test('a closed job has no Apply', async () => {
+  await renderApp(launch({ ...JOB, status: 'closed' }));
+  expect(screen.getByRole('tab', { name: 'Tracker' })).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /Apply/ })).toBeNull();
+});

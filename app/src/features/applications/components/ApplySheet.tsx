@@ -1,0 +1,95 @@
+import type { ApplicationList } from '@hjs/domain/schemas/application';
+import type { Job } from '@hjs/domain/schemas/job';
+import { useState } from 'react';
+
+import { ApiError, errorMessage, hasCode } from '@/api/errors';
+import { Banner } from '@/components/feedback/Banner';
+import { QueryView, type QueryState } from '@/components/feedback/QueryView';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useIsUploading } from '@/features/files/hooks/useFileUpload';
+
+import { closeApplySheet } from '../apply-store';
+import type { ApplyOffer } from '../hooks/useApplyChoices';
+import { useSendApplication } from '../hooks/useSendApplication';
+import { AlreadyApplied, findEarlier } from './AlreadyApplied';
+import { ApplyChoices } from './ApplyChoices';
+import { ApplyPreview } from './ApplyPreview';
+import { SendButton } from './SendButton';
+
+interface ApplySheetProps {
+  job: Job;
+  offer: QueryState<ApplyOffer>;
+  applications: ApplicationList | undefined;
+}
+
+function failureMessage(error: Error) {
+  if (!(error instanceof ApiError) || error.kind === 'refused') return errorMessage(error);
+  return error.kind === 'offline'
+    ? "You're offline. Your choices are kept, so send it once you're connected."
+    : "The server didn't answer. Your choices are kept, and sending again won't apply twice.";
+}
+
+export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
+  const { send, isPending, error, clientId } = useSendApplication(job);
+  const [previewing, setPreviewing] = useState(false);
+  const uploading = useIsUploading();
+  const sheet = {
+    open: true,
+    onClose: closeApplySheet,
+    subtitle: job.facility === null ? job.title : `${job.title} · ${job.facility}`,
+  };
+
+  const earlier = findEarlier(job.id, applications, clientId, error);
+  if (earlier) {
+    return (
+      <Sheet {...sheet} title="Already applied">
+        <AlreadyApplied {...earlier} />
+      </Sheet>
+    );
+  }
+
+  const { data } = offer;
+  const note = previewing ? null : (
+    <Banner
+      quiet
+      icon="lock-closed"
+      message="Your account email and phone are not shared."
+      action={
+        data && !uploading ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
+      }
+    />
+  );
+  const footer = hasCode(error, 'job_closed') ? (
+    <>
+      <Banner tone="red" message={error.message} />
+      <Button label="Keep looking" variant="secondary" size="large" onPress={closeApplySheet} />
+    </>
+  ) : (
+    <>
+      {error ? <Banner tone="red" message={failureMessage(error)} /> : note}
+      {previewing && (
+        <Button label="Back to choices" variant="secondary" onPress={() => setPreviewing(false)} />
+      )}
+      <SendButton
+        loading={isPending}
+        disabled={!data || uploading}
+        onSend={() => data && void send(data)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet {...sheet} title={previewing ? 'Preview' : 'Apply'} footer={footer}>
+      <QueryView query={offer}>
+        {(loaded) =>
+          previewing ? (
+            <ApplyPreview input={{ ...loaded.choices, jobId: job.id }} />
+          ) : (
+            <ApplyChoices job={job} offer={loaded} locked={isPending} />
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}

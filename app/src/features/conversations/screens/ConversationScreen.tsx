@@ -1,0 +1,95 @@
+import type { Conversation } from '@hjs/domain/schemas/conversation';
+import { useEffect } from 'react';
+
+import { useConversation, useThread } from '@/api/conversations';
+import { hasCode } from '@/api/errors';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { MissingData, StaleNotice } from '@/components/feedback/QueryView';
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { Screen } from '@/components/layout/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { notifier } from '@/device/notifications';
+import { askForNotifications } from '@/features/notifications/permission';
+import { openPath } from '@/routes/open-path';
+import type { ScreenProps } from '@/routes/routes';
+import { useRole } from '@/store/session';
+
+import { Composer } from '../components/Composer';
+import { MessageList } from '../components/MessageList';
+import { useViewing } from '../hooks/useViewing';
+import { partnerName, subjectOf } from '../wording';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
+  const { id } = route.params;
+  const query = useConversation(id);
+  const thread = useThread(id);
+  const conversation = hasCode(query.error, 'not_found') ? undefined : query.data;
+  useViewing(id, conversation?.partner ? thread.data : undefined);
+  // Before the keyboard is up, not in mid-sentence. In a browser the Inbox's banner is enough.
+  useEffect(() => {
+    if (notifier.isPhone) askForNotifications();
+  }, []);
+
+  if (!conversation) {
+    return (
+      <Screen header={<DetailHeader title="Conversation" />}>
+        <MissingData query={query} />
+      </Screen>
+    );
+  }
+  if (!conversation.partner) {
+    return (
+      <Screen header={<Header conversation={conversation} />}>
+        <EmptyState
+          icon="person-remove-outline"
+          title="This account was deleted"
+          message="The conversation has ended, and its messages were removed."
+        />
+      </Screen>
+    );
+  }
+
+  const notice = thread.data ? (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="No messages yet"
+      message={`Say hello. Only you and ${conversation.partner.name} are in this conversation.`}
+    />
+  ) : (
+    <MissingData query={thread} />
+  );
+  return (
+    <Screen
+      header={<Header conversation={conversation} />}
+      scroll={false}
+      footer={
+        <>
+          {thread.data && <StaleNotice query={thread} />}
+          <Composer conversationId={id} />
+        </>
+      }
+    >
+      <MessageList conversation={conversation} thread={thread.data} notice={notice} />
+    </Screen>
+  );
+}
+
+function Header({ conversation }: { conversation: Conversation }) {
+  const job = useRole() === 'candidate' ? conversation.job : null;
+  return (
+    <DetailHeader
+      title={partnerName(conversation)}
+      subtitle={subjectOf(conversation)}
+      actions={
+        job && (
+          <IconButton
+            icon="briefcase-outline"
+            label="View job"
+            variant="header"
+            onPress={() => openPath(`/jobs/${job.id}`)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Credential } from '@hjs/domain/schemas/credential';
+
+import { useAddCredential, useFullCredential, useUpdateCredential } from '@/api/credentials';
+import { FormLoader } from '@/components/layout/FormLoader';
+import type { ScreenProps } from '@/routes/routes';
+
+import { CredentialFields } from '../components/CredentialFields';
+import { CredentialFormScreen } from '../components/CredentialFormScreen';
+import { CredentialGone } from '../components/CredentialGone';
+import { changesFrom, useCredentialForm } from '../hooks/useCredentialForm';
+
+const TITLE = 'Edit credential';
+
+function EditForm({ old }: { old: Credential }) {
+  const form = useCredentialForm(old);
+  const update = useUpdateCredential(old.id);
+  return (
+    <CredentialFormScreen
+      title={TITLE}
+      outcome="saved"
+      form={form}
+      old={old}
+      save={(values) => update.mutateAsync(changesFrom(old, values))}
+    >
+      <CredentialFields form={form} />
+    </CredentialFormScreen>
+  );
+}
+
+export function EditCredentialScreen({ route }: ScreenProps<'EditCredential'>) {
+  return (
+    <FormLoader query={useFullCredential(route.params.id)} gone={<CredentialGone />} title={TITLE}>
+      {(old) => <EditForm old={old} />}
+    </FormLoader>
+  );
+}
+
+export function AddCredentialScreen() {
+  const form = useCredentialForm();
+  const add = useAddCredential();
+  return (
+    <CredentialFormScreen title="Add credential" outcome="added" form={form} save={add.mutateAsync}>
+      <CredentialFields form={form} />
+    </CredentialFormScreen>
+  );
+}

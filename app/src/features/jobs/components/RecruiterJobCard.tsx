@@ -1,0 +1,65 @@
+import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
+import { formatPay, formatPlace } from '@hjs/domain/format/job';
+import { countOf } from '@hjs/domain/format/words';
+import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Identity } from '@/components/ui/Identity';
+import { Text } from '@/components/ui/Text';
+import { useOpenTab } from '@/routes/useOpenTab';
+import { colors, space } from '@/theme/tokens';
+
+import { STATUS_BADGES } from '../status-badges';
+
+export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: () => void }) {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { id, title, shift, applicantCount } = job;
+  const terms = [jobTypeLabel(job.jobType), shift && shiftLabel(shift)];
+
+  const footer = (
+    <View style={styles.row}>
+      <Text
+        variant="strong"
+        color={applicantCount > 0 ? colors.brand : colors.caption}
+        style={styles.fill}
+      >
+        {countOf(applicantCount, 'applicant')}
+      </Text>
+      <Button
+        label="Edit"
+        aria-label={`Edit ${title}`}
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('EditJob', { id })}
+      />
+      <IconButton icon="ellipsis-horizontal" label={`More for ${title}`} onPress={onMore} />
+    </View>
+  );
+
+  return (
+    <Card onPress={() => openTab('JobApplicants', { id })} footer={footer}>
+      <Identity name={job.facility ?? title} title={title} subtitle={formatPlace(job)} />
+      <View style={[styles.row, styles.wrap]}>
+        <Badge {...STATUS_BADGES[job.status]} />
+        <Text variant="detail" color={colors.secondary}>
+          {terms.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="detail" weight="600" color={colors.brand}>
+          {formatPay(job)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexWrap: 'wrap', rowGap: space.xs },
+  fill: { flex: 1 },
+});

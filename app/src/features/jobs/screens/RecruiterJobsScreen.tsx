@@ -1,0 +1,113 @@
+import { LIMITS } from '@hjs/domain/limits';
+import { JOB_STATUSES, type JobStatus } from '@hjs/domain/schemas/job';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { useDebounced } from '@/hooks/useDebounced';
+import type { ScreenProps } from '@/routes/routes';
+import { space } from '@/theme/tokens';
+
+import { RecruiterJobList } from '../components/RecruiterJobList';
+import { STATUS_BADGES } from '../status-badges';
+
+export function RecruiterJobsScreen({ route }: ScreenProps<'Jobs'>) {
+  const navigation = useNavigation();
+  const post = () => navigation.navigate('PostJob');
+  return (
+    <Screen
+      scroll={false}
+      header={<TabHeader icon="briefcase" title="Jobs" subtitle="Your postings, newest first" />}
+      fab={{ label: 'Post a job', onPress: post }}
+    >
+      <SearchableJobs key={route.params?.posted} onPost={post} />
+    </Screen>
+  );
+}
+
+function SearchableJobs({ onPost }: { onPost: () => void }) {
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const [status, setStatus] = useState<JobStatus>('open');
+  const keyword = useDebounced(text.trim());
+  const other = status === 'open' ? 'closed' : 'open';
+
+  const nothingFound = (
+    <EmptyState
+      icon="search-outline"
+      title={`No ${status} jobs found`}
+      message="Try a word from the title, the facility or the city."
+      action={{ label: `Search ${other} jobs`, onPress: () => setStatus(other) }}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchBar
+          label="Search your jobs"
+          placeholder="Title, facility or city"
+          maxLength={LIMITS.keywordLength}
+          value={text}
+          onChangeText={setText}
+        />
+        <View style={styles.row}>
+          <View role="radiogroup" aria-label="Show jobs that are" style={styles.row}>
+            {JOB_STATUSES.map((one) => (
+              <Chip
+                key={one}
+                kind="radio"
+                label={STATUS_BADGES[one].label}
+                selected={one === status}
+                onPress={() => setStatus(one)}
+              />
+            ))}
+          </View>
+          <Button
+            label="Invite candidate"
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('InviteCandidate')}
+          />
+        </View>
+      </View>
+      <RecruiterJobList
+        filter={{ status, keyword }}
+        empty={keyword === '' ? <NoJobs status={status} onPost={onPost} /> : nothingFound}
+      />
+    </>
+  );
+}
+
+const NoJobs = ({ status, onPost }: { status: JobStatus; onPost: () => void }) =>
+  status === 'open' ? (
+    <EmptyState
+      icon="briefcase-outline"
+      title="No open jobs"
+      message="A job that you post appears in the daily briefs of candidates who match."
+      action={{ label: 'Write a posting', onPress: onPost }}
+    />
+  ) : (
+    <EmptyState
+      icon="lock-closed-outline"
+      title="No closed jobs"
+      message="Close a job once it is filled. It stays here with its applicants."
+    />
+  );
+
+const styles = StyleSheet.create({
+  controls: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});
