@@ -10,6 +10,9 @@ const MENTION = new RegExp(
   'gi',
 );
 
+/** Finds the sentences that name a certification. */
+export const CERTIFICATION_CUE = new RegExp(MENTION.source.replace(/\((?!\?)/g, '(?:'), 'gi');
+
 export interface CertificationMention {
   /** The catalog's name, such as `BLS`. */
   name: string;

@@ -22,7 +22,6 @@ export interface Term<Id> {
 type Meaning<Id> = Omit<Term<Id>, 'start' | 'end'> | null;
 export type TermFinder<Id> = (tokens: readonly Token[]) => Term<Id>[];
 
-const LONGEST_PHRASE_WORDS = 6;
 const NEGATIONS = ['no', 'non', 'not'];
 
 const keyOf = (tokens: readonly Token[]) => tokens.map((token) => token.word).join(' ');
@@ -40,7 +39,11 @@ function compile<Id extends string>(table: AliasTable<Id>, label: (id: Id) => st
   for (const id of ids) add(table.names[id], id, false);
   for (const id of ids) add(table.hints[id] ?? '', id, true);
   add(table.falseFriends, null, false);
-  return meanings;
+  const beginnings = new Set<string>();
+  for (const key of meanings.keys()) {
+    for (const { index } of key.matchAll(/ /g)) beginnings.add(key.slice(0, index));
+  }
+  return { meanings, beginnings };
 }
 
 /** Finds whole phrases, longest first, and returns them in the order of the text. */
@@ -48,17 +51,17 @@ export function termFinder<Id extends string>(
   table: AliasTable<Id>,
   label: (id: Id) => string,
 ): TermFinder<Id> {
-  let compiled: Map<string, Meaning<Id>> | undefined;
+  let compiled: ReturnType<typeof compile<Id>> | undefined;
   return (tokens) => {
-    compiled ??= compile(table, label);
+    const { meanings, beginnings } = (compiled ??= compile(table, label));
     const candidates: { start: number; end: number; meaning: Meaning<Id> }[] = [];
     tokens.forEach((_, start) => {
       let key = '';
-      for (let end = start + 1; end <= start + LONGEST_PHRASE_WORDS; end++) {
+      for (let end = start + 1; !key || beginnings.has(key); end++) {
         const token = tokens[end - 1];
         if (!token || (key && token.startsClause)) break;
         key = key ? `${key} ${token.word}` : token.word;
-        const meaning = compiled?.get(key);
+        const meaning = meanings.get(key);
         if (meaning !== undefined) candidates.push({ start, end, meaning });
       }
     });

@@ -13,6 +13,7 @@ import {
   type Term,
 } from './find-terms';
 import type { Profession } from './professions';
+import { shiftFromHours } from './shift-hours';
 import { specialtiesFor, type Specialty } from './specialties';
 import { tokenize, type Token } from './tokenize';
 import type { JobType, Shift } from './work';
@@ -24,6 +25,8 @@ export interface JobText {
   shift(): Shift | null;
   shifts(): Shift[];
   jobTypes(): JobType[];
+  /** The job is for a student or an extern, whatever license its text goes on to name. */
+  isForTrainee(): boolean;
   /** Every id that the text names outright, such as both units in "RN, Med-Surg/Tele". */
   named(): { professions: Profession[]; specialties: Specialty[]; shifts: Shift[] };
 }
@@ -70,17 +73,20 @@ function chooseSpecialty(terms: Term<Specialty>[], profession: Profession): Spec
   return (hinted && own(hinted)) ?? null;
 }
 
-function chooseShift(terms: Term<Shift>[], wordCount: number): Shift | null {
-  // "2nd" is a shift alone or in "2nd or 3rd shift", and elsewhere it is usually a floor.
-  const ids = terms
-    .filter(
-      ({ isHint, end }, at) =>
-        !isHint || wordCount === 1 || [end, end + 1].includes(terms[at + 1]?.start ?? -1),
-    )
-    .map((term) => term.id);
-  if (ids.includes('rotating')) return 'rotating';
-  const timesOfDay = ids.filter((id) => id !== 'weekend');
-  return onlyOne(timesOfDay.length > 0 ? timesOfDay : ids);
+function chooseShifts(terms: Term<Shift>[], tokens: Token[]): Shift[] {
+  // "2nd" is a shift alone or in "1st, 2nd or 3rd shift", and elsewhere it is usually a floor.
+  const stated = terms.reduceRight<Term<Shift>[]>((later, term) => {
+    const isListed = [term.end, term.end + 1].includes(later[0]?.start ?? -1);
+    return !term.isHint || tokens.length === 1 || isListed ? [term, ...later] : later;
+  }, []);
+  const ids = stated.map((term) => term.id);
+  const weekend = ids.filter((id) => id === 'weekend');
+  if (ids.includes('rotating')) return [...new Set([...weekend, 'rotating' as const])];
+  // Hours are more exact than a name beside them: "Nights 1p-1a" starts in the afternoon.
+  const byHours = stated.filter(({ start }) => shiftFromHours(tokens[start]?.word ?? ''));
+  const named = new Set(stated.filter((term) => !byHours.includes(term) && term.id !== 'weekend').map((term) => term.id));
+  const times = byHours.length >= named.size ? byHours.map((term) => term.id) : ids;
+  return [...new Set([...times.filter((id) => id !== 'weekend'), ...weekend])];
 }
 
 function onlyOne<Id>(ids: Id[]): Id | null {
@@ -93,8 +99,9 @@ function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobT
   return {
     profession: () => chooseProfession(findProfessions(tokens).filter(counts), tokens),
     specialty: (profession) => chooseSpecialty(findSpecialties(tokens).filter(counts), profession),
-    shift: () => chooseShift(findShifts(tokens).filter(counts), tokens.length),
-    shifts: () => [...new Set(named(findShifts(tokens)))],
+    shift: () => chooseShifts(findShifts(tokens).filter(counts), tokens)[0] ?? null,
+    shifts: () => chooseShifts(findShifts(tokens).filter(counts), tokens),
+    isForTrainee: () => findOtherWork(tokens).some((term) => term.id === 'not_the_role'),
     jobTypes: () => findJobTypes(tokens).map((term) => term.id),
     named: () => ({
       professions: named(findProfessions(tokens)),

@@ -1,8 +1,8 @@
 import type { Shift } from './work';
 
 const HOURS =
-  /^(\d{1,2})(?::?\d\d)? ?(?:([ap])m?)? ?(?:-|–|to) ?(\d{1,2})(?::?\d\d)? ?(?:([ap])m?)?$/;
-const MILITARY = /^([01]\d|2[0-3])[0134][05] ?(?:-|–|to) ?([01]\d|2[0-3])[0134][05]$/;
+  /^(\d{1,2})(:?\d\d)? ?(?:([ap])[.m]*)? ?(?:\W|to|until) ?(\d{1,2})(:?\d\d)? ?(?:([ap])[.m]*)?$/;
+const MILITARY = /^([01]\d|2[0-3]):?[0134][05] ?(?:\W|to) ?(?:[01]\d|2[0-3]):?[0134][05]$/;
 
 /** The eight-hour shifts, which people write without AM and PM. */
 const CUSTOMARY_STARTS = new Map([
@@ -17,8 +17,13 @@ const CUSTOMARY_STARTS = new Map([
 function startHour(word: string): number | undefined {
   const military = MILITARY.exec(word);
   if (military) return Number(military[1]);
-  const [, from, fromHalf, to, toHalf] = HOURS.exec(word) ?? [];
+  const [, from, fromMinutes, fromHalf, to, toMinutes, toHalf] = HOURS.exec(word) ?? [];
+  if (!(Number(from) <= 12 && Number(to) <= 12)) return undefined;
   if (fromHalf) return (Number(from) % 12) + (fromHalf === 'p' ? 12 : 0);
+  // "8-4:30" and "8-5pm" are office hours, where "8-10" could be anything.
+  const isClock = (fromMinutes ?? toMinutes) !== undefined || toHalf === 'p';
+  const isOfficeDay = Number(from) >= 6 && Number(from) <= 9 && Number(to) <= 6 && toHalf !== 'a';
+  if (isClock && isOfficeDay) return Number(from);
   const start = CUSTOMARY_STARTS.get(`${from}-${to}`);
   // "11-7pm" and "10-6p" start in the morning.
   return start !== undefined && start >= 22 && toHalf === 'p' ? undefined : start;

@@ -6,7 +6,8 @@ export interface Token {
   startsClause: boolean;
 }
 
-const CLOCK_RANGE = String.raw`\d{1,2}(?::?\d\d)? ?(?:[ap]m?)? ?(?:-|–|to) ?\d{1,2}(?::?\d\d)? ?(?:[ap]m?)?(?![a-z\d])`;
+const CLOCK = String.raw`\d{1,2}(?::?\d\d)?(?: ?[ap](?:\.?m\.?)?)?`;
+export const CLOCK_RANGE = String.raw`${CLOCK} ?(?:-|–|—|to|until) ?${CLOCK}(?![a-z\d])`;
 const PIECE = new RegExp(String.raw`(${CLOCK_RANGE}|[a-z\d]+|&)|[,;:|()[\]–—]| -|- `, 'gi');
 
 /** The words of a text. Working hours such as "7p - 7:30a" are one word. */

@@ -1,15 +1,18 @@
-import { findCertifications } from '../catalog/find-certifications';
 import type { Profession } from '../catalog/professions';
 import { readTitle } from '../catalog/read-title';
 import type { Specialty } from '../catalog/specialties';
 import type { JobType, Shift } from '../catalog/work';
+import { readRequirements } from './certifications';
+import { openDescription } from './description';
+import { readExperience } from './experience';
+import type { Fact } from './fact';
+import { readLevel, type StatedLevel } from './level';
+import { readRole } from './role';
+import { readShifts } from './shifts';
+import { readSpecialty } from './specialty';
+import { readHoursPerWeek, readJobType, readWeeks } from './terms';
 
-export interface Fact<T> {
-  value: T;
-  /** The posting's own words. */
-  words: string;
-  source: 'title' | 'facility' | 'description';
-}
+export type { Fact };
 
 export interface Posting {
   title: string;
@@ -32,37 +35,34 @@ export interface Reading {
   preferred: Fact<string>[];
   experienceMonths: Fact<number> | null;
   /** Null for a staff job. */
-  level: Fact<'new_grad' | 'leadership' | 'education'> | null;
+  level: Fact<StatedLevel> | null;
   weeks: Fact<number> | null;
   hoursPerWeek: Fact<number> | null;
 }
 
+/** No real title or name is longer, and the rules for them are not made for long text. */
+const LONGEST_NAME = 300;
+
+/** What a posting states. The title outranks the description, and what is unclear is left out. */
 export function readPosting(posting: Posting): Reading {
-  const title = readTitle(posting.title, posting.state);
-  const fact = <T>(value: T | null | undefined): Fact<T> | null =>
-    value ? { value, words: posting.title, source: 'title' } : null;
-  const role = posting.profession ?? title.profession();
-  const types = title.jobTypes();
-  const text = posting.description ?? '';
+  const title = posting.title.slice(0, LONGEST_NAME);
+  const facility = (posting.facility ?? '').slice(0, LONGEST_NAME);
+  const titleText = readTitle(title, posting.state);
+  const description = openDescription(posting.description ?? '');
+
+  const profession = readRole(title, titleText, description);
+  const role = posting.profession ?? profession?.value;
+  const specialty = role ? readSpecialty({ title, titleText, facility, description }, role) : null;
+  const level = readLevel(title);
   return {
-    profession: fact(title.profession()),
-    specialty: fact(role && title.specialty(role)),
-    shifts: title.shifts().flatMap((shift) => fact(shift) ?? []),
-    jobType: fact(
-      (['travel', 'per_diem', 'contract', 'staff'] as const).find((type) => types.includes(type)),
-    ),
-    required: findCertifications(text)
-      .filter(({ end }) => text.startsWith(' required', end))
-      .map(({ name, start, end }) => ({
-        value: name,
-        words: text.slice(start, end + 9),
-        source: 'description',
-      })),
-    later: [],
-    preferred: [],
-    experienceMonths: null,
-    level: null,
-    weeks: null,
-    hoursPerWeek: null,
+    profession,
+    specialty,
+    shifts: readShifts(title, titleText, description),
+    jobType: readJobType(title, titleText, description),
+    ...readRequirements(description, specialty?.value),
+    experienceMonths: level?.value === 'new_grad' ? { ...level, value: 0 } : readExperience(description),
+    level,
+    weeks: readWeeks(title, description),
+    hoursPerWeek: readHoursPerWeek(title, description),
   };
 }

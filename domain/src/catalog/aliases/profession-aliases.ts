@@ -52,7 +52,7 @@ export const PROFESSION_ALIASES: AliasTable<Profession> = {
       manager nursing, manager of nursing, nursing coordinator, nursing educator,
       nursing instructor, nursing faculty, nursing professional development,
       nursing house supervisor, nursing shift supervisor, nursing operations manager,
-      nursing services supervisor, adon`,
+      nursing services supervisor, adon, cno, gn`,
     physician: 'physician, hospitalist, nocturnist, intensivist, surgeon, MD, DO',
     respiratory_therapist: 'rrt, crt, rcp, RT',
     surgical_tech: 'cst',

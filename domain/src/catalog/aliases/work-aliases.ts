@@ -8,8 +8,7 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
       weeknights, third shift, 3rd shift`,
     evening: `evening, evenings, eves, PM, swing, second shift, 2nd shift, mid shift, midshift,
       mids, mid day, afternoon, afternoons`,
-    rotating: `rotating, rotate, rotation, variable, varied, various shifts, d n, days nights, day night,
-      days and nights, day and night, day night rotation`,
+    rotating: `rotating, rotate, rotation, rotational, d n, day night rotation`,
     weekend: 'weekend, weekends, wknd, wknds, baylor',
   },
   hints: { day: '1st, first', evening: '2nd, second, mid', night: '3rd, third' },
@@ -18,7 +17,9 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
     day work week, day workweek, daily pay, day pay, swing bed, baylor scott, baylor university,
     baylor college, baylor st, other weekend, rotating weekend, rotating weekends,
     weekend rotation, rotating call, call rotation, rotating sat, rotating saturdays,
-    variable hours, night differential, weekend differential, evening differential`,
+    night differential, weekend differential,
+    night shift differential, night shift diff, overnight and weekend differential, day rotation,
+    days off, day off, days of, days per, day per, day a week, days on, day weekend, day week, evening differential`,
 };
 
 export const JOB_TYPE_ALIASES: AliasTable<JobType> = {
