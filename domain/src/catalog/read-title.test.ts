@@ -74,12 +74,16 @@ describe('the shift in a title', () => {
     ['RN 7 AM to 7 PM', 'day'],
     ['LPN 3-11', 'evening'],
     ['LPN PM Shift', 'evening'],
-    ['RN Days/Nights', 'rotating'],
-    ['RN Weekend Nights', 'night'],
+    ['RN Days/Nights', 'day night'],
+    ['RN Day/Night Rotation', 'rotating'],
+    ['RN Nights 1p-1a', 'evening'],
+    ['LPN 8-4:30', 'day'],
+    ['RN Variable', null],
+    ['RN Weekend Nights', 'night weekend'],
     ['RN Baylor', 'weekend'],
     ['RN Days, no nights or weekends', 'day'],
-    ['RN Days or Nights', null],
-    ['LPN 1st/2nd shift', null],
+    ['RN Days or Nights', 'day night'],
+    ['LPN 1st/2nd shift', 'day evening'],
     ['RN 3rd Floor', null],
     ['RN, flexible, night differential', null],
     ['Day Surgery RN', null],
@@ -88,7 +92,7 @@ describe('the shift in a title', () => {
     ['School Nurse 2026-2027', null],
     ['RN $33-53 per hour', null],
   ])('%s is %s', (title, shift) => {
-    expect(readTitle(title).shift()).toBe(shift);
+    expect(readTitle(title).shifts()).toEqual(shift?.split(' ') ?? []);
   });
 });
 
@@ -104,8 +108,8 @@ describe('a cell', () => {
   });
 
   it('reads every shift and job type', () => {
-    expect(SHIFTS.map((id) => readField(shiftLabel(id)).shift())).toEqual(SHIFTS);
+    expect(SHIFTS.flatMap((id) => readField(shiftLabel(id)).shifts())).toEqual(SHIFTS);
     expect(JOB_TYPES.flatMap((id) => readField(jobTypeLabel(id)).jobTypes())).toEqual(JOB_TYPES);
-    expect(readField('3rd').shift()).toBe('night');
+    expect(readField('3rd').shifts()).toEqual(['night']);
   });
 });

@@ -21,7 +21,8 @@ import type { JobType, Shift } from './work';
 /** Each reader gives the one id that a text states, or null: it never guesses. */
 export interface JobText {
   profession(): Profession | null;
-  specialty(profession: Profession): Specialty | null;
+  /** With `outright`, words that only suggest a specialty ("trauma", "infusion") give none. */
+  specialty(profession: Profession, options?: { outright: boolean }): Specialty | null;
   shift(): Shift | null;
   shifts(): Shift[];
   jobTypes(): JobType[];
@@ -73,18 +74,28 @@ function chooseSpecialty(terms: Term<Specialty>[], profession: Profession): Spec
   return (hinted && own(hinted)) ?? null;
 }
 
+/** "7 AM" is a time of day, and not the AM shift. */
+const isClockTime = ({ start }: Term<Shift>, tokens: Token[]) =>
+  /^[ap]m$/.test(tokens[start]?.word ?? '') && /^\d+$/.test(tokens[start - 1]?.word ?? '');
+
 function chooseShifts(terms: Term<Shift>[], tokens: Token[]): Shift[] {
   // "2nd" is a shift alone or in "1st, 2nd or 3rd shift", and elsewhere it is usually a floor.
-  const stated = terms.reduceRight<Term<Shift>[]>((later, term) => {
-    const isListed = [term.end, term.end + 1].includes(later[0]?.start ?? -1);
-    return !term.isHint || tokens.length === 1 || isListed ? [term, ...later] : later;
-  }, []);
+  const stated = terms
+    .filter((term) => !isClockTime(term, tokens))
+    .reduceRight<Term<Shift>[]>((later, term) => {
+      const isListed = [term.end, term.end + 1].includes(later[0]?.start ?? -1);
+      return !term.isHint || tokens.length === 1 || isListed ? [term, ...later] : later;
+    }, []);
   const ids = stated.map((term) => term.id);
   const weekend = ids.filter((id) => id === 'weekend');
   if (ids.includes('rotating')) return [...new Set([...weekend, 'rotating' as const])];
   // Hours are more exact than a name beside them: "Nights 1p-1a" starts in the afternoon.
   const byHours = stated.filter(({ start }) => shiftFromHours(tokens[start]?.word ?? ''));
-  const named = new Set(stated.filter((term) => !byHours.includes(term) && term.id !== 'weekend').map((term) => term.id));
+  const named = new Set(
+    stated
+      .filter((term) => !byHours.includes(term) && term.id !== 'weekend')
+      .map((term) => term.id),
+  );
   const times = byHours.length >= named.size ? byHours.map((term) => term.id) : ids;
   return [...new Set([...times.filter((id) => id !== 'weekend'), ...weekend])];
 }
@@ -98,7 +109,13 @@ function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobT
     terms.filter((term) => !term.isHint && counts(term)).map((term) => term.id);
   return {
     profession: () => chooseProfession(findProfessions(tokens).filter(counts), tokens),
-    specialty: (profession) => chooseSpecialty(findSpecialties(tokens).filter(counts), profession),
+    specialty: (profession, options) =>
+      chooseSpecialty(
+        findSpecialties(tokens).filter(
+          (term) => counts(term) && !(options?.outright && term.isHint),
+        ),
+        profession,
+      ),
     shift: () => chooseShifts(findShifts(tokens).filter(counts), tokens)[0] ?? null,
     shifts: () => chooseShifts(findShifts(tokens).filter(counts), tokens),
     isForTrainee: () => findOtherWork(tokens).some((term) => term.id === 'not_the_role'),
@@ -123,8 +140,7 @@ export function readTitle(title: string, state?: string): JobText {
     if (token?.word === 'general' && end === start + 1) return false;
     if (!needsCapitals || !token) return true;
     const before = tokens.slice(0, start);
-    // "7 AM" is a time, and "Bend, OR" a place; but "RN, OR" is neither.
-    if (/^[ap]m$/.test(token.word) && /^\d/.test(before.at(-1)?.word ?? '')) return false;
+    // "Bend, OR" is a place, but "RN, OR" is not.
     const followsRole = findProfessions(before).some((term) => term.end === start);
     const isOwnState = token.word === state?.toLowerCase() && start > 0 && !followsRole;
     return token.isCapitals && !isOwnState;

@@ -58,7 +58,9 @@ const statesNeed = (words: string) =>
 
 /** Divides the words between two names into those of the first and those of the second. */
 function divide(between: string): [after: string, before: string] {
-  const joints = [...between.replace(/\([^()]*\)/g, (aside) => '_'.repeat(aside.length)).matchAll(/[;,.]| and /g)];
+  const joints = [
+    ...between.replace(/\([^()]*\)/g, (aside) => '_'.repeat(aside.length)).matchAll(/[;,.]| and /g),
+  ];
   const joint = joints.find(([mark]) => mark === ';') ?? joints.at(-1);
   return joint ? [between.slice(0, joint.index), between.slice(joint.index)] : [between, ''];
 }
@@ -99,7 +101,8 @@ function needIn(words: string): Need | null {
   const requiredAt = words.search(REQUIRED);
   if (requiredAt >= 0 && (preferredAt < 0 || requiredAt < preferredAt)) return 'required';
   // In "BLS (AHA preferred)" it is the issuer that is preferred.
-  const prefersIssuer = /\b(?:aha|heart(?: association)?|red cross)(?: is)? prefer|preferably/i.test(words);
+  const prefersIssuer =
+    /\b(?:aha|heart(?: association)?|red cross)(?: is)? prefer|preferably/i.test(words);
   return preferredAt >= 0 && !prefersIssuer ? 'preferred' : null;
 }
 
@@ -113,7 +116,8 @@ function needOf(group: Group, { section, text }: Sentence, specialty?: Specialty
     const isListed = section === 'other' && text.length < 60;
     if (!HELD.test(words) && !isListed) return null;
   }
-  if (group.isChoice || SOMETIMES.test(words) || isForOtherUnits(words, specialty)) return 'preferred';
+  if (group.isChoice || SOMETIMES.test(words) || isForOtherUnits(words, specialty))
+    return 'preferred';
   if (stated === 'later' && /prefer\w* within/i.test(after)) return 'preferred';
   if (section === 'preferred' && !REQUIRED.test(words)) return 'preferred';
   const isBoard = mentions.every(({ name }) => BOARD_CERTIFICATIONS.includes(name));

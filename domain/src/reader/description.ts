@@ -27,25 +27,28 @@ export interface Description {
 }
 
 const REACH = 320;
-const SENTENCE_END = /(?<=[a-z\d)]{2}|[A-Z]{3})(?<!\b(?:St|Dr|vs|yrs?|min|Min))[.!?] +(?=[A-Z(])| [|•] /g;
-const LABEL_END = /:(?![\d/])|^(?:Work )?(?:Shifts?|Schedule|Department|Unit)$/gm;
+const SENTENCE_END =
+  /(?<=[a-z\d)]{2}|[A-Z]{3})(?<!\b(?:St|Dr|vs|yrs?|min|Min))[.!?] +(?=[A-Z(])| • /g;
+const LABEL_END =
+  /:(?!\d\d|\/)|^(?:• )?(?:Work )?(?:Shifts?|Schedule|Hours|Department|Unit)(?:$|(?= ?[-–] ))/gm;
 const LABEL = /[A-Za-z][A-Za-z ()/&-]*$/;
 const LONGEST_LABEL = 40;
-const VALUE = /(?:\n+(?:• [^\n]{1,160}\n?){1,8}|\s{0,3}[^\n]{1,160}(?:\n\n?(?=\d)[^\n]{1,40}$){0,4})/my;
+const VALUE =
+  /(?:\n+(?:• [^\n]{1,160}\n?){1,8}|\s{0,3}[^\n]{1,160}(?:\n\n?(?=\d)[^\n]{1,40}$){0,4})/my;
 /** The next field on the same line: "Shift: Days Pay Rate: $40". */
-const NEXT_LABEL = /(?: \||(?<!^|• )\b[A-Z][a-z]+(?: [A-Z][a-z]+)? ?:(?!\d))/m;
+const NEXT_LABEL = /(?<!^|• )\b[A-Z][a-z]+(?: (?:Range|Rate|Type))? ?:(?!\d)/m;
 
 function sentenceAround(text: string, at: number, earliest: number): [start: number, end: number] {
   const from = Math.max(earliest, at - REACH);
   const lineStart = from + text.slice(from, at).lastIndexOf('\n') + 1;
   const ahead = text.slice(at, at + REACH);
   const lineEnd = at + (ahead.includes('\n') ? ahead.indexOf('\n') : ahead.length);
-  let start = lineStart;
+  let start = text.startsWith('• ', lineStart) ? lineStart + 2 : lineStart;
   for (const { 0: stop, index } of text.slice(lineStart, lineEnd).matchAll(SENTENCE_END)) {
     if (lineStart + index > at) return [start, lineStart + index + 1];
     start = Math.min(at, lineStart + index + stop.length);
   }
-  return [text.startsWith('• ', start) ? start + 2 : start, lineEnd];
+  return [start, lineEnd];
 }
 
 function findLabels(text: string) {
@@ -53,7 +56,9 @@ function findLabels(text: string) {
     const end = index + mark.length;
     const before = text.slice(Math.max(0, index - LONGEST_LABEL), mark === ':' ? index : end);
     const label = LABEL.exec(before.slice(before.lastIndexOf('\n') + 1))?.[0];
-    return label ? [{ label: label.trim(), start: (mark === ':' ? index : end) - label.length, end }] : [];
+    return label
+      ? [{ label: label.trim(), start: (mark === ':' ? index : end) - label.length, end }]
+      : [];
   });
 }
 
@@ -93,7 +98,11 @@ export function openDescription(text: string): Description {
         VALUE.lastIndex = end;
         const stated = VALUE.exec(text)?.[0] ?? '';
         const value = stated.trim().split(NEXT_LABEL, 1)[0] ?? '';
-        return { label, value, text: text.slice(start, end + stated.indexOf(value) + value.length) };
+        return {
+          label,
+          value,
+          text: text.slice(start, end + stated.indexOf(value) + value.length),
+        };
       })
       .filter(({ value }) => value !== '' && !value.endsWith(':'));
 

@@ -2,11 +2,12 @@ import type { Description, Sentence } from './description';
 import { fromDescription, type Fact } from './fact';
 import { anyOf, NUMBER, phrases, toNumber } from './phrases';
 
-const CUE = /year|month|yrs?\b|new(?:ly)? grad|recent grad|no (?:\w+ ){0,3}experience|experience (?:is )?not/gi;
+const CUE =
+  /year|month|yrs?\b|new(?:ly)? grad|recent grad|no (?:\w+ ){0,3}experience|experience (?:is )?not/gi;
 
 /** "2 years", "one (1) year", "3-5 yrs", "two or more years", "a year of". */
 const AMOUNT = new RegExp(
-  String.raw`(?<![\w$.,/])\(?(${NUMBER}|a(?= year of)|eighteen)\)?(?: ?\([\w+ ]{1,7}\))?` +
+  String.raw`(?<![\w$/]|\d[.,])\(?(${NUMBER}|a(?= year of)|eighteen)\)?(?: ?\([\w+ ]{1,7}\))?` +
     String.raw`(?: ?(?:-|–|to|or) ?\(?${NUMBER}\)?(?: ?\(\d+\))?)?` +
     String.raw`[ +-]{0,3}(?:(?:or more|plus|full|\(\+\)) )?(year|yr|month|mos\b)s?`,
   'gi',
@@ -20,25 +21,29 @@ const NOT_A_MINIMUM = new RegExp(
 );
 const NOT_OF_WORK = new RegExp(
   String.raw`^[ '’)-]*${anyOf`old, of age, or older, ago, commitment, contract, program, degree, college,
-    (?:of|from|after) (?:hire|employment|start|service|college|school|education), residency, nursing (?:program|degree|school)`}`,
+    (?:of|from|after) (?:hire|employment|start|service|college|school|education), residency, diploma, nursing (?:program|degree|school)`}`,
   'i',
 );
 const WORK = phrases`experiences?, exp, experiance`;
-const WORK_IN_A_LIST = /^[ '’]*(?:of|in|as|recent|current|working)\b|\b(?:nursing|RN|LPN|clinical|acute|care)\b/i;
+const WORK_IN_A_LIST =
+  /^[ '’]*(?:of|in|as|recent|current|working)\b|\b(?:nursing|RN|LPN|clinical|acute|care)\b/i;
 const ABOUT_PAY = /\$|\b(?:bonus|salary|pay|rate|incentive|eligible for|our|we have|we bring)\b/i;
 
 const PREFERRED = phrases`prefer(?:red|s|ence|able)?, preferably(?! (?:in|with|within|as|at|on)\b), desir\w+, a plus,
   ideal, helpful, recommended, beneficial, not required`;
 const REQUIRED = phrases`(?<!not )requir\w+, must`;
 /** The preference is for a kind of experience: "2 years of nursing, ICU preferred". */
-const PREFERRED_KIND =
-  /(?:experience|nurs\w+|\bRN|\bLPN|setting)[^,(–]*(?:[,(–]| - | with )(?! ?(?:is |strongly |highly )*(?:prefer|desir|but|or |and ))[^,]*$/i;
+const PREFERRED_KIND = new RegExp(
+  String.raw`${anyOf`\([^()]*, (?:experience|nurse|RN|LPN|LVN|setting)\)?(?:[,]| -| –| with) (?!but).*`}\w(?<!\b(?:is|strongly|highly))[ ,]*(?:is |strongly |highly )*$`,
+  'i',
+);
 
 const GRADUATES = anyOf`new(?:ly)? grad\w*, recent grad\w*`;
-const NONE_NEEDED = phrases`${GRADUATES}[^.;]{0,40}(?:welcome\w*|encouraged|considered|accepted|may apply|can apply|ok),
+const NONE_NEEDED = phrases`${GRADUATES}[^.;]{0,40}(?:welcome\w*|eligible(?! for)|encouraged|considered|accepted|may apply|can apply|ok),
   (?:welcom\w+|accept\w*|consider\w*|open to|hiring|train|whether you)[^.;]{0,30}${GRADUATES},
   no (?:(?:prior|previous|minimum|nursing|work|rn|clinical) )*experience(?: is)?(?: required| necessary| needed|\.?$),
-  ^(?:prior |previous )?experience (?:is )?not (?:required|necessary), prior experience not required`;
+  ^(?:prior |previous )?experience (?:is )?not (?:required|necessary), prior experience not required,
+  ^(?:experience\W+)?(?:less than|under) (?:1|one) year(?! of (?:service|employ))`;
 const REFUSED = phrases`not (?:\w+ ){0,3}${GRADUATES}, no ${GRADUATES}, ${GRADUATES}[^.;]{0,20} not, unable, cannot`;
 
 const MOST_MONTHS = 15 * 12;
@@ -56,7 +61,11 @@ function requiredIn(sentence: Sentence): Fact<number> | null {
   const { text, section, heading } = sentence;
   const isAsked = section === 'required' || REQUIRED.test(text) || /minimum|at least/i.test(text);
   if (!isAsked && (section === 'employer' || ABOUT_PAY.test(text))) return null;
-  if (/\$|bonus/i.test(text) || (/^supervisor/i.test(heading) && sentence.opensSection)) return null;
+  if (
+    /\$|bonus|exempt from|are exempt|substitut|above the minimum/i.test(text) ||
+    (/^supervisor/i.test(heading) && sentence.opensSection)
+  )
+    return null;
 
   const amounts = [...text.matchAll(AMOUNT)].filter(
     ({ 0: words, index }) =>
@@ -72,7 +81,10 @@ function requiredIn(sentence: Sentence): Fact<number> | null {
       (section === 'required' && WORK_IN_A_LIST.test(clause));
     // In "1 year, 2 years preferred" the last word is the second amount's.
     const upToNext = text.slice(index + words.length, amounts[at + 1]?.index);
-    const after = upToNext.length < clause.length && !/\b(?:or|and|with) (?:\w+ ){0,3}$/.test(upToNext) ? upToNext : clause;
+    const after =
+      upToNext.length < clause.length && !/\b(?:or|and|with) (?:\w+ ){0,3}$/.test(upToNext)
+        ? upToNext
+        : clause;
     if (!isOfWork || isPreferred(sentence, before, after)) continue;
     const amount = { a: 1, eighteen: 18 }[count.toLowerCase()] ?? toNumber(count);
     const months = Math.round(/^y/i.test(unit) ? amount * 12 : amount);
@@ -90,7 +102,10 @@ export function readExperience(description: Description): Fact<number> | null {
   ];
   const welcome = stated.find(
     ({ text, section, heading }) =>
-      NONE_NEEDED.test(text) && !REFUSED.test(text) && section !== 'preferred' && !/^supervisor/i.test(heading),
+      NONE_NEEDED.test(text) &&
+      !REFUSED.test(text) &&
+      section !== 'preferred' &&
+      !/^supervisor/i.test(heading),
   );
   if (welcome) return fromDescription(0, welcome.text, welcome.text.search(NONE_NEEDED));
   for (const sentence of stated) {

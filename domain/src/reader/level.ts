@@ -4,7 +4,8 @@ import { everywhere, phrases } from './phrases';
 export type StatedLevel = 'new_grad' | 'leadership' | 'education';
 
 /** These hold a level's word, but are staff jobs. */
-const STAFF = everywhere(phrases`(?:case|(?<!(?:patient|resident) )care|utilization|disease|transitions?) (?:manager|mgr)s?,
+const STAFF =
+  everywhere(phrases`(?:case|(?<!(?:patient|resident) )care|utilization|disease|transitions?) (?:manager|mgr)s?,
   (?:new )?grad\w*(?: \w+)? (?:welcome|considered|encouraged|accepted)\w*, (?:or|and) new grad\w*,
   new grad\w* (?:or|and|&) experienced, experienced ?/ ?new grad\w*, (?:non|not a|post)[- ](?:new grad|residency),
   resident (?:care|services|assessment)(?! (?:manager|director|supervisor)), residency clinic, medicine residency`);
@@ -13,7 +14,7 @@ const LEVELS: [StatedLevel, RegExp][] = [
   [
     'leadership',
     phrases`manager, mgr, director, dir, supervisor, supervising, supv, administrator, a?don, chief,
-      a?cno, a?vp, vice president, head nurse, nurse executive, dean, anm`,
+      a?cno, a?vp, vice president, head nurse, nurse executive, dean of, anm`,
   ],
   [
     'education',

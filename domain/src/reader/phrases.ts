@@ -1,6 +1,9 @@
 /** A comma-separated list of patterns, as one alternative. It may run over several lines. */
 export const anyOf = (list: TemplateStringsArray, ...parts: string[]): string =>
-  `(?:${String.raw(list, ...parts).trim().split(/,\s+/).join('|')})`;
+  `(?:${String.raw(list, ...parts)
+    .trim()
+    .split(/,\s+/)
+    .join('|')})`;
 
 /** Matches any of a comma-separated list of patterns, as whole words in any letter case. */
 export const phrases = (list: TemplateStringsArray, ...parts: string[]): RegExp =>
@@ -9,7 +12,9 @@ export const phrases = (list: TemplateStringsArray, ...parts: string[]): RegExp 
 /** The same pattern, for finding every match. */
 export const everywhere = (pattern: RegExp): RegExp => new RegExp(pattern, `${pattern.flags}g`);
 
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
 
 /** "2", "1.5" or "two". */
 export const NUMBER = String.raw`(?:\d{1,3}(?:\.\d\d?)?|${NUMBER_WORDS.join('|')})`;

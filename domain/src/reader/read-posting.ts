@@ -60,7 +60,8 @@ export function readPosting(posting: Posting): Reading {
     shifts: readShifts(title, titleText, description),
     jobType: readJobType(title, titleText, description),
     ...readRequirements(description, specialty?.value),
-    experienceMonths: level?.value === 'new_grad' ? { ...level, value: 0 } : readExperience(description),
+    experienceMonths:
+      level?.value === 'new_grad' ? { ...level, value: 0 } : readExperience(description),
     level,
     weeks: readWeeks(title, description),
     hoursPerWeek: readHoursPerWeek(title, description),

@@ -11,7 +11,11 @@ const NOT_A_REQUIREMENT = phrases`supervis\w+ (?:of|by), direction of, reports? 
 const ONLY_PREFERRED = /^(?!.*(?:required|must)).*(?:prefer|a plus|desir)/i;
 
 /** The role that the title names, else the first whose license the description asks for. */
-export function readRole(title: string, titleText: JobText, description: Description): Fact<Profession> | null {
+export function readRole(
+  title: string,
+  titleText: JobText,
+  description: Description,
+): Fact<Profession> | null {
   const inTitle = titleText.profession();
   if (inTitle) return fromTitle(inTitle, title);
   if (titleText.isForTrainee()) return null;

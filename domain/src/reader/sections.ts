@@ -5,7 +5,10 @@ export type Section = 'required' | 'preferred' | 'duties' | 'benefits' | 'employ
 /** The first kind that fits a heading is its section. */
 const SECTIONS: [Section, RegExp][] = [
   ['required', phrases`(?:required|minimum) ?(?:and|&|/|or) ?(?:preferred|desired)`],
-  ['preferred', phrases`prefer\w*, desir\w+, nice to haves?, a plus, bonus points, even better, stand out`],
+  [
+    'preferred',
+    phrases`prefer\w*, desir\w+, nice to haves?, a plus, bonus points, even better, stand out`,
+  ],
   ['other', phrases`physical, working conditions, work environment, schedul\w+, shifts?, hours`],
   [
     'benefits',
@@ -39,11 +42,14 @@ const PLAIN_HEADING = phrases`summary, overview, description, details, informati
 /** A short line that ends in a colon, or is a few words alone; or a label that starts a line. */
 const HEADING = /^(?:• )?[^\n:•]{2,70}:$|^[A-Z][^\n:.•]{2,40}(?::|$)/gm;
 
+/** What follows a heading: the end of its line, or a few words and then a list. */
+const ENDS_LINE = /^(?:\n|$|[^\n\d]*\n\n?• )/;
+
 export interface Heading {
   text: string;
   start: number;
   end: number;
-  /** Nothing follows it on its line. */
+  /** It heads the lines below, and is not only the label of its own. */
   standsAlone: boolean;
 }
 
@@ -51,14 +57,22 @@ export function findHeadings(text: string): Heading[] {
   const headings: Heading[] = [];
   for (const { 0: line, index: start } of text.matchAll(HEADING)) {
     const end = start + line.length;
-    headings.push({ text: line, start, end, standsAlone: (text[end] ?? '\n') === '\n' });
+    headings.push({
+      text: line,
+      start,
+      end,
+      standsAlone: ENDS_LINE.test(text.slice(end, end + 40)),
+    });
   }
   return headings;
 }
 
 function kindOf({ text, standsAlone }: Heading): Section | null {
   const hasColon = text.endsWith(':');
-  if (!hasColon && (/\d|\b(?:[A-Z]{3,4}|required|preferred)$/.test(text) || text.split(' ').length > 4))
+  if (
+    !hasColon &&
+    (/\d|\b(?:[A-Z]{3,4}|required|preferred)$/.test(text) || text.split(' ').length > 4)
+  )
     return null;
   const section = SECTIONS.find(([, words]) => words.test(text))?.[0];
   // "Pay: $40" and "Preferred: BSN" speak for their own line only.
@@ -81,7 +95,9 @@ export function outline(headings: Heading[]): { heading: Heading; section: Secti
     headsPreferredParts =
       isPart &&
       previous?.section === 'preferred' &&
-      (headsPreferredParts || heading.start - previous.heading.end <= 2 || heading.text.startsWith('•'));
+      (headsPreferredParts ||
+        heading.start - previous.heading.end <= 2 ||
+        heading.text.startsWith('•'));
     if (headsPreferredParts) section = 'preferred';
     parts.push({ heading, section });
   }

@@ -10,27 +10,30 @@ const TERMS_LABEL = phrases`(?:job|position|employment|time) (?:type|title|statu
 const OTHER_LABEL = phrases`diff\w*, premiums?, pay(?! period), bonus, call, office, business, operation,
   orientation, training, interview, event, weekend, holiday, benefits`;
 
-const NAME = anyOf`days?, nights?, evenings?, eves?, overnights?, noc, mid, morning, afternoon, swing,
+const NAME = anyOf`days?, nights?, evenings?, eves?, overnights?, noc, mid, am, pm, daytime, morning, afternoon, swing,
   1st, 2nd, 3rd, first, second, third, weekends?, rotating`;
 const NAMES = String.raw`${NAME}(?:(?: ?[,/&] ?| )(?:and |or |and/or )?${NAME}){0,4}`;
 const PLURAL = anyOf`days, nights, evenings, overnights`;
 const STATUS = anyOf`(?:full|part)[- ]?time, ft, pt, prn, per diem, \d+[- ]?(?:hours?|hrs?)(?: shifts?)?, \dx\d+s?`;
 
 /** How a sentence names a shift. "Day" alone is far more often a length of time. */
-const STATEMENT = everywhere(phrases`${NAMES}[- ]?(?:shifts?|positions?|openings?|only),
-  ${STATUS}[ ,:(–-]{1,3}(?:on |straight )?(?=${PLURAL}|night|evening|weekend (?:day|night))${NAMES},
-  ^(?=${PLURAL})${NAMES}(?=$| ?[(,:–-]| \d| available), (?:work|working|straight) ${PLURAL}(?!,| and| or),
+const STATEMENT = everywhere(phrases`${NAMES}[- ]?(?:shifts?|positions?|openings?|hours|only),
+  ${STATUS}[ ,.:()/|–-]{1,3}(?:on |straight )?(?=${PLURAL}|night|evening|weekend (?:day|night))${NAMES},
+  ^(?=${PLURAL})${NAMES}(?=$| ?[(,–-]|:? \d| available), (?:works?|working|straight) ${PLURAL}(?!,| and| or),
   (?:day|night|evening)/(?:day|night|evening) rotati\w+, weekend (?:option|program|track), ${CLOCK_RANGE}`);
-const CUE = /night|evening|day ?shift|days\b|(?:1st|2nd|first|second|mid|ing|3rd|third|noc)[ -]?shift|weekend|\d ?[ap]\.?m?\b|\d[03]0 ?[-–]/gi;
+const CUE =
+  /night|evening|day ?shift|days\b|(?:1st|2nd|first|second|mid|ing|3rd|third|noc)[ -]?shift|weekend|\d ?[ap]\.?m?\b|\d:?[03]0 ?[-–]|[ap]m shift/gi;
 
-/** With one of these, a shift is paid extra, worked now and then, or not this job's. */
-const ASIDE = phrases`diff\w*, premiums?, incentives?, extra, additional, occasional\w*, as needed, if needed,
-  (?:may|might) (?:be|include|require|work), (?:ability|able|willing\w*|flexibility) to, including, holidays? as,
-  on[- ]call, call (?:us|shifts?), orient\w+, training, interviews?, event, job fair, open house, business hours,
-  office hours, hours of operation, open (?:from|daily|\d|mon), operates, within the hours, report, [ecmp][sd]t, deadline,
-  childcare, experience, we will work with`;
+/** In a clause with one of these, a shift is paid extra, worked now and then, or not this job's. */
+const ASIDE = phrases`diff(?:erential)?s?, premiums?, incentives?, bonus\w*, (?<!prn\W{1,4})(?:as|if|when) (?:needed|required|necessary),
+  may be (?:required|needed), orient\w+, training, coverage, experience, ratios?, visits`;
+/** After one of these, the rest of the sentence is about something other than the job's shift. */
+const DIGRESSION = phrases`extra, additional, occasional\w*, (?:may|might) (?:be|include|require|work|vary),
+  (?:ability|able|willing\w*|flexibility|availability) to, includ(?:ing|es? (?:some|evenings|nights)), on[- ]call, call (?:us|shifts?),
+  interviews?, event, job fair, open house, hours of operation, open (?:from|daily|\d+|mon\w*), operates,
+  within the hours, report, contact, deadline, childcare, receive, earn, ratios?, oversee, (?<=(?:differential|premium|bonus)s? )(?:for|on|of), (?<=differentials? \()\w+`;
 const WEEKEND_ONLY = phrases`weekends?[- ](?:only|option|program|track|warrior|position|days?|nights?|plan), only weekends,
-  baylor(?! [A-Z]), (?:work |^)every (?:weekend|sat\w* (?:and|&) sun\w*), ^(?:• )?weekends?(?: shifts?)?$`;
+  baylor(?! [A-Z]), (?:work |^)every (?:weekend|sat\w* (?:and|&) sun\w*), ^(?:• )?weekends?(?: shifts?)? ?(?=\n|$)`;
 const SOME_WEEKENDS = phrases`(?:other|rotating|alternat\w+|some|no|third|3rd|or|and) weekends?, monday, weekdays?, m-f`;
 const ROTATES = phrases`^(?:• )?(?:\d - )?rotating(?! ?(?:week|holi|call|on|sat|sun|sched)), rotating (?:shifts?|days?|nights?),
   (?:nights?|evenings?|eves?) rotati\w+, variable rotation, rotate (?:between|shifts|to|days)`;
@@ -41,19 +44,26 @@ function shiftsIn(words: string, context: string): Shift[] {
   const times = named.filter((shift) => shift !== 'weekend' && shift !== 'rotating');
   const rotates = ROTATES.test(context) && !/^(?:• )?\w+ rotation/i.test(context);
   const isWeekendJob = WEEKEND_ONLY.test(context) && !SOME_WEEKENDS.test(context);
-  return [...(isWeekendJob ? ['weekend' as const] : []), ...(rotates ? ['rotating' as const] : times)];
+  return [
+    ...(isWeekendJob ? ['weekend' as const] : []),
+    ...(rotates ? ['rotating' as const] : times),
+  ];
 }
 
-const withoutAsides = (value: string) =>
-  value
-    .split(/\n|[.;] (?=[A-Z])|\(| with |, (?=[a-z]+ [a-z])/)
-    .filter((part) => !ASIDE.test(part))
+const withoutAsides = (text: string) =>
+  text
+    .split(/\n|[.;] (?=[A-Z])/)
+    .flatMap((sentence) => (sentence.split(DIGRESSION, 1)[0] ?? '').split(/\(| with |, (?=no )/))
+    .filter((clause) => !ASIDE.test(clause))
     .join('\n');
 
 const statementsIn = (text: string) => text.match(STATEMENT)?.join('; ') ?? '';
 
 function fromFields(description: Description): Fact<Shift>[] {
-  for (const { label, value, text } of [...description.fields(SHIFT_LABEL), ...description.fields(TERMS_LABEL)]) {
+  for (const { label, value, text } of [
+    ...description.fields(SHIFT_LABEL),
+    ...description.fields(TERMS_LABEL),
+  ]) {
     if (OTHER_LABEL.test(label)) continue;
     const stated = withoutAsides(value);
     const words = stated.split('\n').map((line) => (line.length > 60 ? statementsIn(line) : line));
@@ -66,11 +76,11 @@ function fromFields(description: Description): Fact<Shift>[] {
 function fromSentences(description: Description): Fact<Shift>[] {
   const facts = new Map<Shift, Fact<Shift>>();
   for (const { text, section, heading } of description.sentences(CUE)) {
-    const statements = statementsIn(text);
-    if (!statements || ASIDE.test(text) || /diff|premium|event|operation/i.test(heading)) continue;
+    if (!statementsIn(text) || /diff|premium|event|operation|bonus/i.test(heading)) continue;
     if (/\$\d[\d.]* ?(?:\/|per|an|for|more)|\+ ?\$/.test(text)) continue;
     if (section === 'benefits' && /flexible|option|program/i.test(text)) continue;
-    for (const shift of shiftsIn(statements, text)) {
+    const stated = withoutAsides(text);
+    for (const shift of shiftsIn(statementsIn(stated), stated)) {
       if (!facts.has(shift)) facts.set(shift, fromDescription(shift, text, text.search(STATEMENT)));
     }
   }
@@ -78,7 +88,11 @@ function fromSentences(description: Description): Fact<Shift>[] {
 }
 
 /** Every shift that the job is offered on. Of "Weekend RN" the description may tell the hours. */
-export function readShifts(title: string, titleText: JobText, description: Description): Fact<Shift>[] {
+export function readShifts(
+  title: string,
+  titleText: JobText,
+  description: Description,
+): Fact<Shift>[] {
   const inTitle = titleText.shifts().map((shift) => fromTitle(shift, title));
   if (inTitle.some(({ value }) => value !== 'weekend')) return inTitle;
   const inFields = fromFields(description);

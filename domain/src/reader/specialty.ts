@@ -4,39 +4,63 @@ import { specialtiesFor, type Specialty } from '../catalog/specialties';
 import { firstStated, type Description, type Sentence } from './description';
 import { fromDescription, fromFacility, fromTitle, type Fact } from './fact';
 import { everywhere, phrases } from './phrases';
-import { DESCRIBED_SETTINGS, FACILITY_SETTINGS } from './settings';
+import {
+  DESCRIBED_SETTINGS,
+  FACILITY_SETTINGS,
+  SUGGESTED_BY_TITLE,
+  WHOLE_EMPLOYERS,
+} from './settings';
 
 const UNIT_LABEL = phrases`(?:department|dept|unit|specialty|setting|cost center)(?: name)?$, (?:job|position) title$`;
 
-const SETTING_CUE = everywhere(new RegExp(DESCRIBED_SETTINGS.map(([, { source }]) => source.slice(2)).join('|').replace(/.*/s, String.raw`\b(?:$&)`), 'i'));
+const SETTING_CUE = everywhere(
+  new RegExp(
+    DESCRIBED_SETTINGS.map(([, { source }]) => source.slice(2))
+      .join('|')
+      .replace(/.*/s, String.raw`\b(?:$&)`),
+    'i',
+  ),
+);
 /** A sentence that says which job this is. */
-const INTRODUCES = phrases`seeking, looking for, hiring, join (?:our|the), this (?:position|role|unit), \d+[- ]bed`;
-const BACKGROUND = phrases`experience, prefer\w+, background`;
+const INTRODUCES = phrases`(?:seeking|looking for|hiring|join (?:our|the))\b.{0,90}\b(?:nurses?|rns?|l[pv]ns?|team|unit|job),
+  this (?:position|role|unit), \d+[- ]bed\b.{0,40}\bunit`;
+const BACKGROUND = phrases`experience, prefer\w+, background, exposed`;
+const ABOUT_A_HOSPITAL = phrases`hospitals, network, health system, medical center, services include, range of, roles available,
+  \d+[- ]bed\b.{0,30}\b(?:hospital|facility)`;
 
-const LEAST_EVIDENCE = 3;
+const LEAST_EVIDENCE = 2;
 
-function weightOf({ text, section }: Sentence): number {
+function weightOf({ text, section }: Sentence, setting: Specialty): number {
+  const isWholeEmployer = WHOLE_EMPLOYERS.includes(setting);
+  if (ABOUT_A_HOSPITAL.test(text)) return isWholeEmployer ? 0.5 : 0;
+  if (section === 'employer' && !isWholeEmployer) return 0;
   if (section === 'benefits' || section === 'preferred' || BACKGROUND.test(text)) return 0.5;
-  return INTRODUCES.test(text) ? 3 : 1;
+  if (INTRODUCES.test(text)) return 3;
+  return isWholeEmployer ? 1 : 0.75;
 }
 
 /** The setting that the text keeps coming back to, where it has no close rival. */
 function prevailingSetting(description: Description): Fact<Specialty> | null {
-  const evidence = new Map<Specialty, { total: number; weight: number; text: string; at: number }>();
+  const evidence = new Map<
+    Specialty,
+    { total: number; weight: number; text: string; at: number }
+  >();
   for (const sentence of description.sentences(SETTING_CUE)) {
     const { text } = sentence;
     const named = DESCRIBED_SETTINGS.filter(([, pattern]) => pattern.test(text));
     // A longer list is of the employer's services.
     if (named.length > 2) continue;
-    const weight = weightOf(sentence) / named.length;
     for (const [id, pattern] of named) {
+      const weight = weightOf(sentence, id) / named.length;
       const known = evidence.get(id);
-      const best = known && known.weight >= weight ? known : { weight, text, at: text.search(pattern) };
+      const best =
+        known && known.weight >= weight ? known : { weight, text, at: text.search(pattern) };
       evidence.set(id, { ...best, total: (known?.total ?? 0) + weight });
     }
   }
   const [first, second] = [...evidence].sort(([, a], [, b]) => b.total - a.total);
-  if (!first || first[1].total < Math.max(LEAST_EVIDENCE, 2 * (second?.[1].total ?? 0))) return null;
+  if (!first || first[1].total < Math.max(LEAST_EVIDENCE, 2 * (second?.[1].total ?? 0)))
+    return null;
   return fromDescription(first[0], first[1].text, first[1].at);
 }
 
@@ -47,12 +71,15 @@ interface Parts {
   description: Description;
 }
 
-export function readSpecialty({ title, titleText, facility, description }: Parts, role: Profession): Fact<Specialty> | null {
-  const inTitle = titleText.specialty(role);
+export function readSpecialty(
+  { title, titleText, facility, description }: Parts,
+  role: Profession,
+): Fact<Specialty> | null {
+  const inTitle = titleText.specialty(role, { outright: true });
   if (inTitle) return fromTitle(inTitle, title);
 
   const inField = firstStated(description.fields(UNIT_LABEL), ({ value }) =>
-    value.length <= 80 ? readTitle(value).specialty(role) : null,
+    value.length <= 80 ? readTitle(value).specialty(role, { outright: true }) : null,
   );
   if (inField) return inField;
 
@@ -60,5 +87,11 @@ export function readSpecialty({ title, titleText, facility, description }: Parts
   const ofFacility = FACILITY_SETTINGS.find(([, pattern]) => pattern.test(facility))?.[0];
   if (ofFacility && offered.includes(ofFacility)) return fromFacility(ofFacility, facility);
   const described = prevailingSetting(description);
-  return described && offered.includes(described.value) ? described : null;
+  if (described && offered.includes(described.value)) return described;
+
+  const suggested = SUGGESTED_BY_TITLE.find(
+    ([id, words]) => offered.includes(id) && words.test(title),
+  )?.[0];
+  const likely = suggested ?? titleText.specialty(role);
+  return likely ? fromTitle(likely, title) : null;
 }

@@ -8,7 +8,11 @@ import { anyOf, NUMBER, phrases, toNumber } from './phrases';
 const TYPES: JobType[] = ['travel', 'per_diem', 'contract', 'staff'];
 const TYPE_LABEL = phrases`(?:job|position|employment|employee|time|work) (?:type|status)s?$, ^status$, schedule$`;
 
-export function readJobType(title: string, titleText: JobText, description: Description): Fact<JobType> | null {
+export function readJobType(
+  title: string,
+  titleText: JobText,
+  description: Description,
+): Fact<JobType> | null {
   const named = titleText.jobTypes();
   const inTitle = TYPES.find((type) => named.includes(type));
   if (inTitle) return fromTitle(inTitle, title);
@@ -21,7 +25,8 @@ export function readJobType(title: string, titleText: JobText, description: Desc
 }
 
 const NOT_IN_A_RANGE = String.raw`(?<![\d.$]|\d ?(?:-|–|to|or|/) ?|(?:up to|over|than|least|minimum(?: of)?|maximum(?: of)?|max|min) )`;
-const within = (least: number, most: number, value: number) => (value >= least && value <= most ? value : null);
+const within = (least: number, most: number, value: number) =>
+  value >= least && value <= most ? value : null;
 
 const WEEKS = new RegExp(String.raw`${NOT_IN_A_RANGE}(\d\d?)[- ]?(?:weeks?|wks?)\b`, 'i');
 const WEEKS_CUE = /\d[- ]?(?:week|wk)/gi;
@@ -31,13 +36,18 @@ const OTHER_WEEKS = phrases`orientation, training, leave, vacation, pto, residen
 
 export function readWeeks(title: string, description: Description): Fact<number> | null {
   const weeksIn = (text: string) =>
-    OTHER_WEEKS.test(text) ? null : within(2, 52, Number(WEEKS.exec(text)?.[1] ?? (/^\d\d?$/.test(text) ? text : 0)));
+    OTHER_WEEKS.test(text)
+      ? null
+      : within(2, 52, Number(WEEKS.exec(text)?.[1] ?? (/^\d\d?$/.test(text) ? text : 0)));
   const inTitle = weeksIn(title);
   if (inTitle) return fromTitle(inTitle, title);
   return (
     firstStated(description.fields(WEEKS_LABEL), ({ label, value }) =>
       OTHER_WEEKS.test(label) || /shift/i.test(label) ? null : weeksIn(value),
-    ) ?? firstStated(description.sentences(WEEKS_CUE), ({ text }) => (CONTRACT.test(text) ? weeksIn(text) : null))
+    ) ??
+    firstStated(description.sentences(WEEKS_CUE), ({ text }) =>
+      CONTRACT.test(text) ? weeksIn(text) : null,
+    )
   );
 }
 
@@ -45,16 +55,23 @@ const HOURS = String.raw`${NOT_IN_A_RANGE}(\d\d?(?:\.\d\d?)?)`;
 const HOUR = anyOf`hours?, hrs?\.?`;
 const FORTNIGHT = anyOf`pay ?period, bi-? ?weekly, (?:two|2)[- ]weeks?, pp`;
 const PER = String.raw` ?(?:/|per|a|an|each|every)? ?`;
-const PER_WEEK = new RegExp(String.raw`${HOURS}[- ]?(?:(?:scheduled |guaranteed )?weekly hours|${HOUR}${PER}(?:work ?)?(?:week|wk)(?!end|day))`, 'i');
+const PER_WEEK = new RegExp(
+  String.raw`${HOURS}[- ]?(?:(?:scheduled |guaranteed )?weekly hours|${HOUR}${PER}(?:work ?)?(?:week|wk)(?!end|day))`,
+  'i',
+);
 const PER_FORTNIGHT = new RegExp(String.raw`${HOURS} ?${HOUR}${PER}${FORTNIGHT}`, 'i');
-const WEEK_LONG = new RegExp(String.raw`${NOT_IN_A_RANGE}(1[68]|[23]\d(?:\.5)?|40)[- ]?(?:${HOUR}|h)(?![a-z]| ?(?:/|per|a) ?mo)`, 'i');
+const WEEK_LONG = new RegExp(
+  String.raw`${NOT_IN_A_RANGE}(1[68]|[23]\d(?:\.5)?|40)[- ]?(?:${HOUR}|h)(?![a-z]| ?(?:/|per|a) ?mo)`,
+  'i',
+);
 /** "3x12", "three 12-hour shifts", "4-10s". */
 const SHIFT_PATTERN = new RegExp(
   String.raw`${NOT_IN_A_RANGE}\b([2-5]|two|three|four|five)(?: ?x ?(8|10|12)(?!\d)|(?: \(\d\))?[ ,/-]{1,3}\(?(8|10|12|eight|ten|twelve)\)?(?:['’]?s\b|[- ]?${HOUR} (?:\w+ )?(?:shifts|days|nights)))`,
   'i',
 );
 const HOURS_LABEL = phrases`hours, hrs, schedule, shifts?, status, fte`;
-const HOURS_CUE = /\d[- ]?(?:h(?:ou)?r|weekly)|\d ?x ?[18]|(?:ten|twelve|eight)[- ]hour|1[02]['’]?s\b/gi;
+const HOURS_CUE =
+  /\d[- ]?(?:h(?:ou)?r|weekly)|\d ?x ?[18]|(?:ten|twelve|eight)[- ]hour|1[02]['’]?s\b/gi;
 const OTHER_HOURS = phrases`overtime, benefits?, eligib\w+, pto, accru\w+, or more, month\w*, orientation, prorated,
   (?:per|every|each|a) (?:${NUMBER}[- ]weeks?|schedule)(?<!(?:two|2)[- ]weeks?), on[- ]call, bonus, typically, based on`;
 
@@ -74,10 +91,16 @@ export function readHoursPerWeek(title: string, description: Description): Fact<
   if (inTitle) return fromTitle(inTitle, title);
   return (
     firstStated(description.fields(HOURS_LABEL), ({ label, value }) => {
-      const figure = Number(/^(?:• )?(\d\d?(?:\.\d+)?)(?: ?hours| ?hrs)?$/im.exec(value.split('\n', 1)[0] ?? '')?.[1]);
+      const figure = Number(
+        /^(?:• )?(\d\d?(?:\.\d+)?)(?: ?hours| ?hrs)?$/im.exec(value.split('\n', 1)[0] ?? '')?.[1],
+      );
       if (figure && new RegExp(FORTNIGHT, 'i').test(label)) return within(4, 60, figure / 2);
-      if (figure && /hours|hrs/i.test(label)) return within(/week/i.test(label) ? 4 : 16, /week/i.test(label) ? 60 : 40, figure);
+      if (figure && /hours|hrs/i.test(label))
+        return within(/week/i.test(label) ? 4 : 16, /week/i.test(label) ? 60 : 40, figure);
       return OTHER_HOURS.test(value) ? null : (hoursIn(value) ?? weekLong(value));
-    }) ?? firstStated(description.sentences(HOURS_CUE), ({ text }) => (OTHER_HOURS.test(text) ? null : hoursIn(text)))
+    }) ??
+    firstStated(description.sentences(HOURS_CUE), ({ text }) =>
+      OTHER_HOURS.test(text) ? null : hoursIn(text),
+    )
   );
 }

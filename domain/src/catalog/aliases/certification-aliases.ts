@@ -1,9 +1,9 @@
 /** How postings and wallets spell each certification that a job can ask for, as patterns. */
 export const CERTIFICATION_ALIASES = {
   BLS: 'bls|bcls|cpr|basic (?:cardiac )?life (?:support|saving)|cardio[- ]?pulmonary resuscitation',
-  ACLS: 'acls|advanced? (?:cardiac |cardio ?vascular )?life support',
-  PALS: 'pals|pediatric (?:advanced? )?(?:cardiac )?life support',
-  NRP: 'nrp|nals|neonatal resuscitation|neonatal advanced life support',
+  ACLS: 'acls|advanced? (?:cardiac |cardio ?vascular )?life (?:support|su?pt)',
+  PALS: 'pals|pediatric (?:adv(?:anced?)? )?(?:cardiac )?life (?:support|su?pt)',
+  NRP: 'nrp|nals|neonatal resuscitat(?:ion|e)|neonatal advanced life support',
   NIHSS: String.raw`nihss?|nih\)? stroke|stroke scale|nih cert\w*`,
   TNCC: 'tncc|trauma nurs(?:e|ing) core',
   ENPC: 'enpc|emergency nurs(?:e|ing) pediatric',

@@ -3,7 +3,7 @@ import type { AliasTable } from './alias-table';
 
 export const SHIFT_ALIASES: AliasTable<Shift> = {
   names: {
-    day: 'day, days, dayshift, daytime, daylight, morning, mornings, AM, first shift, 1st shift',
+    day: 'day, days, dayshift, day rotation, daytime, daylight, morning, mornings, AM, first shift, 1st shift',
     night: `night, nights, nightshift, nighttime, noc, nocs, overnight, overnights, graveyard,
       weeknights, third shift, 3rd shift`,
     evening: `evening, evenings, eves, PM, swing, second shift, 2nd shift, mid shift, midshift,
@@ -18,7 +18,7 @@ export const SHIFT_ALIASES: AliasTable<Shift> = {
     baylor college, baylor st, other weekend, rotating weekend, rotating weekends,
     weekend rotation, rotating call, call rotation, rotating sat, rotating saturdays,
     night differential, weekend differential,
-    night shift differential, night shift diff, overnight and weekend differential, day rotation,
+    night shift differential, night shift diff, overnight and weekend differential,
     days off, day off, days of, days per, day per, day a week, days on, day weekend, day week, evening differential`,
 };
 

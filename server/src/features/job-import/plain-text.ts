@@ -115,7 +115,10 @@ function withoutMarks(line: string): string {
 /** Job boards lose the line breaks around bold: "Join us.**Duties:*** Triage". */
 const withLostBreaks = (markdown: string) =>
   markdown
-    .replace(/\*\*(?<=[a-z)][.!]\*\*)(?=[A-Z])|\*\*(?<=[a-z\d)]\*\*)(?=[A-Z][^*\n:]{1,40}:\*\*)/g, '\n\n**')
+    .replace(
+      /\*\*(?<=[a-z)][.!]\*\*)(?=[A-Z])|\*\*(?<=[a-z\d)]\*\*)(?=[A-Z][^*\n:]{1,40}:\*\*)/g,
+      '\n\n**',
+    )
     .replace(/\* (?<=[^\s*\\]\*\*\* |(?<![*\\])\*[A-Z][^*\n]{1,40}:\*\* )(?=[A-Z\d*])/g, '\n* ');
 
 function linesOf(markdown: string): Line[] {
