@@ -30,10 +30,15 @@ export const LIMITS = {
   nameLength: 100,
   titleLength: 200,
   descriptionLength: 20_000,
+  urlLength: 2000,
 
   // Profiles and jobs
   commuteMiles: 500,
   pay: 5_000_000,
+  contractWeeks: 260,
+  hoursPerWeek: 168,
+  experienceMonths: 600,
+  certificationsPerJob: 50,
 
   // The Feed
   briefJobs: 20,

@@ -10,5 +10,8 @@ export const applicationPath = (id: string) => `/applications/${id}`;
 /** Also the `url` of a digest's notification. */
 export const savedSearchPath = (id: string) => `/searches/${id}`;
 
+/** Also the `url` of the notice that jobs are about to close. */
+export const RECRUITER_JOBS_PATH = '/recruiter/jobs';
+
 /** Where an OpenID Connect issuer sends the browser back to, in the app. It is not a screen. */
 export const SIGN_IN_RETURN_PATH = '/sign-in-return';

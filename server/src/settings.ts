@@ -51,6 +51,7 @@ const environment = z
       .optional(),
     OIDC_ISSUERS: issuerList.default([]),
     TRUST_PROXY: wholeNumber(10).optional(),
+    JOB_LISTING_DAYS: wholeNumber(3650).default(45),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
   })
   .refine((env) => !env.ANDROID_PACKAGE === !env.ANDROID_CERT_SHA256, {
@@ -115,6 +116,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
     },
     issuers: env.OIDC_ISSUERS,
     trustProxy: env.TRUST_PROXY ?? 0,
+    /** How long a job stays open after it was last listed; 0 is for ever. */
+    jobListingDays: env.JOB_LISTING_DAYS,
     logLevel: env.LOG_LEVEL,
     /** Set by the demo, never by the environment. */
     sampleData: false,

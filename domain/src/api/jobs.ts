@@ -1,4 +1,4 @@
-import { job, jobChanges, jobInput } from '../schemas/job';
+import { job, jobChanges, jobDetail, jobInput } from '../schemas/job';
 import { endpoint } from './endpoint';
 
 export const jobsApi = {
@@ -7,7 +7,7 @@ export const jobsApi = {
     path: '/jobs/:id',
     access: 'user',
     summary: 'Read a job; recruiters read only their own',
-    answer: job,
+    answer: jobDetail,
   }),
   create: endpoint({
     method: 'post',

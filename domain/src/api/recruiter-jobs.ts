@@ -1,5 +1,5 @@
 import { listOf } from '../schemas/fields';
-import { recruiterJob, recruiterJobParams } from '../schemas/recruiter-job';
+import { jobCount, recruiterJob, recruiterJobParams } from '../schemas/recruiter-job';
 import { endpoint } from './endpoint';
 
 export const recruiterJobsApi = {
@@ -10,5 +10,19 @@ export const recruiterJobsApi = {
     summary: 'List your open or closed jobs, newest first, with their applicant counts',
     query: recruiterJobParams,
     answer: listOf(recruiterJob),
+  }),
+  closing: endpoint({
+    method: 'get',
+    path: '/recruiter/jobs/closing',
+    access: 'recruiter',
+    summary: 'Count your jobs that are about to close by themselves',
+    answer: jobCount,
+  }),
+  keep: endpoint({
+    method: 'post',
+    path: '/recruiter/jobs/keep',
+    access: 'recruiter',
+    summary: 'Keep open all your jobs that are about to close, and count them',
+    answer: jobCount,
   }),
 };

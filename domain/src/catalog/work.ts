@@ -24,6 +24,18 @@ const JOB_TYPE_LABELS: Record<JobType, string> = {
 
 export const jobTypeLabel = (id: JobType): string => JOB_TYPE_LABELS[id];
 
+export const LEVELS = ['staff', 'new_grad', 'leadership', 'education'] as const;
+export type Level = (typeof LEVELS)[number];
+
+const LEVEL_LABELS: Record<Level, string> = {
+  staff: 'Staff',
+  new_grad: 'New graduate',
+  leadership: 'Leadership',
+  education: 'Education',
+};
+
+export const levelLabel = (id: Level): string => LEVEL_LABELS[id];
+
 export const PAY_UNITS = ['hour', 'week', 'year'] as const;
 export type PayUnit = (typeof PAY_UNITS)[number];
 

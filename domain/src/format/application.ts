@@ -4,7 +4,7 @@ import { jobTypeLabel, shiftLabel } from '../catalog/work';
 import type { ApplicantProfile } from '../schemas/applicant';
 import type { Application, JobTerms } from '../schemas/application';
 import type { InterviewType } from '../schemas/interview';
-import { formatPay, formatPlace } from './job';
+import { formatPay, formatPlace, formatShifts } from './job';
 
 export const INTERVIEW_TYPE_LABELS: Record<InterviewType, string> = {
   phone: 'Phone',
@@ -41,7 +41,7 @@ export const formatQualifications = (profile: ApplicantProfile) =>
 const TERMS: Record<string, (terms: JobTerms) => string> = {
   Title: ({ title }) => title,
   Pay: formatPay,
-  Shift: ({ shift }) => (shift === null ? 'Not stated' : shiftLabel(shift)),
+  Shift: ({ shifts }) => formatShifts([...shifts].sort()) ?? 'Not stated',
   Type: ({ jobType }) => jobTypeLabel(jobType),
   Place: formatPlace,
 };

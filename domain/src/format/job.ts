@@ -1,4 +1,4 @@
-import type { PayUnit } from '../catalog/work';
+import { shiftLabel, type PayUnit, type Shift } from '../catalog/work';
 import type { Job } from '../schemas/job';
 
 const PAY_SUFFIX: Record<PayUnit, string> = { hour: '/hr', week: '/wk', year: '/yr' };
@@ -17,6 +17,9 @@ export function formatPay({ payMin, payMax, payUnit }: Pick<Job, 'payMin' | 'pay
   if (payMin === null) return `Up to ${dollars(payMax)}${suffix}`;
   return `${payMin === payMax ? '' : `${dollars(payMin)}–`}${dollars(payMax)}${suffix}`;
 }
+
+/** "Days/Nights"; null when none is stated. */
+export const formatShifts = (shifts: readonly Shift[]) => shifts.map(shiftLabel).join('/') || null;
 
 /** "Harbor General · Oakland, CA" */
 export const formatPlace = ({ facility, city, state }: Pick<Job, 'facility' | 'city' | 'state'>) =>

@@ -15,6 +15,7 @@ import {
 } from '../rules/match';
 import type { Job } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
+import { formatShifts } from './job';
 import { countOf, formatNumber } from './words';
 
 interface Wording {
@@ -44,9 +45,9 @@ function specialtyWording({ specialty }: Job, hit: boolean): Wording {
   return { chip, sentence: `${chip} is ${hit ? '' : 'not '}one of yours` };
 }
 
-function shiftWording({ shifts }: Preferences, { shift }: Job, hit: boolean): Wording {
-  if (shift === null) return notStated('Shift');
-  const chip = shiftLabel(shift);
+function shiftWording({ shifts }: Preferences, job: Job, hit: boolean): Wording {
+  const chip = formatShifts(job.shifts.filter((shift) => !hit || shifts.includes(shift)));
+  if (chip === null) return notStated('Shift');
   const chosen = shifts.map(shiftLabel).join(', ').toLowerCase();
   return { chip, sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}` };
 }

@@ -36,7 +36,7 @@ const job = (changes = {}) =>
     profession: 'rn',
     licenseStateRequired: 'CA',
     specialty: 'icu',
-    shift: 'night',
+    shifts: ['night'],
     jobType: 'staff',
     status: 'open',
     postedAt: ago(0),
@@ -54,8 +54,10 @@ describe('the score', () => {
     [{}, 100],
     [{ specialty: 'nicu' }, 60],
     [{ specialty: null }, 60],
-    [{ shift: 'day' }, 75],
-    [{ shift: null }, 75],
+    [{ shifts: ['day'] }, 75],
+    [{ shifts: [] }, 75],
+    [{ shifts: ['day', 'night'] }, 100],
+    [{ shifts: ['day', 'evening'] }, 75],
     [SAN_DIEGO, 75],
     [{ postedAt: ago(72 * HOUR_MS) }, 100],
     [{ postedAt: ago(72 * HOUR_MS + 1) }, 90],
@@ -130,7 +132,7 @@ describe('eligibility', () => {
 
 describe('a brief', () => {
   it('takes 50 and leaves 40', () => {
-    const specialtyAlone = { shift: 'day', ...SAN_DIEGO };
+    const specialtyAlone = { shifts: ['day'], ...SAN_DIEGO };
     expect(score({}, specialtyAlone)).toBe(50);
     expect(score({}, { ...specialtyAlone, postedAt: OLD })).toBe(40);
     expect(order({}, [specialtyAlone, { ...specialtyAlone, id: 'b', postedAt: OLD }])).toEqual([
@@ -141,10 +143,10 @@ describe('a brief', () => {
   it('orders by score, travel for "travel only", distance points, age and id', () => {
     const postings = [
       { id: 'far', ...SAN_DIEGO },
-      { id: 'near-b', shift: 'day', postedAt: ago(1) },
-      { id: 'near-a', shift: 'day', postedAt: ago(1) },
-      { id: 'near-newer', shift: 'day' },
-      { id: 'travel', shift: 'day', jobType: 'travel', postedAt: ago(2) },
+      { id: 'near-b', shifts: ['day'], postedAt: ago(1) },
+      { id: 'near-a', shifts: ['day'], postedAt: ago(1) },
+      { id: 'near-newer', shifts: ['day'] },
+      { id: 'travel', shifts: ['day'], jobType: 'travel', postedAt: ago(2) },
       { id: 'ninety', postedAt: '1900-01-01T00:00:00Z' },
     ];
     const near = ['near-newer', 'near-a', 'near-b'];
@@ -171,13 +173,13 @@ describe('the explanation', () => {
   });
 
   it('says what the posting leaves out', () => {
-    expect(explain({ specialty: null, shift: null }, 0).map(({ chip }) => chip)).toEqual([
+    expect(explain({ specialty: null, shifts: [] }, 0).map(({ chip }) => chip)).toEqual([
       'Specialty not stated',
       'Shift not stated',
       'Nearby',
       'Posted today',
     ]);
-    expect(explain({ shift: null }, 0).filter(({ isUnknown }) => isUnknown)).toMatchObject([
+    expect(explain({ shifts: [] }, 0).filter(({ isUnknown }) => isUnknown)).toMatchObject([
       { title: 'Shift' },
     ]);
   });

@@ -31,7 +31,7 @@ export type Preferences = Pick<
 >;
 
 /** What a job offers, apart from where it is and when it was posted. */
-export type Terms = Pick<Job, 'specialty' | 'shift' | 'jobType'>;
+export type Terms = Pick<Job, 'specialty' | 'shifts' | 'jobType'>;
 
 export type MatchableJob = Terms &
   Point &
@@ -77,7 +77,7 @@ export function scoreTerms(
   const { specialties, shifts } = preferences;
   const parts = {
     specialty: terms.specialty && specialties.includes(terms.specialty) ? POINTS.specialty : 0,
-    shift: terms.shift && shifts.includes(terms.shift) ? POINTS.shift : 0,
+    shift: terms.shifts.some((shift) => shifts.includes(shift)) ? POINTS.shift : 0,
     distance: near || ignoresDistance(preferences, terms) ? POINTS.distance : 0,
     recency: recent ? POINTS.recency : 0,
   };

@@ -17,6 +17,7 @@ export const jobTerms = job.pick({
   state: true,
   jobType: true,
   shift: true,
+  shifts: true,
   payMin: true,
   payMax: true,
   payUnit: true,

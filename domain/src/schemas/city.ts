@@ -7,5 +7,7 @@ export const city = z.object({
   state: z.enum(STATES),
   lat: latitude,
   lng: longitude,
+  /** The ZIP code that it was found by, whose position it then has. */
+  zip: z.string().optional(),
 });
 export type City = z.infer<typeof city>;

@@ -13,6 +13,8 @@ import { restore } from './restore';
  */
 const REWRITTEN = [
   'jobs.changed_in', // A transaction id, which means something only in its own cluster.
+  'jobs.shift', // Now the list `shifts`.
+  'applications.terms', // They gain `shifts`.
 ];
 
 async function expectNothingLost({ ctx }, release) {
@@ -40,6 +42,9 @@ async function expectRecordsServed(server, nurse) {
   await server.anonymous.get(new URL(url).pathname).expect(200, /00951234/);
   const [application] = await applicationsOf(nurse);
   expect(application.status).toBe('interviewing');
+  const nights = { title: 'ICU RN', payMin: 78, shift: 'night', shifts: ['night'] };
+  const { body: applied } = await nurse.get(`/applications/${application.id}`).expect(200);
+  expect(applied).toMatchObject({ terms: nights, job: nights });
   const recruiter = await server.sessionFor(STORY.recruiter);
   expect(await applicantsOf(recruiter, application.jobId)).toMatchObject([
     { credentials: [{ number: STORY.license.number }] },

@@ -5,10 +5,13 @@ import { HOUR_MS } from '@hjs/domain/rules/calendar';
 import type { City } from '@hjs/domain/schemas/city';
 import type { Profile } from '@hjs/domain/schemas/profile';
 import { findCity, largestCities } from '../features/cities/gazetteer';
-import type { ImportedJob } from '../features/job-import/read-row';
+import { NO_FACTS } from '../features/jobs/entered-facts';
+import type { Posting } from '../features/jobs/service';
 import { payFor } from './job-pay';
 import { isInHospital, wordingFor, type Opening } from './job-wording';
 import { seededRandom, type SeededRandom } from './seeded-random';
+
+export type SampleJob = Omit<Posting, 'recruiterId'> & { importKey: string };
 
 type Plan = Omit<Opening, 'city' | 'state'> & { place: City; hoursAgo: number };
 
@@ -67,18 +70,26 @@ const travelNursing = (random: SeededRandom) =>
   });
 
 function toJob(
-  { place: { name, state, lat, lng }, hoursAgo, ...role }: Plan,
+  { place: { name, state, lat, lng }, hoursAgo, shift, ...role }: Plan,
   key: string,
   now: Date,
   random: SeededRandom,
-): ImportedJob {
+): SampleJob {
   const opening = { ...role, city: name, state };
   return {
     ...opening,
-    ...wordingFor(opening, random),
-    ...payFor(opening, random),
+    ...NO_FACTS,
+    ...wordingFor({ ...opening, shift }, random),
+    ...payFor({ ...opening, shift }, random),
+    shifts: [shift],
+    enteredFacts: ['profession', 'specialty', 'shifts', 'jobType'],
+    zip: null,
     lat,
     lng,
+    url: null,
+    status: 'open',
+    closedBy: null,
+    expiresOn: null,
     importKey: `sample:${key}`,
     licenseStateRequired: state,
     postedAt: new Date(now.getTime() - Math.round(hoursAgo * HOUR_MS)),
@@ -86,7 +97,7 @@ function toJob(
 }
 
 /** Made-up jobs at made-up facilities: always the same ones, posted shortly before `now`. */
-export function generateSampleJobs(now: Date): ImportedJob[] {
+export function generateSampleJobs(now: Date): SampleJob[] {
   const random = seededRandom(1);
   const plans = [...californiaNursing(random), ...travelNursing(random)];
   return plans.map((plan, index) => toJob(plan, String(index), now, random));
@@ -105,7 +116,7 @@ export function generateJobsFor(
     licenseStates,
   }: Pick<Profile, 'profession' | 'specialties' | 'licenseStates'>,
   now: Date,
-): ImportedJob[] {
+): SampleJob[] {
   const random = seededRandom(2);
   return licenseStates.slice(0, 2).flatMap((state) => {
     const places = largestCities(state, 4);

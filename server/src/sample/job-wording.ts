@@ -71,6 +71,9 @@ function titleOf({ profession, specialty, jobType }: Opening) {
   return jobType === 'travel' ? `Travel ${capitalized}` : capitalized;
 }
 
+const section = (heading: string, items: string[]) =>
+  [`${heading}:`, ...items.map((item) => `• ${item}`)].join('\n');
+
 export function wordingFor(opening: Opening, random: SeededRandom) {
   const { specialty, shift, jobType, city, state } = opening;
   const facility = `${random.pick(FACILITY_NAMES)} ${otherSetting(specialty) ?? random.pick(HOSPITALS)}`;
@@ -81,9 +84,13 @@ export function wordingFor(opening: Opening, random: SeededRandom) {
     facility,
     unit: hasUnit ? `${random.int(2, 8)} ${random.pick(['North', 'South', 'East', 'West'])}` : null,
     description: [
-      `Join the ${team} at ${facility} in ${city}. ${SCHEDULES[shift]} ${random.pick(HIGHLIGHTS)}`,
-      TERMS[jobType],
-      `You need current BLS, ${random.int(2, 3)} years of recent experience, and any license that ${stateName(state)} requires for the role.`,
+      `Join the ${team} at ${facility} in ${city}. ${random.pick(HIGHLIGHTS)}`,
+      section('Schedule', [SCHEDULES[shift], TERMS[jobType]]),
+      section('Requirements', [
+        'Current BLS certification.',
+        `At least ${random.int(2, 3)} years of recent experience.`,
+        `Any license that ${stateName(state)} requires for the role.`,
+      ]),
     ].join('\n\n'),
   };
 }

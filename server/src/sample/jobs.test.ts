@@ -4,7 +4,7 @@ import { STATES } from '@hjs/domain/catalog/states';
 import { DAY_MS, HOUR_MS } from '@hjs/domain/rules/calendar';
 import { jobInput } from '@hjs/domain/schemas/job';
 import { expect, it, onTestFinished } from 'vitest';
-import { saveJobs } from '../features/job-import/save-jobs';
+import { ICU_NURSE } from '../testing/samples';
 import { startTestServer } from '../testing/test-server';
 import { loadSampleAccounts } from './accounts';
 import { generateSampleJobs } from './generate-jobs';
@@ -44,19 +44,26 @@ it('gives any role in any state a brief, even with no home city, travel or commo
   }
 });
 
-it('moves sample jobs, and no others, forward when the demo is opened days later', async () => {
+it('keeps sample jobs, and no others, open and recent however long the demo runs', async () => {
   const server = await startTestServer({ now: NOW });
   onTestFinished(() => server.stop());
-  const recruiter = await server.recruiter();
-  const posted = await server.postJob(recruiter);
-  const target = { db: server.ctx.db, recruiterId: recruiter.id, dryRun: false };
-  await saveJobs(target, jobs.slice(0, 1), new Set());
+  await loadSampleAccounts(server.ctx);
+  await loadSampleJobsFor(server.ctx, ICU_NURSE);
+  await server.postJob(await server.recruiter());
+  const stored = () => server.ctx.db('jobs').orderBy('importKey').select('status', 'postedAt');
+  const before = await stored();
 
-  const later = new Date(NOW.getTime() + 9 * DAY_MS);
-  await keepSampleJobsRecent({ ...server.ctx, clock: { now: () => later } });
+  server.clock.advance(100 * DAY_MS + HOUR_MS);
+  await server.runDueWork();
+  await keepSampleJobsRecent.run(server.ctx);
+  await server.runDueWork();
 
-  expect(await server.ctx.db('jobs').orderBy('postedAt').pluck('postedAt')).toEqual([
-    new Date(posted.postedAt),
-    new Date(later.getTime() - HOUR_MS),
+  const moved = ({ postedAt }) => ({
+    status: 'open',
+    postedAt: new Date(+postedAt + 100 * DAY_MS),
+  });
+  expect(await stored()).toEqual([
+    ...before.slice(0, -1).map(moved),
+    { status: expect.any(String), postedAt: NOW },
   ]);
 });

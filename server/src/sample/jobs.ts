@@ -1,22 +1,25 @@
-import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Profile } from '@hjs/domain/schemas/profile';
 import type { Context } from '../context';
 import { findUserByEmail } from '../features/auth/users';
-import type { ImportedJob } from '../features/job-import/read-row';
-import { saveJobs } from '../features/job-import/save-jobs';
+import { markListed } from '../features/jobs/listings';
+import { toRow } from '../features/jobs/service';
+import type { DueWork } from '../scheduler/due-work';
 import { SAMPLE_RECRUITER } from './accounts';
-import { generateJobsFor, generateSampleJobs } from './generate-jobs';
+import { generateJobsFor, generateSampleJobs, type SampleJob } from './generate-jobs';
 
 /** Safe to repeat: a job that is already there is left as it is. */
-async function addSampleJobs({ db }: Context, jobs: ImportedJob[]) {
+async function addSampleJobs({ db, clock }: Context, jobs: SampleJob[]) {
   const recruiter = await findUserByEmail(db, SAMPLE_RECRUITER.email);
   if (!recruiter) return;
-  const keys = jobs.map((job) => job.importKey);
-  const stored = db('jobs').where({ recruiterId: recruiter.id }).whereIn('importKey', keys);
-  const known = new Set(await stored.pluck('importKey'));
-  const missing = jobs.filter((job) => !known.has(job.importKey));
-  if (missing.length === 0) return;
-  await saveJobs({ db, recruiterId: recruiter.id, dryRun: false }, missing, new Set());
+  const rows = jobs.map((job) => toRow({ ...job, recruiterId: recruiter.id }));
+  await db.transaction(async (trx) => {
+    const added = await trx('jobs').insert(rows, 'id').onConflict().ignore();
+    await markListed(
+      trx,
+      added.map(({ id }) => id),
+      clock.now(),
+    );
+  });
 }
 
 export const loadSampleJobs = (ctx: Context) =>
@@ -26,13 +29,23 @@ export const loadSampleJobs = (ctx: Context) =>
 export const loadSampleJobsFor = (ctx: Context, profile: Profile) =>
   addSampleJobs(ctx, generateJobsFor(profile, ctx.clock.now()));
 
-/** Recency is part of the score, so a demo that is opened again days later brings its jobs along. */
-export async function keepSampleJobsRecent({ db, clock }: Context) {
-  const sampleJobs = () => db('jobs').whereLike('importKey', 'sample:%');
-  const newest = await sampleJobs().orderBy('postedAt', 'desc').first('postedAt');
-  const days = newest
-    ? Math.floor((clock.now().getTime() - newest.postedAt.getTime()) / DAY_MS)
-    : 0;
-  if (days <= 0) return;
-  await sampleJobs().update({ postedAt: db.raw('posted_at + make_interval(days => ?)', [days]) });
-}
+const MOVE_FORWARD = `
+  with behind as (
+    select id, date_trunc('day', :now::timestamptz - listed_at) as days
+    from jobs join job_listings on job_id = id
+    where import_key like 'sample:%' and (status = 'open' or closed_by = 'age')
+      and listed_at <= :now::timestamptz - interval '1 day'
+  ), relisted as (
+    update job_listings set listed_at = listed_at + days, has_ended = false
+    from behind where job_id = behind.id
+  )
+  update jobs set posted_at = posted_at + days, status = 'open', closed_by = null
+  from behind where jobs.id = behind.id`;
+
+/** Old jobs score less and then close, so the sample ones move along with each day that passes. */
+export const keepSampleJobsRecent: DueWork = {
+  name: 'sample jobs',
+  async run({ db, clock }) {
+    await db.raw(MOVE_FORWARD, { now: clock.now() });
+  },
+};

@@ -19,7 +19,7 @@ export const holdsSampleData = (dataDir: string) => existsSync(markerIn(dataDir)
  */
 export async function loadSampleData(ctx: Context) {
   const { dataDir } = ctx.settings;
-  if (holdsSampleData(dataDir)) return keepSampleJobsRecent(ctx);
+  if (holdsSampleData(dataDir)) return keepSampleJobsRecent.run(ctx);
 
   const { recruiter, candidate } = await loadSampleAccounts(ctx);
   await loadSampleJobs(ctx);

@@ -14,6 +14,7 @@ import { experiences } from './013-experiences';
 import { identities } from './014-identities';
 import { purges } from './015-purges';
 import { lostAnswers } from './016-lost-answers';
+import { jobFacts } from './017-job-facts';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -33,4 +34,5 @@ export const migrations = [
   identities,
   purges,
   lostAnswers,
+  jobFacts,
 ];

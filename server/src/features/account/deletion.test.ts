@@ -207,9 +207,10 @@ test('a recruiter with more jobs than one batch leaves only the one applied to',
   const job = await server.postJob(recruiter, { city: 'Reno', state: 'NV' });
   await applyTo(await server.candidate(), job.id);
   await db.raw(
-    `insert into jobs select copy.* from jobs, generate_series(1, 4500) as n,
-       jsonb_populate_record(jobs, jsonb_build_object('id', md5(n::text))) as copy
-     where jobs.id = ?`,
+    `insert into jobs (recruiter_id, title, city, state, lat, lng, job_type, profession,
+       license_state_required, posted_at)
+     select recruiter_id, title, city, state, lat, lng, job_type, profession, state, posted_at
+     from jobs, generate_series(1, 4500) where id = ?`,
     [job.id],
   );
   await recruiter.delete('/me').expect(204);

@@ -12,19 +12,23 @@ const batchOf = (db: Db, recruiterId: string) =>
 export const closeSomeJobs = (db: Db, recruiterId: string) =>
   db('jobs')
     .whereIn('id', batchOf(db, recruiterId).where({ status: 'open' }).select('id'))
-    .update({ status: 'closed' });
+    .update({ status: 'closed', closedBy: 'person' });
 
 /** Hands the jobs to an owner who is nobody. A description often says whom to call, so it goes. */
 async function anonymize({ clock }: Context, trx: Db, ids: string[]) {
   const [id, now] = [randomUUID(), clock.now()];
   await trx('users').insert({ id, role: 'recruiter', email: '', createdAt: now, deletedAt: now });
-  await trx('jobs').whereIn('id', ids).update({
-    recruiterId: id,
-    status: 'closed',
-    importKey: null,
-    description: null,
-    searchTerms: '',
-  });
+  await trx('jobs')
+    .whereIn('id', ids)
+    .update({
+      recruiterId: id,
+      status: 'closed',
+      importKey: null,
+      description: null,
+      quotes: trx.raw(`'[]'`),
+      url: null,
+      searchTerms: '',
+    });
   await trx('pastListings').whereIn('jobId', ids).delete();
 }
 

@@ -72,7 +72,7 @@ export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
         jobId,
         clientId,
         appliedAt,
-        terms: jobTerms.parse(job),
+        terms: jobTerms.parse({ ...job, shift: job.shifts[0] ?? null }),
       },
       '*',
     );

@@ -38,7 +38,7 @@ const byZip = once(() => {
   const cities = new Map<string, City>();
   for (const [zip = '', line, lat, lng] of rowsOf(list.zips)) {
     const town = entries()[Number(line)];
-    if (town) cities.set(zip, { ...town.city, lat: Number(lat), lng: Number(lng) });
+    if (town) cities.set(zip, { ...town.city, lat: Number(lat), lng: Number(lng), zip });
   }
   return cities;
 });

@@ -25,7 +25,7 @@ const LATEST_BRIEF = `
 
 export interface StoredBrief extends PreferenceRow, Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'> {
   fitsPreferences: boolean;
-  jobs: (Omit<ShownJobRow, 'postedAt'> & { postedAt: string; isNew: boolean })[] | null;
+  jobs: (ShownJobRow & { isNew: boolean })[] | null;
 }
 
 const latestBrief = prepared<{ userId: string; today: string }, StoredBrief>(
@@ -40,7 +40,7 @@ export const readBrief = async (db: Db, userId: string, today: string) =>
 export function presentBrief(brief: StoredBrief): Feed {
   const rows = brief.jobs ?? [];
   const newIds = new Set(rows.filter(({ isNew }) => isNew).map(({ id }) => id));
-  const jobs = rows.map((row) => presentJob({ ...row, postedAt: new Date(row.postedAt) }));
+  const jobs = rows.map(presentJob);
   return {
     date: brief.date,
     builtAt: brief.builtAt.toISOString(),

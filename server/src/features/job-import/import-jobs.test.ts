@@ -44,7 +44,7 @@ describe('importing', () => {
     expect(body).toMatchObject({
       profession: 'rn',
       specialty: 'icu',
-      shift: 'night',
+      shifts: ['night'],
       jobType: 'staff',
       licenseStateRequired: 'CA',
       payMin: null,
@@ -84,7 +84,7 @@ describe('importing', () => {
       {
         id: old.id,
         specialty: 'emergency',
-        shift: null,
+        shifts: [],
         licenseStateRequired: 'NV',
         status: 'closed',
         postedAt: old.postedAt,
@@ -100,7 +100,7 @@ describe('importing', () => {
 
     expect(await load(csvText([LPN]))).toMatchObject({ unchanged: 1 });
     await load(csvText([{ ...LPN, description: '' }]));
-    expect(await jobs()).toMatchObject([{ description: null, shift: 'day' }]);
+    expect(await jobs()).toMatchObject([{ description: null, shifts: ['day'] }]);
   });
 
   it('saves nothing in a dry run, and reports what a real run then does', async () => {

@@ -5,7 +5,7 @@ import type { Job } from '@hjs/domain/schemas/job';
 import type { Cells } from './columns';
 import { RowProblem, type Warn } from './row-problem';
 
-type Role = Pick<Job, 'profession' | 'specialty' | 'shift' | 'jobType'>;
+type Role = Pick<Job, 'profession' | 'specialty' | 'shifts' | 'jobType'>;
 
 const firstOf = (order: JobType[], named: JobType[]) => order.find((type) => named.includes(type));
 
@@ -39,7 +39,7 @@ export function readRole(cells: Cells, state: StateCode, warn: Warn): Role | Row
   return {
     profession,
     specialty: read('specialty', (text) => text.specialty(profession)),
-    shift: read('shift', (text) => text.shift()),
+    shifts: [read('shift', (text) => text.shift()) ?? []].flat(),
     jobType: chooseJobType(statedTypes, title.jobTypes()),
   };
 }

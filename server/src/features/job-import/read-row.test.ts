@@ -25,7 +25,7 @@ it.each([
     { title: 'RN ICU', profession: 'LVN', specialty: 'OR' },
     { profession: 'lpn', specialty: 'operating_room' },
   ],
-  [{ specialty: 'wound care' }, { specialty: null, shift: null, jobType: 'staff' }],
+  [{ specialty: 'wound care' }, { specialty: null, shifts: [], jobType: 'staff' }],
   [{ title: 'Travel RN', job_type: 'fulltime, contract' }, { jobType: 'travel' }],
   [{ title: 'RN PRN', job_type: 'fulltime' }, { jobType: 'per_diem' }],
   [{ title: 'RN Float Pool', job_type: 'fulltime' }, { jobType: 'staff' }],

@@ -11,7 +11,26 @@ import { postedReader } from './read-posted';
 import { readRole } from './read-role';
 import { RowProblem, type Warn } from './row-problem';
 
-export type ImportedJob = Omit<JobRow, 'id' | 'recruiterId' | 'status' | 'importKey'> & {
+export type ImportedJob = Pick<
+  JobRow,
+  | 'title'
+  | 'facility'
+  | 'city'
+  | 'state'
+  | 'lat'
+  | 'lng'
+  | 'licenseStateRequired'
+  | 'profession'
+  | 'specialty'
+  | 'shifts'
+  | 'jobType'
+  | 'payMin'
+  | 'payMax'
+  | 'payUnit'
+  | 'unit'
+  | 'description'
+  | 'postedAt'
+> & {
   importKey: string;
 };
 
@@ -20,8 +39,8 @@ export const comparable = (text: string) => text.toLowerCase().replace(/[^\p{L}\
 
 export const referenceKey = (reference: string) => `ref:${reference}`;
 
-function contentKey({ title, facility, city, state, shift }: Omit<ImportedJob, 'importKey'>) {
-  const identity = [title, facility, city, state, shift].map((part) => comparable(part ?? ''));
+function contentKey({ title, facility, city, state, shifts }: Omit<ImportedJob, 'importKey'>) {
+  const identity = [title, facility, city, state, shifts[0]].map((part) => comparable(part ?? ''));
   return `row:${createHash('sha256').update(identity.join()).digest('base64url')}`;
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
@@ -23,7 +24,7 @@ const UPDATED_FIELDS = [
   'licenseStateRequired',
   'profession',
   'specialty',
-  'shift',
+  'shifts',
   'jobType',
   'payMin',
   'payMax',
@@ -67,7 +68,7 @@ function merge(job: ImportedJob, old: JobRow, columns: ReadonlySet<Column>): Imp
     ...(lacks('unit') && { unit: old.unit }),
     ...(lacks('description') && { description: old.description }),
     ...(lacks('specialty') && isSameRole && { specialty: old.specialty ?? job.specialty }),
-    ...(lacks('shift') && isSameRole && { shift: old.shift ?? job.shift }),
+    ...(lacks('shift') && isSameRole && old.shifts.length > 0 && { shifts: old.shifts }),
     ...(lacks('job_type') && isSameRole && { jobType: old.jobType }),
     ...(lacks('pay_min') &&
       lacks('pay_max') && { payMin: old.payMin, payMax: old.payMax, payUnit: old.payUnit }),
@@ -90,7 +91,9 @@ export const saveJobs = (
       const old = saved.get(job.importKey);
       if (!old) return job;
       const merged = merge(job, old, columns);
-      return UPDATED_FIELDS.some((field) => merged[field] !== old[field]) ? merged : [];
+      return UPDATED_FIELDS.some((field) => !isDeepStrictEqual(merged[field], old[field]))
+        ? merged
+        : [];
     });
     if (!dryRun && changed.length > 0) {
       await trx.raw(UPSERT, [recruiterId, JSON.stringify(changed.map(toRecord))]);

@@ -1,7 +1,7 @@
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { UserRow } from '../../db/tables/accounts';
-import { JOB_COLUMNS, type ShownJobRow } from '../../db/tables/jobs';
+import { JOB_COLUMNS, type JobRow, type ShownJobRow } from '../../db/tables/jobs';
 import { found } from '../../http/api-error';
 
 type Reader = Pick<UserRow, 'id' | 'role'>;
@@ -11,9 +11,12 @@ const ownerFor = ({ id, role }: Reader) => (role === 'recruiter' ? { recruiterId
 
 export const jobsVisibleTo = (db: Db, user: Reader) => db('jobs').where(ownerFor(user));
 
-const findJob = prepared<{ id: string; recruiterId?: string }, ShownJobRow>(
+const findJob = prepared<
+  { id: string; recruiterId?: string },
+  ShownJobRow & Pick<JobRow, 'quotes'>
+>(
   'job',
-  `select ${JOB_COLUMNS} from jobs
+  `select ${JOB_COLUMNS}, quotes from jobs
    where id = :id and recruiter_id = coalesce(:recruiterId, recruiter_id)`,
 );
 

@@ -1,9 +1,13 @@
 import type { List } from '@hjs/domain/schemas/fields';
 import type { RecruiterJob, RecruiterJobParams } from '@hjs/domain/schemas/recruiter-job';
 import { completeQuery } from '@hjs/domain/schemas/search';
+import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
+import type { UserRow } from '../../db/tables/accounts';
 import { liveApplications } from '../../db/tables/applications';
+import { shownJobs, type JobRow } from '../../db/tables/jobs';
+import { closesOn, isClosingSoon } from './closing-soon';
 import { presentJob } from './presenter';
 import { allOf, queryTermsOf } from './terms/query-terms';
 import { placeTerm, titleTerm, wordsOf } from './terms/terms';
@@ -30,12 +34,17 @@ function keywordTerms(keyword: string) {
 }
 
 export async function listRecruiterJobs(
-  db: Db,
-  recruiterId: string,
+  ctx: Context,
+  recruiter: UserRow,
   { status, keyword, page }: RecruiterJobParams,
 ): Promise<List<RecruiterJob>> {
+  const { db } = ctx;
   const terms = keywordTerms(keyword);
-  const jobs = db('jobs').where({ recruiterId, status }).orderBy('postedAt', 'desc').orderBy('id');
+  const jobs = shownJobs<Pick<JobRow, 'closedBy'>>(db, 'closedBy')
+    .where({ recruiterId: recruiter.id })
+    .where(status === 'closing' ? isClosingSoon(ctx, recruiter) : db.raw('status = ?', [status]))
+    .orderBy('postedAt', 'desc')
+    .orderBy('id');
   if (terms !== '') jobs.whereRaw('search_terms @@ ?::tsquery', [terms]);
 
   const { items, ...next } = await readPage(jobs, page);
@@ -44,7 +53,15 @@ export async function listRecruiterJobs(
     items.map(({ id }) => id),
   );
   return {
-    items: items.map((row) => ({ ...presentJob(row), applicantCount: counts.get(row.id) ?? 0 })),
+    items: items.map((row) => {
+      const job = presentJob(row);
+      return {
+        ...job,
+        applicantCount: counts.get(row.id) ?? 0,
+        closedBy: row.closedBy,
+        closesOn: closesOn(ctx, recruiter, job),
+      };
+    }),
     ...next,
   };
 }

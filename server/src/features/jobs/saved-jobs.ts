@@ -2,16 +2,15 @@ import type { SavedJob } from '@hjs/domain/api/saved-jobs';
 import type { List } from '@hjs/domain/schemas/fields';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
-import type { JobRow } from '../../db/tables/jobs';
+import { shownJobs } from '../../db/tables/jobs';
 import { presentJob } from './presenter';
 
 export async function listSavedJobs(db: Db, userId: string, page: number): Promise<List<SavedJob>> {
-  const query = db('savedJobs')
-    .join('jobs', 'jobs.id', 'savedJobs.jobId')
+  const query = shownJobs<{ markedAt: Date }>(db, 'markedAt')
+    .join('savedJobs', 'jobs.id', 'savedJobs.jobId')
     .where({ userId })
-    .orderBy([{ column: 'markedAt', order: 'desc' }, 'jobId'])
-    .select('jobs.*', 'markedAt');
-  const { items, ...paging } = await readPage<JobRow & { markedAt: Date }>(query, page);
+    .orderBy([{ column: 'markedAt', order: 'desc' }, 'jobId']);
+  const { items, ...paging } = await readPage(query, page);
   return {
     items: items.map((row) => ({ job: presentJob(row), savedAt: row.markedAt.toISOString() })),
     ...paging,

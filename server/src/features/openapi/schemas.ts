@@ -8,7 +8,7 @@ import { experience } from '@hjs/domain/schemas/experience';
 import { feed } from '@hjs/domain/schemas/feed';
 import { storedFile } from '@hjs/domain/schemas/file';
 import { interview } from '@hjs/domain/schemas/interview';
-import { job } from '@hjs/domain/schemas/job';
+import { job, jobDetail } from '@hjs/domain/schemas/job';
 import { inboxItem, notificationSettings } from '@hjs/domain/schemas/notification';
 import { profile } from '@hjs/domain/schemas/profile';
 import { recruiterJob } from '@hjs/domain/schemas/recruiter-job';
@@ -32,6 +32,7 @@ const NAMED = {
   inboxItem,
   interview,
   job,
+  jobDetail,
   message,
   notificationSettings,
   profile,

@@ -4,7 +4,7 @@ import { savedSearchPath } from '@hjs/domain/links';
 import { nextDigestAt } from '@hjs/domain/rules/digests';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { JobRow } from '../../db/tables/jobs';
+import type { ShownJobRow } from '../../db/tables/jobs';
 import type { SavedSearchRow } from '../../db/tables/search';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import type { DueWork } from '../../scheduler/due-work';
@@ -39,7 +39,7 @@ const SAVE = `
   )
   where saved_searches.id = run.id`;
 
-const noticeOf = (search: SavedSearchRow, count: number, newest: JobRow): UserNotice => ({
+const noticeOf = (search: SavedSearchRow, count: number, newest: ShownJobRow): UserNotice => ({
   userId: search.userId,
   kind: 'saved_search',
   key: `saved_search:${search.userId}:${search.id}:${search.seenEdition}`,

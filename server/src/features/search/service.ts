@@ -4,7 +4,7 @@ import type { SearchQuery } from '@hjs/domain/schemas/search';
 import type { Knex } from 'knex';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
-import type { JobRow } from '../../db/tables/jobs';
+import { shownJobs, type ShownJobRow } from '../../db/tables/jobs';
 import { fieldTerm } from '../jobs/terms/terms';
 import { matching } from './conditions';
 
@@ -76,9 +76,9 @@ async function readSection(db: Db, { where, term }: Section, query: SearchQuery,
   return read(BY_INDEX, { matches: matching(db, query, term) });
 }
 
-export async function jobsInOrder(db: Db, ids: string[]): Promise<JobRow[]> {
+export async function jobsInOrder(db: Db, ids: string[]): Promise<ShownJobRow[]> {
   if (ids.length === 0) return [];
-  const rows = await db('jobs').whereIn('id', ids);
+  const rows = await shownJobs(db).whereIn('id', ids);
   return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
@@ -87,7 +87,7 @@ export async function searchJobs(
   user: Searcher,
   query: SearchQuery,
   page: number,
-): Promise<List<JobRow>> {
+): Promise<List<ShownJobRow>> {
   const { pageSize, lastPage } = LIMITS;
   const ids: string[] = [];
   let skip = (page - 1) * pageSize;

@@ -15,6 +15,14 @@ const job = ({ marks }: World): JobInput => ({
   title: `ICU RN ${marks.posted}`,
   unit: 'Medical ICU',
   licenseStateRequired: 'CA',
+  zip: '94704',
+  shifts: ['night', 'day'],
+  level: 'staff',
+  requirements: { required: ['BLS'], later: ['ACLS'], preferred: ['CCRN'], experienceMonths: 12 },
+  weeks: 13,
+  hoursPerWeek: 36,
+  url: 'https://example.org/jobs/1',
+  expiresOn: '2150-01-01',
 });
 
 const search = ({ inputs }: World): SavedSearchInput => ({
@@ -34,6 +42,8 @@ export const jobSamples = [
     as: w.recruiter,
     query: { status: 'open' as const, keyword: 'icu', page: 1 },
   })),
+  plain(recruiterJobsApi.closing),
+  plain(recruiterJobsApi.keep),
 
   plain(feedApi.get),
   plain(feedApi.refresh),

@@ -80,7 +80,7 @@ function sectionsOf(buckets: Bucket[], { preferences, reach }: Search) {
   // The rule tells specialties apart only as the user's or not, so one of each stands for all.
   for (const specialty of [preferences.specialties[0] ?? null, null]) {
     for (const bucket of buckets) {
-      const terms = { specialty, shift: bucket.shift, jobType: bucket.jobType };
+      const terms = { specialty, shifts: bucket.shifts, jobType: bucket.jobType };
       if (refusesTravel(preferences, terms)) continue;
       const ceiling = tierFor(preferences, terms, reach !== null, true);
       if (ceiling > -Infinity) sections.push({ bucket, isOwn: specialty !== null, terms, ceiling });

@@ -1,7 +1,7 @@
 import type { Profession } from '@hjs/domain/catalog/professions';
 import { SPECIALTIES, type Specialty } from '@hjs/domain/catalog/specialties';
 import { STATES, type StateCode } from '@hjs/domain/catalog/states';
-import { SHIFTS } from '@hjs/domain/catalog/work';
+import { SHIFTS, type Shift } from '@hjs/domain/catalog/work';
 import type { Box } from '@hjs/domain/rules/distance';
 import type { MatchableJob, Terms } from '@hjs/domain/rules/match';
 import { emptyBox, overlaps, stretch } from './boxes';
@@ -11,7 +11,7 @@ export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting;
 
 export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
 
-/** One profession's jobs on one shift, travel or not, by required state and then specialty. */
+/** One profession's jobs on the same shifts, travel or not, by required state and then specialty. */
 export interface Bucket extends Omit<Terms, 'specialty'> {
   states: Map<StateCode, GroupsBySpecialty>;
 }
@@ -22,7 +22,6 @@ function fromCatalog<Id extends string | null>(catalog: readonly string[]) {
   return (id: Id) => (own.get(id) ?? id) as Id;
 }
 
-const ownShift = fromCatalog<Terms['shift']>(SHIFTS);
 const ownSpecialty = fromCatalog<Terms['specialty']>(SPECIALTIES);
 const ownState = fromCatalog<StateCode>(STATES);
 
@@ -59,11 +58,13 @@ export class JobIndex {
 
   private groupFor(job: IndexedJob) {
     const buckets = this.bucketsOf(job.profession);
-    const shift = ownShift(job.shift);
+    const shifts = SHIFTS.filter((shift) => job.shifts.includes(shift));
+    const isSame = (other: Shift[]) =>
+      other.length === shifts.length && other.every((shift, at) => shift === shifts[at]);
     // The rule tells job types apart only as travel or not.
     const jobType = job.jobType === 'travel' ? 'travel' : 'staff';
-    let bucket = buckets.find((one) => one.shift === shift && one.jobType === jobType);
-    if (!bucket) buckets.push((bucket = { shift, jobType, states: new Map() }));
+    let bucket = buckets.find((one) => one.jobType === jobType && isSame(one.shifts));
+    if (!bucket) buckets.push((bucket = { shifts, jobType, states: new Map() }));
 
     const state = ownState(job.licenseStateRequired);
     let groups = bucket.states.get(state);

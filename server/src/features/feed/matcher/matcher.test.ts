@@ -3,6 +3,7 @@ import { briefOf } from '@hjs/domain/rules/brief';
 import { HOUR_MS } from '@hjs/domain/rules/calendar';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { shownJobs } from '../../../db/tables/jobs';
 import { ICU_JOB } from '../../../testing/samples';
 import { startTestServer, type TestServer, type TestUser } from '../../../testing/test-server';
 import { presentJob } from '../../jobs/presenter';
@@ -34,7 +35,7 @@ const terms = {
   profession,
   licenseStateRequired: one(...STATES),
   specialty: one(...SPECIALTIES, null),
-  shift: one(...SHIFTS, null),
+  shifts: fc.shuffledSubarray([...SHIFTS], { maxLength: 2 }),
   jobType: one(...JOB_TYPES),
   lat,
   lng,
@@ -77,7 +78,12 @@ it('picks what a full scan picks, through posts, edits and closings', async () =
       await ctx.db('jobs').where({ status: 'open' }).update({ status: 'closed' });
       const ids: string[] = [];
       for (const { posts, edits, candidates } of rounds) {
-        const rows = posts.map((job) => ({ ...ICU_JOB, ...job, recruiterId: recruiter.id }));
+        const rows = posts.map((job) => ({
+          ...ICU_JOB,
+          shift: undefined,
+          ...job,
+          recruiterId: recruiter.id,
+        }));
         await ctx.db('jobs').insert(rows).onConflict('id').merge();
         ids.push(...posts.map(({ id }) => id));
         for (const [at, changes] of edits) {
@@ -88,7 +94,7 @@ it('picks what a full scan picks, through posts, edits and closings', async () =
         }
 
         const index = await currentIndex(ctx);
-        const jobs = (await ctx.db('jobs').where({ status: 'open' })).map(presentJob);
+        const jobs = (await shownJobs(ctx.db).where({ status: 'open' })).map(presentJob);
         for (const [preferences, hidesSome] of candidates) {
           const hidden = new Set(hidesSome ? ids.filter((_, at) => at % 3 === 0) : []);
           const scanned = briefOf(

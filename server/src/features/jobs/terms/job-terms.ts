@@ -6,13 +6,13 @@ import { fieldTerm, namedTerm, placeTerm, titleTerm, wordsOf, type Facet } from 
 
 type Searchable = Pick<
   Job,
-  'title' | 'facility' | 'city' | 'state' | 'profession' | 'specialty' | 'shift' | 'jobType'
+  'title' | 'facility' | 'city' | 'state' | 'profession' | 'specialty' | 'shifts' | 'jobType'
 > &
   Partial<Pick<Job, 'unit' | 'description'>>;
 
-const facetTerms = (facet: Facet, own: string | null, named: string[]) => [
-  ...(own === null ? [] : [fieldTerm(facet, own)]),
-  ...named.filter((id) => id !== own).map((id) => namedTerm(facet, id)),
+const facetTerms = (facet: Facet, own: string[], named: string[]) => [
+  ...own.map((id) => fieldTerm(facet, id)),
+  ...named.filter((id) => !own.includes(id)).map((id) => namedTerm(facet, id)),
 ];
 
 /** All that a search can find the job by, as the text of a `tsvector`. */
@@ -29,10 +29,10 @@ export function searchTermsOf(job: Searchable) {
 
   const placeWords = wordsOf(`${job.facility ?? ''} ${job.city}`);
   const terms = new Set([
-    ...facetTerms('role', job.profession, professions),
-    ...facetTerms('specialty', job.specialty, otherSpecialties),
-    ...facetTerms('shift', job.shift, shifts),
-    ...facetTerms('type', job.jobType, reader.jobTypes()),
+    ...facetTerms('role', [job.profession], professions),
+    ...facetTerms('specialty', job.specialty ? [job.specialty] : [], otherSpecialties),
+    ...facetTerms('shift', job.shifts, shifts),
+    ...facetTerms('type', [job.jobType], reader.jobTypes()),
     ...titleWords.map(titleTerm),
     ...placeWords.map(placeTerm),
     ...titleWords,
