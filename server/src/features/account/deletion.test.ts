@@ -14,6 +14,7 @@ import { accountPurge } from './purge';
 /** A table belongs here only if no row of it can be traced to a person. */
 const IMPERSONAL = [
   'brief_runs',
+  'job_listings', // Only a job's id and times, and it goes with the job.
   'job_removals',
   'knex_migrations',
   'knex_migrations_lock',

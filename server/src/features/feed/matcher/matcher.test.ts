@@ -4,7 +4,6 @@ import { HOUR_MS } from '@hjs/domain/rules/calendar';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { shownJobs } from '../../../db/tables/jobs';
-import { ICU_JOB } from '../../../testing/samples';
 import { startTestServer, type TestServer, type TestUser } from '../../../testing/test-server';
 import { presentJob } from '../../jobs/presenter';
 import { preferencesOf } from '../candidates';
@@ -12,6 +11,8 @@ import { bestJobs } from './best-jobs';
 import { currentIndex } from './live-index';
 
 const NOW = new Date('2027-01-06T14:00:00Z');
+
+const NAMES = { title: 'Nurse', city: 'Berkeley', state: 'CA' };
 
 let server: TestServer;
 let recruiter: TestUser;
@@ -79,8 +80,7 @@ it('picks what a full scan picks, through posts, edits and closings', async () =
       const ids: string[] = [];
       for (const { posts, edits, candidates } of rounds) {
         const rows = posts.map((job) => ({
-          ...ICU_JOB,
-          shift: undefined,
+          ...NAMES,
           ...job,
           recruiterId: recruiter.id,
         }));
