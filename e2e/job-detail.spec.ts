@@ -3,7 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { openApplySheet } from './support/applying';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
-import { button, heading } from './support/screens';
+import { button, heading, review, shown } from './support/screens';
 
 test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });
 
@@ -64,4 +64,39 @@ test('a job opened by its link names the multistate license, or why it is exclud
   await expect(page.getByText('Your profile lists no California RN license')).toBeVisible();
   await expectAccessible(page);
   await expectNothingCutOff(page);
+});
+
+test('a job draws its description, its terms and where it came from', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const job = await server.postJob(await server.recruiter(), {
+    ...{ title: 'Travel RN, Cardiac ICU', jobType: 'travel', shifts: ['night', 'weekend'] },
+    ...{ weeks: 13, hoursPerWeek: 36, payMin: 2920, payMax: 3160, payUnit: 'week' },
+    url: 'https://www.example.org/jobs/7',
+    expiresOn: '2027-02-03',
+    description:
+      'A 24-bed unit needs a <b>night</b> **nurse**.\n\nSchedule:\n• Three 12-hour nights a week, planned six weeks ahead\n• Every third weekend',
+  });
+  await page
+    .context()
+    .route('https://www.example.org/**', (route) => route.fulfill({ body: 'Posting' }));
+  await openAs(page, await server.candidate(), `/jobs/${job.id}`);
+  for (const text of [
+    'Nights/Weekends · 36 hr/wk',
+    'Travel · 13 weeks',
+    'Every third weekend',
+    'Last listed Jan 6',
+    'Apply by Feb 3, 2027',
+    'A 24-bed unit needs a <b>night</b> **nurse**.',
+  ]) {
+    await expect(shown(page, text)).toBeVisible();
+  }
+  await expect(heading(page, 'Schedule')).toBeVisible();
+  await review(page, 'job-detail-terms');
+
+  const opened = page.context().waitForEvent('page');
+  await button(page, /^Original posting.*example\.org/).click();
+  await expect(await opened).toHaveURL(job.url);
 });

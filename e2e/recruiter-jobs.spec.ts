@@ -1,4 +1,6 @@
+import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Page } from '@playwright/test';
+import { markListed } from '../server/src/features/jobs/listings';
 import { applyTo } from '../server/src/testing/applying';
 import { csvText } from '../server/src/testing/csv';
 import { createImporter } from '../server/src/testing/job-import';
@@ -42,7 +44,7 @@ test('a recruiter signs in to Jobs and posts a first job', async ({ page, server
   await pick(page, /^Role/, 'Registered nurse');
   await expect(button(page, 'Specialty')).toBeVisible();
   await pick(page, /^Specialty/, 'ICU');
-  await radio(page, 'Nights').click();
+  await page.getByRole('checkbox', { name: 'Nights' }).click();
   await textbox(page, /^Minimum pay/).fill('78.50');
   await textbox(page, /^Maximum pay/).fill('70');
   await textbox(page, 'Description').fill('Three nights a week.');
@@ -150,7 +152,7 @@ test('an edit changes only what was edited', async ({ page, server, openAs }) =>
   await button(page, 'Save').click();
   await expect(shown(page, 'Lakeside · Berkeley, CA')).toBeVisible();
   expect(await jobsOf(recruiter)).toMatchObject([
-    { ...job, facility: 'Lakeside', unit: null, payMax: 99 },
+    { ...job, facility: 'Lakeside', unit: null, payMax: 99, listedAt: expect.any(String) },
   ]);
 });
 
@@ -187,4 +189,69 @@ test('among 300 imported jobs, one with unstated terms is found, edited and clos
   expect(await jobsOf(recruiter, 'closed')).toMatchObject([
     { title: 'Float RN', facility: null, shift: null, payUnit: null, description: null },
   ]);
+});
+
+test('the optional fields and a ZIP code are saved', async ({ page, server, openAs }) => {
+  const recruiter = await server.recruiter();
+  const job = await server.postJob(recruiter, { description: 'BLS required.' });
+  await openAs(page, recruiter);
+  await button(page, `Edit ${job.title}`).click();
+  await chooseCity(page, '77082', 'Houston, TX');
+  await page.getByRole('checkbox', { name: 'Days' }).click();
+  await radio(page, 'Leadership').click();
+  await button(page, /^Preferred certifications/).click();
+  await page.getByRole('checkbox', { name: 'ACLS' }).click();
+  await button(page, 'Done').click();
+  await textbox(page, /^Least experience/).fill('18');
+  await textbox(page, 'Hours a week').fill('37.5');
+  await textbox(page, /^Contract length/).fill('13');
+  await textbox(page, /^Link/).fill('example.org/jobs/7');
+  await button(page, 'Save').click();
+  await expect(
+    shown(page, 'Enter a web address that starts with https:// or http://.'),
+  ).toBeVisible();
+  await review(page, 'job-form-optional');
+  await textbox(page, /^Link/).fill('https://example.org/jobs/7');
+  await button(page, 'Save').click();
+
+  await expect(shown(page, 'Staff · Nights/Days')).toBeVisible();
+  const [{ lat, lng }] = (await recruiter.get('/cities?q=77082')).body.items;
+  expect(await jobsOf(recruiter)).toMatchObject([
+    {
+      ...{ zip: '77082', lat, lng, level: 'leadership', hoursPerWeek: 37.5, weeks: 13 },
+      requirements: { required: ['BLS'], preferred: ['ACLS'], experienceMonths: 18 },
+      url: 'https://example.org/jobs/7',
+    },
+  ]);
+});
+
+test('jobs about to close are kept with one tap, and a closed one says why', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const recruiter = await server.recruiter();
+  for (const [title, days] of [
+    ['Fresh', 1],
+    ['Old', 40],
+    ['Older', 43],
+    ['Gone', 46],
+  ]) {
+    const { id } = await server.postJob(recruiter, { title });
+    await markListed(server.ctx.db, [id], new Date(server.clock.now() - days * DAY_MS));
+  }
+  await server.runDueWork();
+  await openAs(page, recruiter);
+  await radio(page, 'Closing').click();
+  await expect(page.getByText(/^Closes \w+ \d+$/)).toHaveCount(2);
+  await expect(card(page, 'Fresh')).toBeHidden();
+  await expect(shown(page, '2 jobs are about to close.')).toBeVisible();
+  await review(page, 'recruiter-jobs-closing');
+
+  await button(page, 'Keep open').click();
+  await expect(card(page, 'Fresh')).toBeVisible();
+  await expect(page.getByText(/^Closes |about to close/)).toHaveCount(0);
+  await radio(page, 'Closed').click();
+  await expect(page.getByText(/^It went too long without/)).toBeVisible();
+  await review(page, 'recruiter-jobs-closed');
 });

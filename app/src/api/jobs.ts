@@ -1,5 +1,5 @@
 import { jobsApi } from '@hjs/domain/api/jobs';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { Job, JobDetail } from '@hjs/domain/schemas/job';
 import {
   queryOptions,
   replaceEqualDeep,
@@ -12,18 +12,21 @@ import { call } from './client';
 import { feedQuery, reloadFeed } from './feed';
 import { queryKeys } from './query-keys';
 
+/** A card's job lacks `quotes` until the server has answered. */
+type KnownJob = Job & Partial<JobDetail>;
+
 const jobInFeed = (queryClient: QueryClient, id: string) =>
   queryClient.getQueryData(feedQuery.queryKey)?.items.find(({ job }) => job.id === id)?.job;
 
 const jobQuery = (id: string) =>
   queryOptions({
     queryKey: queryKeys.job(id),
-    queryFn: async ({ client, signal }) => {
-      const job = await call(jobsApi.get, { params: { id }, signal });
+    queryFn: async ({ client, signal }): Promise<KnownJob> => {
+      const { quotes, ...job } = await call(jobsApi.get, { params: { id }, signal });
       const shown = jobInFeed(client, id);
       // It was edited or closed, so its card is out of date too.
       if (shown && replaceEqualDeep(shown, job) !== shown) reloadFeed(client);
-      return job;
+      return { ...job, quotes };
     },
     staleTime: 0,
   });

@@ -22,6 +22,7 @@ export const queryKeys = {
     one: (id: string) => ['saved-searches', id],
   },
   recruiterJobs: { all: ['recruiter-jobs'], of: (filter: object) => ['recruiter-jobs', filter] },
+  closingJobs: ['closing-jobs'],
 
   applyPreferences: ['apply-preferences'],
   applyPreview: (input: ApplyInput) => ['apply-preview', input],

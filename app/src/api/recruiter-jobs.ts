@@ -1,13 +1,15 @@
 import { jobsApi } from '@hjs/domain/api/jobs';
 import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
 import type { List } from '@hjs/domain/schemas/fields';
-import type { Job, JobChanges, JobInput, JobStatus } from '@hjs/domain/schemas/job';
-import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import type { Job, JobChanges, JobInput } from '@hjs/domain/schemas/job';
+import type { JobList, RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
 import {
   useInfiniteQuery,
   useMutation,
+  useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
 
 import { call } from './client';
@@ -17,7 +19,7 @@ import { paging } from './paging';
 import { queryKeys } from './query-keys';
 
 export interface JobFilter {
-  status: JobStatus;
+  status: JobList;
   keyword: string;
 }
 
@@ -46,9 +48,16 @@ const withSaved = (data: Pages, saved: Job): Pages => ({
   })),
 });
 
+const lists = { queryKey: queryKeys.recruiterJobs.all };
+
+const reloadLists = (queryClient: QueryClient) =>
+  Promise.all([
+    queryClient.invalidateQueries(lists),
+    queryClient.invalidateQueries({ queryKey: queryKeys.closingJobs }),
+  ]);
+
 function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
   const queryClient = useQueryClient();
-  const lists = { queryKey: queryKeys.recruiterJobs.all };
   return useMutation({
     mutationFn,
     onSuccess: (saved) => {
@@ -56,7 +65,7 @@ function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
       queryClient.setQueriesData<Pages>(lists, (data) => data && withSaved(data, saved));
     },
     // Also after a failure, since a save that timed out may have arrived.
-    onSettled: () => void queryClient.invalidateQueries(lists),
+    onSettled: () => void reloadLists(queryClient),
   });
 }
 
@@ -67,3 +76,18 @@ export function usePostJob() {
 
 export const useUpdateJob = (id: string) =>
   useJobMutation((body: JobChanges) => call(jobsApi.update, { params: { id }, body }));
+
+/** How many of the recruiter's jobs are about to close by themselves. */
+export const useClosingCount = () =>
+  useQuery({
+    queryKey: queryKeys.closingJobs,
+    queryFn: async ({ signal }) => (await call(recruiterJobsApi.closing, { signal })).count,
+  });
+
+export function useKeepJobs() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => call(recruiterJobsApi.keep),
+    onSettled: () => reloadLists(queryClient),
+  });
+}

@@ -1,5 +1,6 @@
 import { shiftLabel, type PayUnit, type Shift } from '../catalog/work';
 import type { Job } from '../schemas/job';
+import { countOf } from './words';
 
 const PAY_SUFFIX: Record<PayUnit, string> = { hour: '/hr', week: '/wk', year: '/yr' };
 
@@ -20,6 +21,14 @@ export function formatPay({ payMin, payMax, payUnit }: Pick<Job, 'payMin' | 'pay
 
 /** "Days/Nights"; null when none is stated. */
 export const formatShifts = (shifts: readonly Shift[]) => shifts.map(shiftLabel).join('/') || null;
+
+/** "36 hr/wk"; null when not stated. */
+export const formatHours = ({ hoursPerWeek }: Pick<Job, 'hoursPerWeek'>) =>
+  hoursPerWeek === null ? null : `${hoursPerWeek} hr/wk`;
+
+/** "13 weeks"; null when not stated. */
+export const formatWeeks = ({ weeks }: Pick<Job, 'weeks'>) =>
+  weeks === null ? null : countOf(weeks, 'week');
 
 /** "Harbor General · Oakland, CA" */
 export const formatPlace = ({ facility, city, state }: Pick<Job, 'facility' | 'city' | 'state'>) =>

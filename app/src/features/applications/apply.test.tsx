@@ -8,27 +8,11 @@ import { screen } from '@testing-library/react-native';
 import { haptics } from '@/device/haptics';
 import { candidate, recruiter } from '@/testing/accounts';
 import { fakeApi } from '@/testing/fake-api';
+import { icuJob as JOB } from '@/testing/jobs';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 
 import { forgetApplying } from './apply-store';
 import { ApplyButton } from './components/ApplyButton';
-
-const JOB = {
-  id: '3f0c7f0e-0000-4000-8000-000000000001',
-  recruiterId: recruiter.user.id,
-  title: 'ICU Nurse',
-  facility: 'Harbor General',
-  city: 'Oakland',
-  state: 'CA',
-  licenseStateRequired: 'CA',
-  profession: 'rn',
-  jobType: 'staff',
-  shift: 'night',
-  payMin: 78,
-  payMax: 96,
-  payUnit: 'hour',
-  status: 'open',
-};
 
 const stored = ({ clientId }) => ({
   id: '3f0c7f0e-0000-4000-8000-000000000002',

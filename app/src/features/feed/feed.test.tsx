@@ -5,16 +5,11 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { fakeApi, refuse } from '@/testing/fake-api';
+import { icuJob } from '@/testing/jobs';
 import { relaunchApp, renderApp, tap } from '@/testing/render';
 
 const ID = '00000000-0000-4000-8000-000000000001';
-const job = {
-  ...{ id: ID, recruiterId: ID, title: 'ICU Nurse', facility: null, unit: null },
-  ...{ city: 'Oakland', state: 'CA', licenseStateRequired: 'CA', lat: 37.8, lng: -122.27 },
-  ...{ jobType: 'staff', profession: 'rn', specialty: 'icu', shift: 'night', status: 'open' },
-  ...{ payMin: 78.5, payMax: 96, payUnit: 'hour', description: 'Three nights a week.' },
-  postedAt: '2027-01-06T12:00:00.000Z',
-};
+const job = { ...icuJob, id: ID, facility: null, payMin: 78.5 };
 const parts = { specialty: 40, shift: 25, distance: 25, recency: 10 };
 const empty = { date: '2027-01-06', builtAt: '2027-01-06T14:00:00.000Z', items: [] };
 const brief = { ...empty, items: [{ job, score: 100, parts, isNew: true }] };
@@ -22,7 +17,7 @@ const brief = { ...empty, items: [{ job, score: 100, parts, isNew: true }] };
 beforeEach(() => {
   fakeApi.on(feedApi.get, brief);
   fakeApi.on(feedApi.suggestions, { items: [] });
-  fakeApi.on(jobsApi.get, job);
+  fakeApi.on(jobsApi.get, { ...job, quotes: [] });
   fakeApi.on(hiddenJobsApi.get, { hidden: false });
   fakeApi.on(savedJobsApi.ids, { items: [] });
 });

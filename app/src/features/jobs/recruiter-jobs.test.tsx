@@ -4,20 +4,23 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { recruiter } from '@/testing/accounts';
 import { fakeApi } from '@/testing/fake-api';
+import { icuJob } from '@/testing/jobs';
 import { renderApp, tap } from '@/testing/render';
 
-const { id } = recruiter.user;
 const imported = {
-  ...{ id, recruiterId: id, title: 'Staff RN', status: 'open', postedAt: '2027-01-06T12:00:00Z' },
-  ...{ city: 'Reno', state: 'NV', licenseStateRequired: 'NV', lat: 39.5, lng: -119.8 },
-  ...{ jobType: 'staff', profession: 'rn', specialty: null, shift: null, facility: null },
-  ...{ payMin: null, payMax: null, payUnit: null, unit: null, description: null },
+  ...icuJob,
+  ...{ title: 'Staff RN', specialty: null, shift: null, shifts: [], facility: null },
+  ...{ payMin: null, payMax: null, payUnit: null, description: null },
+  requirements: { required: ['BLS'], later: [], preferred: [], experienceMonths: 12 },
 };
 
 test('pay is added to an imported job with its unit, and nothing else is sent', async () => {
   const update = jest.fn(({ body }) => ({ ...imported, ...body }));
-  fakeApi.on(recruiterJobsApi.list, { items: [{ ...imported, applicantCount: 3 }] });
-  fakeApi.on(jobsApi.get, imported);
+  fakeApi.on(recruiterJobsApi.list, {
+    items: [{ ...imported, applicantCount: 3, closedBy: null, closesOn: null }],
+  });
+  fakeApi.on(recruiterJobsApi.closing, { count: 0 });
+  fakeApi.on(jobsApi.get, { ...imported, quotes: [] });
   fakeApi.on(jobsApi.update, update);
   await renderApp({ me: recruiter });
   expect(await screen.findByText('3 applicants')).toBeOnTheScreen();

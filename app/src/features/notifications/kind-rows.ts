@@ -32,6 +32,6 @@ export const KIND_ROWS: Record<Role, KindRow[]> = {
   ],
   recruiter: [
     row('message', 'chatbubbles', 'blue', 'When a candidate replies'),
-    row('application', 'people', 'green', 'When someone applies to your job'),
+    row('application', 'people', 'green', 'When someone applies, or a job is about to close'),
   ],
 };

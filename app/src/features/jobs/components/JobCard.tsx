@@ -1,6 +1,6 @@
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
-import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
-import { formatPay, formatPlace } from '@hjs/domain/format/job';
+import { jobTypeLabel } from '@hjs/domain/catalog/work';
+import { formatPay, formatPlace, formatShifts } from '@hjs/domain/format/job';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
@@ -33,10 +33,10 @@ interface JobCardProps {
   note?: string | null;
 }
 
-function termChips({ specialty, shift, jobType, status }: Job): JobChip[] {
+function termChips({ specialty, shifts, jobType, status }: Job): JobChip[] {
   const terms = [
     specialty && specialtyLabel(specialty),
-    shift ? shiftLabel(shift) : 'Shift not stated',
+    formatShifts(shifts) ?? 'Shift not stated',
     jobTypeLabel(jobType),
   ].flatMap((label): JobChip[] => (label ? [{ label, tone: 'gray' }] : []));
   if (status === 'open') return terms;

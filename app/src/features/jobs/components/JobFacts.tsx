@@ -1,9 +1,7 @@
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
 import { isStateLicensed } from '@hjs/domain/catalog/professions';
-import { jobTypeLabel, shiftLabel, type Shift } from '@hjs/domain/catalog/work';
-import { formatDate, formatDay } from '@hjs/domain/format/dates';
-import { formatPay } from '@hjs/domain/format/job';
-import { localDate } from '@hjs/domain/rules/calendar';
+import { jobTypeLabel, levelLabel, type Shift } from '@hjs/domain/catalog/work';
+import { formatHours, formatPay, formatShifts, formatWeeks } from '@hjs/domain/format/job';
 import { requiredLicense } from '@hjs/domain/rules/license';
 import type { Job } from '@hjs/domain/schemas/job';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,8 +10,10 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useTimeZone } from '@/device/time-zone';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, space } from '@/theme/tokens';
+
+import { useDayOf } from '../hooks/useDayOf';
 
 const NOT_STATED = 'Not stated';
 
@@ -28,26 +28,27 @@ const SHIFT_ICONS: Record<Shift, IconName> = {
   weekend: 'calendar-clear',
 };
 
-function postedOn({ postedAt }: Job, timeZone: string) {
-  const date = localDate(new Date(postedAt), timeZone);
-  const isThisYear = localDate(new Date(), timeZone).startsWith(date.slice(0, 4));
-  return isThisYear ? formatDay(date) : formatDate(date);
-}
+const joined = (...parts: (string | null)[]) => wrapAtDots(parts.filter(Boolean).join(' · '));
 
 export function JobFacts({ job }: { job: Job }) {
-  const timeZone = useTimeZone();
+  const dayOf = useDayOf();
   const { fontScale } = useWindowDimensions();
   const { shift, specialty, unit } = job;
   const facts: [IconName, label: string, value: string | null][] = [
     ['cash', 'Pay', (job.payMin ?? job.payMax) === null ? null : formatPay(job)],
-    [shift ? SHIFT_ICONS[shift] : 'time', 'Shift', shift && shiftLabel(shift)],
-    ['briefcase', 'Type', jobTypeLabel(job.jobType)],
+    [
+      shift ? SHIFT_ICONS[shift] : 'time',
+      'Shift',
+      joined(formatShifts(job.shifts) ?? NOT_STATED, formatHours(job)),
+    ],
+    ['briefcase', 'Type', joined(jobTypeLabel(job.jobType), formatWeeks(job))],
     unit === null && specialty !== null
       ? ['medkit', 'Specialty', specialtyLabel(specialty)]
       : ['medkit', 'Unit', unit],
     ['ribbon', isStateLicensed(job.profession) ? 'License' : 'State', requiredLicense(job)],
-    ['calendar', 'Posted', postedOn(job, timeZone)],
+    ['calendar', 'Posted', dayOf(job.postedAt)],
   ];
+  if (job.level !== 'staff') facts.push(['people', 'Level', levelLabel(job.level)]);
   return (
     <Card contentStyle={styles.grid}>
       {facts.map(([icon, label, value]) => (

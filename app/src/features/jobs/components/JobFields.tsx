@@ -24,6 +24,7 @@ import {
 import { space } from '@/theme/tokens';
 
 import type { useJobForm } from '../hooks/useJobForm';
+import { OptionalJobFields } from './OptionalJobFields';
 
 const PAY_UNIT_OPTIONS = optionsOf(PAY_UNITS, (unit) => `Per ${unit}`);
 
@@ -31,9 +32,9 @@ export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
   const { control } = form;
   const [city] = useBinding(control, 'city');
   // These have no value until they are chosen.
-  const { state, profession } = useWatch({
+  const { state, zip, profession } = useWatch({
     control,
-    compute: ({ state, profession }): Partial<JobDraft> => ({ state, profession }),
+    compute: ({ state, zip, profession }): Partial<JobDraft> => ({ state, zip, profession }),
   });
 
   return (
@@ -49,10 +50,11 @@ export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
       <FormTextField control={control} name="unit" label="Unit (optional)" nullable />
       <CityField
         label="City"
-        value={state && cityLabel({ name: city.value, state })}
+        value={state && [cityLabel({ name: city.value, state }), zip].filter(Boolean).join(' ')}
         error={city.error}
         onChange={(chosen) => {
           form.setValue('state', chosen.state, { shouldDirty: true, shouldValidate: true });
+          form.setValue('zip', chosen.zip ?? null, { shouldDirty: true });
           city.onChange(chosen.name);
         }}
       />
@@ -78,7 +80,13 @@ export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
         options={STATE_OPTIONS}
       />
       <FormChipGroup control={control} name="jobType" label="Job type" options={JOB_TYPE_OPTIONS} />
-      <FormChipGroup control={control} name="shift" label="Shift" options={SHIFT_OPTIONS} />
+      <FormChipGroup
+        control={control}
+        name="shifts"
+        label="Shifts"
+        options={SHIFT_OPTIONS}
+        multiple
+      />
       <View style={styles.pay}>
         <View style={styles.amount}>
           <FormNumberField control={control} name="payMin" label="Minimum pay ($)" />
@@ -89,6 +97,7 @@ export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
       </View>
       <FormChipGroup control={control} name="payUnit" label="Pay unit" options={PAY_UNIT_OPTIONS} />
       <FormTextField control={control} name="description" label="Description" multiline nullable />
+      <OptionalJobFields form={form} />
     </>
   );
 }

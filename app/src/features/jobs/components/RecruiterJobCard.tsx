@@ -1,5 +1,5 @@
-import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
-import { formatPay, formatPlace } from '@hjs/domain/format/job';
+import { jobTypeLabel } from '@hjs/domain/catalog/work';
+import { formatPay, formatPlace, formatShifts } from '@hjs/domain/format/job';
 import { countOf } from '@hjs/domain/format/words';
 import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
 import { useNavigation } from '@react-navigation/native';
@@ -14,13 +14,14 @@ import { Text } from '@/components/ui/Text';
 import { useOpenTab } from '@/routes/useOpenTab';
 import { colors, space } from '@/theme/tokens';
 
-import { STATUS_BADGES } from '../status-badges';
+import { closingReason, statusBadgeOf } from '../status-wording';
 
 export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: () => void }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const { id, title, shift, applicantCount } = job;
-  const terms = [jobTypeLabel(job.jobType), shift && shiftLabel(shift)];
+  const { id, title, applicantCount } = job;
+  const reason = closingReason(job);
+  const terms = [jobTypeLabel(job.jobType), formatShifts(job.shifts)];
 
   const footer = (
     <View style={styles.row}>
@@ -46,7 +47,7 @@ export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: (
     <Card onPress={() => openTab('JobApplicants', { id })} footer={footer}>
       <Identity name={job.facility ?? title} title={title} subtitle={formatPlace(job)} />
       <View style={[styles.row, styles.wrap]}>
-        <Badge {...STATUS_BADGES[job.status]} />
+        <Badge {...statusBadgeOf(job)} />
         <Text variant="detail" color={colors.secondary}>
           {terms.filter(Boolean).join(' · ')}
         </Text>
@@ -54,6 +55,11 @@ export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: (
           {formatPay(job)}
         </Text>
       </View>
+      {reason ? (
+        <Text variant="detail" color={colors.secondary}>
+          {reason}
+        </Text>
+      ) : null}
     </Card>
   );
 }

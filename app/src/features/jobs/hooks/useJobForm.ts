@@ -1,3 +1,4 @@
+import type { Shift } from '@hjs/domain/catalog/work';
 import { jobDraft, type Job } from '@hjs/domain/schemas/job';
 import { belongsToRole } from '@hjs/domain/schemas/profile';
 import { useEffect, useState } from 'react';
@@ -10,7 +11,7 @@ const BLANK = {
   city: '',
   jobType: 'staff',
   specialty: null,
-  shift: null,
+  shifts: [] as Shift[],
   payMin: null,
   payMax: null,
   payUnit: 'hour',
@@ -28,7 +29,7 @@ export const draftOf = (job: Job) => ({
 /** The form of a new job, blank or a copy, or of an edit. */
 export function useJobForm({ copied, edited }: { copied?: Job; edited?: Job }) {
   const [schema] = useState(() => jobDraft(edited));
-  const start = edited ?? copied;
+  const start = edited ?? (copied && { ...copied, expiresOn: null });
   const form = useZodForm(schema, start ? draftOf(start) : BLANK);
 
   // A specialty that the form no longer offers must not stay chosen unseen.

@@ -20,11 +20,20 @@ export function EditJobScreen({ route: { params } }: ScreenProps<'EditJob'>) {
   );
 }
 
-/** Only what was edited is sent, so the rest stays as it is: not stated, or changed meanwhile. */
-function changesTo(job: Job, draft: JobDraft) {
-  const before: Record<string, unknown> = draftOf(job);
-  const edited = Object.entries(draft).filter(([name, value]) => value !== before[name]);
-  return jobChanges.parse(Object.fromEntries(edited));
+const differing = (after: object, before: Record<string, unknown>) =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+    ),
+  );
+
+/** Only what was edited is sent, so the rest stays as it is: not stated, read, or changed meanwhile. */
+function changesTo(job: Job, { requirements, ...draft }: JobDraft) {
+  const asked = differing(requirements ?? {}, job.requirements);
+  return jobChanges.parse({
+    ...differing(draft, draftOf(job)),
+    ...(Object.keys(asked).length > 0 && { requirements: asked }),
+  });
 }
 
 function EditJobForm({ job }: { job: Job }) {

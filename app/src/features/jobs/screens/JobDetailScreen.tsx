@@ -1,6 +1,6 @@
 import { formatPlace } from '@hjs/domain/format/job';
 import type { Job } from '@hjs/domain/schemas/job';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useConversationWith } from '@/api/conversations';
 import { useJob } from '@/api/jobs';
@@ -11,10 +11,12 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
 import type { ScreenProps } from '@/routes/routes';
-import { colors, radii, sizes, space } from '@/theme/tokens';
+import { colors, sizes } from '@/theme/tokens';
 
 import { JobActions } from '../components/JobActions';
+import { JobDescription } from '../components/JobDescription';
 import { JobFacts } from '../components/JobFacts';
+import { ListingCard } from '../components/ListingCard';
 import { MatchCard } from '../components/MatchCard';
 import { SaveJobButton } from '../components/SaveJobButton';
 
@@ -43,12 +45,9 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
                 About the role
               </Text>
               <FullName job={job} />
-              <View style={styles.description}>
-                <Text selectable color={colors.secondary}>
-                  {job.description ?? 'The employer gave no description.'}
-                </Text>
-              </View>
+              <JobDescription text={job.description ?? 'The employer gave no description.'} />
             </Card>
+            <ListingCard job={job} />
           </>
         )}
       </QueryView>
@@ -78,10 +77,6 @@ function FullName({ job }: { job: Job }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { padding: space.md, borderRadius: radii.md, backgroundColor: colors.tint },
-});
 
 /** Only a recruiter can start a conversation, so this shows only where there is one. */
 function MessageRecruiterButton({ job }: { job: Pick<Job, 'recruiterId'> }) {

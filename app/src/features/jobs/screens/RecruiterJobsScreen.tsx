@@ -1,9 +1,10 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { JOB_STATUSES, type JobStatus } from '@hjs/domain/schemas/job';
+import type { JobList } from '@hjs/domain/schemas/recruiter-job';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useClosingCount } from '@/api/recruiter-jobs';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -14,8 +15,10 @@ import { useDebounced } from '@/hooks/useDebounced';
 import type { ScreenProps } from '@/routes/routes';
 import { space } from '@/theme/tokens';
 
+import { ClosingBanner } from '../components/ClosingBanner';
 import { RecruiterJobList } from '../components/RecruiterJobList';
-import { STATUS_BADGES } from '../status-badges';
+
+const LIST_LABELS: Record<JobList, string> = { open: 'Open', closing: 'Closing', closed: 'Closed' };
 
 export function RecruiterJobsScreen({ route }: ScreenProps<'Jobs'>) {
   const navigation = useNavigation();
@@ -34,7 +37,11 @@ export function RecruiterJobsScreen({ route }: ScreenProps<'Jobs'>) {
 function SearchableJobs({ onPost }: { onPost: () => void }) {
   const navigation = useNavigation();
   const [text, setText] = useState('');
-  const [status, setStatus] = useState<JobStatus>('open');
+  const [chosen, setStatus] = useState<JobList>('open');
+  const lists: JobList[] = useClosingCount().data
+    ? ['open', 'closing', 'closed']
+    : ['open', 'closed'];
+  const status = lists.includes(chosen) ? chosen : 'open';
   const keyword = useDebounced(text.trim());
   const other = status === 'open' ? 'closed' : 'open';
 
@@ -50,6 +57,7 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
   return (
     <>
       <View style={styles.controls}>
+        <ClosingBanner />
         <SearchBar
           label="Search your jobs"
           placeholder="Title, facility or city"
@@ -59,11 +67,11 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
         />
         <View style={styles.row}>
           <View role="radiogroup" aria-label="Show jobs that are" style={styles.row}>
-            {JOB_STATUSES.map((one) => (
+            {lists.map((one) => (
               <Chip
                 key={one}
                 kind="radio"
-                label={STATUS_BADGES[one].label}
+                label={LIST_LABELS[one]}
                 selected={one === status}
                 onPress={() => setStatus(one)}
               />
@@ -85,8 +93,8 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
   );
 }
 
-const NoJobs = ({ status, onPost }: { status: JobStatus; onPost: () => void }) =>
-  status === 'open' ? (
+const NoJobs = ({ status, onPost }: { status: JobList; onPost: () => void }) =>
+  status !== 'closed' ? (
     <EmptyState
       icon="briefcase-outline"
       title="No open jobs"
