@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { noFolderCycles } from './scripts/no-folder-cycles.js';
 
 const root = import.meta.dirname;
 const extensions = ['.ts', '.tsx'];
@@ -101,6 +102,12 @@ export default defineConfig(
       ],
     },
   },
+  { plugins: { local: { rules: { 'no-folder-cycles': noFolderCycles } } } },
+  ...['server/src'].map((src) => ({
+    files: [`${src}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'local/no-folder-cycles': ['error', `${root}/${src}`] },
+  })),
   {
     files: ['server/**'],
     rules: {
