@@ -1,8 +1,8 @@
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { describeError } from '../log';
 import { perContext } from '../per-context';
 import { reasonToWait } from './reason-to-wait';
-import { singleFlight } from './single-flight';
 
 const LOOK_EVERY_MS = 60_000;
 const MAINTAIN_EVERY_MS = 5 * 60_000;
@@ -26,23 +26,23 @@ export async function runDueWork(ctx: Context, list: readonly DueWork[]): Promis
 
 /** Runs each now and every minute, on its own: a slow or failing one holds up no other. */
 export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): Promise<void> } {
-  const tasks = list.map((work) =>
-    singleFlight(
-      () => runUnlessWaiting(ctx, work),
-      (error) =>
-        ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
-    ),
-  );
+  const tasks = list.map((work) => ({ work, limit: pLimit(1) }));
+  const run = (work: DueWork) =>
+    runUnlessWaiting(ctx, work).catch((error: unknown) =>
+      ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
+    );
   const triggerAll = () => {
     ctx.clock.record?.();
-    for (const task of tasks) task.trigger();
+    // Work that is still running runs once more when it ends.
+    for (const { work, limit } of tasks) if (limit.pendingCount === 0) void limit(run, work);
   };
   const timer = setInterval(triggerAll, LOOK_EVERY_MS);
   triggerAll();
   return {
     async stop() {
       clearInterval(timer);
-      await Promise.all(tasks.map((task) => task.stop()));
+      for (const { limit } of tasks) limit.clearQueue();
+      await Promise.all(tasks.map(({ limit }) => limit(() => undefined)));
     },
   };
 }

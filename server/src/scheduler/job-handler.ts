@@ -13,10 +13,10 @@ const STUCK_AFTER_MS = 2000;
 
 /** Runs the tasks of one key in order, without letting one that hangs tie up more workers. */
 function createOrdering() {
-  const inTurn = limitPerKey(1);
+  const limit = limitPerKey(1);
   const stuck = new Set<string>();
   return async (key: string, task: () => Promise<void>) => {
-    const { running } = await inTurn(key, async () => {
+    const { running } = await limit(key, async () => {
       if (stuck.has(key)) throw new Error('Earlier work with the same order key has not ended');
       const running = task();
       if (await settlesWithin(STUCK_AFTER_MS, running)) return { running };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'winston';
 import type { Context } from '../context';
 import type { Database, Db } from '../db/database';
@@ -32,7 +33,8 @@ export async function createQueue(
 
   const boss = await openBoss(database.knex, workers);
   let started: ReturnType<typeof startWorkers> | undefined;
-  let lastDrain: Promise<unknown> = Promise.resolve();
+  // Or one drain could resolve while another still held some of the work.
+  const oneAtATime = pLimit(1);
 
   async function drain(ctx: Context): Promise<void> {
     if (reasonToWait(ctx)) return;
@@ -70,12 +72,7 @@ export async function createQueue(
       );
       started ??= startWorkers(ctx, workers, database, log);
     },
-    drain(ctx) {
-      // Drains take turns, or one could resolve while another still held some of the work.
-      const done = lastDrain.then(() => drain(ctx));
-      lastDrain = done.catch(() => undefined);
-      return done;
-    },
+    drain: (ctx) => oneAtATime(drain, ctx),
     async stop() {
       const stopping = started;
       started = undefined;
