@@ -46,6 +46,7 @@ export const applicationsApi = {
     path: '/applications',
     access: 'candidate',
     summary: 'Apply to a job; 409 already_applied, 410 job_closed',
+    storesKey: true,
     body: applyInput,
     answer: application,
     status: 201,

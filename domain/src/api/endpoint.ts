@@ -19,14 +19,16 @@ export interface Endpoint {
   transfer?: 'upload' | 'download';
   /** It takes access away, so it is served even when a nearly full disk stops other writes. */
   endsAccess?: true;
+  /** The record stores its idempotency key, as `clientId`, in the transaction that creates it. */
+  storesKey?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(declaration: E) => declaration;
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
-/** Every create but an upload, whose spare copy is attached to nothing and is cleaned up. */
-export const takesIdempotencyKey = ({ status, transfer }: Endpoint) => status === 201 && !transfer;
+/** The router keeps the keys of creates. Not of an upload, whose spare copy is attached to nothing and is cleaned up. */
+export const takesIdempotencyKey = ({ status, transfer, storesKey }: Endpoint) => status === 201 && !transfer && !storesKey;
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>

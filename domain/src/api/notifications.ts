@@ -4,7 +4,7 @@ import {
   device,
   deviceToken,
   inboxItem,
-  inboxReceipt,
+  inboxConfirmation,
   notificationSettings,
   notificationSettingsChanges,
 } from '../schemas/notification';
@@ -33,7 +33,7 @@ export const notificationsApi = {
     path: '/notifications/receipts',
     access: 'user',
     summary: 'Take notifications off a device’s list',
-    body: inboxReceipt,
+    body: inboxConfirmation,
   }),
   settings: endpoint({
     method: 'get',

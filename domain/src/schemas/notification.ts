@@ -38,7 +38,7 @@ export const deviceToken = requiredText(LIMITS.deviceTokenLength, 'Give the devi
 export const device = z.object({ token: deviceToken, platform: z.enum(['ios', 'android', 'web']) });
 export type Device = z.infer<typeof device>;
 
-export const inboxReceipt = z.object({
+export const inboxConfirmation = z.object({
   token: deviceToken,
   ids: z.array(id).min(1).max(LIMITS.inboxPageSize),
 });

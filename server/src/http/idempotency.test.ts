@@ -18,7 +18,7 @@ const add = (user, key, changes = {}) =>
   user.post('/experiences', { ...ICU_POSITION, ...changes }).set('Idempotency-Key', key);
 const countOf = async (user) => (await user.get('/experiences')).body.items.length;
 
-const creates = samples.filter(({ endpoint }) => takesIdempotencyKey(endpoint));
+const creates = samples.filter(({ endpoint }) => takesIdempotencyKey(endpoint) || endpoint.storesKey);
 
 test.each(creates.map((one) => [nameOf(one.endpoint), one]))(
   'a repeat of %s gets the first answer',
@@ -68,7 +68,7 @@ test('a try that a crash cut short is never run again', async () => {
   expect(await countOf(nurse)).toBe(1);
 });
 
-test('a receipt shows neither the key nor the answer, and goes after a day', async () => {
+test('a stored row shows neither the key nor the answer, and goes after a day', async () => {
   const key = randomUUID();
   const { body } = await world.recruiter
     .post('/invites', { email: 'invitee@example.com' })

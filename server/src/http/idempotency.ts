@@ -34,6 +34,12 @@ function decrypt(key: string, encrypted: string): unknown {
 const keyUsed = (outcome: string) =>
   new ApiError(409, 'key_used', `${outcome} Check before you send this again.`);
 
+export function idempotencyKeyOf(req: Request) {
+  const key = id.optional().safeParse(req.get(IDEMPOTENCY_HEADER));
+  if (!key.success) throw invalidField(IDEMPOTENCY_HEADER, 'Send a random UUID.');
+  return key.data;
+}
+
 /** Runs `create` at most once for each idempotency key, and gives a repeat the first answer. */
 export async function createOnce(
   ctx: Context,
@@ -41,10 +47,8 @@ export async function createOnce(
   { userId, checkedBody }: { userId: string; checkedBody: unknown },
   create: () => unknown,
 ) {
-  const given = req.get(IDEMPOTENCY_HEADER);
-  if (given === undefined) return create();
-  const key = id.safeParse(given).data;
-  if (key === undefined) throw invalidField(IDEMPOTENCY_HEADER, 'Send a random UUID.');
+  const key = idempotencyKeyOf(req);
+  if (key === undefined) return create();
 
   const createdAt = ctx.clock.now();
   const mine = { userId, keyHash: derive(key, 'key').toString('base64') };

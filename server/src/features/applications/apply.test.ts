@@ -48,6 +48,7 @@ test('a repeat with the same client id gets the same application', async () => {
   await recruiter.patch(`/jobs/${jobId}`, { status: 'closed' }).expect(200);
   expect(await applyTo(user, jobId, { clientId })).toEqual(first);
   await user.post('/applications', { jobId, clientId: randomUUID() }).expect(409);
+  await user.post('/applications', { jobId }).set('Idempotency-Key', clientId).expect(201, first);
 });
 
 test('a closed job and an unknown job each have their own error', async () => {

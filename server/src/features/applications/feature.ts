@@ -1,28 +1,16 @@
 import { applicantsApi } from '@hjs/domain/api/applicants';
 import { applicationsApi } from '@hjs/domain/api/applications';
 import { interviewsApi } from '@hjs/domain/api/interviews';
+import { idempotencyKeyOf } from '../../http/idempotency';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { requireJob } from '../jobs/policy';
 import { listApplicants, setApplicantStatus } from './applicants';
 import { apply, previewApplication } from './apply';
-import {
-  deleteInterview,
-  editInterview,
-  logInterview,
-  presentInterview,
-  upcomingInterviews,
-} from './interviews';
+import { deleteInterview, editInterview, logInterview, presentInterview, upcomingInterviews } from './interviews';
 import { readPreferences } from './preferences';
 import { presentApplication } from './presenter';
-import {
-  addExternal,
-  deleteApplication,
-  editApplication,
-  listApplications,
-  readDetail,
-  restoreApplication,
-} from './tracker';
+import { addExternal, deleteApplication, editApplication, listApplications, readDetail, restoreApplication } from './tracker';
 
 export const applications: Feature = {
   routes: [
@@ -30,8 +18,8 @@ export const applications: Feature = {
     route(applicationsApi.get, ({ ctx, user, params }) => readDetail(ctx.db, user.id, params.id)),
     route(applicationsApi.preferences, ({ ctx, user }) => readPreferences(ctx.db, user.id)),
     route(applicationsApi.preview, ({ ctx, user, body }) => previewApplication(ctx, user, body)),
-    route(applicationsApi.apply, async ({ ctx, user, body }) =>
-      presentApplication(await apply(ctx, user, body)),
+    route(applicationsApi.apply, async ({ ctx, user, body, req }) =>
+      presentApplication(await apply(ctx, user, { clientId: idempotencyKeyOf(req), ...body })),
     ),
     route(applicationsApi.addExternal, async ({ ctx, user, body }) =>
       presentApplication(await addExternal(ctx, user, body)),

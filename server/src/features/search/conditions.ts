@@ -15,13 +15,13 @@ const WITHIN = `
   ))) <= :miles`;
 
 /** PostgreSQL refuses a square too small to hold, where JavaScript rounds it to zero. */
-const withoutSpeck = (degrees: number) => (Math.abs(degrees) < 1e-30 ? 0 : degrees);
+const roundTinyToZero = (degrees: number) => (Math.abs(degrees) < 1e-30 ? 0 : degrees);
 
 export const within = (db: Db, { lat, lng }: Point, miles: number) =>
   db.raw(WITHIN, {
     ...boxAround({ lat, lng }, miles),
-    lat: withoutSpeck(lat),
-    lng: withoutSpeck(lng),
+    lat: roundTinyToZero(lat),
+    lng: roundTinyToZero(lng),
     miles: miles + ROUNDING_MILES,
   });
 
