@@ -103,7 +103,7 @@ export default defineConfig(
     },
   },
   { plugins: { local: { rules: { 'no-folder-cycles': noFolderCycles } } } },
-  ...['server/src'].map((src) => ({
+  ...['app/src', 'server/src'].map((src) => ({
     files: [`${src}/**/*.{ts,tsx}`],
     ignores: TESTS,
     rules: { 'local/no-folder-cycles': ['error', `${root}/${src}`] },
