@@ -4,7 +4,9 @@ import ts from 'typescript';
 
 /** Each folder or file directly under `src` or `src/features` counts as one. */
 function folderOf(src, path) {
-  const [top, feature] = relative(src, path).replace(/(\.web)?\.tsx?$/, '').split(sep);
+  const [top, feature] = relative(src, path)
+    .replace(/(\.web)?\.tsx?$/, '')
+    .split(sep);
   return top === 'features' ? `features/${feature}` : top;
 }
 
@@ -60,7 +62,10 @@ export const noFolderCycles = {
       const back = to && to !== from && !isContextType && shortestPath(graph, to, from);
       if (!back) return;
       const cycle = [from, ...back].join(' → ');
-      context.report({ node, message: `Folders import each other: ${cycle}. Move the shared part down.` });
+      context.report({
+        node,
+        message: `Folders import each other: ${cycle}. Move the shared part down.`,
+      });
     }
     return {
       'ImportDeclaration, ImportExpression, ExportNamedDeclaration, ExportAllDeclaration': check,

@@ -28,7 +28,8 @@ export const endpoint = <const E extends Endpoint>(declaration: E) => declaratio
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
 /** The router keeps the keys of creates. Not of an upload, whose spare copy is attached to nothing and is cleaned up. */
-export const takesIdempotencyKey = ({ status, transfer, storesKey }: Endpoint) => status === 201 && !transfer && !storesKey;
+export const takesIdempotencyKey = ({ status, transfer, storesKey }: Endpoint) =>
+  status === 201 && !transfer && !storesKey;
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>

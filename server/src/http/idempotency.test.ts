@@ -18,7 +18,9 @@ const add = (user, key, changes = {}) =>
   user.post('/experiences', { ...ICU_POSITION, ...changes }).set('Idempotency-Key', key);
 const countOf = async (user) => (await user.get('/experiences')).body.items.length;
 
-const creates = samples.filter(({ endpoint }) => takesIdempotencyKey(endpoint) || endpoint.storesKey);
+const creates = samples.filter(
+  ({ endpoint }) => takesIdempotencyKey(endpoint) || endpoint.storesKey,
+);
 
 test.each(creates.map((one) => [nameOf(one.endpoint), one]))(
   'a repeat of %s gets the first answer',

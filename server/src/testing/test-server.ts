@@ -53,7 +53,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     );
   let running = await start('0');
   // Copies of the template would share a key, which no two installations do.
-  await running.ctx.db('secrets').where({ name: 'hash_key' }).update({ value: randomUUID() });
+  if (running.ctx.settings.dataDir === database.dataDir && running.ctx.database.embedded) {
+    await running.ctx.db('secrets').where({ name: 'hash_key' }).update({ value: randomUUID() });
+  }
 
   const url = () => running.url;
   const anonymous = createClient(url);

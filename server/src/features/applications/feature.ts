@@ -7,10 +7,23 @@ import type { Feature } from '../feature';
 import { requireJob } from '../jobs/policy';
 import { listApplicants, setApplicantStatus } from './applicants';
 import { apply, previewApplication } from './apply';
-import { deleteInterview, editInterview, logInterview, presentInterview, upcomingInterviews } from './interviews';
+import {
+  deleteInterview,
+  editInterview,
+  logInterview,
+  presentInterview,
+  upcomingInterviews,
+} from './interviews';
 import { readPreferences } from './preferences';
 import { presentApplication } from './presenter';
-import { addExternal, deleteApplication, editApplication, listApplications, readDetail, restoreApplication } from './tracker';
+import {
+  addExternal,
+  deleteApplication,
+  editApplication,
+  listApplications,
+  readDetail,
+  restoreApplication,
+} from './tracker';
 
 export const applications: Feature = {
   routes: [
