@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statfsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
@@ -15,12 +15,20 @@ function serverTests(mode: string) {
 
 const mocksModules = (file: string) => readFileSync(file, 'utf8').includes('vi.mock(');
 
+/** Test databases are copied, flushed and deleted hundreds of times, which is cheaper in memory. */
+function tmpdirInMemory() {
+  if (!existsSync('/dev/shm')) return {};
+  const { bavail, bsize } = statfsSync('/dev/shm');
+  return bavail * bsize > 4 * 2 ** 30 ? { TMPDIR: '/dev/shm' } : {};
+}
+
 const project = (name: string, include: string[], isolate = false) => ({
   test: {
     name,
     include,
     // Files share their worker's modules, which take longer to load than most tests take to run.
     isolate,
+    env: tmpdirInMemory(),
     setupFiles: ['scripts/vitest/each-file.ts'],
     // These only catch a hang: no test may depend on the speed of the machine.
     testTimeout: 120_000,
