@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { closeContext, openContext, type Context, type Overrides } from './context';
+import { closeContext, openContext, type Context, type ContextOptions } from './context';
 import { attachments, dueWork, pages, routes, workers } from './features/all';
 import { issuerOrigins } from './features/auth/issuers';
 import { createApp } from './http/app';
@@ -17,7 +17,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export interface ServerOptions extends Overrides {
+export interface ServerOptions extends ContextOptions {
   /** Whether this process runs the queue and the due work. */
   background?: boolean;
   /** Runs on the migrated database before the first request is taken. */
@@ -52,10 +52,10 @@ async function close(server: Server) {
 
 export async function startServer(
   given: Settings,
-  { background = true, prepare, ...overrides }: ServerOptions = {},
+  { background = true, prepare, ...options }: ServerOptions = {},
 ): Promise<RunningServer> {
   const settings = { ...given };
-  const ctx = await openContext(settings, workers, overrides);
+  const ctx = await openContext(settings, workers, options);
   const cleanUps = [() => closeContext(ctx)];
   const stop = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();

@@ -4,7 +4,7 @@ import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import pg from 'pg';
-import type { Context } from '../context';
+import type { Installation } from '../installation';
 import { syncPath } from '../db/embedded/synced-fs';
 import { MIGRATIONS_TABLE } from '../db/migrate';
 import { holdingTrash } from '../features/files/trash-hold';
@@ -12,6 +12,7 @@ import { ALL_WORK } from '../scheduler/queue-store';
 import { writeArchive, type AddEntry } from './archive';
 import { readTables, type Table } from './catalog';
 import { FORMAT, MANIFEST, SUMMARY, type Manifest, type Summary } from './format';
+import { requireReplaceable } from './replace';
 import { withSnapshot } from './snapshot';
 
 const FILES = 'select path from files';
@@ -20,7 +21,7 @@ const rowsOf = ({ name, columns }: Table) =>
   `select ${columns.map((column) => pg.escapeIdentifier(column.name)).join()}
    from ${pg.escapeIdentifier(name)}`;
 
-async function describe(ctx: Context, tables: Table[]): Promise<Manifest> {
+async function describe(ctx: Installation, tables: Table[]): Promise<Manifest> {
   return {
     format: FORMAT,
     createdAt: ctx.clock.now().toISOString(),
@@ -30,7 +31,7 @@ async function describe(ctx: Context, tables: Table[]): Promise<Manifest> {
 }
 
 /** Counts what it adds in `summary`, and lists in `missing` the files that storage has lost. */
-async function addAll(ctx: Context, add: AddEntry, summary: Summary, missing: string[]) {
+async function addAll(ctx: Installation, add: AddEntry, summary: Summary, missing: string[]) {
   const tables = await readTables(ctx.db);
   await add(MANIFEST, JSON.stringify(await describe(ctx, tables)));
 
@@ -78,8 +79,9 @@ const noRoom = (path: string, cause?: unknown) =>
   });
 
 /** Writes one moment's records, waiting work and files. `path` changes only if all went well. */
-export async function backUp(ctx: Context, path: string, signal?: AbortSignal) {
+export async function backUp(ctx: Installation, path: string, signal?: AbortSignal) {
   requireWritablePlace(path);
+  await requireReplaceable(ctx.db, path);
   const sharesDisk = statSync(dirname(path)).dev === statSync(ctx.settings.dataDir).dev;
   const draft = `${path}.${randomBytes(4).toString('hex')}.part`;
   const incomplete = `${path}.incomplete`;

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
-import type { Context } from '../context';
+import type { Installation } from '../installation';
 import type { Db } from '../db/database';
 import { createDiskGuard } from '../db/disk-space';
 import type { Table } from './catalog';
@@ -14,7 +14,7 @@ export const NO_TIME_LIMITS =
 
 type ReadBatches = (query: string) => AsyncIterable<TextRow[]>;
 
-function hasRoomForCopy({ settings }: Context, tables: Table[]) {
+function hasRoomForCopy({ settings }: Installation, tables: Table[]) {
   const bytes = tables.reduce((sum, table) => sum + table.bytes, 0);
   return !createDiskGuard(settings.dataDir, LIMITS.freeDiskBytes + 2 * bytes).isLow();
 }
@@ -25,7 +25,7 @@ function hasRoomForCopy({ settings }: Context, tables: Table[]) {
  * disk if they fit, and requests get their turn between batches.
  */
 export async function withSnapshot(
-  ctx: Context,
+  ctx: Installation,
   tables: Table[],
   queries: string[],
   work: (read: ReadBatches) => Promise<void>,

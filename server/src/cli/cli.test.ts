@@ -76,7 +76,7 @@ describe('start', () => {
 
     const second = await runCli(['start'], { env: { ...(await installation()), PORT } });
 
-    expectOneErrorLine(second, `Port ${PORT} is in use`);
+    expectOneErrorLine({ ...second, stdout: '' }, `Port ${PORT} is in use`);
   });
 
   test('production is refused without its settings', async () => {

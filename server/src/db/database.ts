@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import type { Logger } from 'winston';
 import { openEmbedded } from './embedded/open-embedded';
+import { SILENT_SERVER, type Opener } from './opener';
 import { openPostgres } from './postgres/open-postgres';
 
 /**
@@ -23,8 +24,10 @@ interface DatabaseOptions {
   databaseUrl?: string | undefined;
   dataDir: string;
   log: Logger;
+  opener?: Opener;
 }
 
-export function openDatabase({ databaseUrl, dataDir, log }: DatabaseOptions): Promise<Database> {
-  return databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log);
+export function openDatabase(options: DatabaseOptions): Promise<Database> {
+  const { databaseUrl, dataDir, log, opener = SILENT_SERVER } = options;
+  return databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log, opener);
 }

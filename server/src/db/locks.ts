@@ -11,3 +11,10 @@ export const withLock = <Result>(db: Db, name: string, work: (trx: Db) => Promis
     await acquireLock(trx, name);
     return work(trx);
   });
+
+/** Takes the lock until the transaction ends, unless that would mean waiting. */
+export async function tryLock(trx: Db, name: string, mode: 'alone' | 'shared') {
+  const take = `pg_try_advisory_xact_lock${mode === 'shared' ? '_shared' : ''}`;
+  const sql = `select 1 where ${take}(hashtextextended(?, 0))`;
+  return (await trx.raw<{ rows: unknown[] }>(sql, [name])).rows.length > 0;
+}

@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
-import { acquireLock } from './locks';
+import { tryLock } from './locks';
+import { SILENT_SERVER, type Opener } from './opener';
 import { runVerbatim } from './sql';
 
 export interface Migration {
@@ -8,6 +9,8 @@ export interface Migration {
 }
 
 export const MIGRATIONS_TABLE = 'knex_migrations';
+
+const SCHEMA_LOCK = 'migrations';
 
 type MigrateTo = (migrations: readonly Migration[]) => Promise<void>;
 
@@ -18,11 +21,14 @@ type MigrateTo = (migrations: readonly Migration[]) => Promise<void>;
 export function withMigrator<Result>(
   knex: Knex,
   work: (trx: Knex, migrateTo: MigrateTo) => Promise<Result>,
+  opener = SILENT_SERVER,
 ): Promise<Result> {
   return knex.withUserParams({}).transaction(async (trx) => {
-    await acquireLock(trx, 'migrations');
+    while (!(await tryLock(trx, SCHEMA_LOCK, 'alone'))) {
+      await opener.waitFor('a backup, restore or upgrade in another process to finish');
+    }
     return work(trx, async (migrations) => {
-      await refuseNewerDatabase(trx, migrations);
+      await schemaState(trx, migrations);
       await trx.migrate.latest({
         tableName: MIGRATIONS_TABLE,
         migrationSource: inMemorySource(migrations),
@@ -32,21 +38,38 @@ export function withMigrator<Result>(
 }
 
 /** Applies what is missing, all or nothing. */
-export const migrate = (knex: Knex, migrations: readonly Migration[]): Promise<void> =>
-  withMigrator(knex, (_trx, migrateTo) => migrateTo(migrations));
+export const migrate = (knex: Knex, migrations: readonly Migration[], opener?: Opener) =>
+  withMigrator(knex, (_trx, migrateTo) => migrateTo(migrations), opener);
 
-async function refuseNewerDatabase(trx: Knex, migrations: readonly Migration[]): Promise<void> {
-  if (!(await trx.schema.hasTable(MIGRATIONS_TABLE))) return;
-  const known = migrations.map(({ name }) => name);
-  const unknown = await trx<{ name: string }>(MIGRATIONS_TABLE)
-    .whereNotIn('name', known)
-    .pluck('name');
+/** A transaction during which no process changes the schema. */
+export const holdingSchema = <Result>(
+  knex: Knex,
+  opener: Opener,
+  work: (trx: Knex) => Promise<Result>,
+) =>
+  knex.transaction(async (trx) => {
+    await trx.raw('set local idle_in_transaction_session_timeout = 0');
+    while (!(await tryLock(trx, SCHEMA_LOCK, 'shared'))) {
+      await opener.waitFor('a restore or upgrade in another process to finish');
+    }
+    return work(trx);
+  });
+
+/** Changes nothing. Throws for the database of a newer release. */
+export const readSchemaState = (knex: Knex, migrations: readonly Migration[], opener: Opener) =>
+  holdingSchema(knex, opener, (trx) => schemaState(trx, migrations));
+
+async function schemaState(trx: Knex, migrations: readonly Migration[]) {
+  if (!(await trx.schema.hasTable(MIGRATIONS_TABLE))) return 'none';
+  const applied = await trx<{ name: string }>(MIGRATIONS_TABLE).pluck('name');
+  const unknown = applied.filter((name) => !migrations.some((known) => known.name === name));
   if (unknown.length > 0) {
     throw new Error(
       `This database was upgraded by a newer release (it has ${unknown.join(', ')}). ` +
         'Run that release, or restore a backup made before the upgrade.',
     );
   }
+  return applied.length < migrations.length ? 'older' : 'current';
 }
 
 function inMemorySource(migrations: readonly Migration[]): Knex.MigrationSource<Migration> {

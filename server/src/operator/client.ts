@@ -7,9 +7,9 @@ import { commandEvent, LOOPBACK, type CommandRequest } from './protocol';
 
 const CUT_OFF = 'The server stopped before the command finished.';
 
-async function post({ port, key }: OperatorAddress, body: CommandRequest) {
+async function post({ port, key }: OperatorAddress, body: CommandRequest, signal?: AbortSignal) {
   const headers = { authorization: `Bearer ${key}` };
-  const outgoing = request({ host: LOOPBACK, port, method: 'POST', headers, agent: false });
+  const outgoing = request({ host: LOOPBACK, port, method: 'POST', headers, agent: false, signal });
   try {
     const [response] = (await once(outgoing.end(JSON.stringify(body)), 'response')) as [
       IncomingMessage,
@@ -19,6 +19,7 @@ async function post({ port, key }: OperatorAddress, body: CommandRequest) {
     return null;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ECONNREFUSED') return null;
+    signal?.throwIfAborted();
     throw new Error(CUT_OFF, { cause: error });
   }
 }
@@ -28,17 +29,20 @@ export async function runInServer(
   address: OperatorAddress,
   command: CommandRequest,
   progress: CommandTools['progress'],
+  signal?: AbortSignal,
 ): Promise<CommandOutput | null> {
-  const response = await post(address, command);
+  const response = await post(address, command, signal);
   if (!response) return null;
 
   let last;
   try {
-    for await (const line of createInterface({ input: response })) {
-      last = commandEvent.parse(JSON.parse(line));
+    // Split as bytes: newer Node also ends a line at U+2028 and U+2029, which JSON leaves unescaped.
+    for await (const line of createInterface({ input: response.setEncoding('latin1') })) {
+      last = commandEvent.parse(JSON.parse(Buffer.from(line, 'latin1').toString()));
       if (last.type === 'progress') progress(last.text);
     }
   } catch (error) {
+    signal?.throwIfAborted();
     throw new Error(CUT_OFF, { cause: error });
   }
   if (last?.type === 'output') return { text: last.text, json: last.json };

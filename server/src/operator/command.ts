@@ -1,10 +1,11 @@
 import type { Command } from 'commander';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import type { Installation } from '../installation';
 
 /** What a command gets. It runs inside the server when one is up, so it must not print. */
-export interface CommandTools {
-  ctx: Context;
+export interface CommandTools<Ctx = Context> {
+  ctx: Ctx;
   /** Shows a line to the caller while the command runs. */
   progress: (text: string) => void;
   /** Aborted when the caller goes away or the server stops. */
@@ -18,24 +19,26 @@ export interface CommandOutput {
   json: unknown;
 }
 
-export interface OperatorCommand {
+interface Runnable<Input, Ctx> {
   name: string;
   description: string;
   /** Adds its arguments and options. Parse a path with `callerPath`. */
   declare: (command: Command) => Command;
+  /** Whether it creates an installation where there is none. Others refuse, as it is likely a slip. */
+  mayCreate?: boolean;
   /** Takes the arguments and options as one object, by their names. */
-  run: (input: unknown, tools: CommandTools) => Promise<CommandOutput>;
+  run: (input: Input, tools: CommandTools<Ctx>) => Promise<CommandOutput>;
 }
 
-interface CommandDefinition<Input> extends Omit<OperatorCommand, 'run'> {
-  input: z.ZodType<Input>;
-  run: (input: Input, tools: CommandTools) => Promise<CommandOutput>;
-}
+export type OperatorCommand =
+  | (Runnable<unknown, Context> & { readsAnyRelease?: false })
+  // Works on the schema of an older release too, and changes nothing.
+  | (Runnable<unknown, Installation> & { readsAnyRelease: true });
 
-export function defineCommand<Input>({
+export function defineCommand<Input, Ctx = Context>({
   input,
   run,
   ...command
-}: CommandDefinition<Input>): OperatorCommand {
+}: Runnable<Input, Ctx> & { input: z.ZodType<Input> }): Runnable<unknown, Ctx> {
   return { ...command, run: async (raw, tools) => run(input.parse(raw), tools) };
 }

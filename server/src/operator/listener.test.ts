@@ -92,16 +92,13 @@ test('a stop interrupts a running command and tells its caller', async () => {
 
 test('a caller that goes away interrupts its command', async () => {
   const run = vi.fn(waitForAbort);
-  const { port, key } = await listenWith(run);
-  const response = await fetch(`http://127.0.0.1:${port}`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${key}` },
-    body: JSON.stringify({ name: 'work', input: { count: 1 } }),
-  });
-  const reader = response.body.getReader();
-  await reader.read();
-  await reader.cancel();
+  const caller = new AbortController();
+  const leave = () => caller.abort(new Error('Interrupted.'));
+  const request = { name: 'work', input: { count: 1 } };
 
+  const running = runInServer(await listenWith(run), request, leave, caller.signal);
+
+  await expect(running).rejects.toThrow('Interrupted.');
   await expect(run.mock.results[0].value).rejects.toThrow('The caller went away.');
 });
 

@@ -77,5 +77,5 @@ export async function archiveContents(path: string) {
       (tables[key] ??= []).push(Object.fromEntries(columns.map((one, at) => [one, row[at]])));
     }
   }
-  return { tables, files, work };
+  return { manifest, tables, files, work };
 }

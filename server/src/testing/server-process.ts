@@ -25,7 +25,8 @@ async function bundle(): Promise<[string, string]> {
   return [process.execPath, `${REPOSITORY}dist/cli.js`];
 }
 
-async function launch(args: string[], { env, cwd, program }: ProcessOptions) {
+/** Starts the command line, whose `output` grows until it has `ended`. */
+export async function launch(args: string[], { env, cwd, program }: ProcessOptions) {
   const [command, ...leading] = program ?? (await bundle());
   const { PATH, HOME, TMPDIR } = process.env;
   const child = spawn(command, [...leading, ...args], {

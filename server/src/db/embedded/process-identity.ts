@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, readlinkSync } from 'node:fs';
+import { existsSync, readFileSync, readlinkSync, statSync } from 'node:fs';
 import { hostname } from 'node:os';
 
 const hasProcFs = existsSync('/proc/self/stat');
@@ -26,4 +26,10 @@ export function processMark(pid: number): string | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** The same by any path and after a rename, but not for a copy. */
+export function folderId(path: string): string {
+  const { dev, ino } = statSync(path, { bigint: true });
+  return `${dev}:${ino}`;
 }

@@ -1,11 +1,11 @@
-import type { Context } from '../../context';
+import type { Installation } from '../../installation';
 import type { Db } from '../../db/database';
 
 /** An advisory lock that only marks presence. It ends with its holder's process. */
 const LOCK = '7001, 1';
 
 /** While `work` runs, no process removes the bytes of a deleted file. */
-export async function holdingTrash({ db, database }: Context, work: () => Promise<void>) {
+export async function holdingTrash({ db, database }: Installation, work: () => Promise<void>) {
   if (!database.embedded) {
     await db.transaction(async (trx) => {
       await trx.raw('set local idle_in_transaction_session_timeout = 0');

@@ -10,6 +10,7 @@ export const addRecruiterCommand = defineCommand({
       .requiredOption('--email <address>', 'the address that they sign in with')
       .requiredOption('--name <name>', 'their name, as candidates see it')
       .option('--organization <name>', 'their employer or agency'),
+  mayCreate: true,
   input: newRecruiter,
   async run(input, { ctx }) {
     const { id, email } = await addRecruiter(ctx, input);

@@ -3,29 +3,33 @@ import { z } from 'zod';
 import { backUp } from '../../backup/back-up';
 import type { Summary } from '../../backup/format';
 import { restore } from '../../backup/restore';
+import type { Installation } from '../../installation';
 import { callerPath } from '../caller-path';
-import { defineCommand } from '../command';
+import { defineCommand, type CommandTools, type OperatorCommand } from '../command';
 
 const input = z.object({ file: z.string() });
 
 const contents = ({ accounts, records, files }: Summary) =>
   `${countOf(accounts, 'account')}, ${countOf(records, 'record')} and ${countOf(files, 'file')}`;
 
-export const backupCommand = defineCommand({
+const backup = defineCommand({
   name: 'backup',
   description: 'write all records and files to one archive; the service may keep running',
   declare: (command) => command.argument('<file>', 'the archive to write (.tar.gz)', callerPath),
   input,
-  async run({ file }, { ctx, signal }) {
+  async run({ file }, { ctx, signal }: CommandTools<Installation>) {
     const summary = await backUp(ctx, file, signal);
     return { text: `Backed up ${contents(summary)} to ${file}.`, json: summary };
   },
 });
 
+export const backupCommand: OperatorCommand = { ...backup, readsAnyRelease: true };
+
 export const restoreCommand = defineCommand({
   name: 'restore',
   description: 'load a backup into an empty installation',
   declare: (command) => command.argument('<file>', 'an archive written by backup', callerPath),
+  mayCreate: true,
   input,
   async run({ file }, { ctx, signal }) {
     const result = await restore(ctx, file, { signal });
