@@ -34,6 +34,18 @@ export function useUpdateAccount() {
   });
 }
 
+export function useResumeSharing() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => call(accountApi.resumeSharing),
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries(meQuery),
+        queryClient.invalidateQueries({ queryKey: queryKeys.shareLinks }),
+      ]),
+  });
+}
+
 /** Sends the phone's zone at each launch and when it changes, since the user's day follows it. */
 export function useTimeZoneSync() {
   const timeZone = useTimeZone();

@@ -16,6 +16,6 @@ export const shareLink = z.object({
   expiresAt: instant.nullable(),
   revokedAt: instant.nullable(),
   viewCount: z.int(),
-  status: z.enum(['active', 'expired', 'revoked']),
+  status: z.enum(['active', 'paused', 'expired', 'revoked']),
 });
 export type ShareLink = z.infer<typeof shareLink>;

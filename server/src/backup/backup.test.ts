@@ -42,7 +42,7 @@ test.each(['embedded', 'usual'])(
     expect((await stat(underLoad)).mode & 0o777).toBe(0o600);
 
     const first = await scratchServer();
-    await restore(first.ctx, underLoad);
+    await restore(first.ctx, underLoad, { resumeSharing: true });
     await load.verify(first.url, before);
     await expect(load.verify(first.url)).rejects.toThrow();
     const { rows: torn } = await first.ctx.db.raw(`select id from conversations
@@ -55,7 +55,7 @@ test.each(['embedded', 'usual'])(
     const schema = await schemaOf(second.ctx);
     await expect.poll(() => source.ctx.db('openConversations')).toHaveLength(1);
     await backUp(source.ctx, atRest);
-    await restore(second.ctx, atRest);
+    await restore(second.ctx, atRest, { resumeSharing: true });
     expect(await contentsOf(second.ctx)).toEqual(await contentsOf(source.ctx));
     expect(await schemaOf(second.ctx)).toEqual(schema);
     const target = { url: second.url, dataDir: second.ctx.settings.dataDir };
@@ -85,7 +85,7 @@ test('rows beyond one batch and a file deleted meanwhile are in the backup', asy
     return get(key);
   });
   expect(await backUp(source.ctx, path)).toMatchObject({ accounts: 1, files: 2 });
-  await restore(target.ctx, path);
+  await restore(target.ctx, path, { resumeSharing: true });
   expect(await contentsOf(target.ctx)).toEqual(before);
 
   await emptyFileTrash(source.ctx);

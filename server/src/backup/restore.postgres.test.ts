@@ -19,7 +19,7 @@ test('a role that only owns its database can restore and back up', async () => {
     pathname: name,
   });
   const { ctx } = await scratchServer({ env: { DATABASE_URL: url.href } });
-  const { records } = await restore(ctx, path);
+  const { records } = await restore(ctx, path, { resumeSharing: true });
   expect(await contentsOf(ctx)).toEqual(await contentsOf(source.ctx));
   expect(await backUp(ctx, path)).toMatchObject({ records });
 });

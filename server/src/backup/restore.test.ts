@@ -112,6 +112,6 @@ test('a nearly full disk refuses a restore, and still allows a backup that fits'
   await backUp(ctx, path);
   statfs.mockRestore();
   const target = await scratchServer();
-  await restore(target.ctx, path);
+  await restore(target.ctx, path, { resumeSharing: true });
   expect(await contentsOf(target.ctx)).toEqual(await contentsOf(ctx));
 });

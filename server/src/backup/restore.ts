@@ -8,6 +8,7 @@ import { migrations as allMigrations } from '../db/migrations/all';
 import { runVerbatim } from '../db/sql';
 import { readArchive } from './archive';
 import { readLoadGuards, readObjects, readTables } from './catalog';
+import { endRevocableAccess } from './end-access';
 import type { Manifest } from './format';
 import { inspectArchive } from './inspect';
 import { createFileLoader, insertInto, loadRows, loadWork } from './load';
@@ -19,6 +20,8 @@ const DISK_BYTES_PER_RECORD_BYTE = 5;
 const NO_ROOM = 'There is not enough room in the data folder. Free some space and try again.';
 
 interface RestoreOptions {
+  /** For a planned move, where nothing happened after the backup: all access carries on. */
+  resumeSharing?: boolean;
   signal?: AbortSignal;
   migrations?: readonly Migration[];
 }
@@ -59,7 +62,7 @@ async function prepareTables(trx: Db, manifest: Manifest) {
  * Resolves with the archive's summary and the tables in it that no migration makes.
  */
 export async function restore(ctx: Context, path: string, options: RestoreOptions = {}) {
-  const { signal, migrations = allMigrations } = options;
+  const { resumeSharing = false, signal, migrations = allMigrations } = options;
   await requireEmpty(ctx.db);
   const { manifest, summary, bytes } = await inspectArchive(path, migrations, signal);
   requireRoom(ctx, bytes);
@@ -98,6 +101,7 @@ export async function restore(ctx: Context, path: string, options: RestoreOption
       await migrateTo(migrations.slice(0, manifest.migrations.length));
       const unknownTables = await load(trx);
       await migrateTo(migrations);
+      if (!resumeSharing) await endRevocableAccess(trx, ctx.clock.now());
       const after = await readObjects(trx);
       const foreign = before.find((object) => !after.includes(object));
       if (foreign) throw new Error(`The database holds ${foreign}. Restore into an empty one.`);

@@ -108,7 +108,8 @@ test('a copy of a running server’s data folder is an installation of its own',
   const started = { DATA_DIR: join(folder, 'started') };
   // As a snapshot of the disk would be: of one moment.
   process.kill(live.pid, 'SIGSTOP');
-  for (const { DATA_DIR } of [copy, started]) fs.cpSync(env.DATA_DIR, DATA_DIR, { recursive: true });
+  for (const { DATA_DIR } of [copy, started])
+    fs.cpSync(env.DATA_DIR, DATA_DIR, { recursive: true });
   process.kill(live.pid, 'SIGCONT');
   fs.symlinkSync(env.DATA_DIR, link.DATA_DIR);
 
@@ -138,8 +139,13 @@ test('a start waits for a command, and a command for a start, and each says so',
 
   await second.reached();
   const backup = await launched(['backup', await scratchArchive()], env);
-  await expect.poll(() => backup.output.stderr).toContain(`the server (process ${server.child.pid})`);
+  await expect
+    .poll(() => backup.output.stderr)
+    .toContain(`the server (process ${server.child.pid})`);
   second.open();
-  expect(await backup.ended).toMatchObject({ code: 0, stdout: expect.stringContaining('1 account') });
+  expect(await backup.ended).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('1 account'),
+  });
   expect(server.child.exitCode).toBeNull();
 });

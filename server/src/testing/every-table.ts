@@ -77,6 +77,7 @@ export async function fillEveryTable(server: TestServer) {
   const chat = await connectChat(server.url, await server.signIn(STORY.recruiter));
   await chat.tell({ type: 'conversation.open', conversationId });
   await chat.say(conversationId, STORY.message);
+  await server.ctx.db('pausedShares').insert({ id: randomUUID(), userId: nurse.id });
   const dropped = await uploadNamed(nurse, 'dropped.pdf');
   await server.ctx.db('files').where({ id: dropped }).delete();
   await (await server.signIn(STORY.leaver)).delete('/me').expect(204);

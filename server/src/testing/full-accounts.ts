@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, HOUR_MS, localDate } from '@hjs/domain/rules/calendar';
 import { hashAddress } from '../features/invites/policy';
 import { keyedHash } from '../tokens';
@@ -50,6 +50,7 @@ export async function createFullAccounts(server: TestServer) {
   const resumeId = await giveResume(candidate, `${mine}.pdf`);
   await candidate.post('/experiences', { ...ICU_POSITION, employer: mine }).expect(201);
   const link = await candidate.post('/share-links', { credentialIds }).expect(201);
+  await server.ctx.db('pausedShares').insert({ id: randomUUID(), userId: candidate.id });
   await candidate.put(`/saved-jobs/${savedJob.id}`).expect(204);
   await candidate.put(`/hidden-jobs/${hiddenJob.id}`).expect(204);
   await candidate.post('/saved-searches', { ...ICU_SEARCH, name: mine }).expect(201);

@@ -15,6 +15,7 @@ import { identities } from './014-identities';
 import { purges } from './015-purges';
 import { lostAnswers } from './016-lost-answers';
 import { jobFacts } from './017-job-facts';
+import { pausedShares } from './018-paused-shares';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -35,4 +36,5 @@ export const migrations = [
   purges,
   lostAnswers,
   jobFacts,
+  pausedShares,
 ];

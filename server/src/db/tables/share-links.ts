@@ -13,5 +13,6 @@ export interface ShareLinkRow {
 declare module 'knex/types/tables' {
   interface Tables {
     shareLinks: ShareLinkRow;
+    pausedShares: { id: string; userId: string };
   }
 }

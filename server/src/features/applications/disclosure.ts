@@ -2,6 +2,7 @@ import type { Visibility } from '@hjs/domain/schemas/profile';
 import type { Db } from '../../db/database';
 import type { ApplicationRow } from '../../db/tables/applications';
 import type { ProfileRow } from '../../db/tables/profiles';
+import { pausedShares } from '../auth/paused-shares';
 import { experiencesOf } from '../profile/experiences';
 
 /** The part of an application, stored or only previewed, that decides what a recruiter gets. */
@@ -13,11 +14,12 @@ export type Sending = Pick<
   | 'includeExperience'
   | 'resumeFileId'
   | 'sharedCredentialIds'
->;
+> & { id?: string };
 
 /** What the application included, and the visibility toggles still allow, while it stands. */
-function allowedBy(sending: Sending, visibility: Visibility) {
-  const stands = sending.status !== 'withdrawn' && sending.hiddenFromStatus === null;
+function allowedBy(sending: Sending, visibility: Visibility, paused: Set<string | undefined>) {
+  const { id, status, hiddenFromStatus } = sending;
+  const stands = status !== 'withdrawn' && hiddenFromStatus === null && !paused.has(id);
   return {
     experience: stands && visibility.experience && sending.includeExperience,
     resumeFileId: stands && visibility.resume ? sending.resumeFileId : null,
@@ -29,7 +31,7 @@ const unique = (ids: string[]) => [...new Set(ids)];
 
 /**
  * The one decision on what a recruiter sees: the Applicants view, the Preview and file downloads
- * all start here. It takes four queries for any number of applications, and drops those of
+ * all start here. It takes five queries for any number of applications, and drops those of
  * deleted accounts.
  */
 export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
@@ -39,9 +41,10 @@ export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
     .whereIn('userId', userIds)
     .whereNull('deletedAt')
     .select<(ProfileRow & { timeZone: string })[]>('profiles.*', 'timeZone');
+  const paused = await pausedShares(db, userIds);
   const allowed = sendings.flatMap((sending) => {
     const profile = profiles.find(({ userId }) => userId === sending.userId);
-    return profile ? { sending, profile, ...allowedBy(sending, profile.visibility) } : [];
+    return profile ? { sending, profile, ...allowedBy(sending, profile.visibility, paused) } : [];
   });
 
   const experiences = await experiencesOf(db, userIds);

@@ -2,13 +2,12 @@ import { shareLinksApi } from '@hjs/domain/api/share-links';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { sharePages } from './pages';
-import { shareLinksOf } from './policy';
-import { createShareLink, presentShareLink, revokeShareLink } from './service';
+import { createShareLink, listShareLinks, presentShareLink, revokeShareLink } from './service';
 
 export const shareLinks: Feature = {
   routes: [
     route(shareLinksApi.list, async ({ ctx, user }) => ({
-      items: (await shareLinksOf(ctx.db, user.id)).map((row) => presentShareLink(ctx, row)),
+      items: await listShareLinks(ctx, user.id),
     })),
     route(shareLinksApi.create, async ({ ctx, user, body }) =>
       presentShareLink(ctx, await createShareLink(ctx, user.id, body)),

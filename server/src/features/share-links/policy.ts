@@ -2,6 +2,7 @@ import type { ShareLink } from '@hjs/domain/schemas/share-link';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShareLinkRow } from '../../db/tables/share-links';
+import { pausedShares } from '../auth/paused-shares';
 import { findActiveUser } from '../auth/users';
 import { credentialsOf } from '../credentials/policy';
 
@@ -19,6 +20,7 @@ export function linkStatus({ revokedAt, expiresAt }: ShareLinkRow, now: Date): S
 export async function findShared({ db, clock }: Context, token: string) {
   const link = TOKEN.test(token) ? await db('shareLinks').where({ token }).first() : undefined;
   if (!link || linkStatus(link, clock.now()) !== 'active') return null;
+  if ((await pausedShares(db, [link.userId])).has(link.id)) return null;
   const owner = await findActiveUser(db, link.userId);
   const credentials = await credentialsOf(db, link.userId).whereIn('id', link.credentialIds);
   return owner && credentials.length > 0 ? { link, timeZone: owner.timeZone, credentials } : null;

@@ -7,6 +7,7 @@ import { withLock } from '../../db/locks';
 import type { ShareLinkRow } from '../../db/tables/share-links';
 import { found, invalidField, limitReached } from '../../http/api-error';
 import { randomToken } from '../../tokens';
+import { pausedShares } from '../auth/paused-shares';
 import { requireOwnCredentials } from '../credentials/policy';
 import { linkStatus, shareLinksOf } from './policy';
 
@@ -59,3 +60,11 @@ export const presentShareLink = ({ settings, clock }: Context, row: ShareLinkRow
   viewCount: row.viewCount,
   status: linkStatus(row, clock.now()),
 });
+
+export async function listShareLinks(ctx: Context, userId: string) {
+  const paused = await pausedShares(ctx.db, [userId]);
+  return (await shareLinksOf(ctx.db, userId)).map((row): ShareLink => {
+    const link = presentShareLink(ctx, row);
+    return link.status === 'active' && paused.has(link.id) ? { ...link, status: 'paused' } : link;
+  });
+}

@@ -28,13 +28,20 @@ export const backupCommand: OperatorCommand = { ...backup, readsAnyRelease: true
 export const restoreCommand = defineCommand({
   name: 'restore',
   description: 'load a backup into an empty installation',
-  declare: (command) => command.argument('<file>', 'an archive written by backup', callerPath),
+  declare: (command) =>
+    command
+      .argument('<file>', 'an archive written by backup', callerPath)
+      .option('--resume-sharing', 'for a planned move: keep sessions, invites and sharing working'),
   mayCreate: true,
-  input,
-  async run({ file }, { ctx, signal }) {
-    const result = await restore(ctx, file, { signal });
+  input: input.extend({ resumeSharing: z.boolean().default(false) }),
+  async run({ file, resumeSharing }, { ctx, signal }) {
+    const result = await restore(ctx, file, { resumeSharing, signal });
     const lines = [
       `Restored ${contents(result)} as of ${result.createdAt}.`,
+      resumeSharing
+        ? 'Sessions, invites and sharing work as they did then.'
+        : 'Everyone is signed out and unused invites have ended. ' +
+          'What each candidate shared is paused until they resume it in the app.',
       ...result.leftOut.map((table) => `Left out ${table}, which is not a table of this service.`),
     ];
     return { text: lines.join('\n'), json: result };

@@ -35,6 +35,7 @@ export const accountSamples = [
     as: w.candidate,
     body: { timeZone: 'America/Los_Angeles', phone: w.phone },
   })),
+  plain(accountApi.resumeSharing),
   sample(accountApi.remove, async (w) => ({ as: await w.server.candidate() }), { signsOut: true }),
   ...[profileApi.save, profileApi.update].map((endpoint) =>
     sample(endpoint, (w) => ({

@@ -11,6 +11,7 @@ import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { Row } from '@/components/ui/Row';
 import { FileRow } from '@/features/files/components/FileRow';
+import { SharingPausedBanner } from '@/features/share-links/components/SharingPausedBanner';
 import { useToday } from '@/hooks/useToday';
 
 import { HiddenNotice } from './HiddenNotice';
@@ -24,12 +25,14 @@ export function SentSection({ application }: { application: Application }) {
     useCredentials().data?.filter(({ id }) => sharedCredentialIds.includes(id)) ?? [];
   return (
     <Section title="What was sent">
-      {status === 'withdrawn' && (
+      {status === 'withdrawn' ? (
         <Banner
           quiet
           icon="lock-closed"
           message="You withdrew, so the recruiter no longer sees your resume, experience or credentials."
         />
+      ) : (
+        <SharingPausedBanner of={application.id} />
       )}
       <Row icon="person" title={profile.displayName} subtitle={formatQualifications(profile)} />
       {includeExperience && (

@@ -22,6 +22,7 @@ import { ExpiryBanner } from '@/features/credentials/components/ExpiryBanner';
 import { JobCard, type JobChip } from '@/features/jobs/components/JobCard';
 import { useExplanation } from '@/features/jobs/hooks/useExplanation';
 import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
+import { SharingPausedBanner } from '@/features/share-links/components/SharingPausedBanner';
 import { useOnline } from '@/hooks/useOnline';
 import { useOpenTab } from '@/routes/useOpenTab';
 import { colors } from '@/theme/tokens';
@@ -74,6 +75,7 @@ export function FeedScreen() {
                 message={`This is your saved brief from ${formatWeekday(feed.date)}.`}
               />
             )}
+            <SharingPausedBanner />
             <ExpiryBanner />
             {feed && online && <HomeCityOffer />}
           </>

@@ -15,15 +15,18 @@ import { offerLink } from '../offer-link';
 
 const BADGES = {
   active: { label: 'Active', tone: 'green', icon: 'link' },
+  paused: { label: 'Paused', tone: 'amber', icon: 'pause' },
   expired: { label: 'Expired', tone: 'gray', icon: 'time' },
   revoked: { label: 'Revoked', tone: 'gray', icon: 'ban' },
 } as const;
 
 function lifetime({ status, expiresAt, revokedAt }: ShareLink) {
   if (revokedAt !== null) return `Revoked ${formatDate(revokedAt)}`;
-  if (expiresAt === null) return 'Works until you revoke it';
+  if (expiresAt === null) {
+    return status === 'paused' ? 'Works again once you resume' : 'Works until you revoke it';
+  }
   const end = `${formatDate(expiresAt)}, ${formatTime(expiresAt)}`;
-  return `${status === 'active' ? 'Expires' : 'Expired'} ${end}`;
+  return `${status === 'expired' ? 'Expired' : 'Expires'} ${end}`;
 }
 
 function contents({ credentialIds }: ShareLink, wallet: ListedCredential[] | undefined) {
@@ -52,20 +55,22 @@ export function ShareLinkCard({ link, wallet, revoking, onRevoke }: ShareLinkCar
       <Text variant="detail" color={colors.secondary}>
         {`Created ${formatDate(link.createdAt)} · ${countOf(link.viewCount, 'view')}\n${lifetime(link)}`}
       </Text>
-      {link.status === 'active' && (
+      {(link.status === 'active' || link.status === 'paused') && (
         <>
           <Text variant="caption" color={colors.caption} selectable>
             {link.url}
           </Text>
           <View style={styles.row}>
-            <Button
-              label="Send"
-              aria-label={`Send the link to ${title}`}
-              variant="secondary"
-              size="small"
-              style={styles.grow}
-              onPress={() => void offerLink(link.url)}
-            />
+            {link.status === 'active' && (
+              <Button
+                label="Send"
+                aria-label={`Send the link to ${title}`}
+                variant="secondary"
+                size="small"
+                style={styles.grow}
+                onPress={() => void offerLink(link.url)}
+              />
+            )}
             <Button
               label="Revoke"
               aria-label={`Revoke the link to ${title}`}

@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 
 import { ShareCredentialsSheet } from '../components/ShareCredentialsSheet';
 import { ShareLinkCard } from '../components/ShareLinkCard';
+import { SharingPausedBanner } from '../components/SharingPausedBanner';
 import { offerLink } from '../offer-link';
 
 export function ShareLinksScreen() {
@@ -46,6 +47,7 @@ export function ShareLinksScreen() {
       <QueryList
         query={links}
         items={links.data}
+        header={<SharingPausedBanner />}
         keyOf={({ id }) => id}
         renderItem={(link) => (
           <ShareLinkCard
