@@ -7,7 +7,7 @@ export interface DescriptionLine {
 }
 
 const BULLET = '• ';
-const LONGEST_HEADING = 61;
+const LONGEST_HEADING = 71;
 
 /** A description is plain text. Only a bullet and a short line that ends in a colon mean anything. */
 export function descriptionLines(description: string): DescriptionLine[] {

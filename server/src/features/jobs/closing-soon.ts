@@ -10,7 +10,7 @@ import { yieldToRequests } from '../../db/yield-to-requests';
 import { perContext } from '../../per-context';
 import type { DueWork } from '../../scheduler/due-work';
 import { queueMail } from '../notifications/mail';
-import { notify } from '../notifications/notify';
+import { notify, withdrawNotices } from '../notifications/notify';
 import { AHEAD_OF_ALL, BATCH_SIZE, lastListingToEndBy, markListed } from './listings';
 
 type Recruiter = Pick<UserRow, 'id' | 'timeZone'>;
@@ -82,6 +82,7 @@ export async function keepClosingSoon(ctx: Context, recruiter: Recruiter) {
     });
     await yieldToRequests(ctx.database);
   }
+  await withdrawNotices(ctx.db, { userId: recruiter.id, url: RECRUITER_JOBS_PATH });
   return ids.length;
 }
 
