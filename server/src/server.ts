@@ -5,7 +5,7 @@ import { closeContext, openContext, type Context, type ContextOptions } from './
 import { attachments, dueWork, pages, routes, workers } from './features/all';
 import { issuerOrigins } from './features/auth/issuers';
 import { createApp } from './http/app';
-import { databaseMaintenance, startDueWork } from './scheduler/due-work';
+import { databaseMaintenance, startDueWork, type DueWork } from './scheduler/due-work';
 import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -22,6 +22,8 @@ export interface ServerOptions extends ContextOptions {
   background?: boolean;
   /** Runs on the migrated database before the first request is taken. */
   prepare?: (ctx: Context) => Promise<void>;
+  /** Runs beside the features' own. */
+  moreDueWork?: DueWork[];
 }
 
 async function listen(server: Server, { port, host }: Settings) {
@@ -52,7 +54,7 @@ async function close(server: Server) {
 
 export async function startServer(
   given: Settings,
-  { background = true, prepare, ...options }: ServerOptions = {},
+  { background = true, prepare, moreDueWork = [], ...options }: ServerOptions = {},
 ): Promise<RunningServer> {
   const settings = { ...given };
   const ctx = await openContext(settings, workers, options);
@@ -69,7 +71,7 @@ export async function startServer(
     settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${new URL(url).port}`);
     if (background) {
       await ctx.queue.start(ctx);
-      const scheduler = startDueWork(ctx, [...dueWork, databaseMaintenance]);
+      const scheduler = startDueWork(ctx, [...dueWork, ...moreDueWork, databaseMaintenance]);
       cleanUps.push(() => scheduler.stop());
     }
     return { ctx, url, stop };
