@@ -10,6 +10,7 @@ const project = (platform) => ({
     // The source, as Metro takes it: worklets in the CommonJS build capture all of react-native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest.transform.js', { platform }] },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@shopify|standard-navigation))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -3,7 +3,7 @@ import { credentialsApi } from '@hjs/domain/api/credentials';
 import { act, screen } from '@testing-library/react-native';
 
 import { openPath, toAppPath } from '@/routes/open-path';
-import { candidate, recruiter } from '@/testing/accounts';
+import { recruiter } from '@/testing/accounts';
 import { fakeApi, refuse } from '@/testing/fake-api';
 import { phone } from '@/testing/phone';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';

@@ -1,10 +1,13 @@
+import { citiesApi } from '@hjs/domain/api/cities';
 import { stateName } from '@hjs/domain/catalog/states';
 import { LIMITS } from '@hjs/domain/limits';
 import type { City } from '@hjs/domain/schemas/city';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { MIN_CITY_SEARCH, useCitySearch } from '@/api/cities';
+import { call } from '@/api/client';
+import { queryKeys } from '@/api/query-keys';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Bone, Skeleton } from '@/components/feedback/Skeleton';
 import { Button } from '@/components/ui/Button';
@@ -138,3 +141,14 @@ const CitySkeleton = () => (
     <Bone height={40} />
   </Skeleton>
 );
+
+const MIN_CITY_SEARCH = 2;
+
+const useCitySearch = (q: string) =>
+  useQuery({
+    queryKey: queryKeys.cities(q),
+    queryFn: ({ signal }) => call(citiesApi.search, { query: { q }, signal }),
+    enabled: q.length >= MIN_CITY_SEARCH,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
