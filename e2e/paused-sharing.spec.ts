@@ -24,7 +24,7 @@ test('after a restore she signs in again, revokes one link and resumes the rest'
   const application = await applyTo(nurse, job.id, { sharedCredentialIds: ids });
   await openAs(page, nurse, '/feed');
   await expect(page.getByText('Night CVICU Nurse')).toBeVisible();
-  const resume = page.getByRole('button', { name: 'Resume', exact: true });
+  const resume = page.getByRole('button', { name: 'Unpause' });
   await expect(resume).toBeHidden();
 
   await endRevocableAccess(server.ctx.db, server.clock.now());

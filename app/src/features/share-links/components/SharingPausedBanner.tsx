@@ -32,7 +32,8 @@ export function SharingPausedBanner({ of }: { of?: string }) {
       tone="amber"
       icon="pause-circle"
       message={`This service was restored from a backup. ${paused}`}
-      action={{ label: 'Resume', onPress: () => void resume() }}
+      // Not "Resume", which in this app is a document.
+      action={{ label: 'Unpause', onPress: () => void resume() }}
     />
   );
 }
