@@ -5,13 +5,10 @@ const NAMES = Object.keys(CERTIFICATION_ALIASES);
 // At one place the first alternative wins, and "Pediatric Advanced Life Support" starts earliest.
 const MENTION = new RegExp(
   String.raw`\b(?:${Object.values(CERTIFICATION_ALIASES)
-    .map((pattern) => `(${pattern})`)
-    .join('|')})\b`,
+    .map((list) => `(${list.replaceAll(', ', '|')})`)
+    .join('|')})(?:\b|(?=required|preferred))`,
   'gi',
 );
-
-/** Finds the sentences that name a certification. */
-export const CERTIFICATION_CUE = new RegExp(MENTION.source.replace(/\((?!\?)/g, '(?:'), 'gi');
 
 export interface CertificationMention {
   /** The catalog's name, such as `BLS`. */

@@ -66,6 +66,8 @@ export function termFinder<Id extends string>(
       }
     });
 
+    if (candidates.length === 0) return [];
+
     const taken = tokens.map(() => false);
     const terms: Term<Id>[] = [];
     candidates.sort((a, b) => b.end - b.start - (a.end - a.start));

@@ -116,7 +116,7 @@ function reader(tokens: Token[], counts: (term: Term<unknown>) => boolean): JobT
         ),
         profession,
       ),
-    shift: () => chooseShifts(findShifts(tokens).filter(counts), tokens)[0] ?? null,
+    shift: () => onlyOne(chooseShifts(findShifts(tokens).filter(counts), tokens)),
     shifts: () => chooseShifts(findShifts(tokens).filter(counts), tokens),
     isForTrainee: () => findOtherWork(tokens).some((term) => term.id === 'not_the_role'),
     jobTypes: () => findJobTypes(tokens).map((term) => term.id),

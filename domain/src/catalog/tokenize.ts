@@ -14,10 +14,9 @@ const PIECE = new RegExp(String.raw`(${CLOCK_RANGE}|[a-z\d]+|&)|[,;:|()[\]–—
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   let startsClause = true;
-  for (const [, word] of text
-    .normalize('NFKD')
-    .replace(/\p{M}|['’]/gu, '')
-    .matchAll(PIECE)) {
+  const plain = text.normalize('NFKD').replace(/\p{M}|['’]/gu, '');
+  for (let piece = PIECE.exec(plain); piece; piece = PIECE.exec(plain)) {
+    const word = piece[1];
     if (word) {
       const isCapitals = word === word.toUpperCase();
       tokens.push({ word: word === '&' ? 'and' : word.toLowerCase(), isCapitals, startsClause });

@@ -1,13 +1,11 @@
-import {
-  CERTIFICATION_CUE,
-  findCertifications,
-  type CertificationMention,
-} from '../catalog/find-certifications';
+import { CERTIFICATION_ALIASES } from '../catalog/aliases/certification-aliases';
+import { findCertifications, type CertificationMention } from '../catalog/find-certifications';
 import { readTitle } from '../catalog/read-title';
 import type { Specialty } from '../catalog/specialties';
+import { cue } from './cues';
 import type { Description, Sentence } from './description';
 import { fromDescription, type Fact } from './fact';
-import { NUMBER, phrases } from './phrases';
+import { NUMBER, phrases, splitList } from './phrases';
 
 export { certificationsNamed as readCertifications } from '../catalog/find-certifications';
 
@@ -15,16 +13,20 @@ export { certificationsNamed as readCertifications } from '../catalog/find-certi
 const NEEDS = ['later', 'required', 'preferred'] as const;
 type Need = (typeof NEEDS)[number];
 
-const LATER = new RegExp(
-  phrases`(?:within|w/in|with in) ?(?!the (?:last|past))[^.;]{0,30}?(?:days?|weeks?|months?|mos|years?|yrs?)(?! (?:prior|before)),
-    ${NUMBER}\)? ?(?:days?|weeks?|months?|years?) (?:of|from|after|upon|post|to obtain),
-    (?:after|post|following)[- ](?:hire|employment|start),
-    (?:within|during|end of|completion of|completing|off) (?:the |\w+ )?(?:orientation|probation\w*|introductory|training|onboarding),
-    (?:prior to|before) (?:\w+ ){0,2}patient (?:care|contact),
-    (?:ability|able|willing\w*|eligible) to (?:obtain|acquire|become|get|complete)(?![^.;]{0,40}(?:prior|before|by start)),
-    or (?:must |be )?obtain\w*(?![^.;]{0,40}(?:prior|before|by start|upon))`.source.slice(2),
-  'i',
+const CUE = cue(
+  Object.values(CERTIFICATION_ALIASES)
+    .flatMap(splitList)
+    .map((name) => `${name}\\b`)
+    .join(', '),
 );
+
+const LATER = phrases`(?:within|w/in|with in) ?(?!the (?:last|past))[^.;]{0,30}?(?:days?|weeks?|months?|mos|years?|yrs?)(?! (?:prior|before)),
+  ${NUMBER}\)? ?(?:days?|weeks?|months?|years?) (?:to obtain|(?:of|from|after|upon|post) (?:\w+ ){0,3}(?:hire|employment|start|transfer)),
+  (?:after|post|following)[- ](?:hire|employment|start),
+  (?:within|during|end of|completion of|completing|off) (?:the |\w+ )?(?:orientation|probation\w*|introductory|onboarding),
+  (?:prior to|before) (?:\w+ ){0,2}patient (?:care|contact),
+  (?:ability|able|willing\w*|eligible) to (?:obtain|acquire|become|get|complete)(?![^.;]{0,40}(?:prior|before|by start)),
+  or (?:must |be )?obtain\w*(?![^.;]{0,40}(?:prior|before|by start|upon))`;
 const PREFERRED = phrases`prefer\w*, desir\w+, a plus, encouraged, recommended, optional, helpful,
   an asset, beneficial, advantage\w*, nice to have, not required, ideal\w*`;
 const REQUIRED = /requir|mandatory|\bmust\b|\b(?:upon|at|on|prior to) (?:time of )?(?:hire|start)/i;
@@ -35,7 +37,8 @@ const SOMETIMES = phrases`may (?:be )?(?:also )?requir\w+, (?:if|as|where|when) 
 const IN_A_UNIT = /\b(?:for|in)\b[^,;]{2,70}|^[^:]{2,40}(?::| - )/i;
 const EXAMPLES = phrases`such as, e\.?g, i\.e, one of the following`;
 
-const HELD = phrases`current\w*, valid, active, certif\w+, maintain\w*, card, possess\w*`;
+const HELD = phrases`current\w*, valid, active, certif\w+, maintain\w*, card, possess\w*, proof,
+  heart association, aha, red cross`;
 const PERFORMED = phrases`perform\w*, initiat\w+, administer\w*, respond\w*, teach\w*, provides?,
   providing, including, protocols?, guidelines, measures, techniques, ambulance`;
 const OFFERED = phrases`reimburs\w+, free, paid, pays?, no cost, discount\w*, bonus, differential,
@@ -49,6 +52,8 @@ const BOARD_CERTIFICATIONS = ['CCRN', 'PCCN', 'CEN', 'CPEN', 'TCRN', 'CNOR'];
 interface Group {
   mentions: CertificationMention[];
   before: string;
+  /** What was said between two spellings of one name. */
+  among: string;
   after: string;
   isChoice: boolean;
 }
@@ -73,17 +78,21 @@ function groupsOf(text: string): Group[] {
     const rest = text.slice(mention.end).split(';', 1)[0] ?? '';
     if (!group || !previous) {
       const before = text.slice(0, mention.start).split(';').at(-1) ?? '';
-      groups.push({ mentions: [mention], before, after: rest, isChoice: false });
+      groups.push({ mentions: [mention], before, among: '', after: rest, isChoice: false });
       continue;
     }
     const between = text.slice(previous.end, mention.start);
-    if (between.includes(';') || (statesNeed(between) && mention.name !== previous.name)) {
+    // "BLS certification, ACLS preferred" is two statements, and not a list.
+    const isComplete =
+      statesNeed(between) || (/certifi\w+, $/i.test(between) && /^\W*prefer/i.test(rest));
+    if (between.includes(';') || (isComplete && mention.name !== previous.name)) {
       const [after, before] = divide(between);
       group.after = after;
-      groups.push({ mentions: [mention], before, after: rest, isChoice: false });
+      groups.push({ mentions: [mention], before, among: '', after: rest, isChoice: false });
     } else {
       group.mentions.push(mention);
-      group.after = statesNeed(between) ? between + rest : rest;
+      if (statesNeed(between)) group.among += between;
+      group.after = rest;
       group.isChoice ||= mention.name !== previous.name && /\bor (?:\w+ )?\(?$/i.test(between);
     }
   }
@@ -91,7 +100,8 @@ function groupsOf(text: string): Group[] {
 }
 
 function isForOtherUnits(words: string, specialty: Specialty | undefined): boolean {
-  const units = readTitle(IN_A_UNIT.exec(words)?.[0] ?? '').named().specialties;
+  const place = IN_A_UNIT.exec(words)?.[0];
+  const units = place ? readTitle(place).named().specialties : [];
   return units.some((unit) => unit !== 'school') && !units.some((unit) => unit === specialty);
 }
 
@@ -107,7 +117,8 @@ function needIn(words: string): Need | null {
 }
 
 function needOf(group: Group, { section, text }: Sentence, specialty?: Specialty): Need | null {
-  const { before, after, mentions } = group;
+  const { before, mentions } = group;
+  const after = group.among + group.after;
   const words = `${before} … ${after}`;
   const stated = needIn(after) ?? needIn(before);
   if (section !== 'required' && OFFERED.test(words) && !REQUIRED.test(words)) return null;
@@ -128,7 +139,7 @@ function needOf(group: Group, { section, text }: Sentence, specialty?: Specialty
 
 export function readRequirements(description: Description, specialty?: Specialty) {
   const found = new Map<string, { need: Need; fact: Fact<string> }>();
-  for (const sentence of description.sentences(CERTIFICATION_CUE)) {
+  for (const sentence of description.sentences(CUE)) {
     if (NOT_ASKED.test(sentence.text)) continue;
     for (const group of groupsOf(sentence.text)) {
       let need = needOf(group, sentence, specialty);

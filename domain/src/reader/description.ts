@@ -1,5 +1,6 @@
+import { cueFinder, type Cue } from './cues';
 import { fromDescription, type Fact } from './fact';
-import { findHeadings, outline, sectionOfLabel, type Section } from './sections';
+import { outline, sectionOfLabel, type Section } from './sections';
 
 /** A sentence or a list item. It is never long, so a rule that reads one takes constant time. */
 export interface Sentence {
@@ -19,63 +20,48 @@ export interface Field {
 }
 
 export interface Description {
-  text: string;
-  /** Each sentence in which the global pattern `cue` matches. */
-  sentences(cue: RegExp): Sentence[];
+  /** Each sentence that holds the cue. */
+  sentences(cue: Cue): Sentence[];
   /** Each field whose label matches. */
   fields(label: RegExp): Field[];
 }
 
 const REACH = 320;
-const SENTENCE_END =
-  /(?<=[a-z\d)]{2}|[A-Z]{3})(?<!\b(?:St|Dr|vs|yrs?|min|Min))[.!?] +(?=[A-Z(])| • /g;
-const LABEL_END =
-  /:(?!\d\d|\/)|^(?:• )?(?:Work )?(?:Shifts?|Schedule|Hours|Department|Unit)(?:$|(?= ?[-–] ))/gm;
-const LABEL = /[A-Za-z][A-Za-z ()/&-]*$/;
-const LONGEST_LABEL = 40;
+const STOP = /[.!?](?<=[A-Za-z\d)]{2}.)(?<!\b(?:St|Dr|vs|yrs?|min|Min).) +(?=[A-Z(])| • /g;
 const VALUE =
-  /(?:\n+(?:• [^\n]{1,160}\n?){1,8}|\s{0,3}[^\n]{1,160}(?:\n\n?(?=\d)[^\n]{1,40}$){0,4})/my;
+  /(?:\n{1,2}(?:• [^\n]{1,160}\n?){1,8}|\s{0,3}[^\n]{1,160}(?:\n\n?(?=\d)[^\n]{1,40}$){0,4})/my;
 /** The next field on the same line: "Shift: Days Pay Rate: $40". */
 const NEXT_LABEL = /(?<!^|• )\b[A-Z][a-z]+(?: (?:Range|Rate|Type))? ?:(?!\d)/m;
 
 function sentenceAround(text: string, at: number, earliest: number): [start: number, end: number] {
   const from = Math.max(earliest, at - REACH);
-  const lineStart = from + text.slice(from, at).lastIndexOf('\n') + 1;
-  const ahead = text.slice(at, at + REACH);
-  const lineEnd = at + (ahead.includes('\n') ? ahead.indexOf('\n') : ahead.length);
-  let start = text.startsWith('• ', lineStart) ? lineStart + 2 : lineStart;
-  for (const { 0: stop, index } of text.slice(lineStart, lineEnd).matchAll(SENTENCE_END)) {
-    if (lineStart + index > at) return [start, lineStart + index + 1];
-    start = Math.min(at, lineStart + index + stop.length);
+  const nearby = text.slice(from, at + REACH);
+  const lineStart = nearby.lastIndexOf('\n', at - from) + 1;
+  const lineEnd = nearby.indexOf('\n', at - from);
+  const line = nearby.slice(lineStart, lineEnd < 0 ? undefined : lineEnd);
+  const offset = from + lineStart;
+  let start = line.startsWith('• ') ? 2 : 0;
+  STOP.lastIndex = 0;
+  for (let stop = STOP.exec(line); stop; stop = STOP.exec(line)) {
+    if (offset + stop.index > at) return [offset + start, offset + stop.index + 1];
+    start = STOP.lastIndex;
   }
-  return [start, lineEnd];
-}
-
-function findLabels(text: string) {
-  return [...text.matchAll(LABEL_END)].flatMap(({ 0: mark, index }) => {
-    const end = index + mark.length;
-    const before = text.slice(Math.max(0, index - LONGEST_LABEL), mark === ':' ? index : end);
-    const label = LABEL.exec(before.slice(before.lastIndexOf('\n') + 1))?.[0];
-    return label
-      ? [{ label: label.trim(), start: (mark === ':' ? index : end) - label.length, end }]
-      : [];
-  });
+  return [offset + start, offset + line.length];
 }
 
 /** Opens plain text for the rules, which look only at the sentences and fields that concern them. */
 export function openDescription(text: string): Description {
-  const parts = outline(findHeadings(text));
-  const labels = findLabels(text);
+  const { parts, labels } = outline(text);
+  const placesOf = cueFinder(text);
 
-  function sentences(cue: RegExp): Sentence[] {
+  function sentences(cue: Cue): Sentence[] {
     const found: Sentence[] = [];
     let next = 0;
     let end = 0;
-    cue.lastIndex = 0;
-    for (let match = cue.exec(text); match; match = cue.exec(text)) {
+    for (const place of placesOf(cue)) {
+      if (place < end) continue;
       let start;
-      [start, end] = sentenceAround(text, match.index, end);
-      cue.lastIndex = Math.max(end, cue.lastIndex);
+      [start, end] = sentenceAround(text, place, end);
       while ((parts[next]?.heading.start ?? Infinity) <= start) next++;
       const part = parts[next - 1];
       const sentence = text.slice(start, end);
@@ -93,8 +79,8 @@ export function openDescription(text: string): Description {
 
   const fields = (wanted: RegExp): Field[] =>
     labels
-      .filter(({ label }) => wanted.test(label))
-      .map(({ label, start, end }) => {
+      .filter(({ text: label }) => wanted.test(label))
+      .map(({ text: label, start, end }) => {
         VALUE.lastIndex = end;
         const stated = VALUE.exec(text)?.[0] ?? '';
         const value = stated.trim().split(NEXT_LABEL, 1)[0] ?? '';
@@ -106,7 +92,7 @@ export function openDescription(text: string): Description {
       })
       .filter(({ value }) => value !== '' && !value.endsWith(':'));
 
-  return { text, sentences, fields };
+  return { sentences, fields };
 }
 
 /** The fact that the first of `sources` to state one gives. */

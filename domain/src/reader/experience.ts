@@ -1,9 +1,11 @@
+import { cue } from './cues';
 import type { Description, Sentence } from './description';
-import { fromDescription, type Fact } from './fact';
+import { fromDescription, fromTitle, type Fact } from './fact';
 import { anyOf, NUMBER, phrases, toNumber } from './phrases';
 
 const CUE =
-  /year|month|yrs?\b|new(?:ly)? grad|recent grad|no (?:\w+ ){0,3}experience|experience (?:is )?not/gi;
+  cue(String.raw`year, month, yr\b, yrs\b, \d{1,2}\+?(?:year|yr|month), new(?:ly)? grad, recent grad,
+  no (?:\w+ ){0,3}experience, experience (?:is )?not`);
 
 /** "2 years", "one (1) year", "3-5 yrs", "two or more years", "a year of". */
 const AMOUNT = new RegExp(
@@ -44,7 +46,7 @@ const NONE_NEEDED = phrases`${GRADUATES}[^.;]{0,40}(?:welcome\w*|eligible(?! for
   no (?:(?:prior|previous|minimum|nursing|work|rn|clinical) )*experience(?: is)?(?: required| necessary| needed|\.?$),
   ^(?:prior |previous )?experience (?:is )?not (?:required|necessary), prior experience not required,
   ^(?:experience\W+)?(?:less than|under) (?:1|one) year(?! of (?:service|employ))`;
-const REFUSED = phrases`not (?:\w+ ){0,3}${GRADUATES}, no ${GRADUATES}, ${GRADUATES}[^.;]{0,20} not, unable, cannot`;
+const REFUSED = phrases`non[- ]new grad\w*, not (?:\w+ ){0,3}${GRADUATES}, no ${GRADUATES}, ${GRADUATES}[^.;]{0,20} not, unable, cannot`;
 
 const MOST_MONTHS = 15 * 12;
 
@@ -94,7 +96,8 @@ function requiredIn(sentence: Sentence): Fact<number> | null {
 }
 
 /** The least experience that is required, in months. A list of requirements outranks other text. */
-export function readExperience(description: Description): Fact<number> | null {
+export function readExperience(title: string, description: Description): Fact<number> | null {
+  if (/\bnew grad/i.test(title) && !REFUSED.test(title)) return fromTitle(0, title);
   const sentences = description.sentences(CUE);
   const stated = [
     ...sentences.filter(({ section }) => section === 'required'),

@@ -1,14 +1,15 @@
+import type { Level } from '../catalog/work';
 import { fromTitle, type Fact } from './fact';
 import { everywhere, phrases } from './phrases';
 
-export type StatedLevel = 'new_grad' | 'leadership' | 'education';
+export type StatedLevel = Exclude<Level, 'staff'>;
 
 /** These hold a level's word, but are staff jobs. */
 const STAFF =
-  everywhere(phrases`(?:case|(?<!(?:patient|resident) )care|utilization|disease|transitions?) (?:manager|mgr)s?,
+  everywhere(phrases`(?:case|(?<!(?:patient|resident) )care|utilization|account|disease|transitions?) (?:manager|mgr)s?,
   (?:new )?grad\w*(?: \w+)? (?:welcome|considered|encouraged|accepted)\w*, (?:or|and) new grad\w*,
   new grad\w* (?:or|and|&) experienced, experienced ?/ ?new grad\w*, (?:non|not a|post)[- ](?:new grad|residency),
-  resident (?:care|services|assessment)(?! (?:manager|director|supervisor)), residency clinic, medicine residency`);
+  resident (?:care|services|assessment)(?! (?:manager|director|supervisor)), residen(?:cy|t) clinic, new grads, medicine residency`);
 
 const LEVELS: [StatedLevel, RegExp][] = [
   [
@@ -19,7 +20,7 @@ const LEVELS: [StatedLevel, RegExp][] = [
   [
     'education',
     phrases`educator, instructor, faculty, professor, lecturer, teacher, adjunct, trainer, npd,
-      (?:education|training) (?:specialist|coordinator|consultant), (?:professional|staff) development,
+      (?:education(?:al)?|training) (?:specialist|coordinator|consultant), (?:professional|staff) development,
       residency (?:program )?coordinator`,
   ],
   [

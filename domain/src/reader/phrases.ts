@@ -1,9 +1,9 @@
-/** A comma-separated list of patterns, as one alternative. It may run over several lines. */
+/** The patterns of a comma-separated list, which may run over several lines. */
+export const splitList = (list: string): string[] => list.trim().split(/,\s+/);
+
+/** A comma-separated list of patterns, as one alternative. */
 export const anyOf = (list: TemplateStringsArray, ...parts: string[]): string =>
-  `(?:${String.raw(list, ...parts)
-    .trim()
-    .split(/,\s+/)
-    .join('|')})`;
+  `(?:${splitList(String.raw(list, ...parts)).join('|')})`;
 
 /** Matches any of a comma-separated list of patterns, as whole words in any letter case. */
 export const phrases = (list: TemplateStringsArray, ...parts: string[]): RegExp =>

@@ -61,7 +61,7 @@ export function readPosting(posting: Posting): Reading {
     jobType: readJobType(title, titleText, description),
     ...readRequirements(description, specialty?.value),
     experienceMonths:
-      level?.value === 'new_grad' ? { ...level, value: 0 } : readExperience(description),
+      level?.value === 'new_grad' ? { ...level, value: 0 } : readExperience(title, description),
     level,
     weeks: readWeeks(title, description),
     hoursPerWeek: readHoursPerWeek(title, description),

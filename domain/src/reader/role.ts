@@ -1,10 +1,11 @@
 import type { Profession } from '../catalog/professions';
 import { readTitle, type JobText } from '../catalog/read-title';
+import { cue } from './cues';
 import { firstStated, type Description } from './description';
 import { fromTitle, type Fact } from './fact';
 import { phrases } from './phrases';
 
-const CUE = /licens|registered (?:professional )?nurse|\b[RL]P?N\b/gi;
+const CUE = cue(String.raw`licens, registered, rn\b, lpn\b, lvn\b`);
 const LICENSE = phrases`licen[sc]\w+, registration, must be an?, required`;
 const NOT_A_REQUIREMENT = phrases`supervis\w+ (?:of|by), direction of, reports? to, assists?, collaborat\w+,
   works? with, delegat\w+, enrolled, students?, driver.?s? licen\w+ only`;
@@ -24,7 +25,7 @@ export function readRole(
     .filter(
       ({ text, section }) =>
         section !== 'preferred' &&
-        (LICENSE.test(text) || (section === 'required' && text.length < 80)) &&
+        (LICENSE.test(text) || (section === 'required' && text.length < 160)) &&
         !NOT_A_REQUIREMENT.test(text) &&
         !ONLY_PREFERRED.test(text.split(/[;,(]/, 1)[0] ?? ''),
     );

@@ -35,71 +35,91 @@ const SECTIONS: [Section, RegExp][] = [
 ];
 
 /** These head a part of the requirements, so under "Preferred qualifications" they are preferred. */
-const PART = /^(?:work |supervisor )?(?:education|experience|licens|certif|skills)(?!.*requi)/i;
+const PART =
+  /^(?:• )?(?:work |supervisor )?(?:education|experience|licens|certif|skills)(?!.*requi)/i;
 
 const PLAIN_HEADING = phrases`summary, overview, description, details, information, schedule, shifts?, hours`;
 
-/** A short line that ends in a colon, or is a few words alone; or a label that starts a line. */
-const HEADING = /^(?:• )?[^\n:•]{2,70}:$|^[A-Z][^\n:.•]{2,40}(?::|$)/gm;
+const LONGEST_HEADING = 70;
+const LONGEST_LABEL = 40;
 
-/** What follows a heading: the end of its line, or a few words and then a list. */
-const ENDS_LINE = /^(?:\n|$|[^\n\d]*\n\n?• )/;
+/** Labels that are often written without a colon, above their value or before a dash. */
+const BARE_LABEL =
+  /^(?:• )?(?:Work |Scheduled )?(?:Shifts?|Schedule|(?:Weekly )?Hours(?: Per [\w ]{4,10})?|Department|Unit)(?:$|(?= ?[-–] ))/;
+const LAST_WORDS = /[A-Za-z][A-Za-z ()/&-]*$/;
 
-export interface Heading {
+export interface Span {
   text: string;
   start: number;
   end: number;
-  /** It heads the lines below, and is not only the label of its own. */
-  standsAlone: boolean;
 }
 
-export function findHeadings(text: string): Heading[] {
-  const headings: Heading[] = [];
-  for (const { 0: line, index: start } of text.matchAll(HEADING)) {
-    const end = start + line.length;
-    headings.push({
-      text: line,
-      start,
-      end,
-      standsAlone: ENDS_LINE.test(text.slice(end, end + 40)),
-    });
+interface Part {
+  heading: Span;
+  section: Section;
+}
+
+/** The section that a line opens, if any. `colon` is the place of its first colon, or -1. */
+function sectionOpenedBy(line: string, colon: number, isAboveList: boolean): Section | undefined {
+  if (colon === line.length - 1) {
+    return line.length <= LONGEST_HEADING ? (sectionOfLabel(line) ?? 'other') : undefined;
   }
-  return headings;
+  if (!/^[A-Z]/.test(line) || (colon < 0 ? line.length : colon) > LONGEST_LABEL) return undefined;
+  if (colon < 0) {
+    const isSentence = /[\d.]|\b(?:[A-Z]{3,4}|required|preferred)$|(?: \S+){4}/.test(line);
+    return isSentence
+      ? undefined
+      : (sectionOfLabel(line) ?? (PLAIN_HEADING.test(line) ? 'other' : undefined));
+  }
+  // "Pay: $40" and "Preferred: BSN" speak for their own line, unless a list follows.
+  const section = sectionOfLabel(line.slice(0, colon));
+  const headsList = isAboveList && line.length <= LONGEST_HEADING && !/\d/.test(line);
+  return section === 'required' || section === 'duties' || headsList ? section : undefined;
 }
 
-function kindOf({ text, standsAlone }: Heading): Section | null {
-  const hasColon = text.endsWith(':');
-  if (
-    !hasColon &&
-    (/\d|\b(?:[A-Z]{3,4}|required|preferred)$/.test(text) || text.split(' ').length > 4)
-  )
-    return null;
-  const section = SECTIONS.find(([, words]) => words.test(text))?.[0];
-  // "Pay: $40" and "Preferred: BSN" speak for their own line only.
-  if (!standsAlone) return section === 'required' || section === 'duties' ? section : null;
-  return section ?? (hasColon || PLAIN_HEADING.test(text) ? 'other' : null);
+function labelsIn(line: string, offset: number): Span[] {
+  const labels: Span[] = [];
+  for (let colon = line.indexOf(':'); colon >= 0; colon = line.indexOf(':', colon + 1)) {
+    const label = LAST_WORDS.exec(line.slice(Math.max(0, colon - LONGEST_LABEL), colon))?.[0];
+    if (label)
+      labels.push({
+        text: label.trim(),
+        start: offset + colon - label.length,
+        end: offset + colon + 1,
+      });
+  }
+  const bare = BARE_LABEL.exec(line)?.[0];
+  return bare ? [{ text: bare, start: offset, end: offset + bare.length }, ...labels] : labels;
 }
 
 export const sectionOfLabel = (label: string): Section | undefined =>
   SECTIONS.find(([, words]) => words.test(label))?.[0];
 
-/** The heading in force at each of `headings`, with its section. */
-export function outline(headings: Heading[]): { heading: Heading; section: Section }[] {
-  const parts: { heading: Heading; section: Section }[] = [];
-  let headsPreferredParts = false;
-  for (const heading of headings) {
-    let section = kindOf(heading);
+/** A text's headings with their sections, and the labels of its fields. */
+export function outline(text: string): { parts: Part[]; labels: Span[] } {
+  const parts: Part[] = [];
+  const labels: Span[] = [];
+  let isAmongPreferred = false;
+  let next = 0;
+  for (const line of text.split('\n')) {
+    const start = next;
+    next += line.length + 1;
+    if (line === '') continue;
+    for (const label of labelsIn(line, start)) labels.push(label);
+
+    const colon = line.indexOf(':');
+    const section = sectionOpenedBy(line, colon, text[next] === '•' || text[next + 1] === '•');
     if (!section) continue;
+    const words = colon < 0 ? line : line.slice(0, colon + 1);
     const previous = parts.at(-1);
-    const isPart = section === 'required' && PART.test(heading.text.replace('• ', ''));
-    headsPreferredParts =
-      isPart &&
+    isAmongPreferred =
       previous?.section === 'preferred' &&
-      (headsPreferredParts ||
-        heading.start - previous.heading.end <= 2 ||
-        heading.text.startsWith('•'));
-    if (headsPreferredParts) section = 'preferred';
-    parts.push({ heading, section });
+      PART.test(words) &&
+      (isAmongPreferred || start - previous.heading.end <= 2 || line.startsWith('•'));
+    parts.push({
+      heading: { text: words, start, end: start + words.length },
+      section: isAmongPreferred ? 'preferred' : section,
+    });
   }
-  return parts;
+  return { parts, labels };
 }

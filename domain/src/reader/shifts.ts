@@ -1,6 +1,7 @@
 import { readField, type JobText } from '../catalog/read-title';
 import { CLOCK_RANGE } from '../catalog/tokenize';
 import type { Shift } from '../catalog/work';
+import { cue } from './cues';
 import type { Description } from './description';
 import { fromDescription, fromTitle, type Fact } from './fact';
 import { anyOf, everywhere, phrases } from './phrases';
@@ -22,7 +23,8 @@ const STATEMENT = everywhere(phrases`${NAMES}[- ]?(?:shifts?|positions?|openings
   ^(?=${PLURAL})${NAMES}(?=$| ?[(,–-]|:? \d| available), (?:works?|working|straight) ${PLURAL}(?!,| and| or),
   (?:day|night|evening)/(?:day|night|evening) rotati\w+, weekend (?:option|program|track), ${CLOCK_RANGE}`);
 const CUE =
-  /night|evening|day ?shift|days\b|(?:1st|2nd|first|second|mid|ing|3rd|third|noc)[ -]?shift|weekend|\d ?[ap]\.?m?\b|\d:?[03]0 ?[-–]|[ap]m shift/gi;
+  cue(String.raw`night, overnight, evening, weekend, days\b, shift, daytime, dayshift, day (?:hours|position|opening),
+  day(?:/| only), \d[\d:]{0,4} ?[ap]\.?m?\b, \d{1,2}:?[03]0 ?[-–], \d{1,2}[-–]\d{1,2}(?::\d|[ap])`);
 
 /** In a clause with one of these, a shift is paid extra, worked now and then, or not this job's. */
 const ASIDE = phrases`diff(?:erential)?s?, premiums?, incentives?, bonus\w*, (?<!prn\W{1,4})(?:as|if|when) (?:needed|required|necessary),
@@ -76,7 +78,7 @@ function fromFields(description: Description): Fact<Shift>[] {
 function fromSentences(description: Description): Fact<Shift>[] {
   const facts = new Map<Shift, Fact<Shift>>();
   for (const { text, section, heading } of description.sentences(CUE)) {
-    if (!statementsIn(text) || /diff|premium|event|operation|bonus/i.test(heading)) continue;
+    if (text.search(STATEMENT) < 0 || /diff|premium|event|operation|bonus/i.test(heading)) continue;
     if (/\$\d[\d.]* ?(?:\/|per|an|for|more)|\+ ?\$/.test(text)) continue;
     if (section === 'benefits' && /flexible|option|program/i.test(text)) continue;
     const stated = withoutAsides(text);

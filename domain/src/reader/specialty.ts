@@ -1,9 +1,10 @@
 import type { Profession } from '../catalog/professions';
 import { readTitle, type JobText } from '../catalog/read-title';
 import { specialtiesFor, type Specialty } from '../catalog/specialties';
+import { cue } from './cues';
 import { firstStated, type Description, type Sentence } from './description';
 import { fromDescription, fromFacility, fromTitle, type Fact } from './fact';
-import { everywhere, phrases } from './phrases';
+import { phrases, splitList } from './phrases';
 import {
   DESCRIBED_SETTINGS,
   FACILITY_SETTINGS,
@@ -13,14 +14,16 @@ import {
 
 const UNIT_LABEL = phrases`(?:department|dept|unit|specialty|setting|cost center)(?: name)?$, (?:job|position) title$`;
 
-const SETTING_CUE = everywhere(
-  new RegExp(
-    DESCRIBED_SETTINGS.map(([, { source }]) => source.slice(2))
-      .join('|')
-      .replace(/.*/s, String.raw`\b(?:$&)`),
-    'i',
-  ),
+const SETTINGS = Object.entries(DESCRIBED_SETTINGS).map(
+  ([id, list]) => [id as Specialty, phrases`${list}`] as const,
 );
+const CUE = cue(
+  Object.values(DESCRIBED_SETTINGS)
+    .flatMap(splitList)
+    .map((words) => `${words}\\b`)
+    .join(', '),
+);
+
 /** A sentence that says which job this is. */
 const INTRODUCES = phrases`(?:seeking|looking for|hiring|join (?:our|the))\b.{0,90}\b(?:nurses?|rns?|l[pv]ns?|team|unit|job),
   this (?:position|role|unit), \d+[- ]bed\b.{0,40}\bunit`;
@@ -45,9 +48,9 @@ function prevailingSetting(description: Description): Fact<Specialty> | null {
     Specialty,
     { total: number; weight: number; text: string; at: number }
   >();
-  for (const sentence of description.sentences(SETTING_CUE)) {
+  for (const sentence of description.sentences(CUE)) {
     const { text } = sentence;
-    const named = DESCRIBED_SETTINGS.filter(([, pattern]) => pattern.test(text));
+    const named = SETTINGS.filter(([, pattern]) => pattern.test(text));
     // A longer list is of the employer's services.
     if (named.length > 2) continue;
     for (const [id, pattern] of named) {
@@ -76,6 +79,14 @@ export function readSpecialty(
   role: Profession,
 ): Fact<Specialty> | null {
   const inTitle = titleText.specialty(role, { outright: true });
+  const offered = specialtiesFor(role);
+  const ofFacility =
+    inTitle && inTitle !== 'clinic'
+      ? undefined
+      : FACILITY_SETTINGS.find(([, words]) => words.test(facility))?.[0];
+  // "Outpatient RN" at a dialysis company is a dialysis job.
+  if (inTitle === 'clinic' && ofFacility === 'dialysis' && offered.includes(ofFacility))
+    return fromFacility(ofFacility, facility);
   if (inTitle) return fromTitle(inTitle, title);
 
   const inField = firstStated(description.fields(UNIT_LABEL), ({ value }) =>
@@ -83,8 +94,6 @@ export function readSpecialty(
   );
   if (inField) return inField;
 
-  const offered = specialtiesFor(role);
-  const ofFacility = FACILITY_SETTINGS.find(([, pattern]) => pattern.test(facility))?.[0];
   if (ofFacility && offered.includes(ofFacility)) return fromFacility(ofFacility, facility);
   const described = prevailingSetting(description);
   if (described && offered.includes(described.value)) return described;

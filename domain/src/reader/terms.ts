@@ -1,5 +1,6 @@
 import { readField, type JobText } from '../catalog/read-title';
 import type { JobType } from '../catalog/work';
+import { cue } from './cues';
 import { firstStated, type Description } from './description';
 import { fromTitle, type Fact } from './fact';
 import { anyOf, NUMBER, phrases, toNumber } from './phrases';
@@ -29,10 +30,10 @@ const within = (least: number, most: number, value: number) =>
   value >= least && value <= most ? value : null;
 
 const WEEKS = new RegExp(String.raw`${NOT_IN_A_RANGE}(\d\d?)[- ]?(?:weeks?|wks?)\b`, 'i');
-const WEEKS_CUE = /\d[- ]?(?:week|wk)/gi;
+const WEEKS_CUE = cue(String.raw`\d\d?[- ]?(?:week|wk)`);
 const WEEKS_LABEL = phrases`duration, length, ^weeks, contract, assignment`;
 const CONTRACT = phrases`contracts?, assignments?, travel, duration, temporary, seasonal`;
-const OTHER_WEEKS = phrases`orientation, training, leave, vacation, pto, residency, notice, every, schedul\w+ period`;
+const OTHER_WEEKS = phrases`orientation, training, leave, vacation, pto, residency, notice, every, per (?:month|year), schedul\w+ period`;
 
 export function readWeeks(title: string, description: Description): Fact<number> | null {
   const weeksIn = (text: string) =>
@@ -61,7 +62,7 @@ const PER_WEEK = new RegExp(
 );
 const PER_FORTNIGHT = new RegExp(String.raw`${HOURS} ?${HOUR}${PER}${FORTNIGHT}`, 'i');
 const WEEK_LONG = new RegExp(
-  String.raw`${NOT_IN_A_RANGE}(1[68]|[23]\d(?:\.5)?|40)[- ]?(?:${HOUR}|h)(?![a-z]| ?(?:/|per|a) ?mo)`,
+  String.raw`${NOT_IN_A_RANGE}(1[68]|[23]\d(?:\.5)?|40)[- ]?(?:${HOUR}|h)(?![a-z]| shift| ?(?:/|per|a) ?(?:mo|day))`,
   'i',
 );
 /** "3x12", "three 12-hour shifts", "4-10s". */
@@ -71,9 +72,10 @@ const SHIFT_PATTERN = new RegExp(
 );
 const HOURS_LABEL = phrases`hours, hrs, schedule, shifts?, status, fte`;
 const HOURS_CUE =
-  /\d[- ]?(?:h(?:ou)?r|weekly)|\d ?x ?[18]|(?:ten|twelve|eight)[- ]hour|1[02]['’]?s\b/gi;
-const OTHER_HOURS = phrases`overtime, benefits?, eligib\w+, pto, accru\w+, or more, month\w*, orientation, prorated,
-  (?:per|every|each|a) (?:${NUMBER}[- ]weeks?|schedule)(?<!(?:two|2)[- ]weeks?), on[- ]call, bonus, typically, based on`;
+  cue(String.raw`\d[\d.]{0,4}[- ]?(?:h(?:ou)?r|weekly), \d ?x ?[18], \d\d['’]?s\b, ten[- ]hour,
+  twelve[- ]hour, eight[- ]hour`);
+const OTHER_HOURS = phrases`overtime, benefits?, eligib\w+, pto, accru\w+, or (?:more|above|greater), dental, month\w*, orientation, prorated,
+  (?:per|every|each|in a) (?:${NUMBER}[- ]weeks?|schedule)(?<!(?:two|2)[- ]weeks?), on[- ]call, bonus, typically, based on`;
 
 function hoursIn(text: string): number | null {
   const weekly = PER_WEEK.exec(text)?.[1];
@@ -92,7 +94,9 @@ export function readHoursPerWeek(title: string, description: Description): Fact<
   return (
     firstStated(description.fields(HOURS_LABEL), ({ label, value }) => {
       const figure = Number(
-        /^(?:• )?(\d\d?(?:\.\d+)?)(?: ?hours| ?hrs)?$/im.exec(value.split('\n', 1)[0] ?? '')?.[1],
+        /^(?:• )?(\d\d?(?:\.\d+)?)(?: ?hours| ?hrs)?(?:$| ?[A-Z][a-z]{3})/m.exec(
+          value.split('\n', 1)[0] ?? '',
+        )?.[1],
       );
       if (figure && new RegExp(FORTNIGHT, 'i').test(label)) return within(4, 60, figure / 2);
       if (figure && /hours|hrs/i.test(label))

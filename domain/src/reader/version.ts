@@ -1,1 +1,5 @@
-export const READER_VERSION = '1';
+/**
+ * A digest of the reader's rules and aliases. Stored jobs are read again when it changes, and its
+ * test gives the new value after each edit.
+ */
+export const READER_VERSION = 'b8055fbf19ba';

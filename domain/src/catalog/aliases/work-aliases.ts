@@ -31,6 +31,6 @@ export const JOB_TYPE_ALIASES: AliasTable<JobType> = {
       local travel`,
   },
   hints: { staff: 'ft' },
-  falseFriends: `float pool, resource pool, travel required, travel clinic, travel medicine,
+  falseFriends: `float pool, resource pool, travel required, local travel required, travel clinic, travel medicine,
     travel health, travel pay, travel reimbursement`,
 };

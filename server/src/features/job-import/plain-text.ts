@@ -1,19 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
-import { Tokenizer } from 'htmlparser2';
 import MarkdownIt from 'markdown-it';
-
-const INLINE_TAGS = 'a|span|font|u|i|em|small|sup|sub|img|td|th|wbr|code|o:p';
-const BLOCK_TAGS =
-  'p|div|ul|ol|dl|dt|dd|table|tr|hr|section|article|blockquote|pre|center|body|html';
-const HIDDEN_TAGS = 'script|style|title|template|noscript|svg|iframe';
-const TAG_NAME = `${INLINE_TAGS}|${BLOCK_TAGS}|${HIDDEN_TAGS}|br|li|b|strong|h[1-6]|head|tbody|thead|meta`;
-
-/** What follows a "<" that opens a tag. Any other is text, as in "Ratio < 3" and "<see below>". */
-const TAG = String.raw`(?:/?(?:${TAG_NAME})(?: ?/|\s[\w-]+(?:=|\s*$)[^<>]*|\s)?>|/[a-z][\w:-]*>|[a-z][\w:-]*\s+[\w:-]+=[^<>]*>|!--|!doctype)`;
-const HAS_TAG = new RegExp(`<${TAG}`, 'i');
-const LESS_THAN = new RegExp(`<(?!${TAG})`, 'gi');
-const BLOCK = new RegExp(`^(?:${BLOCK_TAGS})$`);
-const HIDDEN = new RegExp(`^(?:${HIDDEN_TAGS})$`);
+import { containsTag, htmlToMarkdown } from './html-to-markdown';
 
 const LINK_OR_SPAN = /\]\(|`|~~|(?<![^\s(])__?[^\s_]/;
 const HAS_MARKDOWN = new RegExp(
@@ -25,64 +12,18 @@ const HAS_MARKDOWN = new RegExp(
   'm',
 );
 
+const NEEDS_CLEANING = /[*\\_`~\]\t\u00a0]| {2}./;
+const STARS_BETWEEN_WORDS =
+  /\*(?<=(?:[:,.!?)]|[a-z]{2})\*)\*+(?=[a-z]{3}|[A-Z\d$])|\*(?<=[A-Z]{3}\*)\*+(?=[a-z]{3})/g;
+const STARS = /(?:\\?\*){2,}|\*(?<![\\\d\s]\*)|\*(?<!\\\*)(?![\d\s])/g;
+
 const BULLET = /^(?:[•·●▪◦■➢✓]\s*|[-*+o§]\s+)+/;
 const LONGEST_HEADING = 60;
 
-// Indentation in a posting is never code, and "[1]: see below" is never a link.
-const RULES_OFF = ['code', 'reference'];
+// Indentation in a posting is never code, and "[1]: see below" is never a link. Tables are read by the row.
+const RULES_OFF = ['code', 'reference', 'table'];
 const inlineParser = new MarkdownIt().disable(RULES_OFF);
 const blockParser = new MarkdownIt().disable([...RULES_OFF, 'inline']);
-
-/** Writes HTML's structure as Markdown. The tokenizer keeps no stack, so depth costs nothing. */
-function htmlToMarkdown(source: string): string {
-  const html = source.replace(LESS_THAN, '&lt;');
-  let markdown = '';
-  let hiddenBy: string | null = null;
-  let isInBlock = false;
-
-  const write = (text: string) => {
-    if (!hiddenBy) markdown += text;
-  };
-  const onTag = (isOpening: boolean) => (start: number, end: number) => {
-    const name = html.slice(start, end).toLowerCase();
-    if (HIDDEN.test(name) && (hiddenBy ?? name) === name) hiddenBy = isOpening ? name : null;
-    else if (name === 'br') write('\n');
-    else if (name === 'b' || name === 'strong') write('**');
-    else if (name === 'td' || name === 'th') write(' ');
-    else if (name === 'li' || /^h\d$/.test(name) || BLOCK.test(name)) {
-      const mark = name === 'li' ? '• ' : BLOCK.test(name) ? '' : '# ';
-      write(`\n\n${isOpening ? mark : ''}`);
-      isInBlock = isOpening;
-    }
-  };
-  const ignore = () => undefined;
-  const tokenizer = new Tokenizer(
-    { decodeEntities: false },
-    {
-      ontext(start, end) {
-        const text = html.slice(start, end);
-        write(isInBlock ? text.replace(/\s+/g, ' ') : text);
-      },
-      onopentagname: onTag(true),
-      onclosetag: onTag(false),
-      onattribdata: ignore,
-      onattribend: ignore,
-      onattribentity: ignore,
-      onattribname: ignore,
-      oncdata: ignore,
-      oncomment: ignore,
-      ondeclaration: ignore,
-      onend: ignore,
-      onopentagend: ignore,
-      onprocessinginstruction: ignore,
-      onselfclosingtag: ignore,
-      ontextentity: ignore,
-    },
-  );
-  tokenizer.write(html);
-  tokenizer.end();
-  return markdown;
-}
 
 interface Line {
   text: string;
@@ -91,9 +32,17 @@ interface Line {
   startsBlock: boolean;
 }
 
+/** A link keeps its address, in brackets after its words. */
 function withoutLinks(text: string): string {
-  const tokens = inlineParser.parseInline(text, {})[0]?.children ?? [];
-  return tokens.map(({ content }) => content).join('');
+  let plain = '';
+  let address = '';
+  for (const token of inlineParser.parseInline(text, {})[0]?.children ?? []) {
+    if (token.type === 'link_open') address = String(token.attrGet('href') ?? '');
+    const needsAddress =
+      token.type === 'link_close' && /^https?:/.test(address) && !plain.endsWith(address);
+    plain += needsAddress ? ` (${address})` : token.content;
+  }
+  return plain;
 }
 
 /**
@@ -101,22 +50,32 @@ function withoutLinks(text: string): string {
  * dropped here and not by the parser. A star between numbers or on its own is kept.
  */
 function withoutMarks(line: string): string {
+  if (!NEEDS_CLEANING.test(line)) return line.trim();
   let text = line;
   if (text.includes('*')) {
-    text = text
-      .replace(/(?<=[:,.!?)])\*{2,}(?=[\p{L}\d$])/gu, ' ')
-      .replace(/(?:\\?\*){2,}|(?<![\\\d\s])\*|(?<!\\)\*(?![\d\s])|^\*(?=\d)/g, '');
+    text = text.replace(STARS_BETWEEN_WORDS, ' ').replace(STARS, '');
   }
   if (LINK_OR_SPAN.test(text)) text = withoutLinks(text);
-  else if (text.includes('\\')) text = blockParser.utils.unescapeAll(text);
-  return text.replace(/\s{2,}|[\t\u00a0]/g, ' ').trim();
+  else text = blockParser.utils.unescapeAll(text);
+  return text.replace(/[\t\u00a0]\s*| \s+/g, ' ').trim();
 }
+
+/** A table's row is kept on one line. */
+const withoutCells = (line: string) =>
+  line.startsWith('|')
+    ? line
+        .split('|')
+        .map((cell) => cell.trim())
+        .filter(Boolean)
+        .join(' – ')
+    : line;
 
 /** Job boards lose the line breaks around bold: "Join us.**Duties:*** Triage". */
 const withLostBreaks = (markdown: string) =>
   markdown
+    .replace(/\*\*(?<=^\*\*[A-Z][A-Za-z /&]{5,40}[a-z]{2}\*\*)(?=[A-Z\d])/gm, '**\n')
     .replace(
-      /\*\*(?<=[a-z)][.!]\*\*)(?=[A-Z])|\*\*(?<=[a-z\d)]\*\*)(?=[A-Z][^*\n:]{1,40}:\*\*)/g,
+      /\*\*(?<=[a-z)][.!]\*\*)(?=[A-Z])|\*\*(?<=[A-Za-z\d)]\*\*)(?=[A-Z][^*\n:]{1,40}:\*\*)/g,
       '\n\n**',
     )
     .replace(/\* (?<=[^\s*\\]\*\*\* |(?<![*\\])\*[A-Z][^*\n]{1,40}:\*\* )(?=[A-Z\d*])/g, '\n* ');
@@ -128,20 +87,22 @@ function linesOf(markdown: string): Line[] {
   for (const token of blockParser.parse(withLostBreaks(markdown), {})) {
     if (token.type === 'list_item_open')
       marker = token.info ? `${token.info}${token.markup} ` : '• ';
+    const isHeadingText = previous === 'heading_open';
+    previous = token.type;
+    if (token.content === '') continue;
     const sources = token.content.split('\n');
     sources.forEach((source, at) => {
-      const plain = withoutMarks(source);
+      const plain = withoutMarks(withoutCells(source));
       const text = plain.replace(BULLET, '');
       if (text !== plain) marker = '• ';
       if (!/[\p{L}\d]/u.test(text)) return;
       const isTitle =
-        (previous === 'heading_open' && at === sources.length - 1) ||
+        (isHeadingText && at === sources.length - 1) ||
         /^\*\*(?!.*\*\* ?[^\s*:].*)/.test(source.trim().slice(0, 200));
       const kind = marker ? 'item' : isTitle ? 'title' : 'text';
       lines.push({ text: marker + text, kind, startsBlock: at === 0 });
       marker = '';
     });
-    previous = token.type;
   }
   return lines;
 }
@@ -150,7 +111,8 @@ function linesOf(markdown: string): Line[] {
 function isHeading({ text, kind }: Line, next?: Line): boolean {
   if (!next || kind === 'item' || text.length > LONGEST_HEADING) return false;
   if (text.endsWith(':')) return true;
-  const introduces = kind === 'title' ? next.kind !== 'title' : next.kind === 'item';
+  const introduces =
+    kind === 'title' ? next.kind !== 'title' : next.kind === 'item' && text.split(' ').length <= 4;
   return introduces && !/[:\d$]|[.!?,;]$/.test(text);
 }
 
@@ -174,10 +136,10 @@ const withoutEntities = (text: string) =>
   text.includes('&') ? decodeHTMLStrict(text.replace(/&(?:amp;)+/g, '&')) : text;
 
 function convertOnce(source: string): string {
-  const hasTags = HAS_TAG.test(source);
+  const hasTags = containsTag(source);
   const text = withoutEntities(hasTags ? htmlToMarkdown(source) : source);
   // Entities may have hidden tags, which the next pass reads.
-  if (!hasTags && (HAS_TAG.test(text) || !HAS_MARKDOWN.test(text))) return text;
+  if (!hasTags && (containsTag(text) || !HAS_MARKDOWN.test(text))) return text;
   return layOut(
     linesOf(text.replace(/\\{2,}(?=[!-/:-@[-`{-~])/g, '\\').replace(/^>(?= ?\d)/gm, '\\>')),
   );
@@ -191,13 +153,13 @@ const MOST_LAYERS = 5;
  * headings that end in a colon. Text without markup comes back as it is.
  */
 export function toPlainText(description: string): string {
-  let text = description;
+  let text = description.trim();
   for (let layer = 0; layer < MOST_LAYERS; layer++) {
-    const plainer = convertOnce(text);
+    const plainer = convertOnce(text).trim();
     if (plainer === text) break;
     text = plainer;
   }
-  return text.trim();
+  return text;
 }
 
 /** A title or a name on one line, with its entities decoded. */
