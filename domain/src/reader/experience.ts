@@ -36,7 +36,7 @@ const PREFERRED = phrases`prefer(?:red|s|ence|able)?, preferably(?! (?:in|with|w
 const REQUIRED = phrases`(?<!not )requir\w+, must`;
 /** The preference is for a kind of experience: "2 years of nursing, ICU preferred". */
 const PREFERRED_KIND = new RegExp(
-  String.raw`${anyOf`\([^()]*, (?:experience|nurse|RN|LPN|LVN|setting)\)?(?:[,]| -| –| with) (?!but).*`}\w(?<!\b(?:is|strongly|highly))[ ,]*(?:is |strongly |highly )*$`,
+  String.raw`${anyOf`\([^()]*, (?:experience|nurse|RN|LPN|LVN|setting)\)?(?:[,]| -| –| with) (?!but|in ).*`}\w(?<!\b(?:is|strongly|highly))[ ,]*(?:is |strongly |highly )*$`,
   'i',
 );
 

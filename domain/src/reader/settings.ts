@@ -24,6 +24,7 @@ export const FACILITY_SETTINGS: [Specialty, RegExp][] = [
   ['psychiatric', phrases`behavioral, psychiatric, mental health, recovery, treatment centers?`],
   ['oncology', phrases`cancer, oncology`],
   ['endoscopy', phrases`endoscopy`],
+  ['retail', phrases`walgreens, cvs pharmacy, rite aid, walmart, kroger, costco`],
   ['pediatrics', phrases`children.?s (?:hospital|health\w*|medical), pediatrics?`],
   [
     'clinic',
@@ -44,7 +45,7 @@ export const SUGGESTED_BY_TITLE: [Specialty, RegExp][] = [
   [
     'med_surg',
     phrases`(?:medical|medicine|surgical|surgery|neuro\w*|spine|trauma|transplant|stroke|observation|renal)(?: care)? (?:unit|floor|inpatient),
-      inpatient (?:medical|medicine|surg\w+), general medic\w+, post[- ]surgical, acute care, ortho\w*`,
+      inpatient (?:medical|medicine|surg\w+), general medic\w+, gen ?surg\w*, trauma[ /]+(?:surg|neuro)\w*, neuro[ /]+trauma, post[- ]surgical, acute care, ortho\w*`,
   ],
   [
     'operating_room',

@@ -27,18 +27,18 @@ const CUE =
   day(?:/| only), \d[\d:]{0,4} ?[ap]\.?m?\b, \d{1,2}:?[03]0 ?[-–], \d{1,2}[-–]\d{1,2}(?::\d|[ap])`);
 
 /** In a clause with one of these, a shift is paid extra, worked now and then, or not this job's. */
-const ASIDE = phrases`diff(?:erential)?s?, premiums?, incentives?, bonus\w*, (?<!prn\W{1,4})(?:as|if|when) (?:needed|required|necessary),
+const ASIDE = phrases`diff(?:erential)?s?, premiums?, incentives?, bonus\w*, sign[- ]on, (?<!prn\W{1,4})(?:as|if|when) (?:needed|required|necessary),
   may be (?:required|needed), orient\w+, training, coverage, experience, ratios?, visits`;
 /** After one of these, the rest of the sentence is about something other than the job's shift. */
-const DIGRESSION = phrases`extra, additional, occasional\w*, (?:may|might) (?:be|include|require|work|vary),
+const DIGRESSION = phrases`extra, additional, occasional\w*, (?:may|might) (?:be(?! required| needed)|include|require|work|vary),
   (?:ability|able|willing\w*|flexibility|availability) to, includ(?:ing|es? (?:some|evenings|nights)), on[- ]call, call (?:us|shifts?),
   interviews?, event, job fair, open house, hours of operation, open (?:from|daily|\d+|mon\w*), operates,
   within the hours, report, contact, deadline, childcare, receive, earn, ratios?, oversee, (?<=(?:differential|premium|bonus)s? )(?:for|on|of), (?<=differentials? \()\w+`;
 const WEEKEND_ONLY = phrases`weekends?[- ](?:only|option|program|track|warrior|position|days?|nights?|plan), only weekends,
   baylor(?! [A-Z]), (?:work |^)every (?:weekend|sat\w* (?:and|&) sun\w*), ^(?:• )?weekends?(?: shifts?)? ?(?=\n|$)`;
 const SOME_WEEKENDS = phrases`(?:other|rotating|alternat\w+|some|no|third|3rd|or|and) weekends?, monday, weekdays?, m-f`;
-const ROTATES = phrases`^(?:• )?(?:\d - )?rotating(?! ?(?:week|holi|call|on|sat|sun|sched)), rotating (?:shifts?|days?|nights?),
-  (?:nights?|evenings?|eves?) rotati\w+, variable rotation, rotate (?:between|shifts|to|days)`;
+const ROTATES = phrases`^(?:• )?(?:\d - )?rotating(?! ?(?:week|holi|call|on|sat|sun|sched)), (?<!no )rotating (?:shifts?|days?|nights?),
+  (?:nights?|evenings?|eves?) rotati\w+, variable rotation, rotate (?:between|days)`;
 
 /** Inside running text only some wordings mean a weekend job or a rotation. */
 function shiftsIn(words: string, context: string): Shift[] {

@@ -27,7 +27,7 @@ const CUE = cue(
 /** A sentence that says which job this is. */
 const INTRODUCES = phrases`(?:seeking|looking for|hiring|join (?:our|the))\b.{0,90}\b(?:nurses?|rns?|l[pv]ns?|team|unit|job),
   this (?:position|role|unit), \d+[- ]bed\b.{0,40}\bunit`;
-const BACKGROUND = phrases`experience, prefer\w+, background, exposed`;
+const BACKGROUND = phrases`experience, prefer\w+, background, exposed, if assigned`;
 const ABOUT_A_HOSPITAL = phrases`hospitals, network, health system, medical center, services include, range of, roles available,
   \d+[- ]bed\b.{0,30}\b(?:hospital|facility)`;
 
@@ -43,7 +43,7 @@ function weightOf({ text, section }: Sentence, setting: Specialty): number {
 }
 
 /** The setting that the text keeps coming back to, where it has no close rival. */
-function prevailingSetting(description: Description): Fact<Specialty> | null {
+function prevailingSetting(description: Description, least: number): Fact<Specialty> | null {
   const evidence = new Map<
     Specialty,
     { total: number; weight: number; text: string; at: number }
@@ -62,8 +62,7 @@ function prevailingSetting(description: Description): Fact<Specialty> | null {
     }
   }
   const [first, second] = [...evidence].sort(([, a], [, b]) => b.total - a.total);
-  if (!first || first[1].total < Math.max(LEAST_EVIDENCE, 2 * (second?.[1].total ?? 0)))
-    return null;
+  if (!first || first[1].total < Math.max(least, 2 * (second?.[1].total ?? 0))) return null;
   return fromDescription(first[0], first[1].text, first[1].at);
 }
 
@@ -95,12 +94,14 @@ export function readSpecialty(
   if (inField) return inField;
 
   if (ofFacility && offered.includes(ofFacility)) return fromFacility(ofFacility, facility);
-  const described = prevailingSetting(description);
+  const isNursing = offered === specialtiesFor('rn');
+  const suggested = isNursing
+    ? SUGGESTED_BY_TITLE.find(([, words]) => words.test(title))?.[0]
+    : undefined;
+  // Passing mentions do not outweigh a title.
+  const described = prevailingSetting(description, suggested ? LEAST_EVIDENCE + 1 : LEAST_EVIDENCE);
   if (described && offered.includes(described.value)) return described;
 
-  const suggested = SUGGESTED_BY_TITLE.find(
-    ([id, words]) => offered.includes(id) && words.test(title),
-  )?.[0];
   const likely = suggested ?? titleText.specialty(role);
   return likely ? fromTitle(likely, title) : null;
 }

@@ -7,7 +7,7 @@ import { anyOf, NUMBER, phrases, toNumber } from './phrases';
 
 /** The more exact type comes first: a "Full-time Travel RN" is a travel job. */
 const TYPES: JobType[] = ['travel', 'per_diem', 'contract', 'staff'];
-const TYPE_LABEL = phrases`(?:job|position|employment|employee|time|work) (?:type|status)s?$, ^status$, schedule$`;
+const TYPE_LABEL = phrases`(?:job|position|employment|employee|time|work) (?:type|status)s?$, ^status$, ^type$, ^hours$, schedule$`;
 
 export function readJobType(
   title: string,

@@ -37,7 +37,8 @@ export const PROFESSION_ALIASES: AliasTable<Profession> = {
       medical technologist, phlebotomist, histotechnologist, histotechnician, cytotechnologist,
       ${techs('lab, laboratory, histology, blood bank')}`,
     medical_assistant: 'medical assistant, cma, rma, ccma',
-    pharmacist: 'pharmacist, pharmacists, rph, pharmd, pharmacy resident',
+    pharmacist:
+      'pharmacist, pharmacists, rph, pharmd, pharmacy resident, clinical pharmacy specialist',
     pharmacy_tech: `cpht, ${techs('pharmacy, pharm, pharmacist')}`,
     social_worker: 'social worker, lcsw, lmsw, licsw, msw',
     counselor: `lpc, lpcc, lmhc, lmft, professional counselor, mental health counselor,
@@ -55,6 +56,7 @@ export const PROFESSION_ALIASES: AliasTable<Profession> = {
       nursing services supervisor, adon, cno, gn`,
     physician: 'physician, hospitalist, nocturnist, intensivist, surgeon, MD, DO',
     respiratory_therapist: 'rrt, crt, rcp, RT',
+    pharmacist: 'pharmacy manager, pharmacy director, director of pharmacy',
     surgical_tech: 'cst',
     lab_professional: 'cls',
     counselor: 'counselor',

@@ -9,6 +9,10 @@ describe('toPlainText', () => {
     ['Markdown', 'Join our unit.\n\n## Requirements\n\n* BLS\n* 13\\-week stay'],
     ['doubled escapes', 'Join our unit.  \n\n\n**Requirements**\n\n* BLS\n\n\t+ 13\\\\-week stay'],
     ['an underlined heading', 'Join our unit.\n\nRequirements\n---\n- BLS\n- 13-week stay'],
+    [
+      'a bare section name',
+      'Join our unit.\n\n\\#jobs \\#LI-1\n\nRequirements\n\n* BLS\n* 13-week stay',
+    ],
     ['lost line breaks', 'Join our unit.**Requirements:*** BLS\n* 13\\-week stay'],
     [
       'HTML',

@@ -19,6 +19,10 @@ const STARS = /(?:\\?\*){2,}|\*(?<![\\\d\s]\*)|\*(?<!\\\*)(?![\d\s])/g;
 
 const BULLET = /^(?:[•·●▪◦■➢✓]\s*|[-*+o§]\s+)+/;
 const LONGEST_HEADING = 60;
+/** These head a section even where the export lost their bold. */
+const SECTION_NAME =
+  /^(?:(?:[\w&/]+ ){0,3}(?:qualifications|requirements|responsibilities|duties|functions|summary|description|overview)|(?:required |preferred )?(?:skills|education|experience)|benefits|about us)$/i;
+const ONLY_HASHTAGS = /^(?:#[\w-]+ ?)+$/;
 
 // Indentation in a posting is never code, and "[1]: see below" is never a link. Tables are read by the row.
 const RULES_OFF = ['code', 'reference', 'table'];
@@ -73,6 +77,7 @@ const withoutCells = (line: string) =>
 /** Job boards lose the line breaks around bold: "Join us.**Duties:*** Triage". */
 const withLostBreaks = (markdown: string) =>
   markdown
+    .replace(/ \*(?=[A-Z][A-Za-z ]{3,40}:\* *$)/gm, '\n\n*')
     .replace(/\*\*(?<=^\*\*[A-Z][A-Za-z /&]{5,40}[a-z]{2}\*\*)(?=[A-Z\d])/gm, '**\n')
     .replace(
       /\*\*(?<=[a-z)][.!]\*\*)(?=[A-Z])|\*\*(?<=[A-Za-z\d)]\*\*)(?=[A-Z][^*\n:]{1,40}:\*\*)/g,
@@ -95,7 +100,7 @@ function linesOf(markdown: string): Line[] {
       const plain = withoutMarks(withoutCells(source));
       const text = plain.replace(BULLET, '');
       if (text !== plain) marker = '• ';
-      if (!/[\p{L}\d]/u.test(text)) return;
+      if (!/[\p{L}\d]/u.test(text) || ONLY_HASHTAGS.test(text)) return;
       const isTitle =
         (isHeadingText && at === sources.length - 1) ||
         /^\*\*(?!.*\*\* ?[^\s*:].*)/.test(source.trim().slice(0, 200));
@@ -110,7 +115,7 @@ function linesOf(markdown: string): Line[] {
 /** A heading names what follows it. "Shift: Nights" and "$5,000 bonus!" are only in bold. */
 function isHeading({ text, kind }: Line, next?: Line): boolean {
   if (!next || kind === 'item' || text.length > LONGEST_HEADING) return false;
-  if (text.endsWith(':')) return true;
+  if (text.endsWith(':') || SECTION_NAME.test(text)) return true;
   const introduces =
     kind === 'title' ? next.kind !== 'title' : next.kind === 'item' && text.split(' ').length <= 4;
   return introduces && !/[:\d$]|[.!?,;]$/.test(text);
