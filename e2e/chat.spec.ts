@@ -191,8 +191,12 @@ test('deleting an account closes its socket and ends the conversation', async ({
     await endSessions(server.ctx, trx, { userId: nurse.id });
   });
   await phone.closed;
-  await expect(page.getByRole('heading', { name: 'This account was deleted' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Deleted account' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'This person is no longer available' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No longer available', exact: true }),
+  ).toBeVisible();
   await expect(composer(page)).toBeHidden();
   await screenshot(page, 'conversation-ended');
 });

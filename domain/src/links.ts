@@ -15,3 +15,6 @@ export const RECRUITER_JOBS_PATH = '/recruiter/jobs';
 
 /** Where an OpenID Connect issuer sends the browser back to, in the app. It is not a screen. */
 export const SIGN_IN_RETURN_PATH = '/sign-in-return';
+
+/** The server's privacy page. */
+export const PRIVACY_PATH = '/privacy';

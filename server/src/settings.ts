@@ -32,6 +32,7 @@ const environment = z
       .optional(),
     SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
     MAIL_FROM: z.string().optional(),
+    OPERATOR_CONTACT: z.string().optional(),
     PUSH_SENDER: z.string().optional(),
     IOS_APP_ID: z
       .string()
@@ -106,6 +107,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: publicUrl.origin,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Healthcare Job Search <no-reply@${publicUrl.hostname}>`,
+    /** Shown on the privacy page. */
+    operatorContact: env.OPERATOR_CONTACT,
     /** The path of a module that exports `send(token, payload)`. */
     pushSender: env.PUSH_SENDER === undefined ? undefined : resolve(env.PUSH_SENDER),
     /** The phone apps that may open this server's invite links. */

@@ -26,6 +26,9 @@ export const usePlatformSignIn = () =>
     },
   });
 
+export const useSignOutOthers = () =>
+  useMutation({ mutationFn: () => call(authApi.signOutOthers) });
+
 /** Signs out on this phone at once, also offline, and tells the server as soon as it can be reached. */
 export function signOut(): Promise<void> {
   const token = currentSession()?.token;

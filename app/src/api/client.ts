@@ -64,7 +64,8 @@ export async function call<E extends Endpoint>(
 
   if (status >= 400) {
     const error = refusal(status, data);
-    if (error.code === 'account_gone' && token === currentSession()?.token) await endSession();
+    const isCleared = ['account_gone', 'signed_out'].includes(error.code);
+    if (isCleared && token === currentSession()?.token) await endSession();
     else if (status === 401 && token) expireSession(token);
     throw error;
   }

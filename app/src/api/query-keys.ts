@@ -6,6 +6,7 @@ export const queryKeys = {
   meta: ['meta'],
   me: ['me'],
   timeZone: (zone: string) => ['time-zone', zone],
+  blocks: ['blocks'],
   experiences: ['experiences'],
   notificationSettings: ['notification-settings'],
   cities: (text: string) => ['cities', text],

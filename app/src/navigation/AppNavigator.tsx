@@ -26,6 +26,8 @@ import { InviteScreen } from '@/features/invites/screens/InviteScreen';
 import { EditJobScreen } from '@/features/jobs/screens/EditJobScreen';
 import { JobDetailScreen } from '@/features/jobs/screens/JobDetailScreen';
 import { PostJobScreen } from '@/features/jobs/screens/PostJobScreen';
+import { BlockedScreen } from '@/features/moderation/screens/BlockedScreen';
+import { ReportScreen } from '@/features/moderation/screens/ReportScreen';
 import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
 import { ExperienceScreen } from '@/features/profile/screens/ExperienceScreen';
 import { PreferencesScreen } from '@/features/profile/screens/PreferencesScreen';
@@ -72,10 +74,12 @@ export function AppNavigator({ role }: { role: Role }) {
           <>
             <Stack.Screen name="JobDetail" component={JobDetailScreen} />
             <Stack.Screen name="Credential" component={CredentialScreen} />
+            <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Group screenOptions={form}>
               <Stack.Screen name="Preferences" component={PreferencesScreen} />
               <Stack.Screen name="Experience" component={ExperienceScreen} />
               <Stack.Screen name="Phone" component={PhoneScreen} />
+              <Stack.Screen name="Report" component={ReportScreen} />
               <Stack.Screen name="AddCredential" component={AddCredentialScreen} />
               <Stack.Screen name="EditCredential" component={EditCredentialScreen} />
               <Stack.Screen name="RenewCredential" component={RenewCredentialScreen} />

@@ -34,6 +34,9 @@ export type RootRoutes = {
   /** Without an id, it adds a position. */
   Experience: { id?: string } | undefined;
   Phone: undefined;
+  Blocked: undefined;
+  /** One of the two. */
+  Report: { jobId?: string; conversationId?: string };
   AddCredential: undefined;
   EditCredential: { id: string };
   RenewCredential: { id: string };
@@ -69,6 +72,8 @@ export const ROOT_PATHS: Record<Exclude<keyof RootRoutes, 'Tabs'>, string> = {
   Preferences: 'preferences',
   Experience: 'profile/experience',
   Phone: 'profile/phone',
+  Blocked: 'profile/blocked',
+  Report: 'report',
   AddCredential: 'credentials/new',
   EditCredential: 'credentials/:id/edit',
   RenewCredential: 'credentials/:id/renew',

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { codeGuess, codeRequest, identityProof, signedIn } from '../schemas/sign-in';
+import { codeGuess, codeRequest, identityProof, sentCode, signedIn } from '../schemas/sign-in';
 import { endpoint } from './endpoint';
 
 export const authApi = {
@@ -7,9 +6,9 @@ export const authApi = {
     method: 'post',
     path: '/auth/code',
     access: 'public',
-    summary: 'Email a sign-in code, which replaces any earlier one',
+    summary: 'Email a sign-in code, which replaces an earlier six-digit one',
     body: codeRequest,
-    answer: z.object({ expiresInMinutes: z.int() }),
+    answer: sentCode,
   }),
   verify: endpoint({
     method: 'post',
@@ -32,6 +31,13 @@ export const authApi = {
     path: '/auth/sign-out',
     access: 'user',
     summary: 'End this session',
+    endsAccess: true,
+  }),
+  signOutOthers: endpoint({
+    method: 'post',
+    path: '/auth/sign-out-others',
+    access: 'user',
+    summary: 'End every other session, with its sockets and push tokens',
     endsAccess: true,
   }),
 };

@@ -34,7 +34,7 @@ export type Message = z.infer<typeof message>;
 
 export const conversation = z.object({
   id,
-  /** Null once the other person has deleted their account. */
+  /** Null when the other person is unavailable: deleted, suspended, or kept apart by a block. */
   partner: z.object({ id, name: z.string(), organization: z.string().nullable() }).nullable(),
   job: z.object({ id, title: z.string(), facility: z.string().nullable() }).nullable(),
   lastMessage: z.object({ senderId: id, preview: z.string() }).nullable(),

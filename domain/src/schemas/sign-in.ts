@@ -5,9 +5,20 @@ import { user } from './user';
 
 export const codeRequest = z.object({ email });
 
+/** An address that has seen many wrong guesses or requests gets long codes. */
+export const CODE_DIGITS = { short: 6, long: 18 } as const;
+
+export const sentCode = z.object({
+  expiresInMinutes: z.int(),
+  digits: z.int(),
+  /** False when the address has had too many emails: the code in the latest one works again. */
+  emailed: z.boolean(),
+});
+export type SentCode = z.infer<typeof sentCode>;
+
 export const codeGuess = z.object({
   email,
-  code: requiredText(LIMITS.typedCodeLength, 'Enter the six-digit code.'),
+  code: requiredText(LIMITS.typedCodeLength, 'Enter the code from the email.'),
 });
 
 /** An OpenID Connect issuer that the operator has configured. */

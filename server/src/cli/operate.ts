@@ -7,6 +7,7 @@ import { withUnchangedInstallation } from '../installation';
 import { readAddress } from '../operator/address-file';
 import { runInServer } from '../operator/client';
 import type { CommandTools, OperatorCommand } from '../operator/command';
+import { printable } from '../operator/printable';
 import { readSettings, type Settings } from '../settings';
 import { environment } from './environment';
 import { createOpener } from './opener';
@@ -64,5 +65,5 @@ export async function operate(
   };
   const settings = readSettings(environment());
   const output = await run(settings, { command, input, progress, signal: stopSignal() });
-  console.log(json ? JSON.stringify(output.json) : output.text);
+  console.log(json ? printable(JSON.stringify(output.json)) : output.text);
 }

@@ -11,6 +11,7 @@ import { files } from './files/feature';
 import { invites } from './invites/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
+import { moderation } from './moderation/feature';
 import { notifications } from './notifications/feature';
 import { withOpenApi } from './openapi/document';
 import { profile } from './profile/feature';
@@ -34,6 +35,7 @@ const features: Feature[] = [
   search,
   invites,
   conversations,
+  moderation,
   socket,
 ];
 

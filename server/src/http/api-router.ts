@@ -4,9 +4,9 @@ import { id } from '@hjs/domain/schemas/fields';
 import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import { ApiError, diskFull, notFound, parseInput } from './api-error';
-import { authenticate, requireRole, sessionOf } from './authenticate';
+import { authenticate, requireRole, requireSession, sessionOf } from './authenticate';
 import { createOnce } from './idempotency';
-import { anonymousLimit, signInLimit, userLimit } from './rate-limits';
+import { anonymousLimit, callerLimit, signInLimit } from './rate-limits';
 import type { Route } from './route';
 
 const TOKEN = /^[\w-]{1,128}$/;
@@ -63,7 +63,7 @@ const respond =
 
 /** Every route runs the same steps: authenticate, limit, check the role, validate, act. */
 export function apiRouter(ctx: Context, routes: Route[]) {
-  const signedIn = [authenticate(ctx), userLimit()];
+  const signedIn = [authenticate(ctx), callerLimit(), requireSession(ctx)];
   const anonymous = anonymousLimit();
   const signingIn = signInLimit(ctx);
   const readJson = [requireJson, json({ limit: LIMITS.jsonBodyBytes })];

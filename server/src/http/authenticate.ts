@@ -1,6 +1,7 @@
 import type { Role } from '@hjs/domain/schemas/user';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
+import type { EndCause } from '../db/tables/lost-answers';
 import { hashToken } from '../tokens';
 import { ApiError, forbidden, unauthenticated } from './api-error';
 import { resumeSession, type Session } from './session';
@@ -9,28 +10,40 @@ const sessions = new WeakMap<Request, Session>();
 
 export const sessionOf = (req: Request) => sessions.get(req);
 
-/** A phone keeps its data and reminders when a session ends, but not when the account is gone. */
+const ENDINGS: Record<EndCause, string> = {
+  account_gone: 'This account was deleted.',
+  signed_out: 'This device was signed out.',
+};
+
+/** A phone keeps its data and reminders when a session expires, but not after these endings. */
 async function refusalOf({ db }: Context, token = '') {
   const orphan =
     token &&
     (await db('orphanedSessions')
       .where({ tokenHash: hashToken(token) })
       .first());
-  return orphan
-    ? new ApiError(401, 'account_gone', 'This account was deleted.')
-    : unauthenticated();
+  return orphan ? new ApiError(401, orphan.cause, ENDINGS[orphan.cause]) : unauthenticated();
 }
 
+const tokenOf = (req: Request) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+
+/** Finds the caller's session, if there is one. `requireSession` refuses the rest. */
 export const authenticate =
   (ctx: Context): RequestHandler =>
+  async (req, _res, next) => {
+    const token = tokenOf(req);
+    const session = token && (await resumeSession(ctx, token));
+    if (session) sessions.set(req, session);
+    next();
+  };
+
+export const requireSession =
+  (ctx: Context): RequestHandler =>
   async (req, res, next) => {
-    const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
-    const session = token === undefined ? null : await resumeSession(ctx, token);
-    if (!session) {
+    if (!sessions.has(req)) {
       res.setHeader('WWW-Authenticate', 'Bearer');
-      throw await refusalOf(ctx, token);
+      throw await refusalOf(ctx, tokenOf(req));
     }
-    sessions.set(req, session);
     next();
   };
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { MINUTE_MS } from '@hjs/domain/rules/calendar';
-import { rateLimit, type Options } from 'express-rate-limit';
+import { ipKeyGenerator, MemoryStore, rateLimit, type Options } from 'express-rate-limit';
 import type { Context } from '../context';
 import { tooManyRequests } from './api-error';
 import { sessionOf } from './authenticate';
@@ -18,14 +18,24 @@ const limiter = (message: string, options: Partial<Options>) =>
     ...options,
   });
 
-const SLOW_DOWN = 'Too many requests. Wait a minute and try again.';
+export const SLOW_DOWN = 'Too many requests. Wait a minute and try again.';
 
-/** Per user, counted in each process. */
-export const userLimit = () =>
+/** For what does not pass through Express. Call its `shutdown` when done. */
+export function perMinuteCounter() {
+  const store = new MemoryStore();
+  store.init({ windowMs: MINUTE_MS } as Options);
+  return store;
+}
+
+/**
+ * Per user, or without a session per network address, so that bad tokens never use up the calls
+ * of signed-in colleagues. Counted in each process.
+ */
+export const callerLimit = () =>
   limiter(SLOW_DOWN, {
     windowMs: MINUTE_MS,
-    limit: LIMITS.userCallsPerMinute,
-    keyGenerator: (req) => sessionOf(req)?.user.id ?? '',
+    limit: (req) => (sessionOf(req) ? LIMITS.userCallsPerMinute : LIMITS.badTokensPerMinute),
+    keyGenerator: (req) => sessionOf(req)?.user.id ?? ipKeyGenerator(req.ip ?? ''),
   });
 
 /** Per network address, counted in each process. */

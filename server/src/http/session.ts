@@ -23,7 +23,8 @@ const findSession = prepared<
   'session',
   `select ${USER_COLUMNS}, sessions.id as session_id, last_used_at
    from sessions join users on users.id = user_id
-   where token_hash = :tokenHash and last_used_at > :idleCutOff and deleted_at is null`,
+   where token_hash = :tokenHash and last_used_at > :idleCutOff
+     and deleted_at is null and suspended_at is null`,
 );
 
 export async function resumeSession(ctx: Context, token: string): Promise<Session | null> {

@@ -7,8 +7,8 @@ import type { TestServer, TestUser } from './test-server';
 type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
 
 /** A socket that has not signed in. It keeps every frame, checked against the schema. */
-export async function openSocket(serverUrl: string) {
-  const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + CHAT_PATH);
+export async function openSocket(serverUrl: string, headers: Record<string, string> = {}) {
+  const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + CHAT_PATH, { headers });
   const frames: ServerFrame[] = [];
   const taken = new Set<ServerFrame>();
   const news = new EventEmitter();

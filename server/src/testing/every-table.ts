@@ -78,6 +78,8 @@ export async function fillEveryTable(server: TestServer) {
   await chat.tell({ type: 'conversation.open', conversationId });
   await chat.say(conversationId, STORY.message);
   await server.ctx.db('pausedShares').insert({ id: randomUUID(), userId: nurse.id });
+  await nurse.post('/reports', { conversationId, reason: STORY.message }).expect(201);
+  await nurse.put(`/blocks/${(await server.recruiter()).id}`).expect(204);
   const dropped = await uploadNamed(nurse, 'dropped.pdf');
   await server.ctx.db('files').where({ id: dropped }).delete();
   await (await server.signIn(STORY.leaver)).delete('/me').expect(204);

@@ -77,6 +77,8 @@ export async function createFullAccounts(server: TestServer) {
   };
   await sockets.candidate.say(conversationId, `This is ${mine}`);
   await sockets.recruiter.say(conversationId, `This is ${theirs}`);
+  await candidate.post('/reports', { conversationId, reason: mine }).expect(201);
+  await candidate.put(`/blocks/${(await server.recruiter()).id}`).expect(204);
   server.clock.advance(HOUR_MS);
   await server.runDueWork();
 

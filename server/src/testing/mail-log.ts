@@ -13,7 +13,7 @@ export const mailsIn = (dataDir: string, to?: string) =>
 
 export const lastCodeIn = (dataDir: string, email: string) =>
   mailsIn(dataDir, email)
-    .flatMap((mail) => /code is (\d{6})/.exec(mail.text)?.[1] ?? [])
+    .flatMap((mail) => /code is (\d+)/.exec(mail.text)?.[1] ?? [])
     .at(-1) ?? '';
 
 /** Signs in as a user does, by the emailed code, to a server in this process or another. */

@@ -6,6 +6,8 @@ const real = await vi.importActual<typeof import('@hjs/domain/limits')>('@hjs/do
 export const LIMITS = {
   ...real.LIMITS,
   userCallsPerMinute: 1e9,
+  badTokensPerMinute: 1e9,
+  reportsPerDay: 1e9,
   anonymousCallsPerMinute: 1e9,
   signInCallsPerQuarterHour: 1e9,
 };

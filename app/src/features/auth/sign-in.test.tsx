@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { candidate } from '@/testing/accounts';
 import { fakeApi, refuse } from '@/testing/fake-api';
-import { renderApp, serveAccount, tap } from '@/testing/render';
+import { relaunchApp, renderApp, serveAccount, tap } from '@/testing/render';
 
 async function askForCode(email) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
@@ -17,7 +17,7 @@ async function enterCode(code) {
 
 beforeEach(async () => {
   serveAccount(candidate);
-  fakeApi.on(authApi.requestCode, { expiresInMinutes: 10 });
+  fakeApi.on(authApi.requestCode, { expiresInMinutes: 10, digits: 6, emailed: true });
   fakeApi.on(authApi.verify, ({ body }) =>
     body.code === '012345'
       ? { token: 'fresh', user: candidate.user }
@@ -67,4 +67,25 @@ test('keeps the address when offline, and when coming back to change it', async 
   await tap('button', 'Send code');
   await tap('button', 'Change email');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('nurse@example.com');
+});
+
+test('stays at the code step through a restart, for as long as the code works', async () => {
+  await askForCode('nurse@example.com');
+  await relaunchApp();
+  expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+  jest.setSystemTime(Date.now() + 10 * 60_000);
+  await relaunchApp();
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('announces no email that was not sent, and takes a long code', async () => {
+  await askForCode('nurse@example.com');
+  fakeApi.on(authApi.requestCode, { expiresInMinutes: 10, digits: 18, emailed: false });
+  await tap('button', 'Resend code');
+  expect(screen.queryByText(/We sent a new code/)).toBeNull();
+  expect(screen.getByText(/we sent no new one/)).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('18-digit code'), '123 456 789 012 345 678');
+  await tap('button', 'Sign in');
+  expect(fakeApi.callsTo(authApi.verify)).toMatchObject([{ body: { code: '123456789012345678' } }]);
 });

@@ -2,7 +2,7 @@ import { formatDate, formatDay } from '@hjs/domain/format/dates';
 import { daysBetween } from '@hjs/domain/rules/calendar';
 import type { Conversation } from '@hjs/domain/schemas/conversation';
 
-export const partnerName = ({ partner }: Conversation) => partner?.name ?? 'Deleted account';
+export const partnerName = ({ partner }: Conversation) => partner?.name ?? 'No longer available';
 
 /** The job that it is about, or else the recruiter's organization. */
 export const subjectOf = ({ job, partner }: Conversation) =>

@@ -16,6 +16,7 @@ import { purges } from './015-purges';
 import { lostAnswers } from './016-lost-answers';
 import { jobFacts } from './017-job-facts';
 import { pausedShares } from './018-paused-shares';
+import { moderation } from './019-moderation';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -37,4 +38,5 @@ export const migrations = [
   lostAnswers,
   jobFacts,
   pausedShares,
+  moderation,
 ];

@@ -10,18 +10,24 @@ export interface UserRow {
   timeZone: string;
   createdAt: Date;
   deletedAt: Date | null;
+  /** Only a recruiter is ever suspended. */
+  suspendedAt: Date | null;
 }
 
 export const USER_COLUMNS = `
-  users.id, role, users.email, phone, name, organization, time_zone, users.created_at, deleted_at`;
+  users.id, role, users.email, phone, name, organization, time_zone, users.created_at, deleted_at,
+  suspended_at`;
 
 export interface SignInCodeRow {
   id: string;
   emailHash: string;
   codeHash: string;
-  /** Counts up per address; only the latest code can be used. */
+  /** Counts up per address. */
   serial: number;
+  isLong: boolean;
   createdAt: Date;
+  /** When a request last gave it more time, in place of another email. */
+  renewedAt: Date | null;
   usedAt: Date | null;
   wrongGuesses: number;
   lastWrongAt: Date | null;

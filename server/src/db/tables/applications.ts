@@ -2,6 +2,7 @@ import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
 import type { Application, ApplyPreferences, StatusChange } from '@hjs/domain/schemas/application';
 import type { Interview } from '@hjs/domain/schemas/interview';
 import type { Db } from '../database';
+import { notBarred } from './moderation';
 
 export interface ApplicationRow extends Omit<Application, 'source' | 'includeResume'> {
   /** Oldest first. */
@@ -23,8 +24,12 @@ declare module 'knex/types/tables' {
   }
 }
 
-/** The applications of accounts that still exist. Few are deleted, so it looks among these, not all users. */
+/**
+ * The applications that their job's recruiter may see, joined to that job. Few accounts are
+ * deleted, so it looks among these, not all users.
+ */
 export const liveApplications = (db: Db) =>
-  db('applications').whereNotExists(
-    db('users').whereRaw('id = applications.user_id').whereNotNull('deletedAt'),
-  );
+  db('applications')
+    .join('jobs', 'jobs.id', 'applications.jobId')
+    .whereNotExists(db('users').whereRaw('id = applications.user_id').whereNotNull('deletedAt'))
+    .whereRaw(notBarred('applications.user_id'));

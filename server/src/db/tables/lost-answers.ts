@@ -6,9 +6,12 @@ export interface IdempotencyKeyRow {
   answer: string | null;
 }
 
+/** Why a session was ended from elsewhere. Its device then clears the account's data. */
+export type EndCause = 'account_gone' | 'signed_out';
+
 declare module 'knex/types/tables' {
   interface Tables {
     receipts: IdempotencyKeyRow;
-    orphanedSessions: { tokenHash: string; lastUsedAt: Date };
+    orphanedSessions: { tokenHash: string; lastUsedAt: Date; cause: EndCause };
   }
 }

@@ -18,11 +18,7 @@ export async function deleteAccount(ctx: Context, { id: userId, email }: UserRow
   await ctx.db.transaction(async (trx) => {
     const active = trx('users').where({ id: userId, deletedAt: null });
     if ((await active.update({ deletedAt: ctx.clock.now() })) === 0) return;
-    await trx.raw(
-      'insert into orphaned_sessions select token_hash, last_used_at from sessions where user_id = ?',
-      [userId],
-    );
-    await endSessions(ctx, trx, { userId });
+    await endSessions(ctx, trx, { userId }, 'account_gone');
     await forgetMentions(trx, userId);
     await closeSomeJobs(trx, userId);
     await trx('identities').where({ userId }).delete();

@@ -6,7 +6,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { ApiError, found } from '../../http/api-error';
 import { requireOwnCredentials } from '../credentials/policy';
-import { requireJob } from '../jobs/policy';
+import { jobsVisibleTo, requireJob } from '../jobs/policy';
 import { notify } from '../notifications/notify';
 import { requireProfile, requireResume } from '../profile/service';
 import { disclose } from './disclosure';
@@ -57,7 +57,10 @@ export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
     }
 
     // The lock makes an edit or a closing wait, so the frozen terms are those of an open job.
-    const job = found(await trx('jobs').where({ id: jobId }).forShare().first(), 'job');
+    const job = found(
+      await jobsVisibleTo(trx, user).where({ id: jobId }).forShare().first(),
+      'job',
+    );
     if (job.status === 'closed') {
       throw new ApiError(410, 'job_closed', 'This job is no longer taking applications.');
     }

@@ -34,7 +34,6 @@ export type ReceivedRow = ApplicationRow & { jobId: string; jobTitle: string };
 /** The applications to a recruiter's own jobs. */
 export const receivedBy = (db: Db, recruiterId: string) =>
   liveApplications(db)
-    .join('jobs', 'jobs.id', 'applications.jobId')
     .where('jobs.recruiterId', recruiterId)
     .select<ReceivedRow[]>('applications.*', 'jobs.title as jobTitle');
 

@@ -12,6 +12,7 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { shownJobs } from '../../db/tables/jobs';
+import { notBarred } from '../../db/tables/moderation';
 import { ApiError, found, parseInput } from '../../http/api-error';
 import { todayOf } from '../../today';
 import { presentJob } from '../jobs/presenter';
@@ -96,7 +97,9 @@ export const restoreApplication = (ctx: Context, userId: string, id: string) =>
 
 export async function readDetail(db: Db, userId: string, id: string): Promise<ApplicationDetail> {
   const row = found(await trackedBy(db, userId).where({ id }).first(), 'application');
-  const job = row.jobId && (await shownJobs(db).where({ id: row.jobId }).first());
+  const job =
+    row.jobId &&
+    (await shownJobs(db).where({ id: row.jobId }).whereRaw(notBarred('?'), [userId]).first());
   return {
     ...presentApplication(row),
     job: job ? presentJob(job) : null,

@@ -1,10 +1,10 @@
 import { authApi } from '@hjs/domain/api/auth';
-import { LIMITS } from '@hjs/domain/limits';
 import { route } from '../../http/route';
 import { idleCutOff } from '../../http/session';
 import type { DueWork } from '../../scheduler/due-work';
 import type { Feature } from '../feature';
-import { CODE_RETENTION_MS, sendCode, signInWithCode } from './codes';
+import { CODE_RETENTION_MS } from './code-rules';
+import { sendCode, signInWithCode } from './codes';
 import { issuerDiscovery } from './issuers';
 import { signInWithIdentity } from './platform';
 import { endSessions } from './sessions';
@@ -24,14 +24,16 @@ const signInCleanUp: DueWork = {
 
 export const auth: Feature = {
   routes: [
-    route(authApi.requestCode, async ({ ctx, body }) => {
-      await sendCode(ctx, body.email);
-      return { expiresInMinutes: LIMITS.codeMinutes };
-    }),
+    route(authApi.requestCode, ({ ctx, body }) => sendCode(ctx, body.email)),
     route(authApi.verify, ({ ctx, body }) => signInWithCode(ctx, body.email, body.code)),
     route(authApi.platform, ({ ctx, body }) => signInWithIdentity(ctx, body)),
     route(authApi.signOut, ({ ctx, user, sessionId }) =>
-      ctx.db.transaction((trx) => endSessions(ctx, trx, { userId: user.id, sessionId })),
+      ctx.db.transaction((trx) => endSessions(ctx, trx, { userId: user.id, only: sessionId })),
+    ),
+    route(authApi.signOutOthers, ({ ctx, user, sessionId }) =>
+      ctx.db.transaction((trx) =>
+        endSessions(ctx, trx, { userId: user.id, except: sessionId }, 'signed_out'),
+      ),
     ),
   ],
   dueWork: [signInCleanUp, issuerDiscovery],

@@ -4,8 +4,9 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { found } from '../../http/api-error';
 
+/** Neither deleted nor suspended. */
 export const findActiveUser = (db: Db, id: string) =>
-  db('users').where({ id, deletedAt: null }).first();
+  db('users').where({ id, deletedAt: null, suspendedAt: null }).first();
 
 export const findUserByEmail = (db: Db, email: string) =>
   db('users').where({ email, deletedAt: null }).first();

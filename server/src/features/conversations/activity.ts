@@ -5,7 +5,7 @@ import { defineTopic } from '../../adapters/events';
 export const CARRIED_TEXT_LENGTH = 1000;
 
 export type Activity = { conversationId: string; userIds: string[] } & (
-  | { kind: 'started' }
+  | { kind: 'changed' }
   | { kind: 'message'; seq: number; message?: Message }
   | { kind: 'read'; seq: number; readerId: string }
 );

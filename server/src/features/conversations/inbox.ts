@@ -3,14 +3,14 @@ import type { MessagesQuery } from '@hjs/domain/schemas/conversation';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { found } from '../../http/api-error';
-import { membershipsOf, requireMembership } from './policy';
+import { IS_CLOSED, membershipsOf, requireMembership } from './policy';
 import { presentConversation, presentMessage, type InboxRow } from './presenter';
 
 const inboxOf = (db: Db, userId: string) =>
   membershipsOf(db, userId).select<InboxRow[]>(
     db.raw(`
       conversations.id, last_message_at, member.unread_count, member.partner_id,
-      partner.organization, partner.deleted_at as partner_deleted_at,
+      partner.organization, ${IS_CLOSED} as is_closed,
       coalesce((select display_name from profiles where user_id = partner.id), partner.name)
         as partner_name,
       (select read_seq from conversation_members
@@ -26,7 +26,10 @@ export async function listConversations(
   userId: string,
   { page, partnerId }: { page: number; partnerId?: string },
 ) {
-  const query = inboxOf(db, userId).orderByRaw('last_message_at desc, conversations.id');
+  const blocked = db('blocks').where({ candidateId: userId }).select('recruiterId');
+  const query = inboxOf(db, userId)
+    .whereNotIn('member.partnerId', blocked)
+    .orderByRaw('last_message_at desc, conversations.id');
   if (partnerId) void query.where('member.partnerId', partnerId);
   const list = await readPage<InboxRow>(query, page);
   return { ...list, items: list.items.map(presentConversation) };
@@ -40,14 +43,14 @@ export async function readConversation(db: Db, userId: string, id: string) {
 export async function countUnread(db: Db, userId: string) {
   const row = await membershipsOf(db, userId)
     .where('unreadCount', '>', 0)
-    .whereNull('partner.deletedAt')
+    .whereRaw(`not ${IS_CLOSED}`)
     .first<{ count: number | null }>(db.raw('sum(unread_count) as count'));
   return { count: row.count ?? 0 };
 }
 
 export async function listMessages(db: Db, userId: string, id: string, query: MessagesQuery) {
-  const { partnerDeletedAt } = await requireMembership(db, userId, id);
-  if (partnerDeletedAt) return { items: [] };
+  const { isClosed } = await requireMembership(db, userId, id);
+  if (isClosed) return { items: [] };
   const { page, before, after } = query;
   const messages = db('messages')
     .where({ conversationId: id })

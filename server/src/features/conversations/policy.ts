@@ -1,12 +1,17 @@
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { MemberRow } from '../../db/tables/chat';
+import { notBarred } from '../../db/tables/moderation';
 import { found } from '../../http/api-error';
 
 interface Membership extends Pick<MemberRow, 'partnerId'> {
   lastSeq: number;
-  partnerDeletedAt: Date | null;
+  isClosed: boolean;
 }
+
+/** SQL over `conversations` and `partner`. A block looks like a deleted account, so it tells nothing. */
+export const IS_CLOSED = `(partner.deleted_at is not null
+  or not ${notBarred('conversations.candidate_id', 'conversations.recruiter_id')})`;
 
 /** Only its two people know that a conversation exists. */
 export const membershipsOf = (db: Db, userId: string) =>
@@ -16,7 +21,7 @@ export const membershipsOf = (db: Db, userId: string) =>
     .where('member.userId', userId);
 
 const MEMBERSHIP = `
-  select partner_id, last_seq, partner.deleted_at as partner_deleted_at
+  select partner_id, last_seq, ${IS_CLOSED} as is_closed
   from conversation_members
   join conversations on conversations.id = conversation_id
   join users as partner on partner.id = partner_id

@@ -30,7 +30,7 @@ export interface InboxRow {
   partnerId: string;
   partnerName: string | null;
   organization: string | null;
-  partnerDeletedAt: Date | null;
+  isClosed: boolean;
   partnerReadSeq: number;
   job: Conversation['job'];
   last: { senderId: string; text: string } | null;
@@ -39,7 +39,7 @@ export interface InboxRow {
 export function presentConversation(row: InboxRow): Conversation {
   const { id, job, last, partnerReadSeq, unreadCount, organization } = row;
   const shared = { id, job, partnerReadSeq, lastMessageAt: row.lastMessageAt.toISOString() };
-  if (row.partnerDeletedAt) return { ...shared, partner: null, lastMessage: null, unreadCount: 0 };
+  if (row.isClosed) return { ...shared, partner: null, lastMessage: null, unreadCount: 0 };
   return {
     ...shared,
     partner: { id: row.partnerId, name: shownName(row.partnerName), organization },

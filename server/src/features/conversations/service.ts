@@ -4,7 +4,8 @@ import { MINUTE_MS } from '@hjs/domain/rules/calendar';
 import type { Message } from '@hjs/domain/schemas/conversation';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { ConversationRow, MessageRow } from '../../db/tables/chat';
+import type { MessageRow } from '../../db/tables/chat';
+import type { Pair } from '../../db/tables/moderation';
 import { ApiError, found } from '../../http/api-error';
 import { notify, withdrawNotices } from '../notifications/notify';
 import { CARRIED_TEXT_LENGTH, conversationActivity } from './activity';
@@ -12,8 +13,6 @@ import { addMessage, moveReadMark } from './messages';
 import { messageNotices } from './notices';
 import { lockMembership } from './policy';
 import { presentMessage } from './presenter';
-
-type Pair = Pick<ConversationRow, 'candidateId' | 'recruiterId'>;
 
 export const findConversationId = async (db: Db, pair: Pair) =>
   (await db('conversations').where(pair).first('id'))?.id ?? null;
@@ -36,7 +35,7 @@ export async function startConversation(ctx: Context, trx: Db, pair: Pair, jobId
     .onConflict()
     .ignore();
   const userIds = [candidateId, recruiterId];
-  await ctx.events.publish(trx, conversationActivity, { kind: 'started', conversationId, userIds });
+  await ctx.events.publish(trx, conversationActivity, { kind: 'changed', conversationId, userIds });
   return conversationId;
 }
 
@@ -67,20 +66,21 @@ export const sendMessage = (ctx: Context, senderId: string, draft: Draft) =>
   ctx.db.transaction(async (trx): Promise<MessageRow> => {
     const { conversationId, clientId } = draft;
     const member = await lockMembership(trx, senderId, conversationId);
-    if (!member.partnerDeletedAt) {
+    if (!member.isClosed) {
       const place = { seq: member.lastSeq + 1, senderId, recipientId: member.partnerId };
       const added = await deliver(ctx, trx, { ...draft, ...place });
       if (added) return added;
     }
     const earlier = await trx('messages').where({ senderId, clientId }).first();
-    if (!earlier) throw new ApiError(410, 'account_deleted', 'This account has been deleted.');
+    if (!earlier) throw new ApiError(410, 'account_deleted', 'This person is no longer available.');
     return earlier;
   });
 
 /** Moves the user's read mark forward, to `upTo` or to the end. */
 export const markRead = (ctx: Context, userId: string, conversationId: string, upTo = Infinity) =>
   ctx.db.transaction(async (trx) => {
-    const { lastSeq, partnerId } = await lockMembership(trx, userId, conversationId);
+    const { lastSeq, partnerId, isClosed } = await lockMembership(trx, userId, conversationId);
+    if (isClosed) return;
     const seq = Math.min(upTo, lastSeq);
     const unreadCount = seq === lastSeq ? 0 : await countFrom(trx, partnerId, conversationId, seq);
     const [moved] = await moveReadMark(trx, { conversationId, userId, seq, unreadCount });

@@ -2,6 +2,7 @@ import { conversationPath } from '@hjs/domain/links';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { MemberRow } from '../../db/tables/chat';
+import { notBarred } from '../../db/tables/moderation';
 import type { DueWork } from '../../scheduler/due-work';
 import { queueMail } from '../notifications/mail';
 import { notify } from '../notifications/notify';
@@ -23,10 +24,14 @@ async function forEachDue(
       .skipLocked();
     const members = await due;
     if (members.length === 0) return 0;
-    await trx('conversationMembers')
-      .whereIn(['conversationId', 'userId'], members.map(keyOf))
-      .update({ [column]: null });
-    await act(ctx, trx, members);
+    const batch = () =>
+      trx('conversationMembers').whereIn(['conversationId', 'userId'], members.map(keyOf));
+    await batch().update({ [column]: null });
+    const reachable = await batch()
+      .join('conversations', 'conversations.id', 'conversationId')
+      .whereRaw(notBarred('conversations.candidate_id', 'conversations.recruiter_id'))
+      .select<MemberRow[]>('conversationMembers.*');
+    if (reachable.length > 0) await act(ctx, trx, reachable);
     return members.length;
   };
   while ((await ctx.db.transaction(takeBatch)) === BATCH_SIZE);

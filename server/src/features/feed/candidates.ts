@@ -2,8 +2,10 @@ import { compactStatesFor } from '@hjs/domain/catalog/compact';
 import type { Preferences } from '@hjs/domain/rules/match';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
+import { barredRecruiters } from '../../db/tables/moderation';
 import type { ProfileRow } from '../../db/tables/profiles';
 import { profileRequired } from '../profile/service';
+import type { JobIndex } from './matcher/job-index';
 
 /** Selects, from `profiles`, what `preferencesOf` needs. JSON arrays parse the quickest. */
 export const PREFERENCE_COLUMNS = `
@@ -33,16 +35,22 @@ export const EXCLUDED_JOBS = `
 
 export const CANDIDATE_COLUMNS = `
   profiles.user_id, profiles.match_version, ${PREFERENCE_COLUMNS},
-  to_json(array(${EXCLUDED_JOBS})) as excluded_ids`;
+  to_json(array(${EXCLUDED_JOBS})) as excluded_ids,
+  to_json(${barredRecruiters('profiles.user_id')}) as barred_recruiter_ids`;
 
 export interface CandidateRow extends PreferenceRow {
   userId: string;
   matchVersion: number;
   excludedIds: string[];
+  barredRecruiterIds: string[];
 }
 
-export const excludedOf = ({ excludedIds }: CandidateRow) =>
-  excludedIds.length === 0 ? undefined : new Set(excludedIds);
+/** The jobs that may not enter this candidate's brief, if there are any. */
+export function excludedOf(index: JobIndex, { excludedIds, barredRecruiterIds }: CandidateRow) {
+  if (excludedIds.length + barredRecruiterIds.length === 0) return undefined;
+  const [jobs, recruiters] = [new Set(excludedIds), new Set(barredRecruiterIds)];
+  return { has: (jobId: string) => jobs.has(jobId) || recruiters.has(index.recruiterOf(jobId)) };
+}
 
 const findCandidate = prepared<{ userId: string }, CandidateRow>(
   'candidate',

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { BriefRow } from '../../db/tables/briefs';
 import { JOB_COLUMNS, type ShownJobRow } from '../../db/tables/jobs';
+import { notBarred } from '../../db/tables/moderation';
 import { presentJob } from '../jobs/presenter';
 import { EXCLUDED_JOBS, PREFERENCE_COLUMNS, preferencesOf, type PreferenceRow } from './candidates';
 
@@ -16,6 +17,7 @@ const LATEST_BRIEF = `
           select unnest(job_ids) from briefs where user_id = :userId and date < brief.date
         )) as "isNew"
         from jobs where id = any(brief.job_ids) and id <> all(array(${EXCLUDED_JOBS}))
+          and ${notBarred(':userId')}
       ) as shown
     ) as jobs
   from profiles, (

@@ -13,7 +13,7 @@ export type Brief = Pick<BriefRow, 'userId' | 'matchVersion' | 'jobIds' | 'score
 export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Date): Brief => ({
   userId: candidate.userId,
   matchVersion: candidate.matchVersion,
-  ...bestJobs(index, preferencesOf(candidate), now, excludedOf(candidate)),
+  ...bestJobs(index, preferencesOf(candidate), now, excludedOf(index, candidate)),
 });
 
 type Columns = Record<'userIds' | 'versions' | 'jobIds' | 'scores', string>;

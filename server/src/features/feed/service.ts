@@ -38,7 +38,7 @@ export async function readFeed(ctx: Context, user: UserRow) {
 export async function suggestChanges(ctx: Context, userId: string) {
   const candidate = await requireCandidate(ctx.db, userId);
   const index = await currentIndex(ctx);
-  const excluded = excludedOf(candidate);
+  const excluded = excludedOf(index, candidate);
   const now = ctx.clock.now();
   return suggestWidening(
     preferencesOf(candidate),

@@ -5,6 +5,7 @@ import type { ApplicantChat, ApplicationChat } from '@hjs/domain/schemas/invite'
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
+import { isBarred } from '../../db/tables/moderation';
 import { ApiError, found } from '../../http/api-error';
 import type { Worker } from '../../scheduler/queue';
 import { keyedHash } from '../../tokens';
@@ -29,7 +30,8 @@ export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
   async run(ctx, { userId, inviteId }) {
     const invite = await waitingInvites(ctx, ctx.db).where({ id: inviteId }).first();
     const sender = invite && (await findActiveUser(ctx.db, invite.recruiterId));
-    if (!sender) return;
+    if (!sender || (await isBarred(ctx.db, { candidateId: userId, recruiterId: sender.id })))
+      return;
     const job = await ctx.db('jobs').where('id', invite.jobId).first('title');
     const url = inviteUrl(ctx.settings, await tokenOf(ctx, inviteId));
     await mailUser(ctx, { userId, ...inviteMail(sender, job?.title, url) });
@@ -105,7 +107,8 @@ export async function readApplicationChat(
     .first<{ recruiterId: string | null } | undefined>('recruiterId');
   const { recruiterId } = found(application, 'application');
   const sender = recruiterId && (await findActiveUser(ctx.db, recruiterId));
-  if (!sender) return { invite: null, conversationId: null };
+  if (!sender || (await isBarred(ctx.db, { candidateId, recruiterId })))
+    return { invite: null, conversationId: null };
 
   const pair = { candidateId, recruiterId };
   const conversationId = await findConversationId(ctx.db, pair);

@@ -9,7 +9,7 @@ export interface Sender {
   organization: string | null;
 }
 
-type SentInvite = InviteRow & Sender & { senderDeletedAt: Date | null };
+type SentInvite = InviteRow & Sender & { senderLeftAt: Date | null };
 
 export const hashAddress = (ctx: Context, email: string) => keyedHash(ctx, 'invitee', email);
 
@@ -21,7 +21,7 @@ export const findInvite = (db: Db, token: string) =>
       'invites.*',
       'name',
       'organization',
-      'deletedAt as senderDeletedAt',
+      db.raw('coalesce(deleted_at, suspended_at) as sender_left_at'),
     );
 
 export const inviteUsed = () =>
@@ -30,7 +30,7 @@ export const inviteUsed = () =>
 export function requireUsable(invite: SentInvite | undefined, now: Date) {
   if (!invite) throw notFound('invite');
   if (invite.usedAt) throw inviteUsed();
-  if (invite.expiresAt <= now || invite.senderDeletedAt) {
+  if (invite.expiresAt <= now || invite.senderLeftAt) {
     throw new ApiError(410, 'invite_expired', 'This invite has expired.');
   }
   return invite;

@@ -8,10 +8,12 @@ import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
 import type { UserRow } from '../../db/tables/accounts';
 import type { InviteRow } from '../../db/tables/chat';
+import { isBarred } from '../../db/tables/moderation';
 import { ApiError, tooManyRequests } from '../../http/api-error';
 import { describeError } from '../../log';
 import type { DueWork } from '../../scheduler/due-work';
 import { hashToken, randomToken } from '../../tokens';
+import { findUserByEmail } from '../auth/users';
 import { startConversation } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
 import { findInvite, hashAddress, inviteUsed, requireUsable } from './policy';
@@ -71,13 +73,22 @@ export async function createInvite(
   const expiresAt = await inviting(ctx, recruiter.id, (trx) => addInvite(ctx, trx, token, invite));
   const url = inviteUrl(ctx.settings, token);
   const mail = { to: input.email, ...inviteMail(recruiter, job?.title, url) };
-  const emailed = input.sendEmail && (await tryMail(ctx, mail));
+  // Someone who has blocked the recruiter gets no email, and the answer must not give that away.
+  const invitee = await findUserByEmail(ctx.db, input.email);
+  const isBlocked =
+    invitee && (await isBarred(ctx.db, { candidateId: invitee.id, recruiterId: recruiter.id }));
+  const emailed = input.sendEmail && (isBlocked === true || (await tryMail(ctx, mail)));
   return { token, url, expiresAt: expiresAt.toISOString(), emailed };
 }
 
 export async function acceptInvite(ctx: Context, user: UserRow, token: string, confirmed = false) {
   const usedAt = ctx.clock.now();
   const invite = requireUsable(await findInvite(ctx.db, token), usedAt);
+  const pair = { candidateId: user.id, recruiterId: invite.recruiterId };
+  if (await isBarred(ctx.db, pair)) {
+    const message = `You have blocked ${describeSender(invite)}. To accept, unblock them in Profile.`;
+    throw new ApiError(409, 'recruiter_blocked', message);
+  }
   if (!confirmed && invite.emailHash !== (await hashAddress(ctx, user.email))) {
     const message = `${describeSender(invite)} sent this invite to a different email address.`;
     throw new ApiError(409, 'confirm_required', message);
@@ -85,7 +96,6 @@ export async function acceptInvite(ctx: Context, user: UserRow, token: string, c
   return ctx.db.transaction(async (trx) => {
     const claimed = await trx('invites').where({ id: invite.id, usedAt: null }).update({ usedAt });
     if (claimed === 0) throw inviteUsed();
-    const pair = { candidateId: user.id, recruiterId: invite.recruiterId };
     return { conversationId: await startConversation(ctx, trx, pair, invite.jobId) };
   });
 }

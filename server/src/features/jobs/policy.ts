@@ -2,25 +2,29 @@ import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { UserRow } from '../../db/tables/accounts';
 import { JOB_COLUMNS, type JobRow, type ShownJobRow } from '../../db/tables/jobs';
+import { notBarred } from '../../db/tables/moderation';
 import { found } from '../../http/api-error';
 
 type Reader = Pick<UserRow, 'id' | 'role'>;
 
-/** Candidates read any job. A recruiter reads and changes only their own. */
-const ownerFor = ({ id, role }: Reader) => (role === 'recruiter' ? { recruiterId: id } : {});
+/** A recruiter reads and changes only their own jobs. A candidate reads any that is not barred. */
+const IS_VISIBLE = `case when :isRecruiter then recruiter_id = :userId else ${notBarred(':userId')} end`;
 
-export const jobsVisibleTo = (db: Db, user: Reader) => db('jobs').where(ownerFor(user));
+const bindingsOf = ({ id, role }: Reader) => ({ userId: id, isRecruiter: role === 'recruiter' });
+
+export const jobsVisibleTo = (db: Db, user: Reader) =>
+  db('jobs').whereRaw(IS_VISIBLE, bindingsOf(user));
 
 const findJob = prepared<
-  { id: string; recruiterId?: string },
+  { id: string } & ReturnType<typeof bindingsOf>,
   ShownJobRow & Pick<JobRow, 'quotes'>
 >(
   'job',
   `select ${JOB_COLUMNS}, quotes from jobs
-   where id = :id and recruiter_id = coalesce(:recruiterId, recruiter_id)`,
+   where id = :id and ${IS_VISIBLE}`,
 );
 
 export async function requireJob(db: Db, user: Reader, id: string) {
-  const [row] = await findJob(db, { id, ...ownerFor(user) });
+  const [row] = await findJob(db, { id, ...bindingsOf(user) });
   return found(row, 'job');
 }

@@ -2,6 +2,7 @@ import { metaApi } from '@hjs/domain/api/meta';
 import { ApiError } from '../../http/api-error';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { privacyPage } from './privacy-page';
 
 export const meta: Feature = {
   routes: [
@@ -16,4 +17,5 @@ export const meta: Feature = {
       platformSignIn: ctx.settings.issuers,
     })),
   ],
+  pages: privacyPage,
 };

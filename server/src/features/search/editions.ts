@@ -1,6 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import type { Db } from '../../db/database';
 import { acquireLock } from '../../db/locks';
+import { notBarred } from '../../db/tables/moderation';
 import type { SavedSearchRow } from '../../db/tables/search';
 import { matching } from './conditions';
 
@@ -30,6 +31,9 @@ const NEW_MATCHES = `(
       select from past_listings
       where job_id = listing.id and listed_in <= :seen and replaced_in > :seen and :matches
     )
+    and not exists (
+      select from jobs where jobs.id = listing.id and not ${notBarred(':userId')}
+    )
   having count(*) > 0
 )`;
 
@@ -42,8 +46,14 @@ interface NewMatches {
 /** The jobs that each search matches in `edition` and did not in the one that it last saw. */
 export async function findNewMatches(db: Db, searches: SavedSearchRow[], edition: number) {
   if (searches.length === 0) return [];
-  const parts = searches.map(({ id, query, seenEdition }) =>
-    db.raw(NEW_MATCHES, { searchId: id, seen: seenEdition, edition, matches: matching(db, query) }),
+  const parts = searches.map(({ id, userId, query, seenEdition }) =>
+    db.raw(NEW_MATCHES, {
+      searchId: id,
+      userId,
+      seen: seenEdition,
+      edition,
+      matches: matching(db, query),
+    }),
   );
   const sql = parts.map(() => '?').join(' union all ');
   return (await db.raw<{ rows: NewMatches[] }>(sql, parts)).rows;

@@ -1,6 +1,7 @@
 import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
 import { searchApi } from '@hjs/domain/api/search';
 import { completeQuery } from '@hjs/domain/schemas/search';
+import { barredRecruiterIds } from '../../db/tables/moderation';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { presentJob } from '../jobs/presenter';
@@ -32,7 +33,10 @@ export const search: Feature = {
     route(savedSearchesApi.get, async ({ ctx, user, params }) => {
       const row = await requireSavedSearch(ctx.db, user.id, params.id);
       const announced = await jobsInOrder(ctx.db, row.newJobIds);
-      const newJobs = announced.filter(({ status }) => status === 'open').map(presentJob);
+      const barred = await barredRecruiterIds(ctx.db, user.id);
+      const newJobs = announced
+        .filter(({ status, recruiterId }) => status === 'open' && !barred.includes(recruiterId))
+        .map(presentJob);
       return { ...presentSavedSearch(row), newJobs };
     }),
     route(savedSearchesApi.create, async ({ ctx, user, body }) =>

@@ -5,6 +5,7 @@ import type { Knex } from 'knex';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { shownJobs, type ShownJobRow } from '../../db/tables/jobs';
+import { barredRecruiterIds } from '../../db/tables/moderation';
 import { fieldTerm } from '../jobs/terms/terms';
 import { matching } from './conditions';
 
@@ -19,11 +20,17 @@ interface Section {
 async function sectionsFor(db: Db, user: Searcher): Promise<Section[]> {
   if (user.role === 'recruiter') return [{ where: db.raw('recruiter_id = ?', [user.id]) }];
   const profile = await db('profiles').where({ userId: user.id }).first('profession');
-  if (!profile) return [{ where: db.raw('true') }];
+  const barred = await barredRecruiterIds(db, user.id);
+  // The search indexes lack the recruiter, so naming it costs a read of each job.
+  const visible = barred.length === 0 || db.raw('recruiter_id <> all(?)', [barred]);
+  if (!profile) return [{ where: db.raw('?', [visible]) }];
   const { profession } = profile;
   return [
-    { where: db.raw('profession = ?', [profession]), term: fieldTerm('role', profession) },
-    { where: db.raw('profession <> ?', [profession]) },
+    {
+      where: db.raw('profession = ? and ?', [profession, visible]),
+      term: fieldTerm('role', profession),
+    },
+    { where: db.raw('profession <> ? and ?', [profession, visible]) },
   ];
 }
 

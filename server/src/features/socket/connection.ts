@@ -5,10 +5,11 @@ import type { MemoryStore } from 'express-rate-limit';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { ApiError, parseInput, tooManyRequests, unauthenticated } from '../../http/api-error';
+import { ApiError, parseInput, tooManyRequests } from '../../http/api-error';
 import { resumeSession } from '../../http/session';
 import { describeError } from '../../log';
 import { closeConversation } from '../conversations/presence';
+import type { Ticket } from './admission';
 import { createClient, sendFrame, type Client } from './client';
 import { actOn } from './frames';
 import type { Hub } from './hub';
@@ -39,10 +40,17 @@ function parseJson(data: Buffer): unknown {
 }
 
 /** Serves one socket: signs it in, then handles its frames one at a time, in order. */
-export function serveSocket({ ctx, hub, lanes, frameCounts }: Shared, socket: WebSocket) {
+export function serveSocket(
+  { ctx, hub, lanes, frameCounts }: Shared,
+  socket: WebSocket,
+  ticket: Ticket,
+) {
   let client: Client | undefined;
   let waiting = 0;
-  const deadline = setTimeout(() => refuse(unauthenticated()), LIMITS.chatSignInSeconds * 1000);
+  const deadline = setTimeout(
+    () => void ticket.refusal().then(refuse),
+    LIMITS.chatSignInSeconds * 1000,
+  );
 
   function refuse(error: unknown, input?: unknown) {
     if (!(error instanceof ApiError)) {
@@ -65,7 +73,8 @@ export function serveSocket({ ctx, hub, lanes, frameCounts }: Shared, socket: We
   async function signIn(input: unknown) {
     const frame = clientFrame.safeParse(input).data;
     const session = frame?.type === 'auth' && (await resumeSession(ctx, frame.token));
-    if (!session) throw unauthenticated();
+    if (!session) throw await ticket.refusal();
+    ticket.signedIn();
     await count(session.user.id);
     client = createClient(socket, session.user.id, session.sessionId);
     await hub.join(client);

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { LIMITS } from '@hjs/domain/limits';
-import { MINUTE_MS } from '@hjs/domain/rules/calendar';
 import { CHAT_PATH, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
-import { MemoryStore, type Options } from 'express-rate-limit';
 import { WebSocketServer, type WebSocket } from 'ws';
+import { perMinuteCounter } from '../../http/rate-limits';
 import type { Feature } from '../feature';
+import { createAdmission } from './admission';
 import { serveSocket } from './connection';
 import { createHub } from './hub';
 import { createLanes } from './lanes';
@@ -44,13 +44,17 @@ export const socket: Feature = {
     const sockets = new WebSocketServer({ noServer: true, path: CHAT_PATH, maxPayload });
     const hub = createHub(ctx);
     const lanes = createLanes<WebSocket>();
-    const frameCounts = new MemoryStore();
-    frameCounts.init({ windowMs: MINUTE_MS } as Options);
+    const frameCounts = perMinuteCounter();
+    const admission = createAdmission(ctx);
     const heartbeat = startHeartbeat(sockets);
 
-    sockets.on('connection', (client) => serveSocket({ ctx, hub, lanes, frameCounts }, client));
+    sockets.on('connection', (client, request) =>
+      serveSocket({ ctx, hub, lanes, frameCounts }, client, admission.admit(client, request)),
+    );
     server.on('upgrade', (request, stream, head) => {
-      sockets.handleUpgrade(request, stream, head, (client) => sockets.emit('connection', client));
+      sockets.handleUpgrade(request, stream, head, (client) =>
+        sockets.emit('connection', client, request),
+      );
     });
 
     return async () => {
@@ -59,6 +63,7 @@ export const socket: Feature = {
       await lanes.settled();
       await hub.stop();
       frameCounts.shutdown();
+      admission.stop();
     };
   },
 };

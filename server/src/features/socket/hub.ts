@@ -12,7 +12,7 @@ import { sendFrame, type Client } from './client';
 import { createLanes } from './lanes';
 
 async function frameFor({ db }: Context, activity: Activity): Promise<ServerFrame> {
-  if (activity.kind === 'started') return { type: 'resync' };
+  if (activity.kind === 'changed') return { type: 'resync' };
   const { conversationId, seq } = activity;
   if (activity.kind === 'read') {
     return { type: 'message.read', conversationId, seq, userId: activity.readerId };
@@ -34,10 +34,6 @@ export function createHub(ctx: Context) {
     for (const { socket } of clients) sendFrame(socket, frame);
   }
 
-  function signOut(clients: Client[]) {
-    for (const { socket } of clients) socket.close(CLOSE_CODES.unauthenticated, 'Signed out.');
-  }
-
   /** A socket that may have missed something is closed: its client catches up on return. */
   async function orDrop(clients: Client[], work: () => Promise<void>) {
     try {
@@ -49,9 +45,12 @@ export function createHub(ctx: Context) {
   }
 
   async function checkSessions(clients: Client[]) {
+    if (clients.length === 0) return;
     const ids = clients.map(({ sessionId }) => sessionId);
     const live = new Set(await ctx.db('sessions').whereRaw('id = any(?)', [ids]).pluck('id'));
-    signOut(clients.filter(({ sessionId }) => !live.has(sessionId)));
+    for (const { socket, sessionId } of clients) {
+      if (!live.has(sessionId)) socket.close(CLOSE_CODES.unauthenticated, 'Signed out.');
+    }
   }
 
   function leave(client: Client) {
@@ -70,10 +69,10 @@ export function createHub(ctx: Context) {
     ctx.events.subscribe(inboxChanged, ({ userIds }) => {
       tell(clientsOf(userIds), { type: 'notifications' });
     }),
-    ctx.events.subscribe(sessionsEnded, async ({ userId, sessionId }) => {
-      signOut(clientsOf([userId]).filter((client) => !sessionId || client.sessionId === sessionId));
-      if (sessionId) return;
-      // All of a user's sessions end when the account is deleted, which its partners must see.
+    ctx.events.subscribe(sessionsEnded, async ({ userId, cause }) => {
+      const clients = clientsOf([userId]);
+      await orDrop(clients, () => checkSessions(clients));
+      if (cause !== 'account_gone') return;
       const partnerIds = await ctx.db('conversationMembers').where({ userId }).pluck('partnerId');
       tell(clientsOf(partnerIds), { type: 'resync' });
     }),

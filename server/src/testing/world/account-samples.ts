@@ -3,6 +3,7 @@ import { authApi } from '@hjs/domain/api/auth';
 import { citiesApi } from '@hjs/domain/api/cities';
 import { experiencesApi } from '@hjs/domain/api/experiences';
 import { metaApi } from '@hjs/domain/api/meta';
+import { moderationApi } from '@hjs/domain/api/moderation';
 import { notificationsApi } from '@hjs/domain/api/notifications';
 import { openApiDocument } from '@hjs/domain/api/openapi';
 import { profileApi } from '@hjs/domain/api/profile';
@@ -29,6 +30,22 @@ export const accountSamples = [
   sample(authApi.signOut, async (w) => ({ as: await w.server.sessionFor(w.candidate.email) }), {
     signsOut: true,
   }),
+
+  sample(authApi.signOutOthers, async (w) => ({ as: await w.server.sessionFor(uniqueEmail()) }), {
+    signsOut: true,
+  }),
+
+  plain(moderationApi.blocks),
+  ...[moderationApi.block, moderationApi.unblock].map((endpoint) =>
+    sample(endpoint, async (w) => ({
+      as: w.candidate,
+      params: { recruiterId: (await w.server.recruiter()).id },
+    })),
+  ),
+  sample(moderationApi.report, (w) => ({
+    as: w.candidate,
+    body: { conversationId: w.conversationId, reason: w.marks.private },
+  })),
 
   plain(accountApi.me),
   sample(accountApi.update, (w) => ({

@@ -2,13 +2,14 @@ import type { Role, User } from '@hjs/domain/schemas/user';
 import { useNavigation } from '@react-navigation/native';
 
 import { useDeleteAccount } from '@/api/account-deletion';
-import { signOut } from '@/api/auth';
+import { signOut, useSignOutOthers } from '@/api/auth';
 import { confirm } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { openPrivacyPage } from '@/features/auth/open-privacy-page';
 
 const SIGNING_OUT: Record<Role, string> = {
   candidate:
@@ -26,7 +27,19 @@ const DELETING: Record<Role, string> = {
 export function AccountSection({ user: { role, email, phone } }: { user: User }) {
   const navigation = useNavigation();
   const deletion = useDeleteAccount();
+  const signOutOthers = useSignOutOthers();
 
+  const askToSignOutOthers = async () => {
+    const agreed = await confirm({
+      title: 'Sign out of other devices?',
+      message:
+        'They lose access at once, and clear your data when they next connect. You stay signed in here.',
+      confirmLabel: 'Sign them out',
+    });
+    if (!agreed) return;
+    await signOutOthers.mutateAsync();
+    toast.success('Other devices are signed out');
+  };
   const askToSignOut = async () => {
     const message = SIGNING_OUT[role];
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await signOut();
@@ -60,6 +73,19 @@ export function AccountSection({ user: { role, email, phone } }: { user: User })
           icon="notifications"
           title="Notifications"
           onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        {role === 'candidate' && (
+          <Row
+            icon="ban"
+            title="Blocked recruiters"
+            onPress={() => navigation.navigate('Blocked')}
+          />
+        )}
+        <Row icon="shield-checkmark" title="Privacy" onPress={openPrivacyPage} />
+        <Row
+          icon="phone-portrait"
+          title="Sign out of other devices"
+          onPress={() => void askToSignOutOthers().catch(toast.error)}
         />
       </Card>
       <Button

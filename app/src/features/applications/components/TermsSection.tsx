@@ -13,12 +13,13 @@ import { colors, space } from '@/theme/tokens';
 
 import { Section } from './Section';
 
-export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
+export function TermsSection({ terms, job }: { terms: JobTerms; job: Job | null }) {
   const navigation = useNavigation();
   return (
     <Section title="Terms as applied">
-      {job.status === 'closed' && <Banner quiet tone="gray" message="This job has closed." />}
-      {compareTerms(terms, job).map(({ label, applied, now }) => (
+      {!job && <Banner quiet tone="gray" message="This job is not available." />}
+      {job?.status === 'closed' && <Banner quiet tone="gray" message="This job has closed." />}
+      {compareTerms(terms, job ?? terms).map(({ label, applied, now }) => (
         <View key={label} style={styles.term}>
           <Text variant="small" color={colors.caption} style={styles.label}>
             {label}
@@ -31,11 +32,13 @@ export function TermsSection({ terms, job }: { terms: JobTerms; job: Job }) {
           </View>
         </View>
       ))}
-      <Button
-        label="View job"
-        variant="secondary"
-        onPress={() => navigation.navigate('JobDetail', { id: job.id })}
-      />
+      {job && (
+        <Button
+          label="View job"
+          variant="secondary"
+          onPress={() => navigation.navigate('JobDetail', { id: job.id })}
+        />
+      )}
     </Section>
   );
 }

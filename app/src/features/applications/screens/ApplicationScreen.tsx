@@ -66,7 +66,7 @@ function Details({ application }: { application: ApplicationDetail }) {
         />
       </Section>
       {!isExternal && <SentSection application={application} />}
-      {terms && job && <TermsSection terms={terms} job={job} />}
+      {terms && <TermsSection terms={terms} job={job} />}
       <HistorySection history={application.history} />
       <DeleteButton application={application} />
     </>

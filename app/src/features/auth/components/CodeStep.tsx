@@ -1,4 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
+import { CODE_DIGITS, type SentCode } from '@hjs/domain/schemas/sign-in';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,27 +14,42 @@ import { TextField } from '@/components/ui/TextField';
 import { useHardwareBack } from '@/device/hardware-back';
 import { colors, space } from '@/theme/tokens';
 
-const CODE_LENGTH = 6;
+import { forgetPendingCode, type PendingCode } from '../pending-code';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+interface CodeStepProps {
+  pending: PendingCode;
+  onSent: (email: string, sent: SentCode) => void;
+  onBack: () => void;
+}
+
+export function CodeStep({ pending: { email, digits, emailed }, onSent, onBack }: CodeStepProps) {
   const [code, setCode] = useState('');
-  const [tooShort, setTooShort] = useState(false);
+  const [incomplete, setIncomplete] = useState(false);
   const verify = useVerifyCode();
   const resend = useRequestCode();
   const isDemo = useMeta().data?.sampleData;
   useHardwareBack(onBack);
+  // Someone else's request may have sent a long code since, so one is always taken.
+  const isLong = digits === CODE_DIGITS.long || code.length > CODE_DIGITS.short;
+  const length = isLong ? CODE_DIGITS.long : CODE_DIGITS.short;
 
   const submit = () => {
     if (verify.isPending) return;
-    setTooShort(code.length < CODE_LENGTH);
-    // A short code cannot be right, and would use up one of the few tries.
-    if (code.length === CODE_LENGTH) verify.mutate({ email, code });
+    setIncomplete(code.length < length);
+    // Part of a code cannot be right, and would use up one of the few tries.
+    if (code.length < length) return;
+    // Signing in unmounts this step, after which `mutate` would run no callback.
+    verify.mutateAsync({ email, code }).then(forgetPendingCode, () => undefined);
   };
   const edit = (text: string) => {
     // A pasted code often brings spaces with it.
-    setCode(text.replace(/\D/g, '').slice(0, CODE_LENGTH));
-    setTooShort(false);
+    setCode(text.replace(/\D/g, '').slice(0, CODE_DIGITS.long));
+    setIncomplete(false);
     if (verify.isError) verify.reset();
+  };
+  const onResent = (sent: SentCode) => {
+    edit('');
+    onSent(email, sent);
   };
   const refusal = verify.error ? errorMessage(verify.error) : undefined;
 
@@ -49,18 +65,24 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         </Text>
       </View>
       <TextField
-        label="Six-digit code"
+        label={digits === CODE_DIGITS.long ? `${digits}-digit code` : 'Six-digit code'}
         value={code}
-        error={tooShort ? 'Enter all six digits.' : refusal}
+        error={incomplete ? `Enter all ${isLong ? length : 'six'} digits.` : refusal}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={edit}
         onSubmitEditing={submit}
-        style={styles.code}
+        style={[styles.code, !isLong && styles.short]}
       />
-      {resend.isSuccess && !refusal && (
-        <Banner tone="green" message="We sent a new code. The earlier one no longer works." />
+      {!emailed && (
+        <Banner
+          tone="amber"
+          message="This address has had many codes today, so we sent no new one. The code in the latest email works again."
+        />
+      )}
+      {resend.isSuccess && emailed && !refusal && (
+        <Banner tone="green" message="We sent a new code. Use the one in the latest email." />
       )}
       <ErrorBanner error={resend.error} />
       <Button label="Sign in" size="large" loading={verify.isPending} onPress={submit} />
@@ -70,7 +92,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           variant="plain"
           size="small"
           loading={resend.isPending}
-          onPress={() => resend.mutate(email, { onSuccess: () => edit('') })}
+          onPress={() => resend.mutate(email, { onSuccess: onResent })}
         />
         <Button label="Change email" variant="plain" size="small" onPress={onBack} />
       </View>
@@ -80,6 +102,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
 const styles = StyleSheet.create({
   intro: { gap: space.xs },
-  code: { fontSize: 22, fontWeight: '600', letterSpacing: 6, textAlign: 'center' },
+  code: { fontWeight: '600', textAlign: 'center' },
+  short: { fontSize: 22, letterSpacing: 6 },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { codeRequest } from '@hjs/domain/schemas/sign-in';
+import { codeRequest, type SentCode } from '@hjs/domain/schemas/sign-in';
 
 import { useRequestCode } from '@/api/auth';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
@@ -10,7 +10,7 @@ import { colors } from '@/theme/tokens';
 
 interface EmailStepProps {
   email: string;
-  onSent: (email: string) => void;
+  onSent: (email: string, sent: SentCode) => void;
 }
 
 export function EmailStep({ email, onSent }: EmailStepProps) {
@@ -19,7 +19,7 @@ export function EmailStep({ email, onSent }: EmailStepProps) {
   const send = () => {
     if (request.isPending) return;
     void form.handleSubmit((values) =>
-      request.mutate(values.email, { onSuccess: () => onSent(values.email) }),
+      request.mutate(values.email, { onSuccess: (sent) => onSent(values.email, sent) }),
     )();
   };
 
@@ -43,8 +43,7 @@ export function EmailStep({ email, onSent }: EmailStepProps) {
       <ErrorBanner error={request.error} />
       <Button label="Send code" size="large" loading={request.isPending} onPress={send} />
       <Text variant="detail" color={colors.caption} center>
-        We send you a six-digit code, so there is no password. Your email is never shown to
-        recruiters.
+        We send you a code, so there is no password. Your email is never shown to recruiters.
       </Text>
     </>
   );

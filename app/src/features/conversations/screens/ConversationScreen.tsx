@@ -9,6 +9,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { notifier } from '@/device/notifications';
+import { ReportOrBlockButton } from '@/features/moderation/components/ReportOrBlockButton';
 import { askForNotifications } from '@/features/notifications/permission';
 import { openPath } from '@/routes/open-path';
 import type { ScreenProps } from '@/routes/routes';
@@ -42,8 +43,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       <Screen header={<Header conversation={conversation} />}>
         <EmptyState
           icon="person-remove-outline"
-          title="This account was deleted"
-          message="The conversation has ended, and its messages were removed."
+          title="This person is no longer available"
+          message="The conversation is closed, and its messages are not shown."
         />
       </Screen>
     );
@@ -75,19 +76,26 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
 }
 
 function Header({ conversation }: { conversation: Conversation }) {
-  const job = useRole() === 'candidate' ? conversation.job : null;
+  const { id, job, partner } = conversation;
+  const isCandidate = useRole() === 'candidate';
   return (
     <DetailHeader
       title={partnerName(conversation)}
       subtitle={subjectOf(conversation)}
       actions={
-        job && (
-          <IconButton
-            icon="briefcase-outline"
-            label="View job"
-            variant="header"
-            onPress={() => openPath(`/jobs/${job.id}`)}
-          />
+        isCandidate &&
+        partner && (
+          <>
+            {job && (
+              <IconButton
+                icon="briefcase-outline"
+                label="View job"
+                variant="header"
+                onPress={() => openPath(`/jobs/${job.id}`)}
+              />
+            )}
+            <ReportOrBlockButton inHeader recruiter={partner} about={{ conversationId: id }} />
+          </>
         )
       }
     />

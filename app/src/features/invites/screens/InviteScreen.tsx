@@ -20,6 +20,10 @@ const DEAD_ENDS: Partial<Record<string, { title: string; message: string }>> = {
     message: 'If you accepted it, the conversation is in your Inbox.',
   },
   invite_expired: { title: 'This invite has expired', message: NEW_LINK },
+  recruiter_blocked: {
+    title: 'You have blocked this recruiter',
+    message: 'To accept, unblock them in Profile and open the link again.',
+  },
   not_found: { title: 'This invite link is not valid', message: NEW_LINK },
   forbidden: {
     title: 'Invites are for candidates',

@@ -4,12 +4,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useConversationWith } from '@/api/conversations';
 import { useJob } from '@/api/jobs';
-import { QueryView } from '@/components/feedback/QueryView';
+import { QueryView, usableData } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
+import { ReportOrBlockButton } from '@/features/moderation/components/ReportOrBlockButton';
 import type { ScreenProps } from '@/routes/routes';
 import { colors, sizes } from '@/theme/tokens';
 
@@ -22,7 +23,7 @@ import { SaveJobButton } from '../components/SaveJobButton';
 
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
   const query = useJob(route.params.id);
-  const shown = query.data;
+  const shown = usableData(query);
   return (
     <Screen
       header={
@@ -48,6 +49,10 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
               <JobDescription text={job.description ?? 'The employer gave no description.'} />
             </Card>
             <ListingCard job={job} />
+            <ReportOrBlockButton
+              recruiter={{ id: job.recruiterId, name: job.recruiter.name }}
+              about={{ jobId: job.id }}
+            />
           </>
         )}
       </QueryView>

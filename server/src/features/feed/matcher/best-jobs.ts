@@ -14,7 +14,7 @@ import {
 import { holds, overlaps } from './boxes';
 import type { PackedJobs } from './job-group';
 import type { JobIndex, Bucket } from './job-index';
-import { Shortlist, type Picks } from './shortlist';
+import { Shortlist, type Excluded, type Picks } from './shortlist';
 
 interface Search {
   preferences: Preferences;
@@ -105,7 +105,7 @@ export function bestJobs(
   index: JobIndex,
   preferences: Preferences,
   now: Date,
-  excluded?: ReadonlySet<string>,
+  excluded?: Excluded,
 ): Picks {
   const home = homeOf(preferences);
   const reach = home && boxAround(home, preferences.maxCommuteMiles);

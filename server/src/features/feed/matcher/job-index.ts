@@ -7,7 +7,7 @@ import type { MatchableJob, Terms } from '@hjs/domain/rules/match';
 import { emptyBox, overlaps, stretch } from './boxes';
 import { JobGroup, type Posting } from './job-group';
 
-export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting;
+export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting & { recruiterId: string };
 
 export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
 
@@ -29,6 +29,9 @@ const ownState = fromCatalog<StateCode>(STATES);
 export class JobIndex {
   private readonly buckets = new Map<Profession, Bucket[]>();
   private readonly groupOf = new Map<string, JobGroup>();
+  private readonly recruiters = new Map<string, string>();
+  /** One copy of each recruiter's id, which all their jobs share. */
+  private readonly recruiterIds = new Map<string, string>();
   /** Where the jobs that require each state are, or ever were. */
   private readonly extents = new Map<string, Box>(STATES.map((state) => [state, emptyBox()]));
 
@@ -40,10 +43,18 @@ export class JobIndex {
       const group = this.groupFor(job);
       group.add({ id, lat, lng, postedMs });
       this.groupOf.set(id, group);
+      const recruiterId = this.recruiterIds.get(job.recruiterId) ?? job.recruiterId;
+      this.recruiterIds.set(recruiterId, recruiterId);
+      this.recruiters.set(id, recruiterId);
       stretch(this.extents.get(job.licenseStateRequired) ?? emptyBox(), job);
     } else {
       this.groupOf.delete(id);
+      this.recruiters.delete(id);
     }
+  }
+
+  recruiterOf(jobId: string) {
+    return this.recruiters.get(jobId) ?? '';
   }
 
   mayHaveJobsIn(box: Box, state: StateCode) {

@@ -26,7 +26,7 @@ interface Cursor {
 const changedJobs = prepared<Cursor & { closedToo: boolean; limit: number }, IndexedJob & Cursor>(
   'changed jobs',
   `select changed_in, id, status, profession, license_state_required, specialty, shifts, job_type,
-     lat, lng, round(date_part('epoch', posted_at) * 1000) as posted_ms
+     recruiter_id, lat, lng, round(date_part('epoch', posted_at) * 1000) as posted_ms
    from jobs
    where (changed_in, id) > (:changedIn::xid8, :id::uuid) and (status = 'open' or :closedToo)
    order by changed_in, id limit :limit`,

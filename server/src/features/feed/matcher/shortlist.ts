@@ -6,6 +6,9 @@ export interface Picks {
   scores: number[];
 }
 
+/** Job ids to pass over. */
+export type Excluded = Pick<ReadonlySet<string>, 'has'>;
+
 const LAST = LIMITS.briefJobs - 1;
 /** The rank of an empty place: below every job that may enter, above those that may not. */
 const VACANT = -Number.MAX_VALUE;
@@ -18,7 +21,7 @@ export class Shortlist {
   private readonly ids = NO_IDS.slice();
   private size = 0;
 
-  constructor(private readonly excluded: ReadonlySet<string> | undefined) {}
+  constructor(private readonly excluded: Excluded | undefined) {}
 
   /** Nothing below this rank can enter. */
   get floor() {
