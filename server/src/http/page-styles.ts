@@ -29,6 +29,7 @@ img { display: block; max-width: 100%; max-height: 20rem; border-radius: 14px;
   border: 1px solid ${neutrals.border} }
 .button { display: block; padding: 12px 20px; border-radius: 22px; font-weight: 600;
   text-align: center; text-decoration: none; background: ${blue[100]}; color: ${blue[600]} }
+button.button { border: 0; font-family: inherit; font-size: inherit; min-height: 44px }
 .button.primary { background: ${blue[600]}; color: ${neutrals.card} }
 .button:active { opacity: 0.75 }
 ${toneRules.join('\n')}

@@ -17,7 +17,7 @@ const CONTENT_POLICY = [
   `style-src 'sha256-${createHash('sha256').update(PAGE_STYLES).digest('base64')}'`,
   "img-src 'self' data:",
   "base-uri 'none'",
-  "form-action 'none'",
+  "form-action 'self'",
   "frame-ancestors 'none'",
 ].join('; ');
 

@@ -6,6 +6,7 @@ import { confirmItems, inboxCleanUp, readInbox } from './inbox';
 import { mailWorker } from './mail';
 import { pushWorkers } from './push';
 import { readSettings, saveSettings } from './settings';
+import { unsubscribePages } from './unsubscribe';
 
 export const notifications: Feature = {
   routes: [
@@ -21,6 +22,7 @@ export const notifications: Feature = {
       saveSettings(ctx, user.id, body),
     ),
   ],
+  pages: unsubscribePages,
   workers: [...pushWorkers, mailWorker],
   dueWork: [inboxCleanUp],
 };

@@ -28,17 +28,18 @@ async function run(ctx: Context, push: Push) {
   if (item) await ctx.push.send(row.token, pushPayload.parse(item), row.platform);
 }
 
-const pusher = (queue: string): Worker<Push> => ({
+const pusher = (queue: string, retryDelaySeconds: number): Worker<Push> => ({
   queue,
   run,
   expireInSeconds: 60,
-  concurrency: 8,
+  retryDelaySeconds,
+  concurrency: 64,
   orderKey: ({ deviceId }) => deviceId,
 });
 
 // Two queues, so that a person's reply never waits behind the morning's briefs.
-const fromPeople = pusher('push');
-const scheduled = pusher('push-scheduled');
+const fromPeople = pusher('push', 30);
+const scheduled = pusher('push-scheduled', 120);
 
 export const pushWorkers = [fromPeople, scheduled];
 
