@@ -1,9 +1,13 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import pLimit from 'p-limit';
 import { isStorageKey, requireStorageKey, type Storage } from './storage';
 
 const UNFINISHED = '.part';
+
+/** Node has four threads for files and compression, and a write holds one until it is flushed. */
+const WRITES_AT_ONCE = 2;
 
 /** A new or renamed entry is durable only once its folder is. Windows cannot sync a folder. */
 async function syncFolder(path: string) {
@@ -15,12 +19,13 @@ async function syncFolder(path: string) {
 /** One file per key in `folder`, readable by the server's account alone. */
 export function createDiskStorage(folder: string): Storage {
   const pathOf = (key: string) => join(folder, requireStorageKey(key));
+  const inTurn = pLimit(WRITES_AT_ONCE);
 
   return {
     async put(key, bytes) {
       const path = pathOf(key);
       if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(dirname(folder));
-      await writeFile(path + UNFINISHED, bytes, { mode: 0o600, flush: true });
+      await inTurn(() => writeFile(path + UNFINISHED, bytes, { mode: 0o600, flush: true }));
       await rename(path + UNFINISHED, path);
       await syncFolder(folder);
     },

@@ -4,7 +4,7 @@ import type { Feature } from '../feature';
 import { fileCleanUp } from './clean-up';
 import { requireReadableFile, type FileGrant } from './policy';
 import { presentFile } from './presenter';
-import { receiveUpload } from './receive-upload';
+import { receiveUpload, statedBytes } from './receive-upload';
 import { sendFile } from './send-file';
 import { storeFile } from './service';
 import { inUploadSlot } from './upload-slots';
@@ -13,7 +13,7 @@ import { inUploadSlot } from './upload-slots';
 export const files = (isGranted: FileGrant): Feature => ({
   routes: [
     route(filesApi.upload, ({ ctx, user, req, res }) =>
-      inUploadSlot(ctx, user.id, async () =>
+      inUploadSlot(ctx, { userId: user.id, bytes: statedBytes(req) }, async () =>
         presentFile(await storeFile(ctx, user.id, await receiveUpload(req, res))),
       ),
     ),

@@ -171,3 +171,32 @@ test('stored bytes are capped per user, also under parallel uploads', async () =
   const answers = await Promise.all([1, 2, 3, 4, 5].map(() => upload(owner, pdfOf(200))));
   expect(answers.map(({ status }) => status).sort()).toEqual([201, 201, 413, 413, 413]);
 });
+
+test('uploads wait their turn, two a user, while others are served', async () => {
+  const senders = [await server.candidate(), await server.candidate()];
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const put = vi.spyOn(server.ctx.storage, 'put').mockImplementation(() => held);
+  const uploads = senders.flatMap((sender) => [1, 2, 3, 4, 5].map(() => uploaded(sender)));
+  await expect.poll(() => put).toHaveBeenCalledTimes(4);
+  await user.get('/feed').expect(200);
+  expect(put).toHaveBeenCalledTimes(4);
+  release();
+  expect(await Promise.all(uploads)).toHaveLength(10);
+  put.mockRestore();
+});
+
+test('images are decoded one at a time, whoever sends them', async () => {
+  const photo = await plain(1500, 1500).png().toBuffer();
+  const senders = [await server.candidate(), await server.candidate()];
+  const { toBuffer } = sharp.prototype;
+  let decoding = 0;
+  const counts = [];
+  const spy = vi.spyOn(sharp.prototype, 'toBuffer').mockImplementation(function () {
+    counts.push(++decoding);
+    return toBuffer.call(this).finally(() => decoding--);
+  });
+  await Promise.all([...senders, ...senders].map((sender) => uploaded(sender, photo)));
+  spy.mockRestore();
+  expect(counts).toEqual([1, 1, 1, 1]);
+});

@@ -1,6 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { FILE_TYPE_REFUSED, FILE_TYPES, type FileType } from '@hjs/domain/schemas/file';
 import { fileTypeFromBuffer } from 'file-type';
+import pLimit from 'p-limit';
 import { ApiError } from '../../http/api-error';
 
 /** Enough to tell our three types from all others, and too little for an archive to unpack. */
@@ -17,10 +18,15 @@ export async function readFileType(content: Buffer): Promise<FileType> {
   return mime;
 }
 
+/** A large image takes hundreds of megabytes, and one of the four threads that all requests share. */
+const oneImageAtATime = pLimit(1);
+
 /** The same picture, upright and with no metadata, which can hold the position of a home. */
 export async function cleanImage(content: Buffer) {
   // Loaded here, since it is the slowest import of the server and few requests need it.
   const { default: sharp } = await import('sharp');
+  // Its cache would keep decoded images that are never asked for again.
+  sharp.cache(false);
   const image = sharp(content, { failOn: 'error', limitInputPixels: false });
   const { width, height, format } = await image.metadata().catch(() => Promise.reject(damaged()));
   if (width * height > LIMITS.imagePixels) {
@@ -30,5 +36,5 @@ export async function cleanImage(content: Buffer) {
   const side = LIMITS.imageSidePixels;
   image.rotate().resize(side, side, { fit: 'inside', withoutEnlargement: true });
   if (format === 'jpeg') image.jpeg({ quality: 90 });
-  return image.toBuffer().catch(() => Promise.reject(damaged()));
+  return oneImageAtATime(() => image.toBuffer()).catch(() => Promise.reject(damaged()));
 }

@@ -25,17 +25,29 @@ const tooLarge = () => new ApiError(413, 'file_too_large', FILE_TOO_LARGE);
 const malformed = () =>
   new ApiError(400, 'invalid_request', 'Send one file, in the multipart field "file".');
 
+/** A sender that stalls gives up its turn. */
+const LONGEST_SILENCE_MS = 30_000;
+
+/** The most that the request can hold, as far as its headers tell. */
+export function statedBytes(req: Request) {
+  const bytes = Number(req.headers['content-length'] ?? LIMITS.fileBytes);
+  if (bytes > MOST_BYTES_WAITED_FOR) throw tooLarge();
+  return bytes;
+}
+
 /** The form is read into memory alone, so whatever goes wrong here is the sender's doing. */
 export async function receiveUpload(req: Request, res: Response): Promise<Upload> {
-  // A sender that left while it was being authenticated will raise no more events to wait for.
+  // A sender that left before its turn will raise no more events to wait for.
   if (req.destroyed) throw malformed();
-  if (Number(req.headers['content-length']) > MOST_BYTES_WAITED_FOR) throw tooLarge();
+  req.setTimeout(LONGEST_SILENCE_MS);
   try {
     await readForm(req, res);
   } catch (error) {
     throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
       ? tooLarge()
       : malformed();
+  } finally {
+    req.setTimeout(0);
   }
   if (!req.file) throw malformed();
   // React Native percent-encodes a file's name.

@@ -1,25 +1,36 @@
 import { LIMITS } from '@hjs/domain/limits';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { tooManyRequests } from '../../http/api-error';
+import { limitPerKey } from '../../limit-per-key';
 import { perContext } from '../../per-context';
 
-const uploadsUnderWay = perContext(() => new Map<string, number>());
+const READ_AT_ONCE = { perUser: 2, large: 16 };
 
-/** An upload is held in memory, so each user gets a fixed number of them in one process. */
+/** Smaller ones, such as most resumes, never wait for other people's uploads. */
+const LARGE_BYTES = 1024 * 1024;
+
+const slotsOf = perContext(() => ({
+  underWay: new Map<string, number>(),
+  perUser: limitPerKey(READ_AT_ONCE.perUser),
+  large: pLimit(READ_AT_ONCE.large),
+}));
+
+/** An upload is held in memory, so only a few are read at once. The others wait, unread. */
 export async function inUploadSlot<Result>(
   ctx: Context,
-  userId: string,
+  { userId, bytes }: { userId: string; bytes: number },
   upload: () => Promise<Result>,
 ) {
-  const counts = uploadsUnderWay(ctx);
-  const count = () => counts.get(userId) ?? 0;
+  const { underWay, perUser, large } = slotsOf(ctx);
+  const count = () => underWay.get(userId) ?? 0;
   if (count() >= LIMITS.uploadsAtOnce)
     throw tooManyRequests('Wait for your other uploads to finish.');
-  counts.set(userId, count() + 1);
+  underWay.set(userId, count() + 1);
   try {
-    return await upload();
+    return await perUser(userId, () => (bytes < LARGE_BYTES ? upload() : large(upload)));
   } finally {
-    if (count() > 1) counts.set(userId, count() - 1);
-    else counts.delete(userId);
+    if (count() > 1) underWay.set(userId, count() - 1);
+    else underWay.delete(userId);
   }
 }
