@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { notFound } from './api-error';
 import { apiRouter } from './api-router';
 import { errorHandler } from './error-handler';
+import { withFairShare } from './fair-share';
 import { anonymousLimit } from './rate-limits';
 import { requestLog } from './request-log';
 import type { Route } from './route';
@@ -51,7 +52,7 @@ export function createApp(ctx: Context, { routes, pages, origins }: AppParts) {
     cors({ maxAge: 7200 }),
     compression(),
   );
-  app.use(apiRouter(ctx, routes));
+  app.use(apiRouter(ctx, withFairShare(ctx.database, routes)));
   if (settings.webDir !== undefined) app.use(webApp(settings.webDir));
   app.use(anonymousLimit(), ...pages.map((page) => page(ctx)));
   app.use(() => {
