@@ -1,22 +1,35 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, renameSync, statSync } from 'node:fs';
 import { appendFile, open } from 'node:fs/promises';
 
-/** Appends one record to a local log that only the server's user can read. */
-export const appendJsonLine = (path: string, record: object) =>
-  appendFile(path, `${JSON.stringify(record)}\n`, { mode: 0o600 });
+/** A log is rotated at this size, and one older part is kept. */
+export const LOG_BYTES = 10 * 1024 * 1024;
+
+const olderPart = (path: string) => `${path}.1`;
 
 /** Where the next line will start. Erasing moves no line, so this tells older lines from newer. */
 export const endOfLog = (path: string) => statSync(path, { throwIfNoEntry: false })?.size ?? 0;
+
+/** Appends one record to a log that only the server's user can read. A full log replaces `PATH.1`. */
+export async function appendJsonLine(path: string, record: object) {
+  // Synchronous, so that no other append of this process finds the log full as well.
+  if (endOfLog(path) >= LOG_BYTES) renameSync(path, olderPart(path));
+  await appendFile(path, `${JSON.stringify(record)}\n`, { mode: 0o600 });
+}
+
+type LineTest = (line: string, offset: number) => boolean;
+
+/** Erases in both parts of a log. Every line of the older part counts as being at its start. */
+export async function eraseLines(path: string, blank: object, isChosen: LineTest) {
+  // In this order, so that a part that is renamed meanwhile is not missed.
+  await eraseInFile(path, blank, isChosen);
+  await eraseInFile(olderPart(path), blank, (line) => isChosen(line, 0));
+}
 
 /**
  * Overwrites each chosen line with `blank`, padded to the line's length. The file is never
  * replaced or shortened, so other processes may append and erase meanwhile, and lose nothing.
  */
-export async function eraseLines(
-  path: string,
-  blank: object,
-  isChosen: (line: string, offset: number) => boolean,
-) {
+async function eraseInFile(path: string, blank: object, isChosen: LineTest) {
   if (!existsSync(path)) return;
   const file = await open(path, 'r+');
   try {
