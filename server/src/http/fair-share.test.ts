@@ -7,7 +7,9 @@ afterAll(() => server.stop());
 afterEach(() => vi.restoreAllMocks());
 
 const [greedy, other] = [await server.candidate(), await server.candidate()];
-const search = routes.find(({ endpoint }) => endpoint.method === 'get' && endpoint.path === '/jobs');
+const search = routes.find(
+  ({ endpoint }) => endpoint.method === 'get' && endpoint.path === '/jobs',
+);
 const runSearch = search.handle;
 
 test('another user is answered ahead of most of thirty costly requests', async () => {
@@ -16,7 +18,11 @@ test('another user is answered ahead of most of thirty costly requests', async (
     await server.ctx.db.raw('select pg_sleep(0.06)');
     return runSearch(request);
   });
-  const ask = (user, path) => user.get(path).expect(200).then(() => answered.push(path));
+  const ask = (user, path) =>
+    user
+      .get(path)
+      .expect(200)
+      .then(() => answered.push(path));
 
   await other.get('/feed');
   const searches = Array.from({ length: 30 }, () => ask(greedy, '/jobs?page=500'));

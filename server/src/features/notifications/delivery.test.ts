@@ -43,7 +43,14 @@ const mailsTo = ({ email }) => smtp.received.filter(({ to }) => to === email);
 const workOf = ({ id }) =>
   ctx.db('pgboss.job').whereRaw(`data ->> 'userId' = ?`, [id]).select('name', 'state');
 const notice = ({ id }, more = {}) => ({
-  ...{ userId: id, kind: 'message', key: randomUUID(), title: 'Hello', body: 'A body', url: '/feed' },
+  ...{
+    userId: id,
+    kind: 'message',
+    key: randomUUID(),
+    title: 'Hello',
+    body: 'A body',
+    url: '/feed',
+  },
   ...more,
 });
 const holder = async () => {
@@ -56,7 +63,11 @@ test('a device that hangs delays no other, however much is sent to it', async ()
   const [stuck, other] = [await holder(), await holder()];
   hung.add(stuck.token);
   const titles = Array.from({ length: 10 }, (_, n) => `Message ${n}`);
-  await notify(ctx, ctx.db, Array.from({ length: 70 }, () => notice(stuck)));
+  await notify(
+    ctx,
+    ctx.db,
+    Array.from({ length: 70 }, () => notice(stuck)),
+  );
   for (const title of titles) await notify(ctx, ctx.db, [notice(other, { title })]);
 
   await expect.poll(() => pushesTo(other).map(({ title }) => title)).toEqual(titles);
@@ -130,14 +141,19 @@ describe('a notice with an email', () => {
     await dana.patch('/notification-settings', { kinds: { application: false } });
     const muted = notice(dana, { kind: 'application', email: { subject: 'Own', text: 'Words' } });
     const plain = notice(dana, { email: true });
-    for (const notices of [[muted, plain, plain], [muted, plain]]) {
+    for (const notices of [
+      [muted, plain, plain],
+      [muted, plain],
+    ]) {
       await notify(ctx, ctx.db, notices);
       await expect.poll(() => workOf(dana)).toEqual([]);
     }
     const sources = mailsTo(dana).map(({ source }) => source);
     expect(sources).toHaveLength(2);
     expect(sources).toContainEqual(expect.stringMatching(/Subject: Own[^]+Words/));
-    expect(sources).toContainEqual(expect.stringMatching(/Subject: Hello[^]+A body[^]+\/app\/feed/));
+    expect(sources).toContainEqual(
+      expect.stringMatching(/Subject: Hello[^]+A body[^]+\/app\/feed/),
+    );
     expect(pushesTo(dana)).toHaveLength(1);
   });
 

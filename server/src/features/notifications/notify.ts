@@ -85,7 +85,8 @@ function mailsFor({ settings }: Context, notices: UserNotice[], added: Added[]):
   return notices.flatMap(({ userId, key, title, body, url, email }) => {
     if (!email || !unmailed.delete(userId + key)) return [];
     const link = `${settings.publicUrl}/app${url}`;
-    const { subject, text } = email === true ? { subject: title, text: `${body}\n\n${link}` } : email;
+    const { subject, text } =
+      email === true ? { subject: title, text: `${body}\n\n${link}` } : email;
     return { userId, key, subject: subject.toWellFormed(), text: text.toWellFormed() };
   });
 }
@@ -107,7 +108,8 @@ async function notifyBatch(ctx: Context, trx: Db, notices: UserNotice[]) {
   await queueMail(ctx, trx, mailsFor(ctx, notices, added));
 
   const targets = added.flatMap(({ userId, kind, notificationId, deviceId }) =>
- deviceId === null ? [] : { userId, kind, notificationId, deviceId });
+    deviceId === null ? [] : { userId, kind, notificationId, deviceId },
+  );
   if (targets.length === 0) return;
   for (const worker of pushWorkers) {
     const pushes = targets.filter(({ kind }) => workerFor(kind) === worker);

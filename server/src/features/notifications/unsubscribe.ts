@@ -56,11 +56,12 @@ async function userOf(ctx: Context, { params }: Link) {
 
 /** Mail scanners open links, so only a POST unsubscribes: a mail app's (RFC 8058) or the form's. */
 export function unsubscribePages(ctx: Context) {
-  const answer = (pageFor: (userId: string) => Promise<Page>) => async (req: Link, res: Response) => {
-    const user = await userOf(ctx, req);
-    if (user) sendPage(res, await pageFor(user.id));
-    else sendPage(res.status(404), UNKNOWN);
-  };
+  const answer =
+    (pageFor: (userId: string) => Promise<Page>) => async (req: Link, res: Response) => {
+      const user = await userOf(ctx, req);
+      if (user) sendPage(res, await pageFor(user.id));
+      else sendPage(res.status(404), UNKNOWN);
+    };
   const path = `${PATH}/:userId/:signature`;
   return Router()
     .get(
