@@ -101,9 +101,10 @@ export const LIMITS = {
   reportedMessages: 10,
 
   // Job import
-  importBytes: 100 * MEBIBYTE,
+  importBytes: 2048 * MEBIBYTE,
   importRows: 1_100_000,
   importRowBytes: MEBIBYTE,
+  importClosesUnasked: 20,
 
   // Files
   fileBytes: 10 * MEBIBYTE,

@@ -45,6 +45,15 @@ const POSTAL_NAMES = new Map([
   ['Washington, D.C.', 'Washington'],
   ['The Bronx', 'Bronx'],
 ]);
+/** Municipalities that postings name and both lists lack, each with a ZIP code that serves it. */
+const UNLISTED_TOWNS = {
+  Glenville: '12302',
+  Hamilton: '08690',
+  'Parsippany-Troy Hills': '07054',
+  'Upper Chichester': '19061',
+  Vernon: '06066',
+  Wilton: '12831',
+};
 /** Ranks a town that only the ZIP list knows. */
 const PEOPLE_PER_ZIP = 900;
 
@@ -77,7 +86,10 @@ const namesakesById = groupById(namedTowns, ({ name, state }) => idOf(name, stat
 
 // Military and retired ZIP codes are listed at latitude 0.
 const zips = zipCodes.filter(({ state, latitude }) => states.has(state) && latitude);
-const zipsById = groupById(zips, ({ city, state }) => idOf(city, state));
+const unlisted = Object.entries(UNLISTED_TOWNS).flatMap(([city, code]) =>
+  zips.filter(({ zip }) => zip === code).map((zip) => ({ ...zip, city })),
+);
+const zipsById = groupById([...zips, ...unlisted], ({ city, state }) => idOf(city, state));
 
 function postalTown(id: string): Town | undefined {
   const own = zipsById.get(id);

@@ -9,6 +9,7 @@ import type { Feature } from './feature';
 import { feed } from './feed/feature';
 import { files } from './files/feature';
 import { invites } from './invites/feature';
+import { jobImport } from './job-import/feature';
 import { jobs } from './jobs/feature';
 import { meta } from './meta/feature';
 import { moderation } from './moderation/feature';
@@ -26,6 +27,7 @@ const features: Feature[] = [
   profile,
   cities,
   jobs,
+  jobImport,
   files(applicantFiles),
   credentials,
   shareLinks,

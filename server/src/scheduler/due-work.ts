@@ -10,13 +10,14 @@ const MAINTAIN_EVERY_MS = 5 * 60_000;
 /** Reads `ctx.clock` and claims its own rows, so that every process can run it at any time. */
 export interface DueWork {
   name: string;
-  run(ctx: Context): Promise<void>;
+  /** Work that can take minutes returns early once `stopping` is aborted. */
+  run(ctx: Context, stopping?: AbortSignal): Promise<void>;
 }
 
-async function runUnlessWaiting(ctx: Context, work: DueWork): Promise<void> {
+async function runUnlessWaiting(ctx: Context, work: DueWork, stopping?: AbortSignal): Promise<void> {
   const reason = reasonToWait(ctx);
   if (reason) ctx.log.warn(`${reason}; work waits`, { work: work.name });
-  else await work.run(ctx);
+  else await work.run(ctx, stopping);
 }
 
 /** Runs the list once, in order, and throws the first failure. */
@@ -26,9 +27,10 @@ export async function runDueWork(ctx: Context, list: readonly DueWork[]): Promis
 
 /** Runs each now and every minute, on its own: a slow or failing one holds up no other. */
 export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): Promise<void> } {
+  const stopping = new AbortController();
   const tasks = list.map((work) => ({ work, limit: pLimit(1) }));
   const run = (work: DueWork) =>
-    runUnlessWaiting(ctx, work).catch((error: unknown) =>
+    runUnlessWaiting(ctx, work, stopping.signal).catch((error: unknown) =>
       ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
     );
   const triggerAll = () => {
@@ -40,6 +42,7 @@ export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): 
   triggerAll();
   return {
     async stop() {
+      stopping.abort();
       clearInterval(timer);
       for (const { limit } of tasks) limit.clearQueue();
       await Promise.all(tasks.map(({ limit }) => limit(() => undefined)));

@@ -17,6 +17,7 @@ import { lostAnswers } from './016-lost-answers';
 import { jobFacts } from './017-job-facts';
 import { pausedShares } from './018-paused-shares';
 import { moderation } from './019-moderation';
+import { jobReadings } from './020-job-readings';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -39,4 +40,5 @@ export const migrations = [
   jobFacts,
   pausedShares,
   moderation,
+  jobReadings,
 ];

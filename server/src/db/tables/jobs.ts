@@ -14,6 +14,12 @@ export interface JobRow extends Omit<Job, 'recruiter' | 'shift' | 'postedAt' | '
   lookAlikeKey: string;
 }
 
+/** What a job's row said when it was last imported. Both are null for a job posted by hand. */
+export interface ImportRecord {
+  importHash: string | null;
+  importDigests: Partial<Record<string, string>> | null;
+}
+
 export interface JobListingRow {
   jobId: string;
   listedAt: Date;
@@ -48,7 +54,8 @@ export const shownJobs = <More = object>(db: Db, ...more: (keyof More & string)[
 
 declare module 'knex/types/tables' {
   interface Tables {
-    jobs: JobRow & { searchTerms: string };
+    jobs: JobRow & ImportRecord & { searchTerms: string };
+    jobReading: { version: string | null; nextJobId: string | null };
     jobListings: JobListingRow;
   }
 }

@@ -43,10 +43,15 @@ const byZip = once(() => {
   return cities;
 });
 
+const FORM_OF_GOVERNMENT = /^(?:charter)?(township|city|town|village|borough)of(.+)/;
+
 function findByName(name: string, state: string): City | undefined {
   const key = townKey(name);
+  const [, kind = '', named] = FORM_OF_GOVERNMENT.exec(key) ?? [];
+  const usual =
+    named && kind === 'township' ? named + kind : key.replace(/chartertownship$/, 'township');
   // "New York City", "The Bronx" and "Clinton Township" are listed without their extra word.
-  const spellings = [key, key.replace(/^the|(city|township)$/, '')];
+  const spellings = [key, usual, named ?? usual.replace(/^the|(city|township)$/, '')];
   return spellings.map((spelling) => byStateAndKey().get(state + spelling)).find(Boolean);
 }
 

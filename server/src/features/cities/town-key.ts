@@ -9,6 +9,7 @@ const ABBREVIATIONS = new Map([
   ['west', 'w'],
   ['heights', 'hts'],
   ['township', 'twp'],
+  ['beach', 'bch'],
 ]);
 const EXPANSIONS = new Map([...ABBREVIATIONS].map(([long, short]) => [short, long]));
 

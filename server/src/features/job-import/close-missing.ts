@@ -1,8 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
+import { formatNumber } from '@hjs/domain/format/words';
+import { LIMITS } from '@hjs/domain/limits';
 import type { JobRow } from '../../db/tables/jobs';
+import { comparable, referenceKey } from './import-keys';
 import type { CsvRow } from './job-file';
-import { comparable, referenceKey } from './read-row';
+import { toPlainLine } from './plain-text';
 import type { ImportTarget } from './save-jobs';
+import { WRITE_BATCH } from './write-jobs';
 
 const PAGE_SIZE = 1000;
 
@@ -12,13 +15,15 @@ export class ListedJobs {
   readonly loaded = new Map<string, number>();
   /** A skipped row that could stand for any job, so that none is known to be missing. */
   unidentifiedLine: number | null = null;
+  isCutOff = false;
   private readonly skippedKeys = new Set<string>();
   private readonly skippedTitles = new Set<string>();
 
-  addSkipped({ line, cells: { reference, title }, isTooWide }: CsvRow) {
-    if (isTooWide || !(reference || title)) this.unidentifiedLine ??= line;
+  addSkipped({ line, cells: { reference, title }, damage }: CsvRow) {
+    if (damage === 'cut off') this.isCutOff = true;
+    else if (damage || !(reference || title)) this.unidentifiedLine ??= line;
     else if (reference) this.skippedKeys.add(referenceKey(reference));
-    else if (title) this.skippedTitles.add(comparable(title));
+    else if (title) this.skippedTitles.add(comparable(toPlainLine(title)));
   }
 
   includes({ importKey, title }: Pick<JobRow, 'importKey' | 'title'>) {
@@ -29,28 +34,50 @@ export class ListedJobs {
   }
 }
 
-/** Closes the recruiter's open imported jobs that are not listed, and returns how many. */
-export async function closeMissingJobs(
-  { db, recruiterId, dryRun }: ImportTarget,
-  listed: ListedJobs,
-  signal?: AbortSignal,
-) {
-  let closed = 0;
-  for (let after: string | null | undefined = ''; typeof after === 'string';) {
-    signal?.throwIfAborted();
-    const page: Pick<JobRow, 'id' | 'importKey' | 'title' | 'status'>[] = await db('jobs')
-      .where({ recruiterId })
+interface Closing extends ImportTarget {
+  listed: ListedJobs;
+  pause(): Promise<void>;
+}
+
+export async function countOpenImportedJobs({ db, recruiterId }: ImportTarget) {
+  const [row] = await db('jobs').where({ recruiterId, status: 'open' }).whereNotNull('importKey').count();
+  return Number(row?.count);
+}
+
+/** The ids of the recruiter's open imported jobs that are not listed. */
+export async function findMissingJobs(run: Closing) {
+  const ids: string[] = [];
+  for (let after: string | null | undefined = ''; typeof after === 'string'; ) {
+    const page: Pick<JobRow, 'id' | 'importKey' | 'title' | 'status'>[] = await run
+      .db('jobs')
+      .where({ recruiterId: run.recruiterId })
       .where('importKey', '>', after)
       .orderBy('importKey')
       .limit(PAGE_SIZE)
       .select('id', 'importKey', 'title', 'status');
-    const ids = page
-      .filter((job) => job.status === 'open' && !listed.includes(job))
-      .map((job) => job.id);
-    if (!dryRun && ids.length > 0) await db('jobs').whereIn('id', ids).update({ status: 'closed' });
-    closed += ids.length;
+    for (const job of page) if (job.status === 'open' && !run.listed.includes(job)) ids.push(job.id);
     after = page.at(-1)?.importKey;
-    await setImmediate();
+    await run.pause();
   }
-  return closed;
+  return ids;
+}
+
+/** Why the file looks more like a failed export than a full list of jobs, if it does. */
+export function reasonToDoubt({ loaded, isCutOff }: ListedJobs, missing: number, open: number) {
+  if (loaded.size === 0) return 'the file has no usable row';
+  if (isCutOff) return 'the file ends in the middle of a row';
+  return missing > LIMITS.importClosesUnasked && missing > open / 3
+    ? `the file leaves out ${formatNumber(missing)} of the ${formatNumber(open)} open imported jobs`
+    : null;
+}
+
+export async function closeJobs(run: Closing, ids: string[]) {
+  for (let start = 0; start < ids.length && !run.dryRun; start += WRITE_BATCH) {
+    await run
+      .db('jobs')
+      .whereIn('id', ids.slice(start, start + WRITE_BATCH))
+      .where({ status: 'open' })
+      .update({ status: 'closed', closedBy: 'import' });
+    await run.pause();
+  }
 }

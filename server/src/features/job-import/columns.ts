@@ -9,7 +9,7 @@ const OTHER_NAMES = {
   zip: ['zip_code', 'postal_code'],
   profession: [],
   specialty: ['speciality'],
-  shift: [],
+  shift: ['shifts'],
   job_type: ['employment_type'],
   pay_min: ['min_amount', 'min_pay'],
   pay_max: ['max_amount', 'max_pay'],
@@ -17,6 +17,12 @@ const OTHER_NAMES = {
   unit: [],
   description: ['job_description'],
   posted: ['date_posted', 'posted_at', 'posted_date'],
+  expires: ['valid_through', 'closing_date', 'expires_on', 'expires_at', 'expiration_date'],
+  status: ['job_status'],
+  url: ['job_url', 'job_url_direct', 'apply_url', 'link'],
+  weeks: ['contract_weeks'],
+  hours_per_week: ['weekly_hours'],
+  certifications: ['required_certifications'],
 } satisfies Record<string, string[]>;
 
 export type Column = keyof typeof OTHER_NAMES;
@@ -24,7 +30,7 @@ export type Column = keyof typeof OTHER_NAMES;
 /** A row's trimmed cells. A column that the file lacks is absent, which is not the same as blank. */
 export type Cells = Partial<Record<Column, string>>;
 
-interface Header {
+export interface Header {
   positions: Map<Column, number>;
   ignored: string[];
   width: number;

@@ -1,99 +1,112 @@
-import { pipeline, Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
 import { LIMITS } from '@hjs/domain/limits';
 import { inMegabytes } from '@hjs/domain/schemas/file';
-import { analyse } from 'chardet';
-import { CsvError, parse, type Info, type Options } from 'csv-parse';
-import { parse as parseAll } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+import DecoderStream from 'autodetect-decoder-stream';
+import Papa from 'papaparse';
 
-const CHUNK_BYTES = 64 * 1024;
-const HEADER_SEARCH_ROWS = 30;
-const MAX_ROW = inMegabytes(LIMITS.importRowBytes);
-
-/** Spreadsheets in the US save Unicode or Windows-1252, and plain ASCII does not tell them apart. */
-export function encodingOf(bytes: Buffer) {
-  const start = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
-  const matches = analyse(bytes.subarray(start, start + CHUNK_BYTES));
-  return matches.find(({ name }) => name.startsWith('UTF'))?.name ?? 'windows-1252';
+export interface CsvRecord {
+  /** Where the record starts in the file, from 1. */
+  line: number;
+  record: string[];
+  /** The file ends on it, without a line break. */
+  isUnterminated: boolean;
 }
 
-/** Pauses between chunks, so that the server keeps answering. */
-async function* textOf(bytes: Buffer, encoding: string) {
-  const decoder = iconv.getDecoder(encoding);
-  let unbrokenBytes = 0;
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    const text = decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
-    // The parser's own limit counts what cells hold, so it misses a row of countless empty ones.
-    unbrokenBytes = /[\r\n]/.test(text) ? 0 : unbrokenBytes + CHUNK_BYTES;
-    if (unbrokenBytes > LIMITS.importRowBytes) throw new Error(`A row is over ${MAX_ROW}.`);
-    yield text;
-    await setImmediate();
+// A less certain guess takes Windows-1252 for a Central European encoding.
+const DECODING = { defaultEncoding: 'win1252', minConfidence: 0.96, consumeSize: 1024 * 1024 };
+
+/** The file's text, or that of its first `bytes`, with "\n" for every line break. */
+export async function* textOf(path: string, bytes = Infinity) {
+  const file = createReadStream(path, { end: bytes - 1 });
+  // A failure anywhere in the pipeline reaches the loop through the decoder.
+  const decoder = pipeline(file, new DecoderStream(DECODING), () => undefined);
+  let followsReturn = false;
+  for await (const chunk of decoder as AsyncIterable<string>) {
+    const text = followsReturn ? chunk.replace(/^\n/, '') : chunk;
+    followsReturn = chunk.endsWith('\r');
+    yield text.replace(/\r\n?/g, '\n').replace(/[\u200b\ufeff]/g, '');
   }
-  yield decoder.end() ?? '';
 }
 
-const cleaned = (cell: string) =>
-  cell
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u200b\ufeff]/g, '')
-    .trim();
+interface ParsedRow {
+  record: string[];
+  source: string;
+  quoteError: Papa.ParseError | undefined;
+}
 
-const dialect = (delimiter: string): Options => ({
-  delimiter,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-  skip_empty_lines: true,
-});
+/** In `"Magnet" hospital` the marks are part of the cell, so the text is returned with it quoted. */
+function withCellQuoted(text: string, start: number, delimiter: string) {
+  const [cell = ''] = new RegExp(`^[^${delimiter}\n]*`).exec(text.slice(start)) ?? [];
+  if (!/^(?:"[^"]*"[^"]*)+$/.test(cell) || cell.endsWith('"')) return null;
+  return `${text.slice(0, start)}"${cell.replaceAll('"', '""')}"${text.slice(start + cell.length)}`;
+}
 
-/** The records of the file's first lines, as one delimiter divides them. */
-export const firstRecords = (bytes: Buffer, encoding: string, delimiter: string) =>
-  parseAll(iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding), {
-    ...dialect(delimiter),
-    skip_records_with_error: true,
-    to: HEADER_SEARCH_ROWS,
-  }).map((record) => record.map(cleaned));
+/** The last row is unfinished unless the file ends with the text. */
+export function parseRows(text: string, delimiter: string) {
+  const rows: ParsedRow[] = [];
+  const unread = [text];
+  while (unread.length > 0) {
+    const part = unread.pop() ?? '';
+    let start = 0;
+    Papa.parse<string[]>(part, {
+      delimiter,
+      newline: '\n',
+      step({ data, errors: [quoteError], meta: { cursor } }, parser) {
+        const cellStart = (quoteError?.index ?? 0) - 1 - start;
+        const mended = quoteError && withCellQuoted(part.slice(start), cellStart, delimiter);
+        if (mended) {
+          unread.push(mended);
+          parser.abort();
+          return;
+        }
+        const record = data.map((cell) => cell.trim());
+        rows.push({ record, source: part.slice(start, cursor), quoteError });
+        start = cursor;
+      },
+    });
+  }
+  return rows;
+}
 
-/** Every record, with the line that it starts on. */
-export async function* recordsOf(bytes: Buffer, encoding: string, delimiter: string) {
-  const parser = parse({
-    ...dialect(delimiter),
-    max_record_size: LIMITS.importRowBytes,
-    info: true,
-  });
-  // A failure anywhere in the pipeline reaches the loop below through the parser.
-  pipeline(Readable.from(textOf(bytes, encoding)), parser, () => undefined);
-  // Counted here, since the parser gives the line that a record ends on.
-  let linesRead = 0;
-  try {
-    for await (const { record, info } of parser as AsyncIterable<{
-      record: string[];
-      info: Info;
-    }>) {
-      const line = 1 + linesRead + info.empty_lines;
-      // The parser passes over a stray quotation mark, but one that opens a cell swallows rows.
-      if (record.some((cell) => /^"[^"]*[\r\n]/.test(cell))) throw unclosedQuote(line);
-      yield { line, record: record.map(cleaned) };
-      linesRead += 1 + (record.join().match(/\r\n?|\n/g)?.length ?? 0);
+function lineBreaksIn(text: string) {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+/** Every record, a chunk of the file at a time. */
+export async function* recordsOf(path: string, delimiter: string): AsyncGenerator<CsvRecord[]> {
+  let line = 1;
+
+  function requireWithinLimit(source: string) {
+    if (source.length <= LIMITS.importRowBytes) return;
+    throw new Error(
+      `The row at line ${line} is over ${inMegabytes(LIMITS.importRowBytes)}. Look for a quotation mark that is not closed.`,
+    );
+  }
+
+  function numbered({ record, source, quoteError }: ParsedRow): CsvRecord {
+    requireWithinLimit(source);
+    // Stray marks within one line do no harm, but across lines they swallow other rows.
+    if (quoteError?.code === 'MissingQuotes' || (quoteError && source.trimEnd().includes('\n'))) {
+      throw new Error(
+        `The row at line ${line} opens a quotation mark that it does not close. The file may be cut off.`,
+      );
     }
-  } catch (error) {
-    throw error instanceof CsvError ? explain(error) : error;
+    const start = line;
+    line += lineBreaksIn(source);
+    return { line: start, record, isUnterminated: !source.endsWith('\n') };
   }
-}
 
-const unclosedQuote = (line: number) =>
-  new Error(`The row at line ${line} opens a quotation mark that it does not close.`);
-
-function explain({ code, lines, records, empty_lines }: CsvError) {
-  const row = `Row ${Number(records) + Number(empty_lines) + 1}`;
-  if (code === 'CSV_QUOTE_NOT_CLOSED')
-    return new Error(`${row} opens a quotation mark that it does not close.`);
-  if (code === 'CSV_MAX_RECORD_SIZE') {
-    return new Error(`${row} is over ${MAX_ROW}. Look for a quotation mark that is not closed.`);
+  let unfinished = '';
+  for await (const text of textOf(path)) {
+    const known = unfinished + text;
+    const end = known.lastIndexOf('\n') + 1;
+    const rows = parseRows(known.slice(0, end), delimiter);
+    unfinished = (rows.pop()?.source ?? '') + known.slice(end);
+    yield rows.map(numbered);
+    requireWithinLimit(unfinished);
   }
-  return new Error(`The file is not valid CSV at line ${Number(lines)}.`);
+  yield parseRows(unfinished, delimiter).map(numbered);
 }

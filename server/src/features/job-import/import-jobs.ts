@@ -1,37 +1,28 @@
-import { setImmediate } from 'node:timers/promises';
 import { email } from '@hjs/domain/schemas/fields';
 import type { Context } from '../../context';
+import { keepLogShort } from '../../db/embedded/maintenance';
+import { yieldToRequests } from '../../db/yield-to-requests';
+import { todayOf } from '../../today';
 import { findUserByEmail } from '../auth/users';
-import { closeMissingJobs, ListedJobs } from './close-missing';
-import { openJobFile } from './job-file';
-import { rowReader, type ImportedJob } from './read-row';
+import { closeJobs, countOpenImportedJobs, findMissingJobs, ListedJobs, reasonToDoubt } from './close-missing';
+import { openJobFile, type CsvRow } from './job-file';
+import { loadRows, type ImportRun } from './load-rows';
+import { rowReader } from './read-row';
 import { RowProblem } from './row-problem';
-import { saveJobs } from './save-jobs';
+import { ImportSummary } from './summary';
 
 export interface ImportOptions {
   path: string;
   recruiterEmail: string;
   closeMissing?: boolean;
+  /** Closes what is missing even where the file looks incomplete. */
+  force?: boolean;
   dryRun?: boolean;
   signal?: AbortSignal;
 }
 
-export interface ImportSummary {
-  created: number;
-  updated: number;
-  unchanged: number;
-  closed: number;
-  skipped: { line: number; reason: string }[];
-  skippedByCause: Record<string, number>;
-  /** For rows that did load: how many had each warning. */
-  warnings: Record<string, number>;
-  ignoredColumns: string[];
-  /** The line that kept `closeMissing` from closing anything. */
-  closingHeldByLine: number | null;
-}
-
-/** Small enough that the embedded database, which blocks the process, is busy only briefly. */
-const BATCH_ROWS = 200;
+const ROWS_PER_LOOK_UP = 200;
+const WORK_BETWEEN_PAUSES_MS = 5;
 
 async function requireRecruiter(ctx: Context, address: string) {
   const user = await findUserByEmail(ctx.db, email.safeParse(address).data ?? '');
@@ -39,79 +30,84 @@ async function requireRecruiter(ctx: Context, address: string) {
   throw new Error(`There is no recruiter ${address}. Create one with add-recruiter.`);
 }
 
-function count(counts: Record<string, number>, name: string, more = 1) {
-  if (more > 0) counts[name] = (counts[name] ?? 0) + more;
+/** The import shares the server's one thread, so it works in short turns. */
+function pauser(ctx: Context, signal?: AbortSignal) {
+  let resumedAt = performance.now();
+  return async () => {
+    signal?.throwIfAborted();
+    if (performance.now() - resumedAt < WORK_BETWEEN_PAUSES_MS) return;
+    await yieldToRequests(ctx.database);
+    resumedAt = performance.now();
+  };
+}
+
+async function closeMissingJobs(run: ImportRun, openBefore: number, force: boolean) {
+  const { listed, summary } = run;
+  const missing = await findMissingJobs(run);
+  const isHeld = listed.unidentifiedLine !== null && listed.loaded.size > 0;
+  if (isHeld && !force) {
+    const problem = new RowProblem('No missing job was closed, since this row could be any of them');
+    summary.warnings.add(listed.unidentifiedLine ?? 0, problem);
+    return;
+  }
+  const doubt = reasonToDoubt(listed, missing.length, openBefore);
+  if (doubt && !force) {
+    throw new Error(
+      `No missing job was closed, since ${doubt}. If the file is right, add --force. ${summary.totals()}`,
+    );
+  }
+  await closeJobs(run, missing);
+  summary.counts.closed += missing.length;
+}
+
+/** Searches are planned by the table's statistics, and the next upkeep may be minutes away. */
+async function refreshStatistics({ database }: Context, { counts }: ImportSummary) {
+  const written = counts.created + counts.updated + counts.reopened + counts.closed;
+  if (written < ROWS_PER_LOOK_UP) return;
+  if (database.embedded) await database.maintain();
+  else await database.knex.raw('analyze jobs');
 }
 
 /** Loads a CSV of jobs for a recruiter. An interrupted import is finished by running it again. */
 export async function importJobs(
   ctx: Context,
-  { path, recruiterEmail, closeMissing = false, dryRun = false, signal }: ImportOptions,
+  { path, recruiterEmail, closeMissing, force = false, dryRun = false, signal }: ImportOptions,
   onProgress?: (progress: { done: number; total: number }) => void,
-): Promise<ImportSummary> {
+) {
   const recruiter = await requireRecruiter(ctx, recruiterEmail);
-  const file = await openJobFile(path, signal);
-  const target = { db: ctx.db, recruiterId: recruiter.id, dryRun };
-  const readRow = rowReader(ctx.clock.now());
-  const listed = new ListedJobs();
-  const summary: ImportSummary = {
-    created: 0,
-    updated: 0,
-    unchanged: 0,
-    closed: 0,
-    skipped: [],
-    skippedByCause: {},
-    warnings: {},
-    ignoredColumns: file.ignoredColumns,
-    closingHeldByLine: null,
+  const pause = pauser(ctx, signal);
+  const file = await openJobFile(path, pause);
+  const now = ctx.clock.now();
+  const run: ImportRun = {
+    db: ctx.db,
+    recruiterId: recruiter.id,
+    dryRun,
+    now,
+    today: todayOf(ctx, recruiter),
+    readRow: rowReader(now, file.dateOrder),
+    listed: new ListedJobs(),
+    summary: new ImportSummary(file.ignoredColumns, dryRun),
+    pause,
   };
+  const openBefore = closeMissing ? await countOpenImportedJobs(run) : 0;
 
-  function skip(line: number, { cause, reason }: Pick<RowProblem, 'cause' | 'reason'>) {
-    summary.skipped.push({ line, reason });
-    count(summary.skippedByCause, cause);
-  }
-
-  async function save(jobs: ImportedJob[]) {
+  const rows: CsvRow[] = [];
+  let done = 0;
+  for await (const row of file.rows()) {
+    rows.push(row);
+    if (++done % ROWS_PER_LOOK_UP !== 0 && done !== file.rowCount) continue;
     if (!dryRun && ctx.disk.isLow()) {
       throw new Error('The disk is almost full. Free some space and run the import again.');
     }
-    const saved = await saveJobs(target, jobs, file.columns);
-    summary.created += saved.created;
-    summary.updated += saved.updated;
-    summary.unchanged += saved.unchanged;
-    count(summary.warnings, 'Closed earlier, and stays closed', saved.stillClosed);
-    await setImmediate();
+    await loadRows(run, rows.splice(0));
+    await keepLogShort(ctx.database);
+    onProgress?.({ done, total: file.rowCount });
+  }
+  if (done !== file.rowCount) {
+    throw new Error('The file changed while it was being read. Run the import again.');
   }
 
-  const batch: ImportedJob[] = [];
-  let done = 0;
-  for await (const row of file.rows()) {
-    const warnings: string[] = [];
-    const job = readRow(row, (warning) => warnings.push(warning));
-    if (job instanceof RowProblem) {
-      skip(row.line, job);
-      listed.addSkipped(row);
-    } else if (listed.loaded.has(job.importKey)) {
-      const cause = 'Repeats an earlier row';
-      skip(row.line, { cause, reason: `${cause}: line ${listed.loaded.get(job.importKey)}` });
-    } else {
-      listed.loaded.set(job.importKey, row.line);
-      batch.push(job);
-      for (const warning of warnings) count(summary.warnings, warning);
-    }
-    if (++done % BATCH_ROWS === 0 || done === file.rowCount) {
-      await save(batch.splice(0));
-      onProgress?.({ done, total: file.rowCount });
-    }
-  }
-
-  // Prepared queries would keep the plans that they made for a much smaller table.
-  if (!dryRun && summary.created >= BATCH_ROWS) await ctx.db.raw('analyze jobs (id)');
-
-  if (closeMissing) {
-    summary.closingHeldByLine = listed.unidentifiedLine;
-    if (listed.unidentifiedLine === null)
-      summary.closed = await closeMissingJobs(target, listed, signal);
-  }
-  return summary;
+  if (closeMissing) await closeMissingJobs(run, openBefore, force);
+  if (!dryRun) await refreshStatistics(ctx, run.summary);
+  return run.summary;
 }

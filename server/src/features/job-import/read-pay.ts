@@ -9,53 +9,65 @@ type Pay = Pick<Job, 'payMin' | 'payMax' | 'payUnit'>;
 const NOT_STATED: Pay = { payMin: null, payMax: null, payUnit: null };
 
 const UNIT_WORDS: [PayUnit, RegExp][] = [
-  ['hour', /^(h|hr|hrs|hours?|hourly)$/],
+  ['hour', /^(h|hr|hrs|hours?|hourly|hourlyrate)$/],
   ['week', /^(wk|weeks?|weekly)$/],
-  ['year', /^(yr|years?|yearly|annual|annually|annum|salary)$/],
+  ['year', /^(yr|years?|yearly|annual|annually|annum|salary|salaried)$/],
 ];
 
+/** An amount outside these was filed under the wrong unit, as a salary "per hour" is. */
+const BELIEVABLE: Record<PayUnit, { least: number; most: number }> = {
+  hour: { least: 2, most: 2000 },
+  week: { least: 100, most: 50_000 },
+  year: { least: 5000, most: LIMITS.pay },
+};
+
 function readUnit(text: string) {
-  const word = text.toLowerCase().replace(/^(per|an?)\b|[\s/.]/g, '');
+  const word = text.toLowerCase().replace(/[\s/._-]/g, '').replace(/^(per|an?(?=[hwy]))/, '');
   return UNIT_WORDS.find(([, words]) => words.test(word))?.[0] ?? null;
 }
 
-/** "$1,850.00", "95k" or "48.50/hr". A comma that does not group thousands is a decimal comma. */
-const AMOUNT = /^(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d*)|,(\d\d?))?(k?)((?:\/|per)[a-z]+)?$/;
+const WAYS_TO_LEAVE_OUT = /^(\$? *[-–—]*|n\/?a|nan|null|none|doe|tbd|competitive|negotiable)$/i;
 
-function readAmount(cell = '') {
-  // "DOE", "N/A" and "competitive" are ways to leave pay out.
-  if (!/\p{Nd}/u.test(cell)) return { amount: null, unit: '' };
+/** "$1,850.00", "95k" or "48.50/hr". A comma that does not group thousands is a decimal comma. */
+const AMOUNT =
+  /^(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d*)|,(\d\d?))?(k?)\+?((?:\/|per|an?)[a-z]+|hourly|weekly|yearly|hr)?$/;
+
+function readAmount(cell: string, warn: Warn) {
   const match = AMOUNT.exec(cell.toLowerCase().replace(/usd|us\$|[$\s]/g, ''));
-  if (!match) return new RowProblem('Unreadable pay', cell);
-  const [, whole = '', afterPoint, afterComma, thousands, unit = ''] = match;
+  if (!match && !WAYS_TO_LEAVE_OUT.test(cell)) warn(new RowProblem('Unreadable pay', cell));
+  const [, whole = '0', afterPoint, afterComma, thousands, unit = ''] = match ?? [];
   const number = Number(`${whole.replaceAll(',', '')}.${afterPoint ?? afterComma ?? ''}`);
-  const amount = Math.round(number * (thousands ? 1000 : 1) * 100) / 100;
-  if (amount > LIMITS.pay) return new RowProblem('Pay is too high', cell);
-  return { amount: amount || null, unit: unit.replace(/^per/, '') };
+  return { amount: Math.round(number * (thousands ? 1000 : 1) * 100) / 100 || null, unit };
 }
 
-export function readPay(cells: Cells, warn: Warn): Pay | RowProblem {
-  const min = readAmount(cells.pay_min);
-  const max = readAmount(cells.pay_max);
-  if (min instanceof RowProblem) return min;
-  if (max instanceof RowProblem) return max;
-  if (min.amount === null && max.amount === null) return NOT_STATED;
+/** One cell may hold both ends: "$45 - $60/hr". */
+function amountCells({ pay_min: min = '', pay_max: max = '' }: Cells) {
+  const range = min && max ? [] : (min || max).split(/(?<=[\da-z] ?)(?:[-–—]|to)(?= ?\$?\d)/i);
+  return range.length === 2 ? range : [min, max];
+}
 
-  const payUnit = readUnit(cells.pay_unit || min.unit || max.unit);
-  if (!payUnit) {
-    warn('Pay left out: it is not by the hour, week or year');
+/** Pay that cannot be trusted is left out with a warning, and the job still loads. */
+export function readPay(cells: Cells, warn: Warn): Pay {
+  const texts = amountCells(cells);
+  const ends = texts.map((cell) => readAmount(cell, warn));
+  const [payMin = null, payMax = null] = ends.map(({ amount }) => amount);
+  if (payMin === null && payMax === null) return NOT_STATED;
+
+  const leftOut = (why: string) => {
+    const stated = `${texts.filter(Boolean).join(' to ')} ${cells.pay_unit ?? ''}`.trim();
+    warn(new RowProblem(`Pay left out, since ${why}`, stated));
     return NOT_STATED;
+  };
+  const unitWords = [cells.pay_unit ?? '', ...ends.map(({ unit }) => unit)].filter(Boolean);
+  const [payUnit, otherUnit] = new Set(unitWords.map(readUnit));
+  if (payUnit === undefined) return leftOut('it has no unit');
+  if (otherUnit !== undefined) return leftOut('it has two units');
+  if (payUnit === null) return leftOut('it is not by the hour, week or year');
+
+  const { least, most } = BELIEVABLE[payUnit];
+  if ([payMin, payMax].some((amount) => amount !== null && (amount < least || amount > most))) {
+    return leftOut('the amount does not fit its unit');
   }
-  // Nobody is paid $1.85 a week: the point groups thousands there, and this is a US format.
-  const dotted = [cells.pay_min, cells.pay_max].find((cell) =>
-    /^\D*\d{1,3}\.\d{3}$/.test(cell ?? ''),
-  );
-  if (dotted && payUnit !== 'hour') return new RowProblem('Unreadable pay', dotted);
-  if (min.amount && max.amount && min.amount > max.amount) {
-    return new RowProblem(
-      'Minimum pay is above the maximum',
-      `${cells.pay_min} to ${cells.pay_max}`,
-    );
-  }
-  return { payMin: min.amount, payMax: max.amount, payUnit };
+  if (payMin && payMax && payMin > payMax) return leftOut('the minimum is above the maximum');
+  return { payMin, payMax, payUnit };
 }

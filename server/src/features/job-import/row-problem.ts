@@ -1,6 +1,6 @@
 const QUOTED_LENGTH = 60;
 
-/** Why a row cannot be loaded. Summaries count by `cause`, and `detail` shows the offending value. */
+/** Why a row, or a part of it, is left out. Summaries count by `cause`; `detail` is the value. */
 export class RowProblem {
   readonly reason: string;
 
@@ -12,5 +12,5 @@ export class RowProblem {
   }
 }
 
-/** Counts something that was left out of a row that still loads. */
-export type Warn = (warning: string) => void;
+/** Reports something that was left out of a row that still loads. */
+export type Warn = (problem: RowProblem) => void;

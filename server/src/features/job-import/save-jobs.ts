@@ -1,108 +1,93 @@
-import { isDeepStrictEqual } from 'node:util';
-import { toSnakeCase } from '../../db/column-names';
+import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
+import { prepared } from '../../db/prepared';
 import type { JobRow } from '../../db/tables/jobs';
-import { searchTermsOf } from '../jobs/terms/job-terms';
-import type { Column } from './columns';
-import type { ImportedJob } from './read-row';
+import { markListed } from '../jobs/listings';
+import { mergeJob } from './merge-job';
+import { readAgain, upgraded } from './read-again';
+import type { ImportedJob } from './read-job';
+import type { Row } from './read-row';
+import { insertJobs, lockJobs, looksSame, toRecord, updateJobs, type StoredJob } from './write-jobs';
 
 export interface ImportTarget {
   db: Db;
   recruiterId: string;
   dryRun: boolean;
+  now: Date;
+  /** The recruiter's date. */
+  today: string;
 }
 
-/** All that a later import may change: never the posted date or the status. */
-const UPDATED_FIELDS = [
-  'title',
-  'facility',
-  'city',
-  'state',
-  'lat',
-  'lng',
-  'licenseStateRequired',
-  'profession',
-  'specialty',
-  'shifts',
-  'jobType',
-  'payMin',
-  'payMax',
-  'payUnit',
-  'unit',
-  'description',
-] as const;
-const FIELDS = ['importKey', 'postedAt', ...UPDATED_FIELDS] as const;
+export type Outcome = 'created' | 'updated' | 'unchanged' | 'reopened' | 'closed';
 
-const listOf = (fields: readonly string[], table: string) =>
-  fields.map((field) => `${table}${toSnakeCase(field)}`).join();
+type Listing = Pick<JobRow, 'status' | 'closedBy' | 'expiresOn'>;
 
-// The batch travels as one JSON value, which is far quicker to bind than thousands of parameters.
-const UPSERT = `
-  insert into jobs (recruiter_id, search_terms, ${listOf(FIELDS, '')})
-  select ?, search_terms, ${listOf(FIELDS, '')} from json_populate_recordset(null::jobs, ?)
-  on conflict (recruiter_id, import_key) do update
-  set (search_terms, ${listOf(UPDATED_FIELDS, '')})
-    = (excluded.search_terms, ${listOf(UPDATED_FIELDS, 'excluded.')})`;
+export type KnownJob = Listing &
+  Pick<StoredJob, 'id' | 'importHash' | 'shifts' | 'enteredFacts'> & { importKey: string };
 
 // The lateral join makes each key an index look-up, even before the table has statistics.
-const SAVED = `
-  select saved.* from unnest(?::text[]) as wanted (key), lateral (
-    select status, ${listOf(FIELDS, '')} from jobs
-    where import_key = wanted.key and recruiter_id = ? limit 1
-  ) as saved`;
+const knownJobs = prepared<{ keys: string[]; recruiterId: string }, KnownJob>(
+  'imported jobs by key',
+  `select known.* from unnest(:keys::text[]) as wanted (key), lateral (
+     select id, import_key, import_hash, status, closed_by, expires_on, shifts, entered_facts
+     from jobs where import_key = wanted.key and recruiter_id = :recruiterId limit 1
+   ) as known`,
+);
 
-const COLUMN_NAMES = FIELDS.map((field) => [field, toSnakeCase(field)] as const);
-const toRecord = (job: ImportedJob) => ({
-  ...Object.fromEntries(COLUMN_NAMES.map(([field, name]) => [name, job[field]])),
-  search_terms: searchTermsOf(job),
-});
-
-/** Keeps what the file has no column for, which the recruiter may have filled in by hand. */
-function merge(job: ImportedJob, old: JobRow, columns: ReadonlySet<Column>): ImportedJob {
-  const lacks = (column: Column) => !columns.has(column);
-  const isSameRole = job.title === old.title && job.profession === old.profession;
-  return {
-    ...job,
-    ...(lacks('facility') && { facility: old.facility }),
-    ...(lacks('unit') && { unit: old.unit }),
-    ...(lacks('description') && { description: old.description }),
-    ...(lacks('specialty') && isSameRole && { specialty: old.specialty ?? job.specialty }),
-    ...(lacks('shift') && isSameRole && old.shifts.length > 0 && { shifts: old.shifts }),
-    ...(lacks('job_type') && isSameRole && { jobType: old.jobType }),
-    ...(lacks('pay_min') &&
-      lacks('pay_max') && { payMin: old.payMin, payMax: old.payMax, payUnit: old.payUnit }),
-    ...(job.state === old.state && { licenseStateRequired: old.licenseStateRequired }),
-  };
+export async function findKnownJobs(db: Db, recruiterId: string, keys: string[]) {
+  const jobs = await knownJobs(db, { keys, recruiterId });
+  return new Map(jobs.map((job) => [job.importKey, job]));
 }
 
-/** Saves one batch in a short transaction, writing only the jobs that are new or changed. */
-export const saveJobs = (
-  { db, recruiterId, dryRun }: ImportTarget,
-  jobs: ImportedJob[],
-  columns: ReadonlySet<Column>,
-) =>
-  withLock(db, `import-jobs:${recruiterId}`, async (trx) => {
-    const keys = jobs.map((job) => job.importKey);
-    const { rows } = await trx.raw<{ rows: JobRow[] }>(SAVED, [keys, recruiterId]);
-    const saved = new Map(rows.map((row) => [row.importKey, row]));
+/** Nothing tells who closed a job under release 0.1.0, so it may have been a person. */
+export const wasClosedByPerson = ({ status, closedBy }: Listing) =>
+  status === 'closed' && (closedBy ?? 'person') === 'person';
 
-    const changed = jobs.flatMap((job) => {
-      const old = saved.get(job.importKey);
-      if (!old) return job;
-      const merged = merge(job, old, columns);
-      return UPDATED_FIELDS.some((field) => !isDeepStrictEqual(merged[field], old[field]))
-        ? merged
-        : [];
+/** Whether the job is open once `row` has named it. */
+export function statusAfter(job: Listing, row: Row, today: string): Omit<Listing, 'expiresOn'> {
+  if (wasClosedByPerson(job)) return { status: 'closed', closedBy: job.closedBy };
+  if (row.stated.status === 'closed') return { status: 'closed', closedBy: 'import' };
+  if (job.expiresOn && job.expiresOn < today) return { status: 'closed', closedBy: 'expiry' };
+  return { status: 'open', closedBy: null };
+}
+
+/** All that can be worked out before the transaction, which holds up every other request. */
+export function prepareSave({ recruiterId, today }: ImportTarget, row: Row, job: ImportedJob, importKey: string) {
+  const status = statusAfter({ ...job, status: 'open', closedBy: null }, row, today);
+  const id = randomUUID();
+  return { id, row, job, importKey, record: toRecord({ ...job, ...status, id, recruiterId, importKey }) };
+}
+
+export type Save = ReturnType<typeof prepareSave>;
+
+function outcomeOf(old: StoredJob, job: StoredJob): Outcome {
+  if (job.status !== old.status) return job.status === 'open' ? 'reopened' : 'closed';
+  return looksSame(old, job) ? 'unchanged' : 'updated';
+}
+
+/** Saves a few jobs in one short transaction, and lists them again. */
+export const saveJobs = ({ db, recruiterId, dryRun, now, today }: ImportTarget, saves: Save[]) =>
+  withLock(db, `import-jobs:${recruiterId}`, async (trx) => {
+    const known = await findKnownJobs(trx, recruiterId, saves.map((save) => save.importKey));
+    const stored = await lockJobs(trx, [...known.values()].map(({ id }) => id));
+    const created: Save[] = [];
+    const updated: StoredJob[] = [];
+    const outcomes = saves.map((save): Outcome => {
+      const old = stored.find(({ importKey }) => importKey === save.importKey);
+      if (!old) {
+        created.push(save);
+        return 'created';
+      }
+      const merged = readAgain(mergeJob(upgraded(old), save.job));
+      const job = { ...merged, ...statusAfter(merged, save.row, today) };
+      updated.push(job);
+      return outcomeOf(old, job);
     });
-    if (!dryRun && changed.length > 0) {
-      await trx.raw(UPSERT, [recruiterId, JSON.stringify(changed.map(toRecord))]);
-    }
-    const created = jobs.length - saved.size;
-    return {
-      created,
-      updated: changed.length - created,
-      unchanged: jobs.length - changed.length,
-      stillClosed: rows.filter((row) => row.status === 'closed').length,
-    };
+    if (dryRun) return outcomes;
+
+    await insertJobs(trx, created.map(({ record }) => record));
+    await updateJobs(trx, updated);
+    await markListed(trx, [...created, ...updated].map(({ id }) => id), now);
+    return outcomes;
   });

@@ -23,8 +23,8 @@ type Posting = JobFacts & Pick<JobRow, 'title' | 'facility' | 'description' | 's
 export function readFacts(
   job: Posting,
   entered: readonly JobFact[],
+  reading = readPosting(job),
 ): JobFacts & { quotes: Quote[] } {
-  const reading = readPosting(job);
   const quotes: Quote[] = [];
 
   function all<Value>(fact: JobFact, own: Value[], found: Fact<Value>[]) {

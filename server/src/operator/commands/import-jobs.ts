@@ -1,6 +1,5 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { z } from 'zod';
-import { describeSummary } from '../../features/job-import/describe-summary';
 import { importJobs } from '../../features/job-import/import-jobs';
 import { callerPath } from '../caller-path';
 import { defineCommand } from '../command';
@@ -15,18 +14,20 @@ export const importJobsCommand = defineCommand({
       .argument('<file>', 'the CSV file', callerPath)
       .requiredOption('--recruiter <address>', 'the recruiter who owns the jobs')
       .option('--close-missing', 'close their imported jobs that the file no longer lists')
+      .option('--force', 'close them even if the file looks empty or incomplete')
       .option('--dry-run', 'report what would happen, and save nothing'),
   input: z.object({
     file: z.string(),
     recruiter: z.string(),
     closeMissing: z.boolean().default(false),
+    force: z.boolean().default(false),
     dryRun: z.boolean().default(false),
   }),
-  async run({ file, recruiter, closeMissing, dryRun }, { ctx, progress, signal }) {
+  async run({ file, recruiter, ...options }, { ctx, progress, signal }) {
     let shownStep = 0;
     const summary = await importJobs(
       ctx,
-      { path: file, recruiterEmail: recruiter, closeMissing, dryRun, signal },
+      { path: file, recruiterEmail: recruiter, ...options, signal },
       ({ done, total }) => {
         const step = Math.floor((done / total) * PROGRESS_STEPS);
         if (step === shownStep) return;
@@ -34,10 +35,6 @@ export const importJobsCommand = defineCommand({
         progress(`${formatNumber(done)} of ${formatNumber(total)} rows`);
       },
     );
-    const { created, updated, unchanged, closed, skipped } = summary;
-    return {
-      text: describeSummary(summary, dryRun),
-      json: { created, updated, unchanged, closed, skipped },
-    };
+    return { text: summary.describe(), json: summary.toJSON() };
   },
 });

@@ -15,6 +15,9 @@ const facetTerms = (facet: Facet, own: string[], named: string[]) => [
   ...named.filter((id) => !own.includes(id)).map((id) => namedTerm(facet, id)),
 ];
 
+/** Raise it when `searchTermsOf` would give a stored job other terms: all are then written again. */
+export const SEARCH_TERMS_VERSION = 1;
+
 /** All that a search can find the job by, as the text of a `tsvector`. */
 export function searchTermsOf(job: Searchable) {
   const heading = `${job.title}, ${job.unit ?? ''}`;
