@@ -14,7 +14,11 @@ export interface DueWork {
   run(ctx: Context, stopping?: AbortSignal): Promise<void>;
 }
 
-async function runUnlessWaiting(ctx: Context, work: DueWork, stopping?: AbortSignal): Promise<void> {
+async function runUnlessWaiting(
+  ctx: Context,
+  work: DueWork,
+  stopping?: AbortSignal,
+): Promise<void> {
   const reason = reasonToWait(ctx);
   if (reason) ctx.log.warn(`${reason}; work waits`, { work: work.name });
   else await work.run(ctx, stopping);

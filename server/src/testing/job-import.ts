@@ -12,7 +12,11 @@ export async function createImporter(server: TestServer) {
     async load(content: string | Uint8Array, options: Partial<ImportOptions> = {}) {
       const path = join(server.ctx.settings.dataDir, `${randomUUID()}.csv`);
       await writeFile(path, content);
-      const summary = await importJobs(server.ctx, { path, recruiterEmail: recruiter.email, ...options });
+      const summary = await importJobs(server.ctx, {
+        path,
+        recruiterEmail: recruiter.email,
+        ...options,
+      });
       return summary.toJSON();
     },
     jobs: () =>

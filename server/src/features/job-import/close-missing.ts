@@ -1,9 +1,9 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import type { JobRow } from '../../db/tables/jobs';
-import { comparable, referenceKey } from './import-keys';
+import { comparable, referenceKeys } from './import-keys';
 import type { CsvRow } from './job-file';
-import { toPlainLine } from './plain-text';
+import { readLine } from './read-job';
 import type { ImportTarget } from './save-jobs';
 import { WRITE_BATCH } from './write-jobs';
 
@@ -22,8 +22,8 @@ export class ListedJobs {
   addSkipped({ line, cells: { reference, title }, damage }: CsvRow) {
     if (damage === 'cut off') this.isCutOff = true;
     else if (damage || !(reference || title)) this.unidentifiedLine ??= line;
-    else if (reference) this.skippedKeys.add(referenceKey(reference));
-    else if (title) this.skippedTitles.add(comparable(toPlainLine(title)));
+    else if (reference) for (const key of referenceKeys(reference)) this.skippedKeys.add(key);
+    else if (title) this.skippedTitles.add(comparable(readLine(title) ?? ''));
   }
 
   includes({ importKey, title }: Pick<JobRow, 'importKey' | 'title'>) {
@@ -40,14 +40,17 @@ interface Closing extends ImportTarget {
 }
 
 export async function countOpenImportedJobs({ db, recruiterId }: ImportTarget) {
-  const [row] = await db('jobs').where({ recruiterId, status: 'open' }).whereNotNull('importKey').count();
+  const [row] = await db('jobs')
+    .where({ recruiterId, status: 'open' })
+    .whereNotNull('importKey')
+    .count();
   return Number(row?.count);
 }
 
 /** The ids of the recruiter's open imported jobs that are not listed. */
 export async function findMissingJobs(run: Closing) {
   const ids: string[] = [];
-  for (let after: string | null | undefined = ''; typeof after === 'string'; ) {
+  for (let after: string | null | undefined = ''; typeof after === 'string';) {
     const page: Pick<JobRow, 'id' | 'importKey' | 'title' | 'status'>[] = await run
       .db('jobs')
       .where({ recruiterId: run.recruiterId })
@@ -55,7 +58,8 @@ export async function findMissingJobs(run: Closing) {
       .orderBy('importKey')
       .limit(PAGE_SIZE)
       .select('id', 'importKey', 'title', 'status');
-    for (const job of page) if (job.status === 'open' && !run.listed.includes(job)) ids.push(job.id);
+    for (const job of page)
+      if (job.status === 'open' && !run.listed.includes(job)) ids.push(job.id);
     after = page.at(-1)?.importKey;
     await run.pause();
   }

@@ -1,3 +1,5 @@
+import { LIMITS } from '@hjs/domain/limits';
+
 /** Each column, with the other names that job boards and spreadsheets give it. */
 const OTHER_NAMES = {
   reference: ['id', 'ref', 'job_id', 'requisition_id'],
@@ -26,6 +28,15 @@ const OTHER_NAMES = {
 } satisfies Record<string, string[]>;
 
 export type Column = keyof typeof OTHER_NAMES;
+
+/** These hold free text. Every other cell is read for a value. */
+export const STORED_AS_WRITTEN: Column[] = [
+  'reference',
+  'title',
+  'facility',
+  'unit',
+  'description',
+];
 
 /** A row's trimmed cells. A column that the file lacks is absent, which is not the same as blank. */
 export type Cells = Partial<Record<Column, string>>;
@@ -68,6 +79,12 @@ export function headerProblem({ positions, ignored }: Header): string | null {
 
 export function cellsOf({ positions }: Header, record: string[]): Cells {
   const cells: Cells = {};
-  for (const [column, at] of positions) cells[column] = record[at] ?? '';
+  for (const [column, at] of positions) {
+    const cell = record[at] ?? '';
+    // No value is longer than an address. Full-width digits and no-break spaces become plain ones.
+    cells[column] = STORED_AS_WRITTEN.includes(column)
+      ? cell
+      : cell.slice(0, LIMITS.urlLength + 1).normalize('NFKC');
+  }
   return cells;
 }

@@ -25,7 +25,7 @@ export async function* textOf(path: string, bytes = Infinity) {
   for await (const chunk of decoder as AsyncIterable<string>) {
     const text = followsReturn ? chunk.replace(/^\n/, '') : chunk;
     followsReturn = chunk.endsWith('\r');
-    yield text.replace(/\r\n?/g, '\n').replace(/[\u200b\ufeff]/g, '');
+    yield text.replace(/\r\n?/g, '\n').replace(/[\0\u200b\ufeff]/g, '');
   }
 }
 

@@ -63,6 +63,14 @@ describe('importing', () => {
     expect(await load(csvText(rows))).toMatchObject({ created: 0, updated: 0, unchanged: 210 });
   });
 
+  it('knows a reference that a spreadsheet has rewritten as a number', async () => {
+    const { load } = await createImporter(server);
+    await load(csvText([{ ...ICU, reference: '1042' }]));
+    for (const reference of ['1042.0', '1,042']) {
+      expect(await load(csvText([{ ...ICU, reference }]))).toMatchObject({ unchanged: 1 });
+    }
+  });
+
   it('saves each job once when two imports run together', async () => {
     const { load, jobs } = await createImporter(server);
     const [one, other] = await Promise.all([load(csvText([ICU, LPN])), load(csvText([LPN, ICU]))]);
@@ -123,7 +131,13 @@ describe('importing', () => {
       job_url_direct: 'https://example.com/1',
       valid_through: '2027-03-01T23:59:00Z',
     };
-    await load(csvText([{ ...row, ...stated, reference: 'A' }, row, { ...row, reference: 'C', title: 'RN Days' }]));
+    await load(
+      csvText([
+        { ...row, ...stated, reference: 'A' },
+        row,
+        { ...row, reference: 'C', title: 'RN Days' },
+      ]),
+    );
     expect(await jobs()).toMatchObject([
       {
         shifts: ['day', 'evening'],
@@ -161,7 +175,9 @@ describe('importing', () => {
     await recruiter.patch(`/jobs/${id}`, { shift: 'day', payMin: 35 }).expect(200);
 
     await load(csvText([{ ...row, description: 'Shift: Evenings' }]));
-    expect(await jobs()).toMatchObject([{ shifts: ['day'], payMin: 35, description: 'Shift: Evenings' }]);
+    expect(await jobs()).toMatchObject([
+      { shifts: ['day'], payMin: 35, description: 'Shift: Evenings' },
+    ]);
     await load(csvText([{ ...row, shift: 'weekend', pay_min: 31 }]));
     expect(await jobs()).toMatchObject([{ shifts: ['weekend'], payMin: 31 }]);
     await load(csvText([row]));
@@ -170,7 +186,10 @@ describe('importing', () => {
 
   it('tells rows without a reference apart by the shift in their descriptions', async () => {
     const { load } = await createImporter(server);
-    const rows = ['Days', 'Nights', 'Nights'].map((shift) => ({ ...unreferenced(LPN), description: `Shift: ${shift}` }));
+    const rows = ['Days', 'Nights', 'Nights'].map((shift) => ({
+      ...unreferenced(LPN),
+      description: `Shift: ${shift}`,
+    }));
     expect(await load(csvText(rows))).toMatchObject({ created: 2, skipped: [{ line: 4 }] });
     expect(await load(csvText(rows.reverse()))).toMatchObject({ created: 0, unchanged: 2 });
   });
@@ -229,21 +248,28 @@ describe('closing missing jobs', () => {
     ['is a header alone', `${lines[0]}\n`, 'no usable row', 30],
     ['stops after a few rows', lines.slice(0, 10).join('\n'), '21 of the 30', 21],
     ['stops inside a row', `${lines.slice(0, 29).join('\n')}\n"28","LP"`, 'middle of a row', 2],
-  ])('refuses a file that %s; when forced, the whole file brings the jobs back', async (_, part, cause, closed) => {
-    const { load, jobs } = await createImporter(server);
-    await load(many);
-    await expect(load(part, { closeMissing: true })).rejects.toThrow(cause);
-    expect((await jobs()).filter(({ status }) => status === 'closed')).toEqual([]);
+  ])(
+    'refuses a file that %s; when forced, the whole file brings the jobs back',
+    async (_, part, cause, closed) => {
+      const { load, jobs } = await createImporter(server);
+      await load(many);
+      await expect(load(part, { closeMissing: true })).rejects.toThrow(cause);
+      expect((await jobs()).filter(({ status }) => status === 'closed')).toEqual([]);
 
-    expect(await load(part, { closeMissing: true, force: true })).toMatchObject({ closed });
-    expect(await load(many)).toMatchObject({ reopened: closed, unchanged: 30 - closed });
-  });
+      expect(await load(part, { closeMissing: true, force: true })).toMatchObject({ closed });
+      expect(await load(many)).toMatchObject({ reopened: closed, unchanged: 30 - closed });
+    },
+  );
 });
 
 describe('ending and returning', () => {
   it('follows the status and expires columns', async () => {
     const { load, jobs } = await createImporter(server);
-    const file = (status, expires) => csvText([{ ...ICU, status }, { ...LPN, expires }]);
+    const file = (status, expires) =>
+      csvText([
+        { ...ICU, status },
+        { ...LPN, expires },
+      ]);
     await load(file('Filled', '2027-01-09'));
     expect(await jobs()).toMatchObject([{ closedBy: 'import' }, { closedBy: 'expiry' }]);
     expect(await load(file('Filled', '2027-01-09'))).toMatchObject({ unchanged: 2 });
@@ -264,7 +290,10 @@ describe('ending and returning', () => {
     await server.runDueWork();
     expect(await statuses()).toEqual(['open', 'closed', 'closed']);
 
-    expect(await load(csvText([ICU, LPN, third]))).toMatchObject({ reopened: 1, warnings: [{ line: 4 }] });
+    expect(await load(csvText([ICU, LPN, third]))).toMatchObject({
+      reopened: 1,
+      warnings: [{ line: 4 }],
+    });
     await server.runDueWork();
     expect(await statuses()).toEqual(['open', 'open', 'closed']);
   });

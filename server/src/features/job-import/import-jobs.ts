@@ -4,7 +4,13 @@ import { keepLogShort } from '../../db/embedded/maintenance';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import { todayOf } from '../../today';
 import { findUserByEmail } from '../auth/users';
-import { closeJobs, countOpenImportedJobs, findMissingJobs, ListedJobs, reasonToDoubt } from './close-missing';
+import {
+  closeJobs,
+  countOpenImportedJobs,
+  findMissingJobs,
+  ListedJobs,
+  reasonToDoubt,
+} from './close-missing';
 import { openJobFile, type CsvRow } from './job-file';
 import { loadRows, type ImportRun } from './load-rows';
 import { rowReader } from './read-row';
@@ -46,7 +52,9 @@ async function closeMissingJobs(run: ImportRun, openBefore: number, force: boole
   const missing = await findMissingJobs(run);
   const isHeld = listed.unidentifiedLine !== null && listed.loaded.size > 0;
   if (isHeld && !force) {
-    const problem = new RowProblem('No missing job was closed, since this row could be any of them');
+    const problem = new RowProblem(
+      'No missing job was closed, since this row could be any of them',
+    );
     summary.warnings.add(listed.unidentifiedLine ?? 0, problem);
     return;
   }

@@ -8,10 +8,15 @@ import type { StoredJob } from './write-jobs';
 /** Ignores case, spacing and punctuation, which change as a file passes between programs. */
 export const comparable = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-export const referenceKey = (reference: string) => `ref:${reference}`;
+/** A spreadsheet may rewrite the id 1042 as 1042.0 or 1,042. Release 0.1.0 stored it as written. */
+export function referenceKeys(reference: string): [string, ...string[]] {
+  const isNumber = /^(\d+|\d{1,3}([,\s]\d{3})+)(\.0+)?$/.test(reference);
+  const plain = isNumber ? reference.replace(/[,\s]|\.0+$/g, '') : reference;
+  return plain === reference ? [`ref:${plain}`] : [`ref:${plain}`, `ref:${reference}`];
+}
 
 function keyOf({ cells: { reference, title, facility }, place }: Row, shift?: Shift | null) {
-  if (reference) return referenceKey(reference);
+  if (reference) return referenceKeys(reference)[0];
   const identity = [title, facility, place.name, place.state, shift].map((part) =>
     comparable(part ?? ''),
   );
@@ -20,7 +25,9 @@ function keyOf({ cells: { reference, title, facility }, place }: Row, shift?: Sh
 
 /** Without a reference the key holds a shift, which is not known before the row is read in full. */
 export const possibleKeys = (row: Row) =>
-  row.cells.reference ? [keyOf(row)] : [null, ...SHIFTS].map((shift) => keyOf(row, shift));
+  row.cells.reference
+    ? referenceKeys(row.cells.reference)
+    : [null, ...SHIFTS].map((shift) => keyOf(row, shift));
 
 /** The key that the row's job gets if it is new. */
 export function ownKey(row: Row, { shifts }: ImportedJob) {
@@ -40,12 +47,19 @@ export function findUnderOlderKey<Stored extends Candidate>(
   candidates: Stored[],
   isTaken: (key: string) => boolean,
 ) {
-  const isStated = ({ enteredFacts }: Pick<Candidate, 'enteredFacts'>) => enteredFacts.includes('shifts');
+  const isStated = ({ enteredFacts }: Pick<Candidate, 'enteredFacts'>) =>
+    enteredFacts.includes('shifts');
   if (isStated(job) && job.shifts.length === 1) return undefined;
-  const older = candidates.filter(({ importHash, importKey }) => !importHash && !isTaken(importKey));
+  const older = candidates.filter(
+    ({ importHash, importKey }) => !importHash && !isTaken(importKey),
+  );
   return (
-    candidates.find((one) => isStated(one) === isStated(job) && one.shifts.join() === job.shifts.join()) ??
+    candidates.find(
+      (one) => isStated(one) === isStated(job) && one.shifts.join() === job.shifts.join(),
+    ) ??
     older.find(({ shifts }) => shifts.includes('rotating')) ??
-    older.find(({ shifts }) => !isStated(job) || shifts.every((shift) => job.shifts.includes(shift)))
+    older.find(
+      ({ shifts }) => !isStated(job) || shifts.every((shift) => job.shifts.includes(shift)),
+    )
   );
 }

@@ -37,6 +37,8 @@ it.each([
   ['a byte order mark', `\ufeff${PLAIN}`],
   ['UTF-16', Buffer.from(`\ufeff${csvText([ROW], '\t')}`, 'utf16le')],
   ['Windows-1252', Buffer.from(PLAIN.replace('–', '\x96'), 'latin1')],
+  ['NULs that pad a cell', PLAIN.replace('Peña', 'Peña\0\0')],
+  ['full-width letters in a value', PLAIN.replace('NM', 'ＮＭ')],
   ['CRLF', PLAIN.replaceAll('\n', '\r\n')],
   ['another header case', PLAIN.replace(/.*/, (header) => header.toUpperCase())],
   ['empty rows', `\n${PLAIN.replaceAll('\n', '\n,,,\n\n')}`],
@@ -104,7 +106,8 @@ it('reads back any cells, wherever the chunks of the file fall', async () => {
   const path = join(server.ctx.settings.dataDir, 'any.csv');
   await writeFile(path, csvText(rows.map((row) => ({ ...row }))).replaceAll('\n', '\r\n'));
   const read = [];
-  for await (const records of recordsOf(path, ',')) read.push(...records.map(({ record }) => record));
+  for await (const records of recordsOf(path, ','))
+    read.push(...records.map(({ record }) => record));
   expect(read.slice(1)).toEqual(rows.map((row) => row.map((text) => text.trim())));
 });
 
@@ -117,5 +120,7 @@ it.each([
 ])('of the dates %j, finds the order unclear on the lines %j', async (dates, lines) => {
   const { load } = await createImporter(server);
   const { skipped } = await load(csvText(dates.map((posted, id) => ({ ...ROW, id, posted }))));
-  expect(skipped).toEqual(lines.map((line) => ({ line, reason: expect.stringContaining('unclear') })));
+  expect(skipped).toEqual(
+    lines.map((line) => ({ line, reason: expect.stringContaining('unclear') })),
+  );
 });

@@ -38,7 +38,9 @@ function identify({ listed, today }: ImportRun, row: Row, candidates: KnownJob[]
   const known =
     same ??
     candidates.find(({ importKey }) => importKey === key) ??
-    findUnderOlderKey(job, candidates, (other) => listed.loaded.has(other));
+    (row.cells.reference
+      ? candidates[0]
+      : findUnderOlderKey(job, candidates, (other) => listed.loaded.has(other)));
   return { known, key, job };
 }
 
@@ -51,7 +53,11 @@ export async function loadRows(run: ImportRun, csvRows: CsvRow[]) {
     rows.push({ csvRow, row, keys: row instanceof RowProblem ? [] : possibleKeys(row) });
     await run.pause();
   }
-  const stored = await findKnownJobs(db, recruiterId, rows.flatMap(({ keys }) => keys));
+  const stored = await findKnownJobs(
+    db,
+    recruiterId,
+    rows.flatMap(({ keys }) => keys),
+  );
   const unchangedIds: string[] = [];
   const saves: Save[] = [];
 
@@ -70,7 +76,11 @@ export async function loadRows(run: ImportRun, csvRows: CsvRow[]) {
       skip(csvRow, row);
       continue;
     }
-    const found = identify(run, row, keys.flatMap((key) => stored.get(key) ?? []));
+    const found = identify(
+      run,
+      row,
+      keys.flatMap((key) => stored.get(key) ?? []),
+    );
     if (found instanceof RowProblem) {
       skip(csvRow, found);
       continue;

@@ -4,7 +4,10 @@ import type { Cells, Column } from './columns';
 import { digest } from './digest';
 import type { StoredJob } from './write-jobs';
 
-type Values = Omit<StoredJob, 'id' | 'recruiterId' | 'importKey' | 'status' | 'closedBy' | 'importDigests'>;
+type Values = Omit<
+  StoredJob,
+  'id' | 'recruiterId' | 'importKey' | 'status' | 'closedBy' | 'importDigests'
+>;
 
 /** The parts of a job that a file can give: the columns that give each, and the fields it fills. */
 const PARTS = {
@@ -46,7 +49,10 @@ export function digestOf(job: Values, part: Part) {
 export const digestsOf = (job: Values, cells: Cells) =>
   Object.fromEntries(
     ALL_PARTS.filter((part) => PARTS[part].columns.some((column) => column in cells)).map(
-      (part) => [part, isFact(part) && !job.enteredFacts.includes(part) ? BLANK : digestOf(job, part)],
+      (part) => [
+        part,
+        isFact(part) && !job.enteredFacts.includes(part) ? BLANK : digestOf(job, part),
+      ],
     ),
   );
 
@@ -54,11 +60,17 @@ export const digestsOf = (job: Values, cells: Cells) =>
  * The stored job with the parts that the file has changed since the last import, so that what a
  * recruiter edited stays until the file says something new. Its facts are still to be read.
  */
-export function mergeJob(old: StoredJob, next: Values & Pick<StoredJob, 'importDigests'>): StoredJob {
+export function mergeJob(
+  old: StoredJob,
+  next: Values & Pick<StoredJob, 'importDigests'>,
+): StoredJob {
   const job = { ...old };
   const entered = new Set(old.enteredFacts);
   // Release 0.1.0 did not record whether "staff" came from a column. Its next file shows that.
-  const digests: StoredJob['importDigests'] = { ...(!old.importHash && { jobType: BLANK }), ...next.importDigests };
+  const digests: StoredJob['importDigests'] = {
+    ...(!old.importHash && { jobType: BLANK }),
+    ...next.importDigests,
+  };
 
   for (const part of ALL_PARTS) {
     const [before, now] = [old.importDigests?.[part], digests[part]];

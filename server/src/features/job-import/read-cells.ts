@@ -27,7 +27,7 @@ const STATUS_WORDS = {
 };
 
 function readStatus(cell: string) {
-  const words = cell.replaceAll('_', ' ');
+  const words = cell.replace(/[_.!]/g, ' ').trim();
   if (STATUS_WORDS.closed.test(words)) return 'closed';
   return STATUS_WORDS.open.test(words) ? 'open' : null;
 }

@@ -12,7 +12,14 @@ import { RowProblem, type Warn } from './row-problem';
 import type { StoredJob } from './write-jobs';
 
 /** A job as its row alone gives it. */
-export type ImportedJob = Omit<StoredJob, 'id' | 'recruiterId' | 'importKey' | 'status' | 'closedBy'>;
+export type ImportedJob = Omit<
+  StoredJob,
+  'id' | 'recruiterId' | 'importKey' | 'status' | 'closedBy'
+>;
+
+/** A title or a name. It is taken for markup only where it closes a tag. */
+export const readLine = (cell?: string | null) =>
+  toPlainLine(cell && /<\/\w+>|<br/i.test(cell) ? toPlainText(cell) : (cell ?? '')) || null;
 
 /** Readable, and within the limit: one that is too long ends after its last whole word. */
 export function readDescription(source: string | null | undefined, warn?: Warn) {
@@ -20,7 +27,10 @@ export function readDescription(source: string | null | undefined, warn?: Warn) 
   const limit = LIMITS.descriptionLength;
   if (text.length <= limit) return text || null;
   warn?.(new RowProblem(`The description was shortened to ${formatNumber(limit)} characters`));
-  return `${text.slice(0, limit - 1).replace(/\s\S{0,100}$|[\ud800-\udbff]$/, '').trimEnd()}…`;
+  return `${text
+    .slice(0, limit - 1)
+    .replace(/\s\S{0,100}$|[\ud800-\udbff]$/, '')
+    .trimEnd()}…`;
 }
 
 /** The slow part of reading a row. A fact comes from its column, else from the posting's text. */
@@ -28,11 +38,12 @@ export function readJob(row: Row): ImportedJob | RowProblem {
   const { cells, place, stated } = row;
   const warn: Warn = (problem) => row.warnings.push(problem);
   const statedRole = cells.profession ? readField(cells.profession).profession() : null;
-  if (cells.profession && !statedRole) return new RowProblem('Unknown profession', cells.profession);
+  if (cells.profession && !statedRole)
+    return new RowProblem('Unknown profession', cells.profession);
 
   const posting = {
-    title: toPlainLine(cells.title ?? ''),
-    facility: toPlainLine(cells.facility ?? '') || null,
+    title: readLine(cells.title) ?? '',
+    facility: readLine(cells.facility),
     description: readDescription(cells.description, warn),
     state: place.state,
   };
@@ -70,7 +81,7 @@ export function readJob(row: Row): ImportedJob | RowProblem {
     lat: place.lat,
     lng: place.lng,
     licenseStateRequired: place.state,
-    unit: toPlainLine(cells.unit ?? '') || null,
+    unit: readLine(cells.unit),
     url: stated.url,
     postedAt: row.postedAt,
     expiresOn: row.expiresOn,

@@ -22,7 +22,10 @@ const BELIEVABLE: Record<PayUnit, { least: number; most: number }> = {
 };
 
 function readUnit(text: string) {
-  const word = text.toLowerCase().replace(/[\s/._-]/g, '').replace(/^(per|an?(?=[hwy]))/, '');
+  const word = text
+    .toLowerCase()
+    .replace(/[\s/._-]/g, '')
+    .replace(/^(per|an?(?=[hwy]))/, '');
   return UNIT_WORDS.find(([, words]) => words.test(word))?.[0] ?? null;
 }
 
@@ -32,12 +35,16 @@ const WAYS_TO_LEAVE_OUT = /^(\$? *[-–—]*|n\/?a|nan|null|none|doe|tbd|competi
 const AMOUNT =
   /^(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d*)|,(\d\d?))?(k?)\+?((?:\/|per|an?)[a-z]+|hourly|weekly|yearly|hr)?$/;
 
+const toTheCent = (amount: number) => Math.round(amount * 100) / 100 || null;
+
 function readAmount(cell: string, warn: Warn) {
-  const match = AMOUNT.exec(cell.toLowerCase().replace(/usd|us\$|[$\s]/g, ''));
+  // A spreadsheet writes a wide number in a narrow column as 1.05E+05.
+  if (/^\d(\.\d+)?e\+?\d\d?$/i.test(cell)) return { amount: toTheCent(Number(cell)), unit: '' };
+  const match = AMOUNT.exec(cell.toLowerCase().replace(/usd|us\$|dollars|[$\s]/g, ''));
   if (!match && !WAYS_TO_LEAVE_OUT.test(cell)) warn(new RowProblem('Unreadable pay', cell));
   const [, whole = '0', afterPoint, afterComma, thousands, unit = ''] = match ?? [];
   const number = Number(`${whole.replaceAll(',', '')}.${afterPoint ?? afterComma ?? ''}`);
-  return { amount: Math.round(number * (thousands ? 1000 : 1) * 100) / 100 || null, unit };
+  return { amount: toTheCent(number * (thousands ? 1000 : 1)), unit };
 }
 
 /** One cell may hold both ends: "$45 - $60/hr". */

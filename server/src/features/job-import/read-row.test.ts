@@ -40,8 +40,14 @@ it.each([
 });
 
 it.each([
-  [{ title: 'RN ICU', profession: 'LVN', specialty: 'OR' }, { profession: 'lpn', specialty: 'operating_room' }],
-  [{ title: 'MDS Coordinator', description: 'Requirements:\n* Current Nevada RN license' }, { profession: 'rn' }],
+  [
+    { title: 'RN ICU', profession: 'LVN', specialty: 'OR' },
+    { profession: 'lpn', specialty: 'operating_room' },
+  ],
+  [
+    { title: 'MDS Coordinator', description: 'Requirements:\n* Current Nevada RN license' },
+    { profession: 'rn' },
+  ],
   [{ title: 'Travel RN', job_type: 'fulltime, contract' }, { jobType: 'travel' }],
   [{ title: 'RN PRN', job_type: 'fulltime' }, { jobType: 'per_diem' }],
   [{ title: 'RN Float Pool', job_type: 'fulltime' }, { jobType: 'staff' }],
@@ -50,6 +56,8 @@ it.each([
   [pay('45,50', '$52/hr'), { payMin: 45.5, payMax: 52, payUnit: 'hour' }],
   [pay('', '95k', 'annual'), { payMax: 95000, payUnit: 'year' }],
   [pay('$45 - $60 an hour'), { payMin: 45, payMax: 60, payUnit: 'hour' }],
+  [pay('1.05E+05', '', 'year'), { payMin: 105_000 }],
+  [{ title: '<b>RN</b>, ICU', status: 'Open.' }, { title: 'RN, ICU' }],
   [pay('DOE', '0', 'hour'), NO_PAY],
   [{ posted: '2027-01-10' }, { postedAt: NOW }],
   [{ posted: '2027-01-06T04:00:00-08:00' }, { postedAt: SIXTH }],

@@ -2,7 +2,7 @@ import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import { READER_VERSION } from '@hjs/domain/reader/version';
 import { isStorable } from '@hjs/domain/schemas/fields';
-import type { Cells, Column } from './columns';
+import { STORED_AS_WRITTEN, type Cells } from './columns';
 import { digest } from './digest';
 import type { CsvRow } from './job-file';
 import { readCells } from './read-cells';
@@ -16,17 +16,15 @@ const DAMAGE = {
   'cut off': 'The file ends in the middle of this row',
 };
 
-const STORED_AS_WRITTEN: Column[] = ['reference', 'title', 'facility', 'unit'];
-
 function textProblem(cells: Cells) {
   for (const column of STORED_AS_WRITTEN) {
-    if ((cells[column] ?? '').length <= LIMITS.titleLength) continue;
-    return new RowProblem(`The ${column} is over ${formatNumber(LIMITS.titleLength)} characters`);
+    const cell = cells[column] ?? '';
+    if (column !== 'description' && cell.length > LIMITS.titleLength) {
+      return new RowProblem(`The ${column} is over ${formatNumber(LIMITS.titleLength)} characters`);
+    }
+    if (!isStorable(cell))
+      return new RowProblem(`The ${column} has characters that cannot be saved`);
   }
-  const unstorable = [...STORED_AS_WRITTEN, 'description' as const].find(
-    (column) => !isStorable(cells[column] ?? ''),
-  );
-  if (unstorable) return new RowProblem(`The ${unstorable} has characters that cannot be saved`);
   return cells.title ? null : new RowProblem('No title');
 }
 

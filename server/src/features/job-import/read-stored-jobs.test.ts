@@ -4,8 +4,14 @@ import { csvText } from '../../testing/csv';
 import { createImporter } from '../../testing/job-import';
 import { startTestServer } from '../../testing/test-server';
 
-const MARKDOWN = '**Shift:** Nights\n\n* ACLS required\n* A 13\\\\-week start in the walk\\\\-in unit';
-const ROW = { title: 'RN &amp; Mentor', facility: 'Wrenfield', location: 'Reno, NV', description: MARKDOWN };
+const MARKDOWN =
+  '**Shift:** Nights\n\n* ACLS required\n* A 13\\\\-week start in the walk\\\\-in unit';
+const ROW = {
+  title: 'RN &amp; Mentor',
+  facility: 'Wrenfield',
+  location: 'Reno, NV',
+  description: MARKDOWN,
+};
 
 let server;
 beforeAll(async () => {
@@ -42,7 +48,10 @@ async function changeReader() {
 
 it('reads every job of an earlier release again, over several batches', async () => {
   const importer = await createImporter(server);
-  await storeAsBefore(importer, ...Array.from({ length: 60 }, (_, n) => ({ importKey: `ref:${n}` })));
+  await storeAsBefore(
+    importer,
+    ...Array.from({ length: 60 }, (_, n) => ({ importKey: `ref:${n}` })),
+  );
   await changeReader();
 
   expect(await importer.jobs()).toMatchObject(
@@ -53,7 +62,11 @@ it('reads every job of an earlier release again, over several batches', async ()
       requirements: { required: ['ACLS'] },
     }),
   );
-  const found = await (await server.candidate()).get('/jobs?keyword=walk-in&shift=night').expect(200);
+  const found = await (
+    await server.candidate()
+  )
+    .get('/jobs?keyword=walk-in&shift=night')
+    .expect(200);
   expect(found.body.items).toHaveLength(20);
 });
 
@@ -65,21 +78,32 @@ it('keeps what a column or the recruiter may have given such a job', async () =>
     { importKey: 'ref:2', title: 'Travel RN' },
   );
   await changeReader();
-  await importer.load(csvText([{ ...ROW, id: 1 }, { ...ROW, id: 2, title: 'Travel RN' }]));
+  await importer.load(
+    csvText([
+      { ...ROW, id: 1 },
+      { ...ROW, id: 2, title: 'Travel RN' },
+    ]),
+  );
   expect(await importer.jobs()).toMatchObject([{ shifts: ['day'] }, { jobType: 'staff' }]);
 });
 
-it.each([false, true])('finds the same job for a row without a reference (read again: %s)', async (isReadAgain) => {
-  const importer = await createImporter(server);
-  await storeAsBefore(importer, {});
-  if (isReadAgain) await changeReader();
+it.each([false, true])(
+  'finds the same job for a row without a reference (read again: %s)',
+  async (isReadAgain) => {
+    const importer = await createImporter(server);
+    await storeAsBefore(importer, {});
+    if (isReadAgain) await changeReader();
 
-  const file = csvText([ROW, ROW]);
-  expect(await importer.load(file, { closeMissing: true })).toMatchObject({ created: 0, closed: 0 });
-  expect(await importer.load(file)).toMatchObject({ created: 0, unchanged: 1 });
-  await importer.load(csvText([{ ...ROW, description: `${MARKDOWN}\n* Free parking` }]));
-  expect(await importer.jobs()).toMatchObject([{ shifts: ['night'] }]);
-});
+    const file = csvText([ROW, ROW]);
+    expect(await importer.load(file, { closeMissing: true })).toMatchObject({
+      created: 0,
+      closed: 0,
+    });
+    expect(await importer.load(file)).toMatchObject({ created: 0, unchanged: 1 });
+    await importer.load(csvText([{ ...ROW, description: `${MARKDOWN}\n* Free parking` }]));
+    expect(await importer.jobs()).toMatchObject([{ shifts: ['night'] }]);
+  },
+);
 
 it('mends read facts and search terms when the reader changes, and no entered fact', async () => {
   const { load, jobs, recruiter } = await createImporter(server);
@@ -92,5 +116,7 @@ it('mends read facts and search terms when the reader changes, and no entered fa
   await server.runDueWork();
   expect(await jobs()).toMatchObject([{ specialty: 'nicu' }]);
   await changeReader();
-  expect(await jobs()).toMatchObject([{ specialty: 'icu', shifts: ['day'], weeks: 8, searchTerms: right.searchTerms }]);
+  expect(await jobs()).toMatchObject([
+    { specialty: 'icu', shifts: ['day'], weeks: 8, searchTerms: right.searchTerms },
+  ]);
 });

@@ -13,10 +13,15 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 /** Reads the next few jobs, and returns whether any are left. */
 async function readBatch(trx: Db) {
   const progress = await trx('jobReading').forUpdate().first();
+  if (progress?.version === VERSION && !progress.nextJobId) return false;
   const isCurrent = (progress?.version ?? VERSION) === VERSION;
   const from = isCurrent ? progress?.nextJobId : FIRST_ID;
   const ids = from
-    ? await trx('jobs').where('id', '>=', from).orderBy('id').limit(WRITE_BATCH + 1).pluck('id')
+    ? await trx('jobs')
+        .where('id', '>=', from)
+        .orderBy('id')
+        .limit(WRITE_BATCH + 1)
+        .pluck('id')
     : [];
   const jobs = await lockJobs(trx, ids.slice(0, WRITE_BATCH));
   await updateJobs(trx, jobs.map(upgraded).map(readAgain));

@@ -8,7 +8,14 @@ import { mergeJob } from './merge-job';
 import { readAgain, upgraded } from './read-again';
 import type { ImportedJob } from './read-job';
 import type { Row } from './read-row';
-import { insertJobs, lockJobs, looksSame, toRecord, updateJobs, type StoredJob } from './write-jobs';
+import {
+  insertJobs,
+  lockJobs,
+  looksSame,
+  toRecord,
+  updateJobs,
+  type StoredJob,
+} from './write-jobs';
 
 export interface ImportTarget {
   db: Db;
@@ -53,10 +60,21 @@ export function statusAfter(job: Listing, row: Row, today: string): Omit<Listing
 }
 
 /** All that can be worked out before the transaction, which holds up every other request. */
-export function prepareSave({ recruiterId, today }: ImportTarget, row: Row, job: ImportedJob, importKey: string) {
+export function prepareSave(
+  { recruiterId, today }: ImportTarget,
+  row: Row,
+  job: ImportedJob,
+  importKey: string,
+) {
   const status = statusAfter({ ...job, status: 'open', closedBy: null }, row, today);
   const id = randomUUID();
-  return { id, row, job, importKey, record: toRecord({ ...job, ...status, id, recruiterId, importKey }) };
+  return {
+    id,
+    row,
+    job,
+    importKey,
+    record: toRecord({ ...job, ...status, id, recruiterId, importKey }),
+  };
 }
 
 export type Save = ReturnType<typeof prepareSave>;
@@ -69,8 +87,15 @@ function outcomeOf(old: StoredJob, job: StoredJob): Outcome {
 /** Saves a few jobs in one short transaction, and lists them again. */
 export const saveJobs = ({ db, recruiterId, dryRun, now, today }: ImportTarget, saves: Save[]) =>
   withLock(db, `import-jobs:${recruiterId}`, async (trx) => {
-    const known = await findKnownJobs(trx, recruiterId, saves.map((save) => save.importKey));
-    const stored = await lockJobs(trx, [...known.values()].map(({ id }) => id));
+    const known = await findKnownJobs(
+      trx,
+      recruiterId,
+      saves.map((save) => save.importKey),
+    );
+    const stored = await lockJobs(
+      trx,
+      [...known.values()].map(({ id }) => id),
+    );
     const created: Save[] = [];
     const updated: StoredJob[] = [];
     const outcomes = saves.map((save): Outcome => {
@@ -86,8 +111,15 @@ export const saveJobs = ({ db, recruiterId, dryRun, now, today }: ImportTarget, 
     });
     if (dryRun) return outcomes;
 
-    await insertJobs(trx, created.map(({ record }) => record));
+    await insertJobs(
+      trx,
+      created.map(({ record }) => record),
+    );
     await updateJobs(trx, updated);
-    await markListed(trx, [...created, ...updated].map(({ id }) => id), now);
+    await markListed(
+      trx,
+      [...created, ...updated].map(({ id }) => id),
+      now,
+    );
     return outcomes;
   });

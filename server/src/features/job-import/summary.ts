@@ -17,7 +17,9 @@ class ProblemList {
   }
 
   describe(heading: string) {
-    const lines = this.rows.slice(0, LISTED_ROWS).map(({ line, reason }) => `Line ${line}: ${reason}`);
+    const lines = this.rows
+      .slice(0, LISTED_ROWS)
+      .map(({ line, reason }) => `Line ${line}: ${reason}`);
     if (this.rows.length <= LISTED_ROWS) return section(`${heading}:`, lines);
     const counts = [...this.countByCause]
       .sort(([, a], [, b]) => b - a)

@@ -60,7 +60,11 @@ const update = prepared<{ batch: string; ids: string[] }>(
 /** The jobs, held against other writers until the transaction ends. */
 export async function lockJobs(trx: Db, ids: string[]): Promise<StoredJob[]> {
   if (ids.length === 0) return [];
-  return trx('jobs').whereIn('id', ids).orderBy('id').forNoKeyUpdate().select(...FIELDS);
+  return trx('jobs')
+    .whereIn('id', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .select(...FIELDS);
 }
 
 export async function insertJobs(db: Db, records: string[]) {
