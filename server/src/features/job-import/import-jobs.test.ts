@@ -226,9 +226,10 @@ describe('closing missing jobs', () => {
   ])('spares a job whose row was skipped, %s', async (_, row) => {
     const { load, jobs } = await createImporter(server);
     await load(csvText([row, LPN]));
-    await load(csvText([{ ...row, location: 'Oaklnd, CA' }]), { closeMissing: true });
+    const other = { ...LPN, reference: 'C', title: 'LVN' };
+    await load(csvText([{ ...row, location: 'Oaklnd, CA' }, other]), { closeMissing: true });
     const open = (await jobs()).filter((job) => job.status === 'open');
-    expect(open).toMatchObject([{ title: ICU.title }]);
+    expect(open.map(({ title }) => title).sort()).toEqual([other.title, ICU.title]);
   });
 
   it('closes nothing when a skipped row could be any job', async () => {

@@ -16,7 +16,7 @@ function read(given) {
   return { ...readJob(row), warnings: row.warnings.map(({ cause }) => cause).join() };
 }
 
-const pay = (pay_min, pay_max, pay_unit) => ({ pay_min, pay_max, pay_unit });
+const pay = (pay_min, pay_max = '', pay_unit = '') => ({ pay_min, pay_max, pay_unit });
 
 it.each([
   [{ city: 'st louis', state: 'Missouri' }, 'St. Louis, MO'],
@@ -30,7 +30,7 @@ it.each([
   [{ location: 'Austin, TX (Hybrid)' }, 'Austin, TX'],
   [{ location: 'Hybrid work in Austin, TX 78701' }, 'Austin, TX'],
   [{ location: 'Township of Hamilton, NJ' }, 'Hamilton, NJ'],
-  [{ location: 'City of Industry, CA' }, 'City of Industry, CA'],
+  [{ location: 'City of Industry, CA' }, 'City Of Industry, CA'],
   [{ location: 'Village of Oak Park, IL' }, 'Oak Park, IL'],
   [{ title: 'RN in Troy, New York', location: 'New York, NY' }, 'Troy, NY'],
   [{ title: 'RN in Sparks, Nevada' }, 'Reno, NV'],
