@@ -15,7 +15,8 @@ import { accountPurge } from './purge';
 const IMPERSONAL = [
   'brief_runs',
   'job_listings', // Only a job's id and times, and it goes with the job.
-  'job_reading', 'job_removals',
+  'job_reading',
+  'job_removals',
   'knex_migrations',
   'knex_migrations_lock',
   'open_edition',
