@@ -79,7 +79,12 @@ export default defineConfig(
             { target: 'domain/src', from: ['app', 'server'] },
             { target: 'app/src', from: 'server' },
             { target: 'server/src', from: 'app' },
-          ].map((zone) => ({ ...zone, message: ONE_WAY })),
+            {
+              target: 'app/src',
+              from: 'domain/src/reader',
+              message: 'The reader is too large for the phone.',
+            },
+          ].map((zone) => ({ message: ONE_WAY, ...zone })),
         },
       ],
     },

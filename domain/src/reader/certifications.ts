@@ -24,7 +24,7 @@ const LATER = phrases`(?:within|w/in|with in) ?(?!the (?:last|past))[^.;]{0,30}?
   ${NUMBER}\)? ?(?:days?|weeks?|months?|years?) (?:to obtain|(?:of|from|after|upon|post) (?:\w+ ){0,3}(?:hire|employment|start|transfer)),
   (?:after|post|following)[- ](?:hire|employment|start),
   (?:within|during|end of|completion of|completing|off) (?:the |\w+ )?(?:orientation|probation\w*|introductory|onboarding),
-  (?:prior to|before) (?:\w+ ){0,2}patient (?:care|contact),
+  preferred (?:at|on|upon) hire.{1,80}(?:prior to|before),
   (?:ability|able|willing\w*|eligible) to (?:obtain|acquire|become|get|complete)(?![^.;]{0,40}(?:prior|before|by start)),
   or (?:must |be )?obtain\w*(?![^.;]{0,40}(?:prior|before|by start|upon))`;
 const PREFERRED = phrases`prefer\w*, desir\w+, a plus, encouraged, recommended, optional, helpful,
@@ -33,8 +33,9 @@ const REQUIRED = /requir|mandatory|\bmust\b|\b(?:upon|at|on|prior to) (?:time of
 const SOMETIMES = phrases`may (?:be )?(?:also )?requir\w+, (?:if|as|where|when) (?:applicable|required|needed|appropriate|indicated),
   depend\w+ (?:up)?on, based (?:up)?on (?:the )?(?:unit|dep\w+|area|assign\w+|specialty|patient|population),
   (?:certain|some|specific|select|designated) (?:\w+ )?(?:areas?|units?|departments?|positions?|locations?),
-  (?:unit|department)[- ]specific, per (?:unit|department), if (?:working|assigned|caring|hired)`;
+  (?:unit|department|specialty)[- ](?:specific|dependent), per (?:the )?(?:unit|department|specialty), if (?:working|assigned|caring|hired)`;
 const IN_A_UNIT = /\b(?:for|in)\b[^,;]{2,70}|^[^:]{2,40}(?::| - )/i;
+const ONE_OF = phrases`(?:one|any|either)(?: or more)? of the`;
 const EXAMPLES = phrases`such as, e\.?g, i\.e, one of the following`;
 
 const HELD = phrases`current\w*, valid, active, certif\w+, maintain\w*, card, possess\w*, proof,
@@ -116,7 +117,11 @@ function needIn(words: string): Need | null {
   return preferredAt >= 0 && !prefersIssuer ? 'preferred' : null;
 }
 
-function needOf(group: Group, { section, text }: Sentence, specialty?: Specialty): Need | null {
+function needOf(
+  group: Group,
+  { section, text, heading }: Sentence,
+  specialty?: Specialty,
+): Need | null {
   const { before, mentions } = group;
   const after = group.among + group.after;
   const words = `${before} … ${after}`;
@@ -134,7 +139,9 @@ function needOf(group: Group, { section, text }: Sentence, specialty?: Specialty
   const isBoard = mentions.every(({ name }) => BOARD_CERTIFICATIONS.includes(name));
   if (EXAMPLES.test(before) && (isBoard || !stated)) return 'preferred';
   if (isBoard && (stated ? /\bor\b/.test(words) : !HELD.test(before))) return 'preferred';
-  return stated ?? 'required';
+  if (stated) return stated;
+  if (SOMETIMES.test(heading) || ONE_OF.test(heading)) return 'preferred';
+  return LATER.test(heading) ? 'later' : 'required';
 }
 
 export function readRequirements(description: Description, specialty?: Specialty) {
@@ -142,8 +149,7 @@ export function readRequirements(description: Description, specialty?: Specialty
   for (const sentence of description.sentences(CUE)) {
     if (NOT_ASKED.test(sentence.text)) continue;
     for (const group of groupsOf(sentence.text)) {
-      let need = needOf(group, sentence, specialty);
-      if (need === 'required' && LATER.test(sentence.heading)) need = 'later';
+      const need = needOf(group, sentence, specialty);
       if (!need) continue;
       for (const { name, start } of group.mentions) {
         const known = found.get(name);

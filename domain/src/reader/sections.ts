@@ -42,6 +42,7 @@ const PLAIN_HEADING = phrases`summary, overview, description, details, informati
 
 const LONGEST_HEADING = 70;
 const LONGEST_LABEL = 40;
+const LONGEST_LEAD_IN = 200;
 
 /** Labels that are often written without a colon, above their value or before a dash. */
 const BARE_LABEL =
@@ -108,10 +109,16 @@ export function outline(text: string): { parts: Part[]; labels: Span[] } {
     for (const label of labelsIn(line, start)) labels.push(label);
 
     const colon = line.indexOf(':');
+    const previous = parts.at(-1);
+    // A sentence that leads into a list speaks for its items: "These may be required, by unit:".
+    if (line.length > LONGEST_HEADING && line.endsWith(':')) {
+      const heading = { text: line.slice(-LONGEST_LEAD_IN), start, end: start + line.length };
+      parts.push({ heading, section: previous?.section ?? 'other' });
+      continue;
+    }
     const section = sectionOpenedBy(line, colon, text[next] === '•' || text[next + 1] === '•');
     if (!section) continue;
     const words = colon < 0 ? line : line.slice(0, colon + 1);
-    const previous = parts.at(-1);
     isAmongPreferred =
       previous?.section === 'preferred' &&
       PART.test(words) &&

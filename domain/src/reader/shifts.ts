@@ -40,9 +40,11 @@ const SOME_WEEKENDS = phrases`(?:other|rotating|alternat\w+|some|no|third|3rd|or
 const ROTATES = phrases`^(?:• )?(?:\d - )?rotating(?! ?(?:week|holi|call|on|sat|sun|sched)), (?<!no )rotating (?:shifts?|days?|nights?),
   (?:nights?|evenings?|eves?) rotati\w+, variable rotation, rotate (?:between|days)`;
 
+const COUNT_OF_DAYS = /(?<![\w/:.-])[2-7] days?\b/gi;
+
 /** Inside running text only some wordings mean a weekend job or a rotation. */
 function shiftsIn(words: string, context: string): Shift[] {
-  const named = readField(words.replaceAll('\n', ';')).shifts();
+  const named = readField(words.replace(COUNT_OF_DAYS, '').replaceAll('\n', ';')).shifts();
   const times = named.filter((shift) => shift !== 'weekend' && shift !== 'rotating');
   const rotates = ROTATES.test(context) && !/^(?:• )?\w+ rotation/i.test(context);
   const isWeekendJob = WEEKEND_ONLY.test(context) && !SOME_WEEKENDS.test(context);
