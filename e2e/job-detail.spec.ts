@@ -84,7 +84,7 @@ test('a job draws its description, its terms and where it came from', async ({
     .route('https://www.example.org/**', (route) => route.fulfill({ body: 'Posting' }));
   await openAs(page, await server.candidate(), `/jobs/${job.id}`);
   for (const text of [
-    'Nights/Weekends · 36 hr/wk',
+    'Nights, Weekends · 36 hr/wk',
     'Travel · 13 weeks',
     'Every third weekend',
     'Last listed Jan 6',

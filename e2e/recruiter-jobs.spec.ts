@@ -214,7 +214,7 @@ test('the optional fields and a ZIP code are saved', async ({ page, server, open
   await textbox(page, /^Link/).fill('https://example.org/jobs/7');
   await button(page, 'Save').click();
 
-  await expect(shown(page, 'Staff · Nights/Days')).toBeVisible();
+  await expect(shown(page, 'Staff · Nights, Days')).toBeVisible();
   const [{ lat, lng }] = (await recruiter.get('/cities?q=77082')).body.items;
   expect(await jobsOf(recruiter)).toMatchObject([
     {

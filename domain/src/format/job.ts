@@ -19,8 +19,8 @@ export function formatPay({ payMin, payMax, payUnit }: Pick<Job, 'payMin' | 'pay
   return `${payMin === payMax ? '' : `${dollars(payMin)}–`}${dollars(payMax)}${suffix}`;
 }
 
-/** "Days/Nights"; null when none is stated. */
-export const formatShifts = (shifts: readonly Shift[]) => shifts.map(shiftLabel).join('/') || null;
+/** "Days, Nights"; null when none is stated. */
+export const formatShifts = (shifts: readonly Shift[]) => shifts.map(shiftLabel).join(', ') || null;
 
 /** "36 hr/wk"; null when not stated. */
 export const formatHours = ({ hoursPerWeek }: Pick<Job, 'hoursPerWeek'>) =>

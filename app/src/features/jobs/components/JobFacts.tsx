@@ -10,7 +10,6 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { wrapAtDots } from '@/components/ui/wrap-at-dots';
 import { colors, space } from '@/theme/tokens';
 
 import { useDayOf } from '../hooks/useDayOf';
@@ -28,7 +27,7 @@ const SHIFT_ICONS: Record<Shift, IconName> = {
   weekend: 'calendar-clear',
 };
 
-const joined = (...parts: (string | null)[]) => wrapAtDots(parts.filter(Boolean).join(' · '));
+const joined = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
 
 export function JobFacts({ job }: { job: Job }) {
   const dayOf = useDayOf();
