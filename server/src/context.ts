@@ -30,7 +30,7 @@ export async function openContext(
   workers: AnyWorker[],
   { opener = SILENT_SERVER, ...overrides }: ContextOptions = {},
 ): Promise<Context> {
-  const log = overrides.log ?? createLog(settings.logLevel);
+  const log = overrides.log ?? createLog(settings.logLevel, settings.logFile);
   const installation = await openInstallation(settings, opener, log);
   const { database } = installation;
   try {

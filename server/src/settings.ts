@@ -53,6 +53,7 @@ const environment = z
     OIDC_ISSUERS: issuerList.default([]),
     TRUST_PROXY: wholeNumber(10).optional(),
     JOB_LISTING_DAYS: wholeNumber(3650).default(45),
+    LOG_FILE: z.string().optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'silent']).default('info'),
   })
   .refine((env) => !env.ANDROID_PACKAGE === !env.ANDROID_CERT_SHA256, {
@@ -88,6 +89,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
   const env = result.data;
   const publicUrl = new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`);
   return {
+    production: env.NODE_ENV === 'production',
     port: env.PORT,
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
@@ -122,6 +124,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     /** How long a job stays open after it was last listed; 0 is for ever. */
     jobListingDays: env.JOB_LISTING_DAYS,
     logLevel: env.LOG_LEVEL,
+    logFile: env.LOG_FILE === undefined ? undefined : resolve(env.LOG_FILE),
     /** Set by the demo, never by the environment. */
     sampleData: false,
   };

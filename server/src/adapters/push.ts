@@ -11,8 +11,13 @@ export interface PushSender {
 
 export const pushLogPath = (dataDir: string) => join(dataDir, 'push.log');
 
-const localSender = (dataDir: string): PushSender => ({
-  send: (token, payload) => appendJsonLine(pushLogPath(dataDir), { token, payload }),
+/** In production the log says what was sent to whom, and none of its text. */
+const localSender = ({ dataDir, production }: Settings): PushSender => ({
+  send: (token, payload) =>
+    appendJsonLine(pushLogPath(dataDir), {
+      token,
+      payload: production ? { ...payload, title: '', body: '' } : payload,
+    }),
 });
 
 async function operatorsSender(path: string): Promise<PushSender> {
@@ -28,5 +33,7 @@ async function operatorsSender(path: string): Promise<PushSender> {
   return { send };
 }
 
-export const createPushSender = async ({ pushSender, dataDir }: Settings) =>
-  pushSender === undefined ? localSender(dataDir) : await operatorsSender(pushSender);
+export const createPushSender = async (settings: Settings) =>
+  settings.pushSender === undefined
+    ? localSender(settings)
+    : await operatorsSender(settings.pushSender);

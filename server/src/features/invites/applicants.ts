@@ -13,7 +13,7 @@ import { receivedBy, recruiterMayChange } from '../applications/policy';
 import { findActiveUser } from '../auth/users';
 import { findConversationId } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
-import { mailUser } from '../notifications/mail';
+import { MAIL_QUEUE_OPTIONS, mailUser } from '../notifications/mail';
 import { notify } from '../notifications/notify';
 import { hashAddress } from './policy';
 import { addInvite, inviting } from './service';
@@ -27,6 +27,7 @@ const waitingInvites = ({ clock }: Context, db: Db) =>
 
 export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
   queue: 'invite-mail',
+  ...MAIL_QUEUE_OPTIONS,
   async run(ctx, { userId, inviteId }) {
     const invite = await waitingInvites(ctx, ctx.db).where({ id: inviteId }).first();
     const sender = invite && (await findActiveUser(ctx.db, invite.recruiterId));

@@ -1,16 +1,15 @@
-import { text } from 'node:stream/consumers';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { freePort } from '../../../testing/free-port';
 import { credentialHolder } from '../../../testing/reminders';
+import { smtpUrl, startSmtpServer } from '../../../testing/smtp';
 import { startTestServer } from '../../../testing/test-server';
 
 const NOON_IN_LA = '2027-01-11T20:00:00Z';
 
 it('emails once the mail server is back, with the count of that day and no second push', async () => {
   const port = await freePort();
-  const env = { SMTP_URL: `smtp://127.0.0.1:${port}` };
+  const env = { SMTP_URL: smtpUrl(port) };
   const server = await startTestServer({ now: NOON_IN_LA, env });
   onTestFinished(() => server.stop());
   const dana = await credentialHolder(server);
@@ -20,20 +19,14 @@ it('emails once the mail server is back, with the count of that day and no secon
   await server.restart(() => server.clock.advance(DAY_MS));
   await server.runDueWork();
 
-  const received: string[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, _, done) {
-      void text(stream).then((mail) => done(void received.push(mail)));
-    },
-  });
-  await new Promise<void>((listening) => smtp.listen(port, '127.0.0.1', listening));
-  onTestFinished(() => new Promise<void>((closed) => smtp.close(closed)));
+  const smtp = await startSmtpServer(port);
+  onTestFinished(smtp.stop);
   await server.runDueWork();
   await server.runDueWork();
 
-  expect(received).toEqual([expect.stringContaining('Subject: ACLS expires in 29 days')]);
+  expect(smtp.received.map(({ source }) => source)).toEqual([
+    expect.stringContaining('Subject: ACLS expires in 29 days'),
+  ]);
   expect(dana.titles()).toHaveLength(1);
 });
 
@@ -50,4 +43,25 @@ it('retries a failed push on that device alone, without a second email', async (
   expect([failed, other].sort()).toEqual([dana.token, 'tablet']);
   expect(retried).toEqual([failed]);
   expect(dana.mails()).toHaveLength(1);
+});
+
+it('keeps the text of a push out of the log in production', async () => {
+  const server = await startTestServer({
+    now: NOON_IN_LA,
+    env: {
+      NODE_ENV: 'production',
+      PUBLIC_URL: 'https://jobs.example.org',
+      TRUST_PROXY: '0',
+      SMTP_URL: smtpUrl(await freePort()),
+    },
+  });
+  onTestFinished(() => server.stop());
+  const dana = await credentialHolder(server);
+  await dana.add('ACLS', 30);
+  await server.runDueWork();
+  expect(server.pushes()).toMatchObject([
+    { payload: { kind: 'credential_expiry', title: '', body: '' } },
+  ]);
+  const { body } = await (await dana.client()).get(`/notifications?token=${dana.token}`);
+  expect(body.items).toMatchObject([{ title: 'ACLS expires in 30 days' }]);
 });
