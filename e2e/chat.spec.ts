@@ -54,6 +54,7 @@ test('two people chat, with a badge, read marks and links', async ({
   await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
   await page.getByRole('button', { name: /You: What is the ratio/ }).click();
   await expect(composer(page)).toHaveValue(/^A draft/);
+  await page.getByRole('button', { name: 'Conversation options' }).click();
   await page.getByRole('button', { name: 'View job' }).click();
   await expect(page.getByRole('heading', { name: job.title })).toBeVisible();
 });

@@ -11,14 +11,14 @@ test('a nurse reports and blocks from a job and a conversation, and unblocks in 
   const [nurse, recruiter] = [await server.candidate(), await server.recruiter()];
   const job = await server.postJob(recruiter);
   const conversationId = await introduce(recruiter, nurse, job.id);
-  async function reportAndBlock(thing) {
-    await button(page, 'Report or block').click();
+  async function reportAndBlock(thing, opener) {
+    await button(page, opener).click();
     await button(page, new RegExp(`Report this ${thing}`)).click();
     await textbox(page, 'What is wrong?').fill(`A bad ${thing}`);
     await review(page, `report-${thing}`);
     await button(page, 'Send report').click();
     await expect(shown(page, 'Report sent')).toBeVisible();
-    await button(page, 'Report or block').click();
+    await button(page, opener).click();
     await button(page, 'Block recruiter').click();
     await review(page, `block-${thing}`);
     await button(page, 'Block').click();
@@ -27,7 +27,7 @@ test('a nurse reports and blocks from a job and a conversation, and unblocks in 
 
   await openAs(page, nurse, '/feed');
   await shown(page, job.title).click();
-  await reportAndBlock('job');
+  await reportAndBlock('job', 'Report or block');
   await expect(shown(page, /No matches today/)).toBeVisible();
 
   await page.goto(`${server.url}/app/profile`);
@@ -39,7 +39,7 @@ test('a nurse reports and blocks from a job and a conversation, and unblocks in 
   await expect(shown(page, 'Nobody is blocked')).toBeVisible();
 
   await page.goto(`${server.url}/app/conversations/${conversationId}`);
-  await reportAndBlock('conversation');
+  await reportAndBlock('conversation', 'Conversation options');
   const reasons = await server.ctx.db('reports').pluck('reason');
   expect(reasons.sort()).toEqual(['A bad conversation', 'A bad job']);
   expect((await nurse.get('/conversations')).body.items).toEqual([]);

@@ -36,7 +36,7 @@ export type RootRoutes = {
   Phone: undefined;
   Blocked: undefined;
   /** One of the two. */
-  Report: { jobId?: string; conversationId?: string };
+  Report: { jobId?: string; conversationId?: string } | undefined;
   AddCredential: undefined;
   EditCredential: { id: string };
   RenewCredential: { id: string };

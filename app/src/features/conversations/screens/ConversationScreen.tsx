@@ -7,11 +7,9 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { MissingData, StaleNotice } from '@/components/feedback/QueryView';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
-import { IconButton } from '@/components/ui/IconButton';
 import { notifier } from '@/device/notifications';
 import { ReportOrBlockButton } from '@/features/moderation/components/ReportOrBlockButton';
 import { askForNotifications } from '@/features/notifications/permission';
-import { openPath } from '@/routes/open-path';
 import type { ScreenProps } from '@/routes/routes';
 import { useRole } from '@/store/session';
 
@@ -85,17 +83,11 @@ function Header({ conversation }: { conversation: Conversation }) {
       actions={
         isCandidate &&
         partner && (
-          <>
-            {job && (
-              <IconButton
-                icon="briefcase-outline"
-                label="View job"
-                variant="header"
-                onPress={() => openPath(`/jobs/${job.id}`)}
-              />
-            )}
-            <ReportOrBlockButton inHeader recruiter={partner} about={{ conversationId: id }} />
-          </>
+          <ReportOrBlockButton
+            recruiter={partner}
+            about={{ conversationId: id }}
+            inHeader={{ jobId: job?.id }}
+          />
         )
       }
     />

@@ -10,12 +10,11 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import type { RootRoutes } from '@/routes/routes';
 
-const LABEL = 'Report or block';
-
 interface ReportOrBlockProps {
   recruiter: { id: string; name: string | null };
-  about: RootRoutes['Report'];
-  inHeader?: boolean;
+  about: NonNullable<RootRoutes['Report']>;
+  /** A header has room for one button, so there the sheet also leads to the job. */
+  inHeader?: { jobId?: string };
 }
 
 /** For a screen that shows a recruiter's job or conversation. After a block it leaves that screen. */
@@ -24,10 +23,12 @@ export function ReportOrBlockButton({ recruiter, about, inHeader }: ReportOrBloc
   const [open, setOpen] = useState(false);
   const block = useBlock();
   const name = recruiter.name ?? 'this recruiter';
+  const label = inHeader ? 'Conversation options' : 'Report or block';
+  const jobId = inHeader?.jobId;
 
-  const report = () => {
+  const closing = (act: () => void) => () => {
     setOpen(false);
-    navigation.navigate('Report', about);
+    act();
   };
   const askToBlock = async () => {
     const agreed = await confirm({
@@ -48,15 +49,15 @@ export function ReportOrBlockButton({ recruiter, about, inHeader }: ReportOrBloc
     <>
       {inHeader ? (
         <IconButton
-          icon="flag-outline"
-          label={LABEL}
+          icon="ellipsis-horizontal"
+          label={label}
           variant="header"
           onPress={() => setOpen(true)}
         />
       ) : (
         <Button
           icon="flag-outline"
-          label={LABEL}
+          label={label}
           variant="plain"
           size="small"
           onPress={() => setOpen(true)}
@@ -64,7 +65,7 @@ export function ReportOrBlockButton({ recruiter, about, inHeader }: ReportOrBloc
       )}
       <Sheet
         open={open}
-        title={LABEL}
+        title={label}
         subtitle={recruiter.name ?? undefined}
         onClose={() => setOpen(false)}
         footer={
@@ -76,11 +77,18 @@ export function ReportOrBlockButton({ recruiter, about, inHeader }: ReportOrBloc
           />
         }
       >
+        {jobId && (
+          <Row
+            icon="briefcase"
+            title="View job"
+            onPress={closing(() => navigation.navigate('JobDetail', { id: jobId }))}
+          />
+        )}
         <Row
           icon="flag"
           title={about.jobId ? 'Report this job' : 'Report this conversation'}
           subtitle="Tell the people who run this service. To do both, report first."
-          onPress={report}
+          onPress={closing(() => navigation.navigate('Report', about))}
         />
       </Sheet>
     </>
