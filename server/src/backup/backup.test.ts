@@ -89,7 +89,7 @@ test('rows beyond one batch and a file deleted meanwhile are in the backup', asy
   expect(await contentsOf(target.ctx)).toEqual(before);
 
   await emptyFileTrash(source.ctx);
-  expect(await keysIn(storage)).toEqual([]);
+  expect(await keysIn(source.ctx.settings)).toEqual([]);
 });
 
 test('a backup that cannot finish says why and leaves the earlier one in place', async () => {

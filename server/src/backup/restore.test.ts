@@ -29,7 +29,11 @@ async function rewritten(change) {
 async function refusing() {
   const server = await scratchServer();
   const { ctx } = server;
-  const state = async () => [await contentsOf(ctx), await schemaOf(ctx), await keysIn(ctx.storage)];
+  const state = async () => [
+    await contentsOf(ctx),
+    await schemaOf(ctx),
+    await keysIn(ctx.settings),
+  ];
   async function expectRefusal(path, message, options?) {
     const before = await state();
     await expect(restore(ctx, path, options)).rejects.toThrow(message);

@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
-import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
-import { isStorageKey, requireStorageKey, type Storage } from './storage';
+import { requireStorageKey, type Storage } from './storage';
 
 const UNFINISHED = '.part';
 
@@ -40,10 +39,6 @@ export function createDiskStorage(folder: string): Storage {
     async delete(key) {
       await rm(pathOf(key) + UNFINISHED, { force: true });
       await rm(pathOf(key), { force: true });
-    },
-    async *list() {
-      if (!existsSync(folder)) return;
-      for await (const { name } of await opendir(folder)) if (isStorageKey(name)) yield name;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
-import { isStorageKey, requireStorageKey, type Storage } from './storage';
+import { requireStorageKey, type Storage } from './storage';
 
 /** Until the answer begins. Its body then flows as fast as the reader takes it. */
 const ANSWER_TIMEOUT_MS = 60_000;
@@ -52,17 +52,6 @@ export function createS3Storage({ url, ...credentials }: S3Settings): Storage {
     },
     async delete(key) {
       await sendForText('DELETE', requireStorageKey(key));
-    },
-    async *list() {
-      for (let marker = ''; ;) {
-        const page = await sendForText('GET', `?marker=${encodeURIComponent(marker)}`);
-        // Our keys hold nothing that XML escapes.
-        const keys = Array.from(page.matchAll(/<Key>([^<]+)<\/Key>/g), ([, key = '']) => key);
-        yield* keys.filter(isStorageKey);
-        const last = keys.at(-1);
-        if (last === undefined || !page.includes('<IsTruncated>true<')) return;
-        marker = last;
-      }
     },
   };
 }

@@ -8,13 +8,9 @@ export interface Storage {
   get(key: string): Promise<Readable | null>;
   /** Also removes what an interrupted `put` left. A key that holds nothing is no error. */
   delete(key: string): Promise<void>;
-  /** Every key, in no particular order. */
-  list(): AsyncIterable<string>;
 }
 
-export const isStorageKey = (key: string) => /^[\w-]{1,128}$/.test(key);
-
 export function requireStorageKey(key: string) {
-  if (!isStorageKey(key)) throw new Error('This is not a storage key.');
+  if (!/^[\w-]{1,128}$/.test(key)) throw new Error('This is not a storage key.');
   return key;
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@hjs/domain/rules/calendar';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { pdfOf, upload, uploaded } from '../../testing/files';
+import { keysIn } from '../../testing/storage-contract';
 import { startTestServer, type TestServer } from '../../testing/test-server';
 
 let server: TestServer;
@@ -12,9 +13,7 @@ afterEach(() => server.stop());
 async function storedAfter(ms) {
   server.clock.advance(ms);
   await server.runDueWork();
-  const keys: string[] = [];
-  for await (const key of server.ctx.storage.list()) keys.push(key);
-  return keys.sort();
+  return keysIn(server.ctx.settings);
 }
 
 test('a file that nothing refers to goes after a day, and attached ones stay', async () => {
