@@ -37,7 +37,8 @@ export type RootRoutes = {
   Blocked: undefined;
   /** One of the two. */
   Report: { jobId?: string; conversationId?: string } | undefined;
-  AddCredential: undefined;
+  /** Prefills the form. A catalog name also fills in its kind and issuer. */
+  AddCredential: { name?: string; state?: string } | undefined;
   EditCredential: { id: string };
   RenewCredential: { id: string };
   NewExternal: undefined;

@@ -74,8 +74,10 @@ const LISTINGS: Listing[] = [
   ['CCC-SLP', 'Certificate of Clinical Competence in Speech-Language Pathology', 'ASHA', 1, ['speech_therapist']],
 ];
 
+export const stateLicenseName = (role: Profession) => `${professionShortLabel(role)} license`;
+
 const stateLicense = (role: Profession): KnownCredential => ({
-  name: `${professionShortLabel(role)} license`,
+  name: stateLicenseName(role),
   fullName: 'State license',
   kind: 'license',
   issuer: 'State licensing board',
