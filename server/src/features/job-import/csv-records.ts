@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
+import { pipeline, type Transform } from 'node:stream';
 import { LIMITS } from '@hjs/domain/limits';
 import { inMegabytes } from '@hjs/domain/schemas/file';
-import DecoderStream from 'autodetect-decoder-stream';
+import UntypedDecoderStream from 'autodetect-decoder-stream';
 import Papa from 'papaparse';
 
 export interface CsvRecord {
@@ -15,6 +15,8 @@ export interface CsvRecord {
 
 // A less certain guess takes Windows-1252 for a Central European encoding.
 const DECODING = { defaultEncoding: 'win1252', minConfidence: 0.96, consumeSize: 1024 * 1024 };
+
+const DecoderStream = UntypedDecoderStream as new (options: typeof DECODING) => Transform;
 
 /** The file's text, or that of its first `bytes`, with "\n" for every line break. */
 export async function* textOf(path: string, bytes = Infinity) {
