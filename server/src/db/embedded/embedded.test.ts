@@ -93,7 +93,9 @@ it('analyzes what an earlier process wrote, or analyzed only in part', async () 
   const database = await (await scratchFolder()).open();
   const { knex } = database;
   for (const name of ['grown', 'partial']) {
-    await knex.raw(`CREATE TABLE ${name} AS SELECT generate_series(1, 1000) AS n, 'a'::text AS word`);
+    await knex.raw(
+      `CREATE TABLE ${name} AS SELECT generate_series(1, 1000) AS n, 'a'::text AS word`,
+    );
   }
   await knex.raw('ANALYZE grown, partial (n)');
   await knex.raw(`INSERT INTO grown SELECT generate_series(1, 9000), 'b'`);
@@ -101,7 +103,10 @@ it('analyzes what an earlier process wrote, or analyzed only in part', async () 
   await knex.raw('SELECT pg_stat_reset()');
 
   await database.maintain();
-  const words = await knex('pgStats').where({ attname: 'word' }).orderBy('tablename').pluck('nDistinct');
+  const words = await knex('pgStats')
+    .where({ attname: 'word' })
+    .orderBy('tablename')
+    .pluck('nDistinct');
   expect(words).toEqual([2, 1]);
 });
 
