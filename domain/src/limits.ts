@@ -45,9 +45,11 @@ export const LIMITS = {
 
   // The Feed
   briefJobs: 20,
-  briefDaysKept: 7,
+  nearbyJobs: 5,
   savedJobs: 500,
   hiddenJobs: 5000,
+  hiddenEmployers: 200,
+  seenClosedJobDays: 30,
 
   // Search
   keywordLength: 200,

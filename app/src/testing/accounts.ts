@@ -28,6 +28,7 @@ export const candidate: Me = {
     compactStates: [],
     resumeFileId: null,
     visibility: { experience: true, credentials: true, resume: true },
+    briefRules: {},
   },
 };
 

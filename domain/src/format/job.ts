@@ -4,6 +4,9 @@ import { countOf } from './words';
 
 const PAY_SUFFIX: Record<PayUnit, string> = { hour: '/hr', week: '/wk', year: '/yr' };
 
+/** "$60/hr" */
+export const formatRate = (amount: number, unit: PayUnit) => dollars(amount) + PAY_SUFFIX[unit];
+
 function dollars(amount: number) {
   const digits = Number.isInteger(amount) ? 0 : 2;
   return `$${amount.toLocaleString('en-US', { minimumFractionDigits: digits, maximumFractionDigits: digits })}`;

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { compactStatesFor } from '../catalog/compact';
 import { exclusionSentence, explainParts } from '../format/match';
-import { briefOf } from './brief';
 import { HOUR_MS } from './calendar';
 import { boxAround, milesBetween } from './distance';
 import { licenseSentence } from './license';
 import { exclusionOf, matchJob } from './match';
+import { matchesOf } from './matches';
 
 const NOW = new Date('2027-01-06T14:00:00Z');
 const OAKLAND = { lat: 37.8044, lng: -122.2708 };
@@ -27,6 +27,7 @@ const nurse = (changes = {}) =>
     maxCommuteMiles: 30,
     homeLat: OAKLAND.lat,
     homeLng: OAKLAND.lng,
+    briefRules: {},
     ...changes,
   }) as unknown as Parameters<typeof exclusionSentence>[0];
 
@@ -46,8 +47,15 @@ const job = (changes = {}) =>
 
 const score = (profile: object, posting: object) =>
   matchJob(nurse(profile), job(posting), NOW)?.score ?? null;
-const order = (profile: object, postings: object[]) =>
-  briefOf(nurse(profile), postings.map(job), NOW).map((item) => item.job.id);
+function order(profile: object, postings: object[]) {
+  const none = new Set<string>();
+  const seeker = { preferences: nurse(profile), dismissed: none, barredRecruiters: none };
+  const listings = postings.map(job).map((one) => ({
+    ...{ lookAlikeId: one.id, employerKey: one.id, ...one },
+    postedMs: Date.parse(one.postedAt),
+  }));
+  return matchesOf({ ...seeker, asOfMs: NOW.getTime() }, listings).map((item) => item.job.id);
+}
 
 describe('the score', () => {
   it.each([

@@ -28,6 +28,7 @@ export type Preferences = Pick<
   | 'maxCommuteMiles'
   | 'homeLat'
   | 'homeLng'
+  | 'briefRules'
 >;
 
 /** What a job offers, apart from where it is and when it was posted. */
@@ -35,7 +36,7 @@ export type Terms = Pick<Job, 'specialty' | 'shifts' | 'jobType'>;
 
 export type MatchableJob = Terms &
   Point &
-  Pick<Job, 'profession' | 'licenseStateRequired' | 'status' | 'postedAt'>;
+  Pick<Job, 'profession' | 'licenseStateRequired' | 'status'>;
 
 export type Exclusion = 'closed' | 'profession' | 'license' | 'travel';
 
@@ -93,7 +94,7 @@ export function exclusionOf(preferences: Preferences, job: MatchableJob): Exclus
 }
 
 /** The job's score at a moment, or null when it is excluded. */
-export function matchJob(preferences: Preferences, job: MatchableJob, now: Date): Match | null {
+export function matchJob(preferences: Preferences, job: MatchableJob & Pick<Job, 'postedAt'>, now: Date): Match | null {
   if (exclusionOf(preferences, job) !== null) return null;
   const recent = isRecent(Date.parse(job.postedAt), now.getTime());
   return scoreTerms(preferences, job, isWithinCommute(preferences, job), recent);

@@ -54,6 +54,12 @@ export const instant = z.iso
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+const PAY_MESSAGE = 'Enter an amount above 0.';
+export const payAmount = z
+  .number(PAY_MESSAGE)
+  .min(0.01, PAY_MESSAGE)
+  .max(LIMITS.pay, `Enter at most ${formatNumber(LIMITS.pay)}.`);
+
 export const withoutRepeats = <Item>(items: Item[]) => [...new Set(items)];
 
 /** One or more of a catalog's ids; repeats are dropped. */

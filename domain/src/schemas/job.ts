@@ -3,7 +3,6 @@ import { PROFESSIONS } from '../catalog/professions';
 import { SPECIALTIES } from '../catalog/specialties';
 import { STATES } from '../catalog/states';
 import { JOB_TYPES, LEVELS, PAY_UNITS, SHIFTS } from '../catalog/work';
-import { formatNumber } from '../format/words';
 import { LIMITS } from '../limits';
 import {
   calendarDate,
@@ -12,6 +11,7 @@ import {
   latitude,
   longitude,
   optionalText,
+  payAmount,
   requiredText,
   someOf,
   text,
@@ -102,12 +102,6 @@ export type Quote = z.infer<typeof quote>;
 export const jobDetail = job.extend({ quotes: z.array(quote) });
 export type JobDetail = z.infer<typeof jobDetail>;
 
-const PAY_MESSAGE = 'Enter an amount above 0.';
-const pay = z
-  .number(PAY_MESSAGE)
-  .min(0.01, PAY_MESSAGE)
-  .max(LIMITS.pay, `Enter at most ${formatNumber(LIMITS.pay)}.`);
-
 const wholeNumber = (least: number, most: number) => {
   const message = `Enter a whole number from ${least} to ${most}.`;
   return z.int(message).min(least, message).max(most, message);
@@ -160,8 +154,8 @@ const jobFields = z.object({
   /** Short for `shifts` with one item, and ignored beside it. */
   shift: z.enum(SHIFTS, SHIFT_MESSAGE).optional(),
   shifts: someOf(SHIFTS, SHIFT_MESSAGE).optional(),
-  payMin: pay,
-  payMax: pay,
+  payMin: payAmount,
+  payMax: payAmount,
   payUnit: z.enum(PAY_UNITS, 'Choose a pay unit.'),
   description: requiredText(LIMITS.descriptionLength, 'Describe the role.'),
   unit: optionalText(LIMITS.titleLength),
@@ -209,8 +203,8 @@ export function jobDraft(edited?: Job) {
       facility: asBefore('facility', facility),
       specialty: asBefore('specialty', specialty),
       shifts: z.array(z.enum(SHIFTS)).min(edited?.shift === null ? 0 : 1, SHIFT_MESSAGE),
-      payMin: asBefore('payMin', pay),
-      payMax: asBefore('payMax', pay),
+      payMin: asBefore('payMin', payAmount),
+      payMax: asBefore('payMax', payAmount),
       payUnit: asBefore('payUnit', payUnit),
       description: asBefore('description', description),
     })

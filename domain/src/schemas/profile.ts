@@ -4,6 +4,7 @@ import { SPECIALTIES, specialtiesFor, type Specialty } from '../catalog/specialt
 import { STATES } from '../catalog/states';
 import { SHIFTS, TRAVEL_PREFS } from '../catalog/work';
 import { LIMITS } from '../limits';
+import { briefRuleChanges, briefRules } from './brief-rules';
 import { id, latitude, longitude, optionalText, requiredText, someOf } from './fields';
 
 export const visibility = z.object({
@@ -34,6 +35,7 @@ export const profileFields = z.object({
   multistateFrom: z.enum(STATES, 'Choose a state.').nullish(),
   resumeFileId: id.nullish(),
   visibility: visibility.partial().optional(),
+  briefRules: briefRuleChanges.nullish(),
 });
 
 export const belongsToRole = (profession: Profession, specialty: Specialty) =>
@@ -63,5 +65,6 @@ export const profile = profileFields.extend({
   compactStates: z.array(z.enum(STATES)),
   resumeFileId: id.nullable(),
   visibility,
+  briefRules,
 });
 export type Profile = z.infer<typeof profile>;

@@ -5,13 +5,19 @@ interface Pageable<Row> {
   limit(count: number): { offset(count: number): PromiseLike<Row[]> };
 }
 
-/** One page of an ordered query. It reads one row more instead of counting them all. */
-export async function readPage<Row>(
-  query: Pageable<Row>,
-  page: number,
-  size: number = LIMITS.pageSize,
-): Promise<List<Row>> {
-  const rows = await query.limit(size + 1).offset((page - 1) * size);
+/** Takes the rows from a page's first to one past its last. */
+function toPage<Row>(rows: Row[], page: number, size: number): List<Row> {
   const more = rows.length > size && page < LIMITS.lastPage;
   return { items: rows.slice(0, size), ...(more && { nextPage: page + 1 }) };
 }
+
+/** One page of an ordered query. It reads one row more instead of counting them all. */
+export const readPage = async <Row>(
+  query: Pageable<Row>,
+  page: number,
+  size: number = LIMITS.pageSize,
+) => toPage(await query.limit(size + 1).offset((page - 1) * size), page, size);
+
+/** One page of a list that is in memory. */
+export const pageOf = <Row>(rows: readonly Row[], page: number, size: number = LIMITS.pageSize) =>
+  toPage(rows.slice((page - 1) * size, page * size + 1), page, size);

@@ -50,6 +50,7 @@ export async function fillEveryTable(server: TestServer) {
   const post = (title: string) => server.postJob(recruiter, { title });
   const [applied, saved, hidden] = [await post('ICU RN'), await post('CVICU'), await post('MICU')];
   await nurse.put(`/saved-jobs/${saved.id}`).expect(204);
+  await nurse.get(`/jobs/${hidden.id}`).expect(200);
   await nurse.put(`/hidden-jobs/${hidden.id}`).expect(204);
   await nurse.post('/saved-searches', ICU_SEARCH).expect(201);
   const choices = { sharedCredentialIds: [licenseId], includeResume: true };

@@ -52,6 +52,7 @@ export async function createFullAccounts(server: TestServer) {
   const link = await candidate.post('/share-links', { credentialIds }).expect(201);
   await server.ctx.db('pausedShares').insert({ id: randomUUID(), userId: candidate.id });
   await candidate.put(`/saved-jobs/${savedJob.id}`).expect(204);
+  await candidate.get(`/jobs/${hiddenJob.id}`).expect(200);
   await candidate.put(`/hidden-jobs/${hiddenJob.id}`).expect(204);
   await candidate.post('/saved-searches', { ...ICU_SEARCH, name: mine }).expect(201);
   await recruiter.patch(`/jobs/${job.id}`, { unit: 'Cardiac ICU', shift: 'day' }).expect(200);

@@ -11,8 +11,12 @@ import { relaunchApp, renderApp, tap } from '@/testing/render';
 const ID = '00000000-0000-4000-8000-000000000001';
 const job = { ...icuJob, id: ID, facility: null, payMin: 78.5 };
 const parts = { specialty: 40, shift: 25, distance: 25, recency: 10 };
-const empty = { date: '2027-01-06', builtAt: '2027-01-06T14:00:00.000Z', items: [] };
-const brief = { ...empty, items: [{ job, score: 100, parts, isNew: true }] };
+const empty = {
+  ...{ date: '2027-01-06', builtAt: '2027-01-06T14:00:00.000Z', items: [], nearby: [] },
+  ...{ matchCount: 0, newCount: 0, nearbyCount: 0, lastNewOn: null, emptyCause: 'preferences' },
+};
+const item = { job, score: 100, parts, isNew: true, isViewed: false, openings: 1 };
+const brief = { ...empty, items: [item], matchCount: 1, newCount: 1, emptyCause: null };
 
 beforeEach(() => {
   fakeApi.on(feedApi.get, brief);

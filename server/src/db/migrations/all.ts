@@ -18,6 +18,7 @@ import { jobFacts } from './017-job-facts';
 import { pausedShares } from './018-paused-shares';
 import { moderation } from './019-moderation';
 import { jobReadings } from './020-job-readings';
+import { briefRules } from './021-brief-rules';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -41,4 +42,5 @@ export const migrations = [
   pausedShares,
   moderation,
   jobReadings,
+  briefRules,
 ];

@@ -14,11 +14,19 @@ interface JobMarkRow {
   markedAt: Date;
 }
 
+interface SeenJobRow {
+  userId: string;
+  jobId: string;
+  shownOn: string | null;
+  viewedAt: Date | null;
+}
+
 declare module 'knex/types/tables' {
   interface Tables {
     briefs: BriefRow;
     briefRuns: { timeZone: string; date: string };
     hiddenJobs: JobMarkRow;
     savedJobs: JobMarkRow;
+    seenJobs: SeenJobRow;
   }
 }

@@ -1,14 +1,15 @@
-import { countOf } from '@hjs/domain/format/words';
 import type { Context } from '../../context';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import { prepared } from '../../db/prepared';
 import type { Worker } from '../../scheduler/queue';
-import { notify, type UserNotice } from '../notifications/notify';
+import { notify } from '../notifications/notify';
 import { briefDay } from './brief-day';
-import { CANDIDATE_COLUMNS, type CandidateRow } from './candidates';
+import { CANDIDATE_COLUMNS, seekerOf, type CandidateRow } from './candidates';
 import type { JobIndex } from './matcher/job-index';
 import { currentIndex } from './matcher/live-index';
-import { matchCandidate, saveBriefs, type Brief } from './save-briefs';
+import { newsFor, readyNotices, type News } from './ready-notices';
+import { buildBrief, saveBriefs, type Brief } from './save-briefs';
+import { SeenJobs, seenRowsOf, type SeenRow } from './seen-jobs';
 
 /** The candidates of a zone whose ids lie in `(after, through]`. */
 export interface Page {
@@ -25,39 +26,34 @@ export interface BriefBatch {
 /** A database server reads and writes some pages while this process matches another. */
 const PAGES_AT_ONCE = 3;
 
-/** Requests get their turn after this many matches, under a millisecond of work. */
+/** Requests get their turn after this many briefs, under a millisecond of work, and after any news. */
 const MATCHES_PER_TURN = 16;
 
+interface WaitingCandidate extends CandidateRow {
+  /** Of a brief that was built for this date before 06:00. */
+  builtAt: Date | null;
+  /** Null unless they want to be told when their brief is ready. */
+  seen: SeenRow[] | null;
+}
+
 // Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
-const waitingCandidates = prepared<
-  Page & Omit<BriefBatch, 'pages'>,
-  CandidateRow & { wantsNotice: boolean | null }
->(
+const waitingCandidates = prepared<Page & Omit<BriefBatch, 'pages'>, WaitingCandidate>(
   'waiting candidates',
   `
-  select candidate.*,
-    (select 'brief' <> all(muted_kinds) from notification_settings where user_id = users.id)
-      as wants_notice
-  from users, lateral (
+  select candidate.*, latest.built_at, (
+    select coalesce(${seenRowsOf('users.id')}, '[]') from notification_settings
+    where user_id = users.id and 'brief' <> all(muted_kinds)
+  ) as seen
+  from users left join lateral (
+    select built_at, is_daily or date > :date as is_done from briefs
+    where user_id = users.id and date >= :date order by date desc limit 1
+  ) as latest on true, lateral (
     select ${CANDIDATE_COLUMNS} from profiles where user_id = users.id limit 1
   ) as candidate
   where time_zone = :timeZone and role = 'candidate' and deleted_at is null
-    and id > :after and id <= :through
-    and (
-      select date from briefs
-      where user_id = users.id and date >= :date and (is_daily or date > :date) limit 1
-    ) is null
+    and id > :after and id <= :through and is_done is not true
   order by id`,
 );
-
-const readyNotice = (userId: string, date: string, matches: number) => ({
-  userId,
-  kind: 'brief' as const,
-  key: `brief:${userId}:${date}`,
-  title: 'Your brief is ready',
-  body: `${countOf(matches, 'job matches', 'jobs match')} your license state and preferences.`,
-  url: '/feed',
-});
 
 async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page: Page) {
   const { timeZone, date } = batch;
@@ -68,19 +64,20 @@ async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page:
 
   const rows = await waitingCandidates(ctx.db, { timeZone, date, ...page });
   const briefs: Brief[] = [];
-  const notices: UserNotice[] = [];
+  const allNews: News[] = [];
   for (const candidate of rows) {
-    const brief = matchCandidate(index, candidate, builtAt);
-    briefs.push(brief);
+    const seeker = seekerOf(candidate, candidate.builtAt ?? builtAt);
+    briefs.push(buildBrief(index, candidate, seeker));
     // A brief caught up after midnight is about to be replaced, so it wakes nobody.
-    if (candidate.wantsNotice && brief.jobIds.length > 0 && date === today) {
-      notices.push(readyNotice(brief.userId, date, brief.jobIds.length));
-    }
-    if (briefs.length % MATCHES_PER_TURN === 0) await yieldToRequests(ctx.database);
+    const seen = candidate.seen && date === today && new SeenJobs(index, today, candidate.seen);
+    const news = seen && newsFor(index, candidate.userId, seeker, seen);
+    if (news) allNews.push(news);
+    if (seen || briefs.length % MATCHES_PER_TURN === 0) await yieldToRequests(ctx.database);
   }
 
   const build = { date, builtAt, isDaily: true };
-  if (notices.length > 0) {
+  if (allNews.length > 0) {
+    const notices = await readyNotices(ctx.db, allNews);
     await ctx.db.transaction(async (trx) => {
       await saveBriefs(trx, 'scheduled', build, briefs);
       await notify(ctx, trx, notices);

@@ -41,7 +41,7 @@ it("sees another process's write, also one that commits after a later one", asyn
 
   await server.ctx.db.transaction(async (slow) => {
     await slow('jobs').where({ id }).update({ licenseStateRequired: 'CA' });
-    await server.postJob(recruiter);
+    await server.postJob(recruiter, { title: 'MICU Nurse' });
     expect(await refresh()).toHaveLength(1);
   });
   expect(await refresh()).toHaveLength(2);

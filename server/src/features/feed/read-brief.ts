@@ -1,56 +1,51 @@
-import { briefOf } from '@hjs/domain/rules/brief';
-import type { Feed } from '@hjs/domain/schemas/feed';
-import type { Db } from '../../db/database';
-import { prepared } from '../../db/prepared';
-import type { BriefRow } from '../../db/tables/briefs';
-import { JOB_COLUMNS, type ShownJobRow } from '../../db/tables/jobs';
-import { notBarred } from '../../db/tables/moderation';
-import { presentJob } from '../jobs/presenter';
-import { EXCLUDED_JOBS, PREFERENCE_COLUMNS, preferencesOf, type PreferenceRow } from './candidates';
+import { LIMITS } from '@hjs/domain/limits';
+import { filledBrief, THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
+import { bestOfLookAlikes, type Ranked } from '@hjs/domain/rules/matches';
+import { suggestWidening } from '@hjs/domain/rules/widening';
+import type { EmptyCause, Feed } from '@hjs/domain/schemas/feed';
+import type { Context } from '../../context';
+import { withoutRules } from './candidates';
+import { showMatches, showNearby } from './cards';
+import type { CurrentBrief } from './current-brief';
+import { bestMatches, hasJobsFor, matchingJobs, nearbyJobs } from './matcher/find-matches';
 
-const LATEST_BRIEF = `
-  select brief.date, built_at, is_daily, ${PREFERENCE_COLUMNS},
-    brief.match_version = profiles.match_version as fits_preferences,
-    (
-      select json_agg(shown) from (
-        select ${JOB_COLUMNS}, id <> all(array(
-          select unnest(job_ids) from briefs where user_id = :userId and date < brief.date
-        )) as "isNew"
-        from jobs where id = any(brief.job_ids) and id <> all(array(${EXCLUDED_JOBS}))
-          and ${notBarred(':userId')}
-      ) as shown
-    ) as jobs
-  from profiles, (
-    select * from briefs where user_id = :userId and date <= :today order by date desc limit 1
-  ) as brief
-  where profiles.user_id = :userId`;
-
-export interface StoredBrief extends PreferenceRow, Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'> {
-  fitsPreferences: boolean;
-  jobs: (ShownJobRow & { isNew: boolean })[] | null;
+/** The stored jobs that still match, as they now stand, and the best others in the free places. */
+function jobsOf({ index, seeker, jobIds }: CurrentBrief, matches: Map<string, Ranked>) {
+  const stillMatching = jobIds.map((id) => matches.get(index.get(id)?.lookAlikeId ?? ''));
+  // An edit can make look-alikes of two of them.
+  const kept = [...new Set(stillMatching)].filter((match) => match !== undefined);
+  const hasRoom = kept.length < Math.min(LIMITS.briefJobs, matches.size);
+  return filledBrief(kept, hasRoom ? bestMatches(index, seeker) : []);
 }
 
-const latestBrief = prepared<{ userId: string; today: string }, StoredBrief>(
-  'latest brief',
-  LATEST_BRIEF,
-);
+function emptyCauseOf({ index, seeker }: CurrentBrief): EmptyCause {
+  if (!hasJobsFor(index, seeker)) return 'no_jobs';
+  const withNothingSetAside = { ...withoutRules(seeker), dismissed: new Set<string>() };
+  return bestMatches(index, withNothingSetAside).length > 0 ? 'set_aside' : 'preferences';
+}
 
-export const readBrief = async (db: Db, userId: string, today: string) =>
-  (await latestBrief(db, { userId, today }))[0];
-
-/** Scores the jobs as they are now, so one that was closed or edited is dropped or moved. */
-export function presentBrief(brief: StoredBrief): Feed {
-  const rows = brief.jobs ?? [];
-  const newIds = new Set(rows.filter(({ isNew }) => isNew).map(({ id }) => id));
-  const jobs = rows.map(presentJob);
+export async function presentFeed(ctx: Context, brief: CurrentBrief): Promise<Feed> {
+  const { index, seeker, seen } = brief;
+  const matches = bestOfLookAlikes(matchingJobs(index, seeker));
+  const shownBefore = [...seen.shownBefore].filter((id) => matches.has(id));
+  const jobs = jobsOf(brief, matches);
+  const nearby = jobs.length < THIN_BRIEF_JOBS ? nearbyJobs(index, seeker) : [];
   return {
     date: brief.date,
     builtAt: brief.builtAt.toISOString(),
-    items: briefOf(preferencesOf(brief), jobs, brief.builtAt).map(({ job, score, parts }) => ({
-      job,
-      score,
-      parts,
-      isNew: newIds.has(job.id),
-    })),
+    matchCount: matches.size,
+    newCount: matches.size - shownBefore.length,
+    lastNewOn: seen.lastNewOn,
+    emptyCause: jobs.length === 0 ? emptyCauseOf(brief) : null,
+    items: await showMatches(ctx, brief, jobs),
+    nearby: await showNearby(ctx, brief, nearby.slice(0, LIMITS.nearbyJobs)),
+    nearbyCount: nearby.length,
   };
 }
+
+/** A brief always holds as many matches as it can, so its size follows from the preferences. */
+export const suggestChanges = ({ index, seeker }: CurrentBrief) =>
+  suggestWidening(
+    seeker.preferences,
+    (preferences) => bestMatches(index, { ...seeker, preferences }).length,
+  );

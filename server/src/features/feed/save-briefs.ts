@@ -1,20 +1,24 @@
-import { LIMITS } from '@hjs/domain/limits';
 import { addDays } from '@hjs/domain/rules/calendar';
+import { scoreOf, type Seeker } from '@hjs/domain/rules/matches';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { BriefRow } from '../../db/tables/briefs';
-import { excludedOf, preferencesOf, type CandidateRow } from './candidates';
-import { bestJobs } from './matcher/best-jobs';
+import type { CandidateRow } from './candidates';
+import { bestMatches } from './matcher/find-matches';
 import type { JobIndex } from './matcher/job-index';
 
 type Build = Pick<BriefRow, 'date' | 'builtAt' | 'isDaily'>;
 export type Brief = Pick<BriefRow, 'userId' | 'matchVersion' | 'jobIds' | 'scores'>;
 
-export const matchCandidate = (index: JobIndex, candidate: CandidateRow, now: Date): Brief => ({
-  userId: candidate.userId,
-  matchVersion: candidate.matchVersion,
-  ...bestJobs(index, preferencesOf(candidate), now, excludedOf(index, candidate)),
-});
+export function buildBrief(index: JobIndex, candidate: CandidateRow, seeker: Seeker): Brief {
+  const matches = bestMatches(index, seeker);
+  return {
+    userId: candidate.userId,
+    matchVersion: candidate.matchVersion,
+    jobIds: matches.map(({ job }) => job.id),
+    scores: matches.map(scoreOf),
+  };
+}
 
 type Columns = Record<'userIds' | 'versions' | 'jobIds' | 'scores', string>;
 
@@ -33,8 +37,7 @@ const upsert = (replaces: string) =>
     string_to_array(:jobIds, ';'), string_to_array(:scores, ';')
   ) as built (user_id, match_version, job_ids, scores)
   on conflict (user_id, date) do update set
-    (built_at, match_version, job_ids, scores) =
-      (excluded.built_at, excluded.match_version, excluded.job_ids, excluded.scores),
+    (match_version, job_ids, scores) = (excluded.match_version, excluded.job_ids, excluded.scores),
     is_daily = briefs.is_daily or excluded.is_daily
   where ${replaces}`,
   );
@@ -58,7 +61,8 @@ export async function saveBriefs(
 ) {
   await UPSERTS[reason](db, {
     ...build,
-    oldestKept: addDays(build.date, -LIMITS.briefDaysKept),
+    // Someone who flies west can be back in the day before.
+    oldestKept: addDays(build.date, -1),
     userIds: arrayText(briefs.map(({ userId }) => userId)),
     versions: arrayText(briefs.map(({ matchVersion }) => matchVersion)),
     jobIds: briefs.map(({ jobIds }) => arrayText(jobIds)).join(';'),

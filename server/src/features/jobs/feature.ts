@@ -11,11 +11,13 @@ import { presentJob } from './presenter';
 import { listRecruiterJobs } from './recruiter-jobs';
 import { listSavedJobs, savedJobIds, unsaveJob } from './saved-jobs';
 import { editJob, postJob } from './service';
+import { markViewed } from './viewed-jobs';
 
 export const jobs: Feature = {
   routes: [
     route(jobsApi.get, async ({ ctx, user, params }) => {
       const row = await requireJob(ctx.db, user, params.id);
+      await markViewed(ctx, user, row.id);
       return { ...presentJob(row), quotes: row.quotes };
     }),
     route(jobsApi.create, async ({ ctx, user, body }) =>

@@ -1,4 +1,5 @@
 import { canHoldMultistate, compactStatesFor } from '@hjs/domain/catalog/compact';
+import { withRuleChanges } from '@hjs/domain/rules/brief-rules';
 import { profileInput, type Profile, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
@@ -24,6 +25,7 @@ const presentProfile = (row: ProfileRow): Profile => ({
   homeCity: row.homeCity,
   resumeFileId: row.resumeFileId,
   visibility: row.visibility,
+  briefRules: row.briefRules,
 });
 
 const ALL_VISIBLE = { experience: true, credentials: true, resume: true };
@@ -73,6 +75,7 @@ function applyChanges(userId: string, old: ProfileRow | undefined, changes: Prof
     multistateFrom: keepsMultistate ? multistateFrom : null,
     resumeFileId: merged.resumeFileId ?? null,
     visibility: { ...ALL_VISIBLE, ...old?.visibility, ...changes.visibility },
+    briefRules: withRuleChanges(old?.briefRules ?? {}, changes.briefRules),
   } satisfies ProfileRow;
 }
 

@@ -62,6 +62,13 @@ export const accountSamples = [
         multistateFrom: null,
         resumeFileId: w.resumeFileId,
         visibility: { experience: true, credentials: true, resume: true },
+        briefRules: {
+          minPay: { hour: 20 },
+          withinCommute: false,
+          hiddenJobTypes: ['per_diem' as const],
+          hiddenLevels: ['education' as const],
+          hiddenEmployers: ['Elmsworth General'],
+        },
       },
     })),
   ),

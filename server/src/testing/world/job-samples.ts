@@ -48,6 +48,19 @@ export const jobSamples = [
   plain(feedApi.get),
   plain(feedApi.refresh),
   plain(feedApi.suggestions),
+  sample(feedApi.matches, (w) => ({
+    as: w.candidate,
+    query: { only: 'new' as const, sort: 'pay' as const, payUnit: 'hour' as const, page: 1 },
+  })),
+  ...[feedApi.nearby, hiddenJobsApi.list].map((endpoint) =>
+    sample(endpoint, (w) => ({ as: w.candidate, query: { page: 1 } })),
+  ),
+  sample(feedApi.ruleCounts, (w) => ({ as: w.candidate, query: { jobId: w.hiddenJobId } })),
+  sample(feedApi.openings, (w) => ({
+    as: w.candidate,
+    params: { id: w.hiddenJobId },
+    query: { page: 1 },
+  })),
   ...[hiddenJobsApi.get, hiddenJobsApi.hide, savedJobsApi.save].map((endpoint) =>
     sample(endpoint, (w) => ({ as: w.candidate, params: { jobId: w.hiddenJobId } })),
   ),

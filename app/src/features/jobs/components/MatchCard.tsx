@@ -1,8 +1,8 @@
 import { exclusionSentence, travelPrefNote } from '@hjs/domain/format/match';
 import { lapseWarning } from '@hjs/domain/rules/apply-warnings';
-import { LOWEST_BRIEF_SCORE } from '@hjs/domain/rules/brief';
 import { licenseSentence } from '@hjs/domain/rules/license';
 import { exclusionOf, matchJob, type Match } from '@hjs/domain/rules/match';
+import { LOWEST_MATCH_SCORE } from '@hjs/domain/rules/matches';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -51,10 +51,10 @@ export function MatchCard({ job }: { job: Job }) {
 function Scored({ job, match: { score, parts } }: { job: Job; match: Match }) {
   const profile = useProfile();
   const lapse = lapseWarning(job, profile, useCredentials().data ?? [], useToday());
-  const isMatch = score >= LOWEST_BRIEF_SCORE;
+  const isMatch = score >= LOWEST_MATCH_SCORE;
   const notes = [
     travelPrefNote(profile, job),
-    !isMatch && `A job needs ${LOWEST_BRIEF_SCORE} points to reach your brief`,
+    !isMatch && `A job needs ${LOWEST_MATCH_SCORE} points to reach your brief`,
   ];
   return (
     <Card>

@@ -1,49 +1,47 @@
-import { outranks } from '@hjs/domain/rules/brief';
-import type { Box, Point } from '@hjs/domain/rules/distance';
+import { SHIFTS, type Shift } from '@hjs/domain/catalog/work';
+import type { Box } from '@hjs/domain/rules/distance';
+import { newestFirst, type Listing } from '@hjs/domain/rules/matches';
 import { emptyBox, stretch } from './boxes';
 
-export interface Posting extends Point {
-  id: string;
-  postedMs: number;
-}
+export const FACTS_PER_JOB = 4;
 
-/** A group's jobs in the order of a brief, packed so that a scan reads memory in sequence. */
+/** Two lists of shifts have one in common when their bits do. */
+export const shiftBits = (shifts: readonly Shift[]) =>
+  shifts.reduce((bits, shift) => bits | (1 << SHIFTS.indexOf(shift)), 0);
+
+/** A group's jobs, newest first, packed so that a scan reads memory in sequence. */
 export interface PackedJobs {
   extent: Box;
-  ids: string[];
-  /** Three numbers for each id: when it was posted, its latitude and its longitude. */
+  jobs: Listing[];
+  /** For each job: when it was posted, its `shiftBits`, its latitude and its longitude. */
   facts: number[];
 }
 
-const newestFirst = (one: Posting, other: Posting) =>
-  outranks(one.postedMs, one.id, other.postedMs, other.id) ? -1 : 1;
-
-function pack(postings: Posting[]) {
-  const packed: PackedJobs = { extent: emptyBox(), ids: [], facts: [] };
-  for (const posting of postings.sort(newestFirst)) {
-    packed.ids.push(posting.id);
-    packed.facts.push(posting.postedMs, posting.lat, posting.lng);
-    stretch(packed.extent, posting);
+function pack(jobs: Listing[]) {
+  const packed: PackedJobs = { extent: emptyBox(), jobs: jobs.sort(newestFirst), facts: [] };
+  for (const job of jobs) {
+    packed.facts.push(job.postedMs, shiftBits(job.shifts), job.lat, job.lng);
+    stretch(packed.extent, job);
   }
   return packed;
 }
 
-/** Open jobs that differ only in place and age, so that one bound holds for all of them. */
+/** Open jobs whose scores can differ only by shift, place and age. */
 export class JobGroup {
-  private readonly postings = new Map<string, Posting>();
-  private packed: PackedJobs | null = null;
+  private readonly members = new Set<Listing>();
+  private cached: PackedJobs | null = null;
 
-  add(posting: Posting) {
-    this.postings.set(posting.id, posting);
-    this.packed = null;
+  add(job: Listing) {
+    this.members.add(job);
+    this.cached = null;
   }
 
-  remove(id: string) {
-    this.postings.delete(id);
-    this.packed = null;
+  remove(job: Listing) {
+    this.members.delete(job);
+    this.cached = null;
   }
 
-  get jobs() {
-    return (this.packed ??= pack([...this.postings.values()]));
+  get packed() {
+    return (this.cached ??= pack([...this.members]));
   }
 }

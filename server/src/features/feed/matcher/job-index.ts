@@ -1,89 +1,75 @@
 import type { Profession } from '@hjs/domain/catalog/professions';
-import { SPECIALTIES, type Specialty } from '@hjs/domain/catalog/specialties';
-import { STATES, type StateCode } from '@hjs/domain/catalog/states';
-import { SHIFTS, type Shift } from '@hjs/domain/catalog/work';
+import type { Specialty } from '@hjs/domain/catalog/specialties';
+import type { StateCode } from '@hjs/domain/catalog/states';
 import type { Box } from '@hjs/domain/rules/distance';
-import type { MatchableJob, Terms } from '@hjs/domain/rules/match';
-import { emptyBox, overlaps, stretch } from './boxes';
-import { JobGroup, type Posting } from './job-group';
-
-export type IndexedJob = Omit<MatchableJob, 'postedAt'> & Posting & { recruiterId: string };
+import type { Listing } from '@hjs/domain/rules/matches';
+import { emptyBox, stretch } from './boxes';
+import { JobGroup } from './job-group';
 
 export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
 
-/** One profession's jobs on the same shifts, travel or not, by required state and then specialty. */
-export interface Bucket extends Omit<Terms, 'specialty'> {
-  states: Map<StateCode, GroupsBySpecialty>;
+/** One profession's jobs that require one state. The score tells job types apart only this far. */
+export interface StateJobs {
+  /** Where its jobs are, or ever were. */
+  extent: Box;
+  travel: GroupsBySpecialty;
+  local: GroupsBySpecialty;
 }
 
-/** The catalog's own strings compare by reference, far quicker than a row's copies of them. */
-function fromCatalog<Id extends string | null>(catalog: readonly string[]) {
-  const own = new Map<string | null, string>(catalog.map((id) => [id, id]));
-  return (id: Id) => (own.get(id) ?? id) as Id;
+/** The value under a key, which is made the first time that it is asked for. */
+export function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, make: () => NoInfer<Value>) {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = make()));
+  return value;
 }
 
-const ownSpecialty = fromCatalog<Terms['specialty']>(SPECIALTIES);
-const ownState = fromCatalog<StateCode>(STATES);
-
-/** All open jobs, in memory, with only what the match rule reads. */
+/** All open jobs, in memory, with only what matching reads. */
 export class JobIndex {
-  private readonly buckets = new Map<Profession, Bucket[]>();
-  private readonly groupOf = new Map<string, JobGroup>();
-  private readonly recruiters = new Map<string, string>();
-  /** One copy of each recruiter's id, which all their jobs share. */
-  private readonly recruiterIds = new Map<string, string>();
-  /** Where the jobs that require each state are, or ever were. */
-  private readonly extents = new Map<string, Box>(STATES.map((state) => [state, emptyBox()]));
+  private readonly professions = new Map<Profession, Map<StateCode, StateJobs>>();
+  private readonly jobs = new Map<string, Listing>();
+  private readonly lookAlikes = new Map<string, Listing[]>();
 
   /** Adds the job, moves it after an edit, or removes it once it is closed. */
-  put(job: IndexedJob) {
-    const { id, lat, lng, postedMs } = job;
-    this.groupOf.get(id)?.remove(id);
-    if (job.status === 'open') {
-      const group = this.groupFor(job);
-      group.add({ id, lat, lng, postedMs });
-      this.groupOf.set(id, group);
-      const recruiterId = this.recruiterIds.get(job.recruiterId) ?? job.recruiterId;
-      this.recruiterIds.set(recruiterId, recruiterId);
-      this.recruiters.set(id, recruiterId);
-      stretch(this.extents.get(job.licenseStateRequired) ?? emptyBox(), job);
-    } else {
-      this.groupOf.delete(id);
-      this.recruiters.delete(id);
-    }
+  put(job: Listing) {
+    const old = this.jobs.get(job.id);
+    if (old) this.remove(old);
+    if (job.status !== 'open') return;
+    this.jobs.set(job.id, job);
+    this.groupOf(job).add(job);
+    const others = this.lookAlikes.get(job.lookAlikeId);
+    if (others) others.push(job);
+    else this.lookAlikes.set(job.lookAlikeId, [job]);
   }
 
-  recruiterOf(jobId: string) {
-    return this.recruiters.get(jobId) ?? '';
+  get(id: string) {
+    return this.jobs.get(id);
   }
 
-  mayHaveJobsIn(box: Box, state: StateCode) {
-    return overlaps(box, this.extents.get(state) ?? box);
+  /** The job and its look-alikes. */
+  openingsOf(job: Listing): readonly Listing[] {
+    return this.lookAlikes.get(job.lookAlikeId) ?? [job];
   }
 
-  bucketsOf(profession: Profession) {
-    let buckets = this.buckets.get(profession);
-    if (!buckets) this.buckets.set(profession, (buckets = []));
-    return buckets;
+  statesOf(profession: Profession) {
+    return entryOf(this.professions, profession, () => new Map());
   }
 
-  private groupFor(job: IndexedJob) {
-    const buckets = this.bucketsOf(job.profession);
-    const shifts = SHIFTS.filter((shift) => job.shifts.includes(shift));
-    const isSame = (other: Shift[]) =>
-      other.length === shifts.length && other.every((shift, at) => shift === shifts[at]);
-    // The rule tells job types apart only as travel or not.
-    const jobType = job.jobType === 'travel' ? 'travel' : 'staff';
-    let bucket = buckets.find((one) => one.jobType === jobType && isSame(one.shifts));
-    if (!bucket) buckets.push((bucket = { shifts, jobType, states: new Map() }));
+  private remove(job: Listing) {
+    this.jobs.delete(job.id);
+    this.groupOf(job).remove(job);
+    const openings = this.lookAlikes.get(job.lookAlikeId) ?? [];
+    openings.splice(openings.indexOf(job), 1);
+    if (openings.length === 0) this.lookAlikes.delete(job.lookAlikeId);
+  }
 
-    const state = ownState(job.licenseStateRequired);
-    let groups = bucket.states.get(state);
-    if (!groups) bucket.states.set(state, (groups = new Map<Specialty | null, JobGroup>()));
-
-    const specialty = ownSpecialty(job.specialty);
-    let group = groups.get(specialty);
-    if (!group) groups.set(specialty, (group = new JobGroup()));
-    return group;
+  private groupOf(job: Listing) {
+    const state = entryOf(this.statesOf(job.profession), job.licenseStateRequired, () => ({
+      extent: emptyBox(),
+      travel: new Map(),
+      local: new Map(),
+    }));
+    stretch(state.extent, job);
+    const groups = job.jobType === 'travel' ? state.travel : state.local;
+    return entryOf(groups, job.specialty, () => new JobGroup());
   }
 }

@@ -1,0 +1,66 @@
+import { PAY_UNITS } from '../catalog/work';
+import type { BriefRuleChanges, BriefRules } from '../schemas/brief-rules';
+import type { Job } from '../schemas/job';
+import { isWithinCommute, type MatchableJob, type Preferences, type Terms } from './match';
+import { meetsMinimumPay, type Pay } from './pay';
+
+/** What goes in `hiddenEmployers` for a job: its facility, or else its recruiter. */
+export const employerOf = ({ facility, recruiterId }: Pick<Job, 'facility' | 'recruiterId'>) =>
+  facility ?? recruiterId;
+
+/** Employers are the same whatever their case, spacing and punctuation. */
+export const employerKey = (employer: string) =>
+  employer.toLowerCase().replace(/[^0-9a-z\u00c0-\u1fff\u2070-\uffff]+/g, '');
+
+export type RuledJob = MatchableJob & Pay & Pick<Job, 'level'> & { employerKey: string };
+
+/** The commute rule leaves travel jobs alone, and waits until there is a home to measure from. */
+export const mustBeNear = ({ briefRules, homeLat }: Preferences, { jobType }: Terms) =>
+  briefRules.withinCommute === true && homeLat !== null && jobType !== 'travel';
+
+/** Gives the test of whether the user's brief rules let a job through. */
+export function ruleFilter(preferences: Preferences) {
+  const { minPay, hiddenJobTypes, hiddenLevels, hiddenEmployers } = preferences.briefRules;
+  const employers = hiddenEmployers && new Set(hiddenEmployers.map(employerKey));
+  return (job: RuledJob) =>
+    !hiddenJobTypes?.includes(job.jobType) &&
+    !hiddenLevels?.includes(job.level) &&
+    !employers?.has(job.employerKey) &&
+    (!minPay || meetsMinimumPay(job, minPay)) &&
+    (!mustBeNear(preferences, job) || isWithinCommute(preferences, job));
+}
+
+export const countRules = (rules: BriefRules) =>
+  Object.keys(rules.minPay ?? {}).length +
+  (rules.withinCommute ? 1 : 0) +
+  (rules.hiddenJobTypes?.length ?? 0) +
+  (rules.hiddenLevels?.length ?? 0) +
+  (rules.hiddenEmployers?.length ?? 0);
+
+const withoutNulls = (values: object) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value != null));
+
+export function withRuleChanges(rules: BriefRules, changes?: BriefRuleChanges | null): BriefRules {
+  if (changes === null) return {};
+  const { minPay } = { ...rules, ...changes };
+  return withoutNulls({
+    ...rules,
+    ...changes,
+    minPay: minPay && withoutNulls({ ...rules.minPay, ...minPay }),
+  });
+}
+
+/** The changes that bring back exactly these rules. */
+export const restoring = (rules: BriefRules): BriefRuleChanges => ({
+  minPay: Object.fromEntries(PAY_UNITS.map((unit) => [unit, rules.minPay?.[unit] ?? null])),
+  withinCommute: rules.withinCommute ?? null,
+  hiddenJobTypes: rules.hiddenJobTypes ?? null,
+  hiddenLevels: rules.hiddenLevels ?? null,
+  hiddenEmployers: rules.hiddenEmployers ?? null,
+});
+
+/** A list of hidden things with one of them hidden or not. */
+export const withHidden = <Item>(hidden: readonly Item[] = [], item: Item, isHidden: boolean) => [
+  ...hidden.filter((other) => other !== item),
+  ...(isHidden ? [item] : []),
+];
