@@ -94,7 +94,11 @@ export function exclusionOf(preferences: Preferences, job: MatchableJob): Exclus
 }
 
 /** The job's score at a moment, or null when it is excluded. */
-export function matchJob(preferences: Preferences, job: MatchableJob & Pick<Job, 'postedAt'>, now: Date): Match | null {
+export function matchJob(
+  preferences: Preferences,
+  job: MatchableJob & Pick<Job, 'postedAt'>,
+  now: Date,
+): Match | null {
   if (exclusionOf(preferences, job) !== null) return null;
   const recent = isRecent(Date.parse(job.postedAt), now.getTime());
   return scoreTerms(preferences, job, isWithinCommute(preferences, job), recent);

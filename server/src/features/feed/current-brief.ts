@@ -60,7 +60,8 @@ export async function currentBrief(
   const seen = new SeenJobs(index, today, candidate.seen);
   const current = { userId, date, builtAt, index, seeker, seen };
 
-  const isUpToDate = stored?.matchVersion === candidate.matchVersion && (stored.isDaily || !isDaily);
+  const isUpToDate =
+    stored?.matchVersion === candidate.matchVersion && (stored.isDaily || !isDaily);
   if (isUpToDate && !rebuild) return { ...current, jobIds: stored.jobIds };
 
   const brief = buildBrief(index, candidate, seeker);

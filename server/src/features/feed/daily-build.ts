@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import { prepared } from '../../db/prepared';
 import type { Worker } from '../../scheduler/queue';
@@ -24,7 +25,7 @@ export interface BriefBatch {
 }
 
 /** A database server reads and writes some pages while this process matches another. */
-const PAGES_AT_ONCE = 3;
+export const pagesAtOnce = ({ embedded }: Database) => (embedded ? 1 : 3);
 
 /** Requests get their turn after this many briefs, under a millisecond of work, and after any news. */
 const MATCHES_PER_TURN = 16;
@@ -93,7 +94,7 @@ export const briefBuilder: Worker<BriefBatch> = {
   async run(ctx, batch) {
     const index = await currentIndex(ctx);
     const waiting = batch.pages.values();
-    const lanes = Array.from({ length: ctx.database.embedded ? 1 : PAGES_AT_ONCE }, async () => {
+    const lanes = Array.from({ length: pagesAtOnce(ctx.database) }, async () => {
       for (const page of waiting) {
         await yieldToRequests(ctx.database);
         await buildPage(ctx, index, batch, page);

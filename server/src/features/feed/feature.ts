@@ -30,7 +30,9 @@ export const feed: Feature = {
     route(feedApi.openings, ({ ctx, user, params, query }) =>
       listOtherOpenings(ctx.db, user, params.id, query.page),
     ),
-    route(hiddenJobsApi.list, ({ ctx, user, query }) => listHiddenJobs(ctx.db, user.id, query.page)),
+    route(hiddenJobsApi.list, ({ ctx, user, query }) =>
+      listHiddenJobs(ctx.db, user.id, query.page),
+    ),
     route(hiddenJobsApi.get, async ({ ctx, user, params }) => ({
       hidden: await isHidden(ctx.db, user.id, params.jobId),
     })),

@@ -179,4 +179,3 @@ describe('"Not for me"', () => {
     await nurse.put(`/hidden-jobs/${nurse.id}`).expect(404);
   });
 });
-

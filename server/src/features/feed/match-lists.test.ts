@@ -30,7 +30,10 @@ describe('all matches', () => {
   it('sort by date, and by pay within one unit at a time', async () => {
     const [low] = await postMany(1, { payMin: 50, payMax: 60 });
     const [unstated] = await postMany(1);
-    await board.server.ctx.db('jobs').where({ id: unstated }).update({ payMin: null, payMax: null });
+    await board.server.ctx
+      .db('jobs')
+      .where({ id: unstated })
+      .update({ payMin: null, payMax: null });
     const [weekly] = await postMany(1, { payMin: 2000, payMax: 2500, payUnit: 'week' });
     const [high] = await postMany(1, { payMin: 40, payMax: 99, shift: 'day' });
     const nurse = await board.server.candidate();

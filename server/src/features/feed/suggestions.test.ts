@@ -78,7 +78,8 @@ it('add exactly their count, after any mix of hiding, posting, closing and hours
           const shown = ids(await read(nurse));
           for (const { post: jobs = [], hide = 0, close = 0, hours = 0 } of steps) {
             for (const job of jobs) await post(job);
-            for (const id of shown.splice(0, hide)) await nurse.put(`/hidden-jobs/${id}`).expect(204);
+            for (const id of shown.splice(0, hide))
+              await nurse.put(`/hidden-jobs/${id}`).expect(204);
             for (const id of shown.splice(0, close)) await edit(id, { status: 'closed' });
             server.clock.advance(hours * HOUR_MS);
           }

@@ -43,7 +43,14 @@ describe.each([
     const [job, kept] = [await server.postJob(recruiter), await server.postJob(other)];
     for (const { id } of [job, kept]) await candidate.put(`/saved-jobs/${id}`).expect(204);
     await nextMorning();
-    const lists = ['/feed', '/matches', '/jobs', '/jobs?keyword=icu', '/saved-jobs', '/saved-job-ids'];
+    const lists = [
+      '/feed',
+      '/matches',
+      '/jobs',
+      '/jobs?keyword=icu',
+      '/saved-jobs',
+      '/saved-job-ids',
+    ];
     lists.push(`/saved-searches/${search.id}`);
     const showing = async ({ id }, user = candidate, paths = lists) => {
       const texts = await Promise.all(paths.map((path) => textOf(user, path)));

@@ -26,7 +26,10 @@ interface Position {
   id: string;
 }
 
-const changedJobs = prepared<Position & { closedToo: boolean; limit: number }, ListingRow & Position>(
+const changedJobs = prepared<
+  Position & { closedToo: boolean; limit: number },
+  ListingRow & Position
+>(
   'changed jobs',
   `select changed_in, ${LISTING_COLUMNS} from jobs
    where (changed_in, id) > (:changedIn::xid8, :id::uuid) and (status = 'open' or :closedToo)
