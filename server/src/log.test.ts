@@ -2,8 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { LOG_BYTES } from './adapters/json-lines';
-import { createLog } from './log';
+import { createLog, LOG_BYTES } from './log';
 import { readSettings } from './settings';
 
 test('a full LOG_FILE replaces the one before it', async () => {

@@ -1,22 +1,22 @@
 import winston from 'winston';
-import { LOG_BYTES } from './adapters/json-lines';
 import type { Settings } from './settings';
 
 export type Log = winston.Logger;
+
+/** A log is rotated at this size, and one older part is kept. */
+export const LOG_BYTES = 10 * 1024 * 1024;
 
 /** JSON lines on stderr or in a rotated file. Callers log ids and route patterns, never request data. */
 export function createLog(level: Settings['logLevel'], logFile?: string): Log {
   const { File, Stream } = winston.transports;
   const rotation = { maxsize: LOG_BYTES, maxFiles: 2, tailable: true };
+  const file = logFile && { filename: logFile, options: { flags: 'a', mode: 0o600 }, ...rotation };
   return winston.createLogger({
     level: level === 'silent' ? 'error' : level,
     silent: level === 'silent',
     format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
     // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- winston types these classes as interfaces
-    transports:
-      logFile === undefined
-        ? new Stream({ stream: process.stderr })
-        : new File({ filename: logFile, options: { flags: 'a', mode: 0o600 }, ...rotation }),
+    transports: file ? new File(file) : new Stream({ stream: process.stderr }),
   });
 }
 

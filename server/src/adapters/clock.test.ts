@@ -71,7 +71,7 @@ test('a jump ahead is followed once it has lasted, and a step back or a small on
   }
 
   machine.jump(DAY_MS);
-  for (const _ of ['first minute', 'second minute']) {
+  for (let minute = 0; minute < 2; minute++) {
     expect([machine.wall() - clock.now(), clock.isInDoubt()]).toEqual([DAY_MS, true]);
     machine.pass(MINUTE_MS);
   }

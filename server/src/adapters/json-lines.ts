@@ -1,8 +1,6 @@
 import { existsSync, renameSync, statSync } from 'node:fs';
 import { appendFile, open } from 'node:fs/promises';
-
-/** A log is rotated at this size, and one older part is kept. */
-export const LOG_BYTES = 10 * 1024 * 1024;
+import { LOG_BYTES } from '../log';
 
 const olderPart = (path: string) => `${path}.1`;
 

@@ -54,8 +54,8 @@ function smtpMailer(url: string, from: string): Mailer {
     async send({ to, subject, text, unsubscribeUrl }, withinMs = WHILE_USER_WAITS_MS) {
       const headers = unsubscribeUrl === undefined ? {} : unsubscribeHeaders(unsubscribeUrl);
       const message = { from, to, subject, text, headers, signal: AbortSignal.timeout(withinMs) };
-      await transport.sendMail(message).catch((error: SmtpError) => {
-        throw withoutReply(error);
+      await transport.sendMail(message).catch((error: unknown) => {
+        throw withoutReply(error as SmtpError);
       });
     },
   };

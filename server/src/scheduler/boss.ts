@@ -10,7 +10,7 @@ import { queueOptions, type AnyWorker } from './worker';
 /** Lends pg-boss a connection of our pool, or that of an open transaction. */
 export const lend = (db: Db): PgBoss.Db => ({
   async executeSql(text, values?: unknown[]) {
-    const client = db.client as Db['client'] & {
+    const client = db.client as {
       acquireConnection(): Promise<ClientBase>;
       releaseConnection(connection: ClientBase): Promise<void>;
     };

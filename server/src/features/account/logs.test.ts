@@ -1,7 +1,7 @@
 import { appendFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { LOG_BYTES } from '../../adapters/json-lines';
+import { LOG_BYTES } from '../../log';
 import { credentialHolder } from '../../testing/reminders';
 import { startTestServer } from '../../testing/test-server';
 

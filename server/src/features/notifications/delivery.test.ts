@@ -28,7 +28,7 @@ const { ctx } = server;
 
 afterEach(() => {
   hung.clear();
-  for (const step of Object.keys(smtp.replies)) delete smtp.replies[step];
+  for (const step of Object.keys(smtp.replies)) smtp.replies[step] = undefined;
   for (const release of releases) release();
   releases = [];
   vi.restoreAllMocks();
@@ -174,7 +174,7 @@ describe('a notice with an email', () => {
     }
     expect([await hasEmailOn(dana), await hasEmailOn(other)]).toEqual([true, true]);
 
-    for (const _ of ['first', 'again']) await click(path).expect(200, /You are unsubscribed/);
+    for (let time = 0; time < 2; time++) await click(path).expect(200, /You are unsubscribed/);
     expect([await hasEmailOn(dana), await hasEmailOn(other)]).toEqual([false, true]);
     await notify(ctx, ctx.db, [notice(dana, { email: true })]);
     await expect.poll(() => workOf(dana)).toEqual([]);
