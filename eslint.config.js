@@ -22,6 +22,17 @@ const colorOutsideTheme = [
   `Property[key.name=/[cC]olor$/] > Literal[value=${NAMED_COLOR}]`,
 ].map((selector) => ({ selector, message: 'Take colors from the theme.' }));
 
+const LOCAL_TIME =
+  "Date's local time stays in the zone that the app started in. Use rules/calendar and format/dates.";
+const localTime = [
+  'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]',
+  'MemberExpression[property.name=/^to(Locale)?(Date|Time)String$/]',
+  'CallExpression[callee.property.name="toLocaleString"][callee.object.callee.name="Date"]',
+  'NewExpression[callee.name="Date"][arguments.length>1]',
+  'NewExpression[callee.property.name="DateTimeFormat"]:not(:has(Property[key.name="timeZone"]))',
+  'ImportDeclaration[source.value=/^date-fns/]',
+].map((selector) => ({ selector, message: LOCAL_TIME }));
+
 export default defineConfig(
   globalIgnores([
     '**/{dist,.expo,generated}/',
@@ -99,8 +110,8 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: String.raw`^(?!\.|(zod|date-fns|@date-fns/tz)($|/))`,
-              message: 'domain does no I/O: it imports only itself, zod and date-fns.',
+              regex: String.raw`^(?!\.|zod($|/))`,
+              message: 'domain does no I/O: it imports only itself and zod.',
             },
           ],
         },
@@ -134,10 +145,11 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': ['error', { allow: [String.raw`\.(png|ttf)$`] }],
     },
   },
+  { files: ['domain/src/**'], rules: { 'no-restricted-syntax': ['error', ...localTime] } },
   {
     files: ['app/src/**'],
     ignores: ['app/src/theme/**', ...TESTS],
-    rules: { 'no-restricted-syntax': ['error', ...colorOutsideTheme] },
+    rules: { 'no-restricted-syntax': ['error', ...colorOutsideTheme, ...localTime] },
   },
   {
     files: [...UNTYPED, ...TESTS],

@@ -1,3 +1,4 @@
+import { momentAt } from '@hjs/domain/rules/calendar';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -6,6 +7,8 @@ import { Modal, Platform } from 'react-native';
 
 import { refusal } from '@/api/errors';
 import { pagedItems, paging } from '@/api/paging';
+import { controlAppState } from '@/testing/app-state';
+import { phone } from '@/testing/phone';
 import { renderApp, settle, tap } from '@/testing/render';
 
 import { QueryList } from './feedback/QueryList';
@@ -80,38 +83,44 @@ describe('Sheet', () => {
 });
 
 describe('date fields', () => {
-  async function pick(date) {
-    if (Platform.OS === 'android') {
-      jest
-        .spyOn(DateTimePickerAndroid, 'open')
-        .mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    }
+  /** Like the real pickers, answers with the moment of that clock reading in the picker's zone. */
+  async function pick(dateTime) {
+    const answer = ({ onValueChange, timeZoneName = phone.timeZone }) =>
+      onValueChange({}, momentAt(dateTime, timeZoneName));
+    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(answer);
     await tap('button', /^When/);
     if (Platform.OS === 'ios') {
-      act(() =>
-        screen.UNSAFE_getAllByProps({ display: 'inline' })[0].props.onValueChange({}, date),
-      );
+      act(() => answer(screen.UNSAFE_getAllByProps({ display: 'inline' })[0].props));
       await tap('button', 'Done');
     }
   }
 
-  test('a date stays on its day, however late it is picked', async () => {
+  test.each(['00:00', '23:59'])('a date that is picked at %s stays on its day', async (time) => {
     const onChange = jest.fn();
+    phone.timeZone = time === '00:00' ? 'Pacific/Guam' : 'Pacific/Honolulu';
     await renderApp({
       home: () => <DateField label="When" value="2027-03-01" onChange={onChange} />,
     });
     expect(screen.getByText('Mar 1, 2027')).toBeOnTheScreen();
-    await pick(new Date(2028, 1, 29, 23, 59));
+    await pick(`2028-02-29T${time}`);
     expect(onChange.mock.calls).toEqual([['2028-02-29']]);
   });
 
-  test('a date and time is the instant on the local clock', async () => {
+  test('after a flight west, a time is shown and picked in the new zone', async () => {
     const onChange = jest.fn();
+    const moveTo = controlAppState();
+    phone.timeZone = 'America/New_York';
     await renderApp({
-      home: () => <DateTimeField label="When" value={null} onChange={onChange} />,
+      home: () => <DateTimeField label="When" value="2027-01-26T05:30:00Z" onChange={onChange} />,
     });
-    await pick(new Date(2027, 6, 9, 14, 30, 45));
-    expect(onChange.mock.calls).toEqual([[new Date(2027, 6, 9, 14, 30).toISOString()]]);
+    expect(screen.getByText('Tue, Jan 26, 2027 at 12:30 AM')).toBeOnTheScreen();
+
+    await moveTo('background');
+    phone.timeZone = 'America/Los_Angeles';
+    await moveTo('active');
+    expect(screen.getByText('Mon, Jan 25, 2027 at 9:30 PM')).toBeOnTheScreen();
+    await pick('2027-01-25T22:15');
+    expect(onChange.mock.calls).toEqual([['2027-01-26T06:15:00.000Z']]);
   });
 });
 

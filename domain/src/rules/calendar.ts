@@ -41,7 +41,9 @@ export function isTimeZone(name: string) {
 function wallClock(moment: number, timeZone: string) {
   const reading = formatterFor(timeZone).format(moment).match(/\d+/g) ?? [];
   const [month = 1, day, year = 0, hour = 0, minute, second] = reading.map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute, second);
+  const clock = new Date(Date.UTC(2000, 0, 1, hour % 24, minute, second));
+  // Date.UTC would read the year 27 as 1927, and a year passes through there while it is typed.
+  return clock.setUTCFullYear(year, month - 1, day);
 }
 
 const toDate = (utc: number) => new Date(utc).toISOString().slice(0, 10);
@@ -49,18 +51,26 @@ const toDate = (utc: number) => new Date(utc).toISOString().slice(0, 10);
 export const localDate = (moment: Date, timeZone: string) =>
   toDate(wallClock(moment.getTime(), timeZone));
 
+/** What the zone's clocks show at a moment, as `YYYY-MM-DDTHH:mm`. */
+export const localDateTime = (moment: Date, timeZone: string) =>
+  new Date(wallClock(moment.getTime(), timeZone)).toISOString().slice(0, 16);
+
 /**
- * The moment at which the zone's clocks show `hour`:00 on a date. An hour that a clock change
+ * The moment at which the zone's clocks show `YYYY-MM-DDTHH:mm`. A time that a clock change
  * repeats gives its first occurrence, and one that it skips gives the hour after.
  */
-export function localMoment(date: string, hour: number, timeZone: string) {
-  const wanted = Date.parse(date) + hour * HOUR_MS;
+export function momentAt(dateTime: string, timeZone: string) {
+  const wanted = Date.parse(`${dateTime}:00Z`);
   const byOffsetAt = (probe: number) => wanted - (wallClock(probe, timeZone) - probe);
   const before = byOffsetAt(wanted - DAY_MS);
   const after = byOffsetAt(wanted + DAY_MS);
   const shows = (moment: number) => wallClock(moment, timeZone) === wanted;
   return new Date(before === after || shows(before) || !shows(after) ? before : after);
 }
+
+/** The moment at which the zone's clocks show `hour`:00 on a date. */
+export const localMoment = (date: string, hour: number, timeZone: string) =>
+  momentAt(`${date}T${String(hour).padStart(2, '0')}:00`, timeZone);
 
 export const addDays = (date: string, days: number) => toDate(Date.parse(date) + days * DAY_MS);
 

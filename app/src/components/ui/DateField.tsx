@@ -1,8 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { localDateTime, momentAt } from '@hjs/domain/rules/calendar';
 import { StyleSheet, View } from 'react-native';
 
-import { DATE_PATTERNS, type DateInputProps } from './date-input-props';
+import { useTimeZone } from '@/device/time-zone';
+
+import type { DateInputProps } from './date-input-props';
 import { DateInput } from './DateInput';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -21,12 +22,13 @@ export function DateField(props: DateFieldProps) {
 
 /** An instant, as an ISO string, shown and picked in the phone's time zone. */
 export function DateTimeField({ value, onChange, ...rest }: Omit<DateFieldProps, 'min' | 'max'>) {
+  const timeZone = useTimeZone();
   return (
     <LabelledDateInput
       {...rest}
       mode="datetime"
-      value={value && format(parseISO(value), DATE_PATTERNS.datetime)}
-      onChange={(local) => onChange(local && parseISO(local).toISOString())}
+      value={value && localDateTime(new Date(value), timeZone)}
+      onChange={(local) => onChange(local && momentAt(local, timeZone).toISOString())}
     />
   );
 }

@@ -1,9 +1,7 @@
-/** Values are wall-clock strings, so no time zone can move a date. */
-export const DATE_PATTERNS = { date: 'yyyy-MM-dd', datetime: "yyyy-MM-dd'T'HH:mm" } as const;
-
+/** Values are wall-clock strings, `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm`, so no time zone can move a date. */
 export interface DateInputProps {
   label: string;
-  mode: keyof typeof DATE_PATTERNS;
+  mode: 'date' | 'datetime';
   value: string | null;
   onChange: (value: string | null) => void;
   invalid: boolean;

@@ -1,13 +1,15 @@
+import { formatMoment } from '@hjs/domain/format/dates';
 import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
 import type { StatusChange } from '@hjs/domain/schemas/application';
-import { format } from 'date-fns/format';
 
 import { Row } from '@/components/ui/Row';
+import { useTimeZone } from '@/device/time-zone';
 
 import { Section } from './Section';
 import { STATUS_LOOKS } from './StatusBadge';
 
 export function HistorySection({ history }: { history: StatusChange[] }) {
+  const timeZone = useTimeZone();
   return (
     <Section title="History">
       {history
@@ -16,7 +18,7 @@ export function HistorySection({ history }: { history: StatusChange[] }) {
             key={index}
             {...STATUS_LOOKS[status]}
             title={applicationStatusLabel(status)}
-            subtitle={`${format(at, 'MMM d, yyyy, h:mm a')} · by ${by === 'candidate' ? 'you' : 'the recruiter'}`}
+            subtitle={`${formatMoment(at, timeZone)} · by ${by === 'candidate' ? 'you' : 'the recruiter'}`}
           />
         ))
         .reverse()}

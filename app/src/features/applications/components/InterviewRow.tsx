@@ -1,13 +1,14 @@
 import { INTERVIEW_TYPE_LABELS } from '@hjs/domain/format/application';
-import { formatTime } from '@hjs/domain/format/dates';
+import { dateParts, formatTime } from '@hjs/domain/format/dates';
+import { localDate } from '@hjs/domain/rules/calendar';
 import type { Interview } from '@hjs/domain/schemas/interview';
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { RowContent, rowStyle } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTimeZone } from '@/device/time-zone';
 import { colors, radii, space, tones } from '@/theme/tokens';
 
 interface InterviewRowProps {
@@ -19,7 +20,9 @@ interface InterviewRowProps {
 
 export function InterviewRow({ interview, title, onPress }: InterviewRowProps) {
   const { startsAt, type, where, notes } = interview;
-  const when = `${format(startsAt, 'EEE')} ${formatTime(startsAt)} · ${INTERVIEW_TYPE_LABELS[type]}`;
+  const timeZone = useTimeZone();
+  const { weekday, month, day } = dateParts(localDate(new Date(startsAt), timeZone));
+  const when = `${weekday} ${formatTime(startsAt, timeZone)} · ${INTERVIEW_TYPE_LABELS[type]}`;
   const [first = when, ...rest] = (title ? [title, when, where] : [when, where, notes]).flatMap(
     (line) => line ?? [],
   );
@@ -27,10 +30,10 @@ export function InterviewRow({ interview, title, onPress }: InterviewRowProps) {
     <Touchable feedback="dim" onPress={onPress} style={rowStyle}>
       <View style={styles.tile}>
         <Text variant="pill" color={tones.blue.text} style={styles.month}>
-          {format(startsAt, 'MMM')}
+          {month}
         </Text>
         <Text variant="h3" color={tones.blue.text}>
-          {format(startsAt, 'd')}
+          {day}
         </Text>
       </View>
       <RowContent title={first} subtitle={rest.join('\n')} />

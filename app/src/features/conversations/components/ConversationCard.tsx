@@ -27,11 +27,12 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   const { id, partner, unreadCount, lastMessageAt } = conversation;
   const navigation = useNavigation();
   const today = useToday();
-  const date = localDate(new Date(lastMessageAt), useTimeZone());
+  const timeZone = useTimeZone();
+  const date = localDate(new Date(lastMessageAt), timeZone);
   const unsent = useOutbox((items) => items.filter((one) => one.conversationId === id).at(-1));
 
   const [name, subject] = [partnerName(conversation), subjectOf(conversation)];
-  const when = date === today ? formatTime(lastMessageAt) : dayLabel(date, today);
+  const when = date === today ? formatTime(lastMessageAt, timeZone) : dayLabel(date, today);
   const preview = previewOf(conversation, unsent);
   const unread = unreadCount > 0;
   const tone = unread ? colors.text : colors.secondary;

@@ -5,6 +5,7 @@ import { confirm } from '@/components/feedback/confirm';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTimeZone } from '@/device/time-zone';
 import { colors, radii, shadows, space } from '@/theme/tokens';
 
 import { removeUnsent, retry } from '../outbox';
@@ -17,18 +18,18 @@ interface Mark {
   color?: string;
 }
 
-function markOf(status: Status, at: string): Mark {
+function markOf(status: Status, time: string): Mark {
   switch (status.state) {
     case 'received':
-      return { label: formatTime(at) };
+      return { label: time };
     case 'pending':
       return { label: 'Pending', icon: 'time-outline' };
     case 'failed':
       return { label: `Not sent. ${status.reason}`, icon: 'alert-circle', color: colors.danger };
     case 'sent':
-      return { label: `${formatTime(at)} · Sent`, icon: 'checkmark' };
+      return { label: `${time} · Sent`, icon: 'checkmark' };
     case 'read':
-      return { label: `${formatTime(at)} · Read`, icon: 'checkmark-done', color: colors.brand };
+      return { label: `${time} · Read`, icon: 'checkmark-done', color: colors.brand };
   }
 }
 
@@ -50,7 +51,8 @@ export function MessageBubble({
 }) {
   const mine = row.status.state !== 'received';
   const failed = row.status.state === 'failed';
-  const { label, icon, color = colors.caption } = markOf(row.status, row.at);
+  const time = formatTime(row.at, useTimeZone());
+  const { label, icon, color = colors.caption } = markOf(row.status, time);
   return (
     <View style={[styles.message, mine ? styles.right : styles.left]}>
       <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>

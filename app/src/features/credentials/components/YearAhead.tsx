@@ -1,8 +1,7 @@
 import { CREDENTIAL_STATUS_TONES, expiryPhrase } from '@hjs/domain/format/credential';
+import { dateParts } from '@hjs/domain/format/dates';
+import { addDays } from '@hjs/domain/rules/calendar';
 import { EXPIRING_WITHIN_DAYS } from '@hjs/domain/rules/credential-status';
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 
 import type { WalletCredential } from '@/api/credentials';
@@ -34,7 +33,8 @@ interface YearAheadProps {
 export function YearAhead({ credentials, today }: YearAheadProps) {
   const coming = withinYear(credentials);
   const spoken = coming.map(({ name, expiresOn }) => `${name} ${expiryPhrase(expiresOn, today)}`);
-  const months = [3, 6, 9, 12].map((ahead) => format(addMonths(parseISO(today), ahead), 'MMM'));
+  const midMonth = `${today.slice(0, 8)}15`;
+  const months = [3, 6, 9, 12].map((ahead) => dateParts(addDays(midMonth, ahead * 30)).month);
   return (
     <Card contentStyle={styles.card}>
       <Text heading={2} variant="label" weight="700">

@@ -1,4 +1,5 @@
 import { formatDate } from '@hjs/domain/format/dates';
+import { localDate } from '@hjs/domain/rules/calendar';
 import type { CreatedInvite } from '@hjs/domain/schemas/invite';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTimeZone } from '@/device/time-zone';
 import { colors } from '@/theme/tokens';
 
 interface InviteLinkProps {
@@ -26,6 +28,7 @@ async function copy(url: string) {
 /** The one sight of a new invite's link: the server keeps only its hash. */
 export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
   const navigation = useNavigation();
+  const lastDay = localDate(new Date(invite.expiresAt), useTimeZone());
   return (
     <Screen
       header={<DetailHeader title="Invite ready" />}
@@ -43,7 +46,7 @@ export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
           {invite.url}
         </Text>
         <Text variant="detail" color={colors.secondary}>
-          It works once, until {formatDate(invite.expiresAt)}, and is not shown again.
+          It works once, until {formatDate(lastDay)}, and is not shown again.
         </Text>
         <Button
           label="Copy link"

@@ -1,6 +1,7 @@
 import { credentialTitle } from '@hjs/domain/format/credential';
-import { formatDate, formatTime } from '@hjs/domain/format/dates';
+import { formatDate, formatMoment } from '@hjs/domain/format/dates';
 import { countOf } from '@hjs/domain/format/words';
+import { localDate } from '@hjs/domain/rules/calendar';
 import type { ShareLink } from '@hjs/domain/schemas/share-link';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTimeZone } from '@/device/time-zone';
 import { colors, space } from '@/theme/tokens';
 
 import { offerLink } from '../offer-link';
@@ -20,13 +22,15 @@ const BADGES = {
   revoked: { label: 'Revoked', tone: 'gray', icon: 'ban' },
 } as const;
 
-function lifetime({ status, expiresAt, revokedAt }: ShareLink) {
-  if (revokedAt !== null) return `Revoked ${formatDate(revokedAt)}`;
+const dayOf = (moment: string, timeZone: string) =>
+  formatDate(localDate(new Date(moment), timeZone));
+
+function lifetime({ status, expiresAt, revokedAt }: ShareLink, timeZone: string) {
+  if (revokedAt !== null) return `Revoked ${dayOf(revokedAt, timeZone)}`;
   if (expiresAt === null) {
     return status === 'paused' ? 'Works again once you resume' : 'Works until you revoke it';
   }
-  const end = `${formatDate(expiresAt)}, ${formatTime(expiresAt)}`;
-  return `${status === 'expired' ? 'Expired' : 'Expires'} ${end}`;
+  return `${status === 'expired' ? 'Expired' : 'Expires'} ${formatMoment(expiresAt, timeZone)}`;
 }
 
 function contents({ credentialIds }: ShareLink, wallet: ListedCredential[] | undefined) {
@@ -44,6 +48,7 @@ interface ShareLinkCardProps {
 
 export function ShareLinkCard({ link, wallet, revoking, onRevoke }: ShareLinkCardProps) {
   const title = contents(link, wallet);
+  const timeZone = useTimeZone();
   return (
     <Card>
       <View style={styles.row}>
@@ -53,7 +58,7 @@ export function ShareLinkCard({ link, wallet, revoking, onRevoke }: ShareLinkCar
         <Badge {...BADGES[link.status]} />
       </View>
       <Text variant="detail" color={colors.secondary}>
-        {`Created ${formatDate(link.createdAt)} · ${countOf(link.viewCount, 'view')}\n${lifetime(link)}`}
+        {`Created ${dayOf(link.createdAt, timeZone)} · ${countOf(link.viewCount, 'view')}\n${lifetime(link, timeZone)}`}
       </Text>
       {(link.status === 'active' || link.status === 'paused') && (
         <>
