@@ -212,7 +212,7 @@ test.describe('with notifications allowed', () => {
     await expect(page.getByLabel('Number (optional)')).toHaveValue(ACLS.number);
     await page.getByLabel('Issuer (optional)').fill('Red Cross');
     await button(page, 'Remove').click();
-    await page.route(`**/credentials/${id}`, (route) => route.abort(), { times: 1 });
+    await page.route(`**/credentials/${id}`, (route) => route.abort(), { times: 2 });
     await button(page, 'Save').click();
     await expect(page.getByText("Can't reach the server")).toBeVisible();
     await button(page, 'Save').click();

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 import { giveCredential } from '../server/src/testing/applying';
 import { expect, test } from './support/fixtures';
 
-/** The next create at this address reaches the server, and its answer never comes back. */
+/** The next create at this address reaches the server, and no answer comes back, twice over. */
 async function loseAnswer(page: Page, path: string) {
-  let lost = false;
+  let lost = 0;
   await page.route(
     (url) => url.pathname === path,
     async (route) => {
-      if (lost || route.request().method() !== 'POST') return route.continue();
-      lost = true;
+      if (lost === 2 || route.request().method() !== 'POST') return route.continue();
+      lost++;
       await route.fetch();
       await route.abort();
     },

@@ -9,6 +9,8 @@ import { watchConnection } from '@/api/connection';
 import { keepQueryCache } from '@/api/query-cache';
 import { createQueryClient } from '@/api/query-client';
 import { watchUnreportedSignOut } from '@/api/sign-out-report';
+import { useQuestion } from '@/components/feedback/confirm';
+import { toast } from '@/components/feedback/toast';
 import { clearDownloads } from '@/device/local-files';
 import { notifier } from '@/device/notifications';
 import { watchLinks } from '@/device/page';
@@ -22,7 +24,7 @@ import { clearTray } from '@/features/notifications/tray';
 import { SessionGate } from '@/navigation/SessionGate';
 import { openPath } from '@/routes/open-path';
 import { registerLocalData } from '@/store/local-data';
-import { restoreSession, useSessionStore, useUserId } from '@/store/session';
+import { onSessionEnd, restoreSession, useSessionStore, useUserId } from '@/store/session';
 
 // The splash screen stays until the stored session and its queries have been read.
 void SplashScreen.preventAutoHideAsync();
@@ -41,6 +43,12 @@ registerLocalData(
 
 // Nor this: a reminder must also show over the sign-in screen of an expired session.
 notifier.onArrival(receive);
+
+// What was said to one account, or asked of it, is not for whoever holds the phone next.
+onSessionEnd(() => {
+  toast.hide();
+  useQuestion.getState()?.answer(false);
+});
 
 export function App() {
   const restoring = useSessionStore((now) => now.status === 'restoring');

@@ -52,7 +52,7 @@ export function useTimeZoneSync() {
   // As a query, a send that failed is repeated on reconnecting and on coming to the front.
   useQuery({
     queryKey: queryKeys.timeZone(timeZone),
-    staleTime: Infinity,
+    staleTime: ({ state }) => (state.data ? 'static' : Infinity),
     gcTime: 0,
     queryFn: async ({ client }) => {
       const known = client.getQueryData(meQuery.queryKey)?.user.timeZone;

@@ -56,7 +56,5 @@ export function useSetApplicantStatus() {
           },
       );
     },
-    // The candidate may have withdrawn meanwhile.
-    onError: () => void queryClient.invalidateQueries(lists),
   });
 }

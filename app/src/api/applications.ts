@@ -24,7 +24,7 @@ export const applicationsQuery = queryOptions({
   meta: { persist: true },
 });
 
-const applicationQuery = (id: string) =>
+export const applicationQuery = (id: string) =>
   queryOptions({
     queryKey: queryKeys.applications.one(id),
     queryFn: ({ signal }) => call(applicationsApi.get, { params: { id }, signal }),

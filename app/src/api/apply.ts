@@ -22,22 +22,11 @@ export const usePreview = (body: ApplyInput) =>
     gcTime: 0,
   });
 
-async function send(body: ApplyInput) {
-  try {
-    return await call(applicationsApi.apply, { body });
-  } catch (error) {
-    if (!mayHaveArrived(error)) throw error;
-    const list = await call(applicationsApi.list).catch(() => undefined);
-    const arrived = list?.items.find(({ clientId }) => clientId === body.clientId);
-    if (arrived) return arrived;
-    throw error;
-  }
-}
-
 export function useApply() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: send,
+    mutationFn: (body: ApplyInput) =>
+      call(applicationsApi.apply, { body, idempotencyKey: body.clientId }),
     onSuccess: (application, { jobId }) =>
       Promise.all([cacheApplication(queryClient, application), dropFromFeed(queryClient, jobId)]),
     onError: async (error) => {

@@ -13,6 +13,7 @@ import {
 
 import { call } from './client';
 import { pagedItems, paging } from './paging';
+import { HIDDEN_LINK } from './query-cache';
 import { queryKeys } from './query-keys';
 
 /** Kept on the phone, so that a conversation can be opened and written to offline. */
@@ -59,8 +60,9 @@ const knownThread = (queryClient: QueryClient, id: string) =>
 async function catchUp(queryClient: QueryClient, id: string, signal: AbortSignal) {
   const read = (after?: number) =>
     call(conversationsApi.messages, { params: { id }, query: { after }, signal });
-  const cursor = completeUpTo(knownThread(queryClient, id));
-  if (cursor !== undefined) {
+  const known = knownThread(queryClient, id);
+  const cursor = completeUpTo(known);
+  if (cursor !== undefined && !known.some(({ text }) => text.includes(HIDDEN_LINK))) {
     const missed = await read(cursor);
     if (!missed.nextPage) return mergeThread(knownThread(queryClient, id), missed.items);
   }

@@ -39,6 +39,16 @@ export const offlineError = () =>
 export const timeoutError = () =>
   new ApiError('The server took too long to answer. Try again.', { kind: 'timeout' });
 
+/** For a write that left the phone, or may have, and got no answer. */
+export function unconfirmed({ kind }: ApiError) {
+  const cause =
+    kind === 'timeout' ? 'The server took too long to answer' : "Can't reach the server";
+  return new ApiError(`${cause}, so this may or may not be saved. It is safe to try again.`, {
+    kind,
+    code: 'unconfirmed',
+  });
+}
+
 export function refusal(status: number, body: unknown): ApiError {
   const answer = errorAnswer.safeParse(body);
   if (!answer.success) {
@@ -53,6 +63,8 @@ export function refusal(status: number, body: unknown): ApiError {
 
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
+
+export const isGone = (error: unknown) => error instanceof ApiError && error.status === 404;
 
 /** Only the server's own refusal proves that nothing was stored. */
 export const mayHaveArrived = (error: unknown) =>

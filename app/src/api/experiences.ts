@@ -1,5 +1,5 @@
 import { experiencesApi } from '@hjs/domain/api/experiences';
-import type { ExperienceInput } from '@hjs/domain/schemas/experience';
+import type { ExperienceChanges, ExperienceInput } from '@hjs/domain/schemas/experience';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
@@ -30,15 +30,15 @@ function useExperienceMutation<Input>(mutationFn: (input: Input) => Promise<unkn
   });
 }
 
-/** Edits the position with this id, or adds one. */
-export function useSaveExperience(id?: string) {
+export function useAddExperience() {
   const create = useCreate();
-  return useExperienceMutation((body: ExperienceInput) =>
-    id === undefined
-      ? create(experiencesApi.create, { body })
-      : call(experiencesApi.update, { params: { id }, body }),
-  );
+  return useExperienceMutation((body: ExperienceInput) => create(experiencesApi.create, { body }));
 }
+
+export const useUpdateExperience = () =>
+  useExperienceMutation(({ id, ...body }: ExperienceChanges & { id: string }) =>
+    call(experiencesApi.update, { params: { id }, body }),
+  );
 
 export const useDeleteExperience = () =>
   useExperienceMutation((id: string) => call(experiencesApi.remove, { params: { id } }));

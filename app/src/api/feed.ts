@@ -32,7 +32,7 @@ export const useFeed = () => useQuery(feedQuery);
 export const useSuggestions = () => useQuery(suggestionsQuery);
 export const useIsHidden = (jobId: string) => useQuery(hiddenQuery(jobId)).data?.hidden ?? false;
 
-export const reloadFeed = (queryClient: QueryClient) =>
+const reloadFeed = (queryClient: QueryClient) =>
   void queryClient.invalidateQueries({ queryKey: queryKeys.feed.all });
 
 /** Takes a job that was applied to or hidden off the Feed at once. */

@@ -9,7 +9,7 @@ export const fileDetailsQuery = (id: string) =>
     queryKey: queryKeys.file(id),
     queryFn: ({ signal }) => call(filesApi.describe, { params: { id }, signal }),
     // A stored file never changes.
-    staleTime: Infinity,
+    staleTime: ({ state }) => (state.data ? 'static' : Infinity),
   });
 
 export const useFileDetails = (id: string) => useQuery(fileDetailsQuery(id));

@@ -1,5 +1,5 @@
 import { interviewsApi } from '@hjs/domain/api/interviews';
-import type { InterviewInput } from '@hjs/domain/schemas/interview';
+import type { InterviewChanges, InterviewInput } from '@hjs/domain/schemas/interview';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
@@ -22,14 +22,17 @@ function useInterviewMutation<Input>(mutationFn: (input: Input) => Promise<unkno
   });
 }
 
-export function useSaveInterview(applicationId: string, id: string | undefined) {
+export function useLogInterview(id: string) {
   const create = useCreate();
   return useInterviewMutation((body: InterviewInput) =>
-    id === undefined
-      ? create(interviewsApi.create, { params: { id: applicationId }, body })
-      : call(interviewsApi.update, { params: { id }, body }),
+    create(interviewsApi.create, { params: { id }, body }),
   );
 }
+
+export const useUpdateInterview = () =>
+  useInterviewMutation(({ id, ...body }: InterviewChanges & { id: string }) =>
+    call(interviewsApi.update, { params: { id }, body }),
+  );
 
 export const useDeleteInterview = () =>
   useInterviewMutation((id: string) => call(interviewsApi.remove, { params: { id } }));

@@ -8,15 +8,16 @@ import { queryKeys } from './query-keys';
 
 export function useCreateInvite() {
   const create = useCreate();
-  return (body: InviteInput) => create(invitesApi.create, { body });
+  return useMutation({ mutationFn: (body: InviteInput) => create(invitesApi.create, { body }) });
 }
 
 export function useAcceptInvite(token: string) {
+  const create = useCreate();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (confirm: boolean) =>
-      call(invitesApi.accept, { params: { token }, body: { confirm } }),
-    onSettled() {
+      create(invitesApi.accept, { params: { token }, body: { confirm } }),
+    onSuccess() {
       for (const queryKey of [queryKeys.conversations.all, queryKeys.invites.all]) {
         void queryClient.invalidateQueries({ queryKey });
       }

@@ -1,11 +1,12 @@
 import { DAY_MS } from '@hjs/domain/rules/calendar';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from './errors';
+import { shareJobs } from './cached-jobs';
+import { ApiError, mayHaveArrived } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `persist` keeps the answer on the phone, unencrypted, for the next start. */
+    /** `persist` keeps the answer for the next start always, or never; see `query-cache.ts`. */
     queryMeta: { persist?: boolean };
   }
 }
@@ -16,12 +17,28 @@ const FRESH_MS = 30_000;
 const retry = (failures: number, error: Error) =>
   failures < 1 && error instanceof ApiError && (error.status ?? 0) >= 500;
 
+/** The phone may be behind: the write may have been stored, or met a record that has changed. */
+const leavesDoubt = (error: Error) =>
+  mayHaveArrived(error) || (error instanceof ApiError && [404, 409].includes(error.status ?? 0));
+
 /**
  * Nothing pauses offline: a request fails at once, which the screen can say, and queries run
- * again on reconnecting. A mutation is never repeated without the user.
+ * again on reconnecting. A mutation that has failed is not run again without the user.
  */
-export const createQueryClient = () =>
-  new QueryClient({
+export function createQueryClient() {
+  const queryCache: QueryCache = new QueryCache({
+    onSuccess: (answer) => shareJobs(queryCache, answer),
+  });
+  const mutationCache = new MutationCache({
+    onError(error, _input, _result, _mutation, { client }) {
+      const refetchType = onlineManager.isOnline() ? 'active' : 'none';
+      if (leavesDoubt(error)) void client.invalidateQueries({ refetchType });
+    },
+  });
+
+  return new QueryClient({
+    queryCache,
+    mutationCache,
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -33,3 +50,4 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', retry: false },
     },
   });
+}

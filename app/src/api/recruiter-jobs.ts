@@ -12,9 +12,9 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
+import { shareJobs } from './cached-jobs';
 import { call } from './client';
 import { useCreate } from './create';
-import { rememberJob } from './jobs';
 import { paging } from './paging';
 import { queryKeys } from './query-keys';
 
@@ -61,11 +61,10 @@ function useJobMutation<Input>(mutationFn: (input: Input) => Promise<Job>) {
   return useMutation({
     mutationFn,
     onSuccess: (saved) => {
-      rememberJob(queryClient, saved);
       queryClient.setQueriesData<Pages>(lists, (data) => data && withSaved(data, saved));
+      shareJobs(queryClient.getQueryCache(), saved);
+      void reloadLists(queryClient);
     },
-    // Also after a failure, since a save that timed out may have arrived.
-    onSettled: () => void reloadLists(queryClient),
   });
 }
 

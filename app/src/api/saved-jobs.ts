@@ -26,6 +26,7 @@ export const useSavedJobs = () =>
       const { items, nextPage } = await call(savedJobsApi.list, { query: { page }, signal });
       return { items: items.map(({ job }) => job), nextPage };
     },
+    meta: { persist: true },
   });
 
 export const useIsSaved = (jobId: string) =>

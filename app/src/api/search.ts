@@ -23,4 +23,6 @@ export const useJobSearch = (query: SearchQuery) =>
     queryKey: queryKeys.jobSearch.of(query),
     queryFn: ({ pageParam: page, signal }) =>
       call(searchApi.jobs, { query: { ...toParams(query), page }, signal }),
+    // Each keystroke is a query of its own, and would crowd out the rest.
+    meta: { persist: false },
   });

@@ -11,6 +11,7 @@ const shareLinksQuery = queryOptions({
   queryKey: queryKeys.shareLinks,
   queryFn: async ({ signal }) => (await call(shareLinksApi.list, { signal })).items,
   staleTime: 0,
+  meta: { persist: false },
 });
 
 export const useShareLinks = () => useQuery(shareLinksQuery);

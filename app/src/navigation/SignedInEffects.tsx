@@ -1,8 +1,10 @@
 import type { Role } from '@hjs/domain/schemas/user';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { applicationQuery } from '@/api/applications';
 import { useUpcomingInterviews } from '@/api/interviews';
-import { queryKeys } from '@/api/query-keys';
+import { refresher } from '@/api/refresher';
 import { ApplyHost } from '@/features/applications/components/ApplyHost';
 import { ChatConnection } from '@/features/conversations/components/ChatConnection';
 import { LocalReminders } from '@/features/notifications/components/LocalReminders';
@@ -13,14 +15,9 @@ import { useNotificationArrival } from '@/features/notifications/hooks/useNotifi
 /** What is mounted from the end of onboarding to sign-out, whichever screen is shown. */
 export function SignedInEffects({ role }: { role: Role }) {
   const queryClient = useQueryClient();
-  const refresh = (...keys: string[][]) =>
-    keys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
-  useNotificationArrival('application', () =>
-    refresh(queryKeys.applications.all, queryKeys.applicants.all),
-  );
-  useNotificationArrival('saved_search', () =>
-    refresh(queryKeys.savedSearches.all, queryKeys.jobSearch.all),
-  );
+  const [refreshAll] = useState(() => refresher(queryClient));
+  // A message comes over the socket. Any other news may concern any screen.
+  useNotificationArrival(({ kind }) => kind !== 'message' && refreshAll());
 
   return (
     <>
@@ -41,6 +38,7 @@ export function SignedInEffects({ role }: { role: Role }) {
 
 /** Loads them before the Tracker is opened, so that a time and a place can be read with no signal. */
 function UpcomingInterviewsLoader() {
-  useUpcomingInterviews();
+  const ids = new Set(useUpcomingInterviews().data?.map(({ applicationId }) => applicationId));
+  useQueries({ queries: [...ids].map(applicationQuery) });
   return null;
 }

@@ -1,7 +1,9 @@
 import { conversationsApi } from '@hjs/domain/api/conversations';
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { signOut } from '@/api/auth';
+import { toast } from '@/components/feedback/toast';
 import { openPath, toAppPath } from '@/routes/open-path';
 import { recruiter } from '@/testing/accounts';
 import { fakeApi, refuse } from '@/testing/fake-api';
@@ -99,4 +101,27 @@ test('a malformed link is dropped', async () => {
   await renderApp({ path: '/credentials/%E0%A4%A' });
   expect(tab('Feed')).toBeSelected();
   expect(screen.queryByText('Something went wrong')).toBeNull();
+});
+
+test("a link to a tab's screen asks before it closes a form with changes", async () => {
+  await renderApp({ path: '/profile/phone' });
+  fireEvent.changeText(await screen.findByLabelText(/^Phone number/), '555');
+  await open('/tracker');
+  await tap('button', 'Keep editing');
+  expect(screen.getByDisplayValue('555')).toBeOnTheScreen();
+
+  await open('/tracker');
+  await tap('button', 'Discard');
+  expect(tab('Tracker')).toBeSelected();
+  expect(screen.queryByDisplayValue('555', HIDDEN_TOO)).toBeNull();
+});
+
+test('a toast does not outlive sign-out', async () => {
+  await renderApp();
+  act(() => toast.success('ACLS renewed'));
+  expect(await screen.findByText('ACLS renewed')).toBeOnTheScreen();
+  await act(signOut);
+  await settle();
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  expect(screen.queryByText('ACLS renewed')).toBeNull();
 });

@@ -32,6 +32,10 @@ export const currentSession = () => useSessionStore.getState().session;
 export const useUserId = (): string | undefined => useSessionStore((now) => now.session?.userId);
 export const useRole = (): Role | undefined => useSessionStore((now) => now.session?.role);
 
+/** Calls `listener` at sign-out, and when a session expires. Returns a function that stops. */
+export const onSessionEnd = (listener: () => void) =>
+  useSessionStore.subscribe((now, before) => before.session && !now.session && listener());
+
 // Changes run one after another, so a slow clean-up cannot erase the next account's data.
 const mutex = new Mutex();
 

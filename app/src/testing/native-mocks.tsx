@@ -56,7 +56,6 @@ jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
   return {
     ...jest.requireActual('expo-crypto'),
-    randomUUID: () => crypto.randomUUID(),
     getRandomValues: (bytes) => crypto.randomFillSync(bytes),
     digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
       crypto.createHash(algorithm).update(text).digest(encoding),

@@ -26,9 +26,14 @@ const firstScreens = [
 /** Lets pending promises, and timers up to `ms` away, run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-/** Presses a control by its role and name, and lets the press take effect. */
-export async function tap(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Presses a control by its role and name, and lets the press take effect. `at` makes it a touch. */
+export async function tap(
+  role: string,
+  name: string | RegExp,
+  at?: { pageX: number; pageY: number },
+) {
+  const control = await screen.findByRole(role, { name });
+  fireEvent.press(control, at && { nativeEvent: { ...at, timestamp: performance.now() } });
   await settle();
 }
 

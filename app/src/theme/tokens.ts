@@ -80,3 +80,6 @@ export const typography = {
 
 /** Text follows the system font size up to this factor. */
 export const MAX_FONT_SCALE = 2;
+
+/** A tap this soon after another, and this near to it, is the second half of a double tap. */
+export const DOUBLE_TAP = { ms: 350, radius: 24 };

@@ -21,6 +21,8 @@ export interface Endpoint {
   endsAccess?: true;
   /** The record stores its idempotency key, as `clientId`, in the transaction that creates it. */
   storesKey?: true;
+  /** It creates nothing, but a repeat would be refused, so it takes an idempotency key too. */
+  worksOnce?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(declaration: E) => declaration;
@@ -28,8 +30,8 @@ export const endpoint = <const E extends Endpoint>(declaration: E) => declaratio
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
 /** The router keeps the keys of creates. Not of an upload, whose spare copy is attached to nothing and is cleaned up. */
-export const takesIdempotencyKey = ({ status, transfer, storesKey }: Endpoint) =>
-  status === 201 && !transfer && !storesKey;
+export const takesIdempotencyKey = ({ status, transfer, storesKey, worksOnce }: Endpoint) =>
+  (status === 201 || worksOnce === true) && !transfer && !storesKey;
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>

@@ -20,6 +20,7 @@ export const invitesApi = {
     summary: 'Use up an invite; one sent to another address needs `confirm`',
     body: z.object({ confirm: z.boolean().optional() }),
     answer: z.object({ conversationId: id }),
+    worksOnce: true,
   }),
   inviteApplicant: endpoint({
     method: 'post',

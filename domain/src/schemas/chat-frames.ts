@@ -34,7 +34,7 @@ export const serverFrame = z.discriminatedUnion('type', [
   frame('ack', message.shape),
   frame('message.new', message.shape),
   frame('message.read', { conversationId: id, userId: id, seq }),
-  /** Something has changed that no frame told of: read the conversations again. */
+  /** Something has changed that no frame told of: read what is shown again. */
   frame('resync', {}),
   /** `GET /notifications` has something new. */
   frame('notifications', {}),

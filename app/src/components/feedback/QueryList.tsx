@@ -4,6 +4,7 @@ import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/layout/clearance';
 import { Button } from '@/components/ui/Button';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { colors, space } from '@/theme/tokens';
 
 import { ListCell } from './ListCell';
@@ -38,9 +39,10 @@ interface QueryListProps<Item> {
 // Otherwise a row added at the top would land above the visible part.
 const FOLLOW_CHANGES = { disabled: true };
 
-/** A query as a list, with its states, paging and pull to refresh. It fills a `Screen`. */
+/** A query as a list, with its states, paging, and refresh by pull or focus. It fills a `Screen`. */
 export function QueryList<Item>(props: QueryListProps<Item>) {
   const { query, items, keyOf, renderItem, typeOf, empty, skeleton, header, footer } = props;
+  useRefetchOnFocus(query);
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance();
   const loaded = usableData(query) !== undefined;

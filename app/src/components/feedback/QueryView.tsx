@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { ApiError } from '@/api/errors';
+import { isGone } from '@/api/errors';
 import { useOnline } from '@/hooks/useOnline';
+import { useRefetchOnFocus, type Refetchable } from '@/hooks/useRefetchOnFocus';
 
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { CardSkeletons } from './Skeleton';
 
 /** The part of a TanStack query, plain or infinite, that decides what to draw. */
-export interface QueryState<Data> {
+export interface QueryState<Data> extends Refetchable {
   data: Data | undefined;
   error: Error | null;
   isFetching: boolean;
-  refetch: () => Promise<unknown>;
 }
 
 /** An old answer no longer counts once the server has said that the record is gone. */
 export function usableData<Data>(query: QueryState<Data>): Data | undefined {
-  const gone = query.error instanceof ApiError && query.error.status === 404;
-  return gone ? undefined : query.data;
+  return isGone(query.error) ? undefined : query.data;
 }
 
 interface QueryProps<Data> {
@@ -27,11 +26,12 @@ interface QueryProps<Data> {
   skeleton?: ReactNode;
 }
 
-/** Draws a query's data, or its loading, error or offline state. */
+/** Draws a query's data, or its loading, error or offline state, and refetches it on focus. */
 export function QueryView<Data>({
   children,
   ...props
 }: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
+  useRefetchOnFocus(props.query);
   const data = usableData(props.query);
   if (data === undefined) return <MissingData {...props} />;
   return (

@@ -146,6 +146,7 @@ const MIN_CITY_SEARCH = 2;
 
 const useCitySearch = (q: string) =>
   useQuery({
+    meta: { persist: false },
     queryKey: queryKeys.cities(q),
     queryFn: ({ signal }) => call(citiesApi.search, { query: { q }, signal }),
     enabled: q.length >= MIN_CITY_SEARCH,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -26,9 +26,15 @@ interface Binding<Value> {
 export function useBinding<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
   control: Control<Values, unknown, Output>,
   name: Name,
+  { isInput = false } = {},
 ) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
+  // The form focuses the first invalid field that has a ref. Without this one it would pass over a
+  // choice, and open the keyboard for an input further down.
+  useEffect(() => {
+    if (!isInput) ref({ focus: () => undefined });
+  }, [isInput, ref]);
   return [
     { value, onChange, error: fieldState.error?.message },
     { onBlur, ref },
@@ -41,7 +47,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   nullable,
   ...props
 }: Bound<Values, Output, TextFieldProps> & { /** Empty text is `null`. */ nullable?: boolean }) {
-  const [binding, focus] = useBinding(control, name);
+  const [binding, focus] = useBinding(control, name, { isInput: true });
   const { value, onChange, error } = binding as Binding<string>;
   return (
     <TextField
@@ -66,7 +72,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<Values, Output, TextFieldProps>) {
-  const [binding, focus] = useBinding(control, name);
+  const [binding, focus] = useBinding(control, name, { isInput: true });
   const { value, onChange, error } = binding as Binding<number>;
   // "12." and "12.50" stay as typed for as long as they mean the form's value.
   const [typed, setTyped] = useState('');

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { hasCode } from '@/api/errors';
-import { MissingData } from '@/components/feedback/QueryView';
+import { MissingData, usableData } from '@/components/feedback/QueryView';
 
 import { DetailHeader } from './DetailHeader';
 import { Screen } from './Screen';
@@ -17,13 +17,21 @@ interface FormLoaderProps<Data> {
   children: (record: Data) => ReactNode;
 }
 
-/** Holds a form back until its record is up to date, and then keeps those starting values. */
+/**
+ * Holds a form back until its record has been read again, and then keeps those starting values.
+ * Where the server cannot be reached, the form opens on what was last seen.
+ */
 export function FormLoader<Data>({ query, title, gone, children }: FormLoaderProps<Data>) {
   const [record, setRecord] = useState<Data>();
+  const { refetch, isFetching, isFetchedAfterMount } = query;
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
   if (record) return children(record);
-  const isCurrent = query.isSuccess && !query.isFetching;
-  if (isCurrent && query.data) setRecord(query.data);
-  const isGone = (isCurrent && !query.data) || hasCode(query.error, 'not_found');
+
+  const isSettled = isFetchedAfterMount && !isFetching;
+  const latest = usableData(query);
+  if (isSettled && latest) setRecord(latest);
+  const isGone = isSettled && (latest === null || hasCode(query.error, 'not_found'));
+
   return (
     <Screen header={<DetailHeader title={title} />}>
       {isGone && gone ? gone : <MissingData query={query} />}

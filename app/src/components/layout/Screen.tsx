@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { Fab } from '@/components/ui/Fab';
 import { colors, sizes, space } from '@/theme/tokens';
 
 import { BottomClearance } from './clearance';
+import { InvalidFields, useErrorsInView } from './errors-in-view';
 import { useFocusedInputInView } from './useFocusedInputInView';
 
 interface ScreenProps {
@@ -25,7 +26,10 @@ interface ScreenProps {
 
 export function Screen({ header, footer, fab, scroll = true, plain, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const followsInput = useFocusedInputInView();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const followsInput = useFocusedInputInView(scroller, content);
+  const invalidFields = useErrorsInView(scroller, content);
   const aboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const edge = (footer ? 0 : homeBar) + space.lg;
@@ -37,6 +41,8 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
       <View style={styles.fill}>
         {scroll ? (
           <ScrollView
+            ref={scroller}
+            innerViewRef={content as RefObject<View>}
             {...followsInput}
             keyboardShouldPersistTaps="handled"
             // A page of text alone must still scroll from a keyboard.
@@ -47,7 +53,7 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
               { paddingBottom: clearance },
             ]}
           >
-            {children}
+            <InvalidFields value={invalidFields}>{children}</InvalidFields>
           </ScrollView>
         ) : (
           <BottomClearance value={clearance}>{children}</BottomClearance>

@@ -19,9 +19,10 @@ const MARGIN = space.xxxl;
  * Props for a `ScrollView` that the keyboard shortens. Android then scrolls to the focused input
  * by itself, but iOS leaves it wherever it was, which is often behind the pinned action.
  */
-export function useFocusedInputInView() {
-  const ref = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+export function useFocusedInputInView(
+  ref: RefObject<ScrollView | null>,
+  content: RefObject<View | null>,
+) {
   const shown = useRef({ top: 0, height: 0 });
 
   useEffect(() => {
@@ -38,12 +39,11 @@ export function useFocusedInputInView() {
       if (content.current && !isAnyLayerOpen()) input?.measureLayout(content.current, reveal);
     });
     return () => subscription.remove();
-  }, []);
+  }, [ref, content]);
 
   const tracking: ScrollViewProps = {
-    innerViewRef: content as RefObject<View>,
     onLayout: ({ nativeEvent }) => (shown.current.height = nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y),
   };
-  return Platform.OS === 'ios' ? { ref, ...tracking } : {};
+  return Platform.OS === 'ios' ? tracking : {};
 }

@@ -1,6 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
+import { acceptPress } from '@/device/double-tap';
 import { colors, radii, shadows, space } from '@/theme/tokens';
 
 interface CardProps {
@@ -29,7 +37,11 @@ export function Card({ children, onPress, label, footer, contentStyle, style }: 
     );
   }
 
-  const press = { onPress, onPressIn: () => setPressed(true), onPressOut: () => setPressed(false) };
+  const press = {
+    onPress: (event: GestureResponderEvent) => acceptPress(event) && onPress(),
+    onPressIn: () => setPressed(true),
+    onPressOut: () => setPressed(false),
+  };
   // The footer is the button's sibling, because a screen reader cannot reach a button in a button.
   return (
     <View style={[styles.card, pressed && styles.pressed, style]}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInvalidField } from '@/components/layout/errors-in-view';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, sizes, space } from '@/theme/tokens';
 
@@ -15,8 +16,9 @@ export interface FieldProps {
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   useAnnouncement(error);
+  const view = useInvalidField(Boolean(error));
   return (
-    <View style={styles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

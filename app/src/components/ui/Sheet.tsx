@@ -1,10 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard } from '@/components/feedback/confirm';
+import { InvalidFields, useErrorsInView } from '@/components/layout/errors-in-view';
 import { Layer } from '@/components/layout/Layer';
+import { acceptPress } from '@/device/double-tap';
 import { colors, radii, sizes, space } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -58,7 +63,7 @@ function OpenSheet({ onClose, dirty, ...props }: Omit<SheetProps, 'open'>) {
     <Layer label={props.title} onRequestClose={() => void dismiss()}>
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => void dismiss()}
+        onResponderRelease={(event) => acceptPress(event) && void dismiss()}
         style={StyleSheet.absoluteFill}
       />
       <Panel
@@ -82,6 +87,9 @@ interface PanelProps extends Omit<SheetProps, 'open' | 'onClose' | 'dirty'> {
 function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...on }: PanelProps) {
   useEffect(() => Keyboard.dismiss(), []);
   const opened = useRef(false);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  const invalidFields = useErrorsInView(scroller, content);
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.xxl;
   const room = useSafeAreaFrame().height - topInset;
@@ -139,14 +147,16 @@ function Panel({ sheetRef, title, subtitle, header, footer, tall, children, ...o
           {header}
         </View>
         <BottomSheetScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
-          onContentSizeChange={(_width: number, content: number) => setMiddle(content)}
+          onContentSizeChange={(_width: number, needed: number) => setMiddle(needed)}
           style={styles.fill}
-          contentContainerStyle={styles.content}
           tabIndex={0}
         >
-          {children}
-          {!pinned && footer}
+          <View ref={content} style={styles.content}>
+            <InvalidFields value={invalidFields}>{children}</InvalidFields>
+            {!pinned && footer}
+          </View>
         </BottomSheetScrollView>
         <View
           onLayout={(event) => setBottom(event.nativeEvent.layout.height)}

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { acceptPress } from '@/device/double-tap';
 import { haptics } from '@/device/haptics';
 import { useSpring } from '@/hooks/useSpring';
 
@@ -20,7 +21,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   feedback?: 'shrink' | 'dim';
 }
 
-/** The base of every control: a role, a visible press and a light haptic. */
+/** The base of every control: a role, a visible press, a light haptic, and one action for a double tap. */
 export function Touchable({
   onPress,
   style,
@@ -43,7 +44,8 @@ export function Touchable({
     <AnimatedPressable
       role={role}
       disabled={disabled}
-      onPress={() => {
+      onPress={(event) => {
+        if (!acceptPress(event)) return;
         haptics.tap();
         onPress();
       }}

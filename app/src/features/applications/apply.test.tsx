@@ -50,12 +50,12 @@ beforeEach(() => {
 test('a double tap sends nothing, and sending gives a haptic and the Tracker', async () => {
   const success = jest.spyOn(haptics, 'success');
   await renderApp(launch());
-  await tap('button', 'Apply to ICU Nurse');
-  await tap('button', 'Send application');
+  await tap('button', 'Apply to ICU Nurse', { pageX: 200, pageY: 800 });
+  await tap('button', 'Send application', { pageX: 204, pageY: 797 });
   expect(sent()).toEqual([]);
 
   await settle(500);
-  await tap('button', 'Send application');
+  await tap('button', 'Send application', { pageX: 204, pageY: 797 });
   expect(await screen.findByText('Application sent')).toBeTruthy();
   expect(sent()).toMatchObject([{ jobId: JOB.id, sharedCredentialIds: [] }]);
   expect(success).toHaveBeenCalledTimes(1);

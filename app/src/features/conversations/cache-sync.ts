@@ -1,50 +1,38 @@
 import { hasGap } from '@hjs/domain/rules/thread';
 import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
 import { message } from '@hjs/domain/schemas/conversation';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { addToThread } from '@/api/conversations';
 import { queryKeys } from '@/api/query-keys';
+import { refresher } from '@/api/refresher';
 import { drainInbox } from '@/features/notifications/inbox';
-
-/**
- * A request under way may have been answered before the news, so a refresh waits for it and then
- * asks again. A burst of frames shares one refresh.
- */
-function refresher(queryClient: QueryClient, queryKey: QueryKey) {
-  let waiting = false;
-  async function refresh() {
-    waiting = true;
-    await queryClient.refetchQueries(
-      { queryKey, fetchStatus: 'fetching' },
-      { cancelRefetch: false },
-    );
-    waiting = false;
-    await queryClient.invalidateQueries({ queryKey });
-  }
-  return () => {
-    if (!waiting) void refresh();
-  };
-}
 
 /** Returns the function that brings the cached queries in line with a frame. */
 export function createCacheSync(queryClient: QueryClient) {
-  const refreshConversations = refresher(queryClient, queryKeys.conversations.all);
-  const refreshThreads = refresher(queryClient, queryKeys.threads.all);
-  const refreshInvites = refresher(queryClient, queryKeys.invites.all);
+  const refreshConversations = refresher(queryClient, { queryKey: queryKeys.conversations.all });
+  const refreshThreads = refresher(queryClient, { queryKey: queryKeys.threads.all });
+  const refreshInvites = refresher(queryClient, { queryKey: queryKeys.invites.all });
+  const refreshAll = refresher(queryClient);
+  let hasConnected = false;
 
-  function onNotifications() {
-    void drainInbox();
-    refreshInvites();
+  function refreshChat() {
+    refreshConversations();
+    refreshThreads();
   }
 
   return (frame: ServerFrame) => {
     switch (frame.type) {
       case 'ready':
+        // Anything may have been missed between two sockets. At launch, the rest is being read.
+        if (hasConnected) refreshAll();
+        else refreshChat();
+        hasConnected = true;
+        void drainInbox();
+        break;
       case 'resync':
-        refreshConversations();
-        refreshThreads();
-        onNotifications();
+        refreshAll();
+        void drainInbox();
         break;
       case 'ack':
       case 'message.new': {
@@ -58,7 +46,8 @@ export function createCacheSync(queryClient: QueryClient) {
         refreshConversations();
         break;
       case 'notifications':
-        onNotifications();
+        void drainInbox();
+        refreshInvites();
         break;
       case 'pong':
         break;

@@ -78,7 +78,7 @@ describe('the inbox', () => {
     notificationCenter.permission = 'denied';
     const heard = jest.fn();
     function Home() {
-      useNotificationArrival('application', ({ title }) => heard(title));
+      useNotificationArrival(({ kind, title }) => kind === 'application' && heard(title));
       return null;
     }
     await launch({ home: Home });

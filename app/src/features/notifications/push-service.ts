@@ -1,6 +1,7 @@
 import type { Notice } from '@hjs/domain/schemas/notification';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+
+import { randomId } from '@/device/random-id';
 
 import { hasSeen, markSeen, readSeen } from './seen';
 
@@ -20,7 +21,7 @@ export const pushService: PushService = {
   async register() {
     const known = await AsyncStorage.getItem(INSTALLATION_KEY);
     if (known !== null) return known;
-    const created = randomUUID();
+    const created = randomId();
     await AsyncStorage.setItem(INSTALLATION_KEY, created);
     return created;
   },

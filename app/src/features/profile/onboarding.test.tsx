@@ -101,11 +101,15 @@ describe('onboarding', () => {
 });
 
 describe('Preferences', () => {
-  const open = (profile = {}) =>
-    renderApp({
+  const saved = () => fakeApi.callsTo(profileApi.update).map(({ body }) => body);
+  async function open(profile = {}) {
+    fakeApi.on(profileApi.update, ({ body }) => ({ ...candidate.profile, ...profile, ...body }));
+    await renderApp({
       me: { ...candidate, profile: { ...candidate.profile, ...profile } },
       path: '/preferences',
     });
+    await screen.findByRole('button', { name: 'Save' });
+  }
   const multistate = () => screen.queryByRole('switch', { name: /Multistate license/ });
 
   test('offers the multistate switch, off, only with a compact state', async () => {

@@ -5,6 +5,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import { keyedHash } from '../../tokens';
 import { endSessions } from '../auth/sessions';
 import { hashAddress } from '../invites/policy';
+import { refreshRecruiters } from '../notifications/changes';
 import { closeSomeJobs } from './leftover-jobs';
 import { forgetMentions } from './mentions';
 
@@ -16,6 +17,7 @@ export async function deleteAccount(ctx: Context, { id: userId, email }: UserRow
   const codesHash = await keyedHash(ctx, 'email', email);
   const invitesHash = await hashAddress(ctx, email);
   await ctx.db.transaction(async (trx) => {
+    await refreshRecruiters(ctx, trx, userId);
     const active = trx('users').where({ id: userId, deletedAt: null });
     if ((await active.update({ deletedAt: ctx.clock.now() })) === 0) return;
     await endSessions(ctx, trx, { userId }, 'account_gone');

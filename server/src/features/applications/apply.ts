@@ -7,6 +7,7 @@ import type { ApplicationRow } from '../../db/tables/applications';
 import { ApiError, found } from '../../http/api-error';
 import { requireOwnCredentials } from '../credentials/policy';
 import { jobsVisibleTo, requireJob } from '../jobs/policy';
+import { refreshApps } from '../notifications/changes';
 import { notify } from '../notifications/notify';
 import { requireProfile, requireResume } from '../profile/service';
 import { disclose } from './disclosure';
@@ -82,5 +83,6 @@ export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
     const row = found(inserted, 'application');
     await savePreferences(trx, user.id, input, appliedAt);
     await notify(ctx, trx, [newApplicantNotice(row.id, job)]);
+    await refreshApps(ctx, trx, [job.recruiterId]);
     return row;
   });

@@ -19,7 +19,7 @@ import { presentJob } from '../jobs/presenter';
 import { interviewsOf, presentInterview } from './interviews';
 import { lockTracked, requireTrackerRoom, lockTracker, trackedBy } from './policy';
 import { presentApplication } from './presenter';
-import { changeStatus, firstStatus } from './status';
+import { changeStatus, firstStatus, refreshRecruiter } from './status';
 
 const LATEST_FIRST = 'applied_at desc, created_at desc, id';
 
@@ -81,6 +81,7 @@ export const deleteApplication = (ctx: Context, userId: string, id: string) =>
       return;
     }
     const row = await update(trx, old, { hiddenFromStatus: old.status });
+    await refreshRecruiter(ctx, trx, row);
     await changeStatus(ctx, trx, row, { status: statusAfterDeleting(old.status), by: 'candidate' });
   });
 
@@ -92,6 +93,7 @@ export const restoreApplication = (ctx: Context, userId: string, id: string) =>
     if (old.hiddenFromStatus === null) return old;
     await requireTrackerRoom(trx, userId);
     const row = await update(trx, old, { hiddenFromStatus: null });
+    await refreshRecruiter(ctx, trx, row);
     return changeStatus(ctx, trx, row, { status: old.hiddenFromStatus, by: 'candidate' });
   });
 

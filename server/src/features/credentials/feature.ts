@@ -2,6 +2,7 @@ import { credentialsApi } from '@hjs/domain/api/credentials';
 import { route } from '../../http/route';
 import { todayOf } from '../../today';
 import type { Feature } from '../feature';
+import { disclosingRoute } from '../notifications/changes';
 import { credentialsOf, requireCredential } from './policy';
 import { reminderMailWorker } from './reminders/mail';
 import { dueReminders } from './reminders/send-due';
@@ -20,10 +21,10 @@ export const credentials: Feature = {
     route(credentialsApi.create, async ({ ctx, user, body }) =>
       presentCredential(await addCredential(ctx, user, body), todayOf(ctx, user)),
     ),
-    route(credentialsApi.update, async ({ ctx, user, params, body }) =>
+    disclosingRoute(credentialsApi.update, async ({ ctx, user, params, body }) =>
       presentCredential(await editCredential(ctx, user, params.id, body), todayOf(ctx, user)),
     ),
-    route(credentialsApi.remove, ({ ctx, user, params }) =>
+    disclosingRoute(credentialsApi.remove, ({ ctx, user, params }) =>
       deleteCredential(ctx, user.id, params.id),
     ),
   ],

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { deleteWorkMentioning } from '../../scheduler/queue-store';
 import { conversationActivity } from '../conversations/activity';
+import { refreshApps } from '../notifications/changes';
 
 /** A recruiter and one candidate, or without `candidateId` all candidates. */
 interface Between {
@@ -46,7 +47,7 @@ export async function cutOff(ctx: Context, trx: Db, between: Between) {
   await deleteWorkMentioning(trx, conversationIds);
 }
 
-/** Has open apps read their conversations again, and briefs rebuilt when they are next read. */
+/** Has open apps read what they show again, and briefs rebuilt when they are next read. */
 export async function announceChange(ctx: Context, trx: Db, between: Between) {
   const { recruiterId, candidateId } = between;
   // Version 0 fits no profile. A brief older than this is rebuilt in any time zone.
@@ -54,6 +55,7 @@ export async function announceChange(ctx: Context, trx: Db, between: Between) {
     .where(candidateId ? { userId: candidateId } : {})
     .where('builtAt', '>', new Date(ctx.clock.now().getTime() - 2 * DAY_MS))
     .update({ matchVersion: 0 });
+  if (candidateId) await refreshApps(ctx, trx, [candidateId, recruiterId]);
   for (const conversation of await trx('conversations').where(between)) {
     await ctx.events.publish(trx, conversationActivity, {
       kind: 'changed',

@@ -2,6 +2,7 @@ import { experiencesApi } from '@hjs/domain/api/experiences';
 import { profileApi } from '@hjs/domain/api/profile';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { disclosingRoute } from '../notifications/changes';
 import {
   addExperience,
   deleteExperience,
@@ -14,7 +15,7 @@ import { saveProfile } from './service';
 export const profile: Feature = {
   routes: [
     ...[profileApi.save, profileApi.update].map((endpoint) =>
-      route(endpoint, async ({ ctx, user, body }) => {
+      disclosingRoute(endpoint, async ({ ctx, user, body }) => {
         const saved = await saveProfile(ctx, user.id, body);
         await ctx.onProfileSaved?.(ctx, saved);
         return saved;
@@ -23,13 +24,13 @@ export const profile: Feature = {
     route(experiencesApi.list, async ({ ctx, user }) => ({
       items: (await experiencesOf(ctx.db, [user.id])).map(presentExperience),
     })),
-    route(experiencesApi.create, async ({ ctx, user, body }) =>
+    disclosingRoute(experiencesApi.create, async ({ ctx, user, body }) =>
       presentExperience(await addExperience(ctx.db, user.id, body)),
     ),
-    route(experiencesApi.update, async ({ ctx, user, params, body }) =>
+    disclosingRoute(experiencesApi.update, async ({ ctx, user, params, body }) =>
       presentExperience(await editExperience(ctx.db, user.id, params.id, body)),
     ),
-    route(experiencesApi.remove, ({ ctx, user, params }) =>
+    disclosingRoute(experiencesApi.remove, ({ ctx, user, params }) =>
       deleteExperience(ctx.db, user.id, params.id),
     ),
   ],

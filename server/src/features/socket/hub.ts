@@ -7,6 +7,7 @@ import { sessionsEnded } from '../auth/sessions';
 import { conversationActivity, type Activity } from '../conversations/activity';
 import { findMessage } from '../conversations/messages';
 import { presentMessage } from '../conversations/presenter';
+import { recordsChanged } from '../notifications/changes';
 import { inboxChanged } from '../notifications/notify';
 import { sendFrame, type Client } from './client';
 import { createLanes } from './lanes';
@@ -66,6 +67,10 @@ export function createHub(ctx: Context) {
         orDrop(clients, async () => tell(clients, await frameFor(ctx, activity))),
       );
     }),
+    ctx.events.subscribe(recordsChanged, ({ userId }) => {
+      tell(clientsOf([userId]), { type: 'resync' });
+    }),
+
     ctx.events.subscribe(inboxChanged, ({ userIds }) => {
       tell(clientsOf(userIds), { type: 'notifications' });
     }),

@@ -1,15 +1,29 @@
 import { accountChanges } from '@hjs/domain/schemas/user';
+import { useQuery } from '@tanstack/react-query';
 
-import { useMe, useUpdateAccount } from '@/api/account';
+import { meQuery, useUpdateAccount } from '@/api/account';
 import { FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
+import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 
 export function PhoneScreen() {
-  const form = useZodForm(accountChanges, { phone: useMe().user.phone ?? '' });
+  return (
+    <FormLoader query={useQuery(meQuery)} title="Phone">
+      {({ user }) => <PhoneForm phone={user.phone ?? ''} />}
+    </FormLoader>
+  );
+}
+
+function PhoneForm({ phone }: { phone: string }) {
+  const form = useZodForm(accountChanges, { phone });
   const update = useUpdateAccount();
   return (
-    <FormScreen form={form} title="Phone" onSubmit={update.mutateAsync}>
+    <FormScreen
+      form={form}
+      title="Phone"
+      onSubmit={(values) => update.mutateAsync(changedValues(form, values))}
+    >
       <FormTextField
         control={form.control}
         name="phone"

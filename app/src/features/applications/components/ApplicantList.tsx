@@ -4,8 +4,6 @@ import { useApplicants, useSetApplicantStatus } from '@/api/applicants';
 import { pagedItems } from '@/api/paging';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
-import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 import { ApplicantCard } from './ApplicantCard';
 import { StatusSheet } from './StatusSheet';
@@ -13,8 +11,6 @@ import { StatusSheet } from './StatusSheet';
 /** One job's applicants, or without `jobId` those of all the recruiter's jobs. */
 export function ApplicantList({ jobId }: { jobId?: string }) {
   const query = useApplicants(jobId);
-  useRefetchOnFocus(query.refetch);
-  useNotificationArrival('application', () => void query.refetch());
   const setStatus = useSetApplicantStatus();
   const [changingId, setChangingId] = useState<string | null>(null);
   const items = pagedItems(query.data);

@@ -15,7 +15,6 @@ import { useSendApplication } from '../hooks/useSendApplication';
 import { AlreadyApplied, findEarlier } from './AlreadyApplied';
 import { ApplyChoices } from './ApplyChoices';
 import { ApplyPreview } from './ApplyPreview';
-import { SendButton } from './SendButton';
 
 interface ApplySheetProps {
   job: Job;
@@ -25,9 +24,9 @@ interface ApplySheetProps {
 
 function failureMessage(error: Error) {
   if (!(error instanceof ApiError) || error.kind === 'refused') return errorMessage(error);
-  return error.kind === 'offline'
+  return error.code === 'offline'
     ? "You're offline. Your choices are kept, so send it once you're connected."
-    : "The server didn't answer. Your choices are kept, and sending again won't apply twice.";
+    : "The server didn't answer, so this may or may not be sent. Your choices are kept, and sending again won't apply twice.";
 }
 
 export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
@@ -71,10 +70,12 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
       {previewing && (
         <Button label="Back to choices" variant="secondary" onPress={() => setPreviewing(false)} />
       )}
-      <SendButton
+      <Button
+        label="Send application"
+        size="large"
         loading={isPending}
         disabled={!data || uploading}
-        onSend={() => data && void send(data)}
+        onPress={() => data && void send(data)}
       />
     </>
   );

@@ -19,7 +19,7 @@ const CAUTION = 'May show your phone and email';
 /** The resume's switch, with a way to add or replace the file without leaving the sheet. */
 export function ResumeChoice({ on, locked }: { on: boolean; locked: boolean }) {
   const { fileId, name, save } = useResume();
-  const upload = useFileUpload(true, async ({ id }) => {
+  const upload = useFileUpload({ pdfOnly: true }, async ({ id }) => {
     await save(id);
     changeDraft({ includeResume: true });
   });

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useApplication, useApplications, useDeleteApplication } from '@/api/applications';
 import { confirm } from '@/components/feedback/confirm';
-import { MissingData, StaleNotice } from '@/components/feedback/QueryView';
+import { MissingData, StaleNotice, usableData } from '@/components/feedback/QueryView';
 import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -25,7 +25,8 @@ import { TermsSection } from '../components/TermsSection';
 export function ApplicationScreen({ route: { params } }: ScreenProps<'Application'>) {
   const query = useApplication(params.id);
   const listed = useApplications().data?.items.find(({ id }) => id === params.id);
-  const known = query.data ?? listed;
+  const detail = usableData(query);
+  const known = detail ?? listed;
   return (
     <Screen
       header={
@@ -35,9 +36,9 @@ export function ApplicationScreen({ route: { params } }: ScreenProps<'Applicatio
         />
       }
     >
-      {query.data && <StaleNotice query={query} />}
+      {detail && <StaleNotice query={query} />}
       {known && <StatusSection application={known} />}
-      {query.data ? <Details application={query.data} /> : <MissingData query={query} />}
+      {detail ? <Details application={detail} /> : <MissingData query={query} />}
     </Screen>
   );
 }

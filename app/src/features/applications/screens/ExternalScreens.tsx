@@ -6,7 +6,7 @@ import {
 
 import { useAddExternal, useApplication, useUpdateApplication } from '@/api/applications';
 import { FormDateField, FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useToday } from '@/hooks/useToday';
@@ -15,10 +15,10 @@ import type { ScreenProps } from '@/routes/routes';
 interface ExternalFormProps {
   title: string;
   old?: Application;
-  onSubmit: (input: ExternalInput) => Promise<Application>;
+  save: (input: ExternalInput, changes: Partial<ExternalInput>) => Promise<Application>;
 }
 
-function ExternalForm({ old, ...screen }: ExternalFormProps) {
+function ExternalForm({ title, old, save }: ExternalFormProps) {
   const today = useToday();
   const form = useZodForm(externalInputOn(today), {
     externalTitle: old?.externalTitle ?? '',
@@ -29,7 +29,12 @@ function ExternalForm({ old, ...screen }: ExternalFormProps) {
   });
   const { control } = form;
   return (
-    <FormScreen form={form} subtitle="A job you applied to elsewhere" {...screen}>
+    <FormScreen
+      form={form}
+      subtitle="A job you applied to elsewhere"
+      title={title}
+      onSubmit={(values) => save(values, changedValues(form, values))}
+    >
       <FormTextField
         control={control}
         name="externalTitle"
@@ -61,7 +66,8 @@ function ExternalForm({ old, ...screen }: ExternalFormProps) {
 }
 
 export function NewExternalScreen() {
-  return <ExternalForm title="Add external" onSubmit={useAddExternal().mutateAsync} />;
+  const add = useAddExternal();
+  return <ExternalForm title="Add external" save={(input) => add.mutateAsync(input)} />;
 }
 
 export function EditExternalScreen({ route: { params } }: ScreenProps<'EditExternal'>) {
@@ -69,7 +75,13 @@ export function EditExternalScreen({ route: { params } }: ScreenProps<'EditExter
   const title = 'Edit application';
   return (
     <FormLoader query={useApplication(params.id)} title={title}>
-      {(old) => <ExternalForm title={title} old={old} onSubmit={update.mutateAsync} />}
+      {(old) => (
+        <ExternalForm
+          title={title}
+          old={old}
+          save={(_input, changes) => update.mutateAsync(changes)}
+        />
+      )}
     </FormLoader>
   );
 }

@@ -5,12 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useApplication } from '@/api/applications';
-import { useDeleteInterview, useSaveInterview } from '@/api/interviews';
+import { useDeleteInterview, useLogInterview, useUpdateInterview } from '@/api/interviews';
 import { confirm } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
 import { optionsOf } from '@/components/form/catalog-options';
 import { FormChipGroup, FormDateTimeField, FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
@@ -28,7 +28,8 @@ export function InterviewScreen({ route: { params } }: ScreenProps<'Interview'>)
 
 function InterviewForm({ application, id }: { application: ApplicationDetail; id?: string }) {
   const navigation = useNavigation();
-  const save = useSaveInterview(application.id, id);
+  const log = useLogInterview(application.id);
+  const update = useUpdateInterview();
   const remove = useDeleteInterview();
   const old = application.interviews.find((interview) => interview.id === id);
   const form = useZodForm(interviewInput, {
@@ -55,7 +56,11 @@ function InterviewForm({ application, id }: { application: ApplicationDetail; id
       form={form}
       title={id === undefined ? 'Log interview' : 'Edit interview'}
       subtitle={applicationTitle(application)}
-      onSubmit={save.mutateAsync}
+      onSubmit={(values) =>
+        id === undefined
+          ? log.mutateAsync(values)
+          : update.mutateAsync({ id, ...changedValues(form, values) })
+      }
     >
       <FormDateTimeField
         control={control}

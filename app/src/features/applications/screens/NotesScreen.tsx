@@ -3,7 +3,7 @@ import { applicationChanges, type Application } from '@hjs/domain/schemas/applic
 
 import { useApplication, useUpdateApplication } from '@/api/applications';
 import { FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { ScreenProps } from '@/routes/routes';
@@ -26,7 +26,7 @@ function NotesForm({ application }: { application: Application }) {
       form={form}
       title="Notes"
       subtitle={applicationTitle(application)}
-      onSubmit={update.mutateAsync}
+      onSubmit={(values) => update.mutateAsync(changedValues(form, values))}
     >
       <FormTextField
         control={form.control}

@@ -52,8 +52,7 @@ function Applications({ justApplied }: { justApplied: boolean }) {
   const openTab = useOpenTab();
   const query = useApplications();
   const upcoming = useUpcomingInterviews();
-  useRefetchOnFocus(query.refetch);
-  useRefetchOnFocus(upcoming.refetch);
+  useRefetchOnFocus(upcoming);
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<ApplicationStatus[]>([]);
   const [confirming, setConfirming] = useState(justApplied);

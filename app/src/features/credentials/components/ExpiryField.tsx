@@ -34,11 +34,15 @@ export function ExpiryField({ form, label = 'Expiry date', suggestion }: ExpiryF
     setMonth(text);
     onChange(readMonthAndYear(text));
   };
-  // Looking at the other way of entry must not move a date, so only a month's end carries over.
+  // Looking at the other way of entry must not move a date, so only a month's end fills the field.
   const showMonth = () => {
     const text = value ? writeMonthAndYear(value) : '';
-    typeMonth(readMonthAndYear(text) === value ? text : '');
+    setMonth(readMonthAndYear(text) === value ? text : '');
   };
+  const monthHint = (date: string) =>
+    month
+      ? `Saved as ${formatDate(date)}, the month's last day.`
+      : `Stays ${formatDate(date)} unless you enter a month.`;
   const accept = () => {
     setMonth(null);
     onChange(suggestion);
@@ -56,7 +60,7 @@ export function ExpiryField({ form, label = 'Expiry date', suggestion }: ExpiryF
           autoFocus
           value={month}
           onChangeText={typeMonth}
-          hint={value ? `Saved as ${formatDate(value)}, the month's last day.` : hint}
+          hint={value ? monthHint(value) : hint}
           error={error && !value ? 'Enter the month and year, like 03/2029 or 032029.' : error}
         />
       )}

@@ -16,5 +16,13 @@ interface ScanFieldProps {
 
 export function ScanField({ form, label, hint = USUAL_HINT }: ScanFieldProps) {
   const { field } = useController({ control: form.control, name: 'fileId' });
-  return <FileAttachment label={label} hint={hint} value={field.value} onChange={field.onChange} />;
+  return (
+    <FileAttachment
+      cancelOnLeave
+      label={label}
+      hint={hint}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }

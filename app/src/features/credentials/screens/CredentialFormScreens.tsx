@@ -1,13 +1,14 @@
 import type { Credential } from '@hjs/domain/schemas/credential';
 
 import { useAddCredential, useFullCredential, useUpdateCredential } from '@/api/credentials';
+import { changedValues } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import type { ScreenProps } from '@/routes/routes';
 
 import { CredentialFields } from '../components/CredentialFields';
 import { CredentialFormScreen } from '../components/CredentialFormScreen';
 import { CredentialGone } from '../components/CredentialGone';
-import { changesFrom, useCredentialForm } from '../hooks/useCredentialForm';
+import { useCredentialForm } from '../hooks/useCredentialForm';
 
 const TITLE = 'Edit credential';
 
@@ -20,7 +21,7 @@ function EditForm({ old }: { old: Credential }) {
       outcome="saved"
       form={form}
       old={old}
-      save={(values) => update.mutateAsync(changesFrom(old, values))}
+      save={(values) => update.mutateAsync(changedValues(form, values))}
     >
       <CredentialFields form={form} />
     </CredentialFormScreen>

@@ -6,7 +6,7 @@ import { credentialInput, type Credential } from '@hjs/domain/schemas/credential
 import { useFullCredential, useUpdateCredential } from '@/api/credentials';
 import { Banner } from '@/components/feedback/Banner';
 import { FormDateField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/routes/routes';
@@ -15,7 +15,6 @@ import { CredentialFormScreen } from '../components/CredentialFormScreen';
 import { CredentialGone } from '../components/CredentialGone';
 import { ExpiryField } from '../components/ExpiryField';
 import { ScanField } from '../components/ScanField';
-import { changesFrom } from '../hooks/useCredentialForm';
 
 const renewalOf = (old: Credential) =>
   credentialInput.refine(({ expiresOn }) => expiresOn > old.expiresOn, {
@@ -35,9 +34,7 @@ function RenewForm({ old }: { old: Credential }) {
       outcome="renewed"
       form={form}
       old={old}
-      save={(values) =>
-        update.mutateAsync(changesFrom(old, { ...values, fileId: values.fileId ?? old.fileId }))
-      }
+      save={(values) => update.mutateAsync(changedValues(form, values))}
     >
       <Banner
         quiet

@@ -4,11 +4,9 @@ import { travelPrefNote, type PartExplanation } from '@hjs/domain/format/match';
 import { countOf } from '@hjs/domain/format/words';
 import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
 import type { Feed, FeedItem } from '@hjs/domain/schemas/feed';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { noop, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-import { feedQuery, reloadFeed, useFeed, useRebuildFeed } from '@/api/feed';
+import { useFeed, useRebuildFeed } from '@/api/feed';
 import { useProfile } from '@/api/profile';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -21,7 +19,6 @@ import { Text } from '@/components/ui/Text';
 import { ExpiryBanner } from '@/features/credentials/components/ExpiryBanner';
 import { JobCard, type JobChip } from '@/features/jobs/components/JobCard';
 import { useExplanation } from '@/features/jobs/hooks/useExplanation';
-import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
 import { SharingPausedBanner } from '@/features/share-links/components/SharingPausedBanner';
 import { useOnline } from '@/hooks/useOnline';
 import { useOpenTab } from '@/routes/useOpenTab';
@@ -39,17 +36,12 @@ function summaryOf({ date, items }: Feed) {
 
 export function FeedScreen() {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const openTab = useOpenTab();
   const states = isStateLicensed(useProfile().profession) ? 'license state' : 'states';
   const online = useOnline();
   const query = useFeed();
   const rebuild = useRebuildFeed();
   const feed = query.data;
-
-  useNotificationArrival('brief', () => reloadFeed(queryClient));
-  // The tab stays mounted, so coming back to it has to ask whether any job has closed.
-  useFocusEffect(useCallback(() => void queryClient.query(feedQuery).catch(noop), [queryClient]));
 
   const openPreferences = () => navigation.navigate('Preferences');
   const checkForJobs = () =>

@@ -24,12 +24,13 @@ interface FileAttachmentProps extends FieldProps {
   /** After an upload, a promise that this returns is waited for, and its failure is shown. */
   onChange: (fileId: string | null) => unknown;
   pdfOnly?: boolean;
+  cancelOnLeave?: boolean;
 }
 
 /** A field that attaches one file, and then views, replaces or removes it. */
 export function FileAttachment(props: FileAttachmentProps) {
-  const { value, onChange, pdfOnly = false, ...field } = props;
-  const upload = useFileUpload(pdfOnly, ({ id }) => onChange(id));
+  const { value, onChange, pdfOnly = false, cancelOnLeave, ...field } = props;
+  const upload = useFileUpload({ pdfOnly, cancelOnLeave }, ({ id }) => onChange(id));
   const [replacing, setReplacing] = useState(false);
   const sources = FILE_SOURCES.filter((source) => !pdfOnly || source === 'document');
 

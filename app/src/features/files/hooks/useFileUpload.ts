@@ -2,9 +2,13 @@ import type { StoredFile } from '@hjs/domain/schemas/file';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { errorMessage } from '@/api/errors';
 import { fileDetailsQuery } from '@/api/files';
+import { toast } from '@/components/feedback/toast';
 import { pickFile } from '@/device/file-picker';
 import type { FileSource, PickedFile } from '@/device/picked-file';
+import { useUnloadWarning } from '@/device/page';
+import { onSessionEnd } from '@/store/session';
 
 import { uploadFile } from '../transfer';
 
@@ -13,13 +17,32 @@ const mutationKey = ['upload'];
 /** Whether a file is on its way, which a form must wait for. */
 export const useIsUploading = () => useIsMutating({ mutationKey }) > 0;
 
-/** Picks a file, uploads it and hands it to `onUploaded`. Leaving the screen cancels it. */
-export function useFileUpload(pdfOnly: boolean, onUploaded: (file: StoredFile) => unknown) {
+interface UploadOptions {
+  pdfOnly: boolean;
+  /** For a form, which has asked before it is left, and has no use for the file afterwards. */
+  cancelOnLeave?: boolean;
+}
+
+/**
+ * Picks a file, uploads it and hands it to `onUploaded`. It carries on after the screen is left,
+ * until sign-out, and a toast then tells how it ended.
+ */
+export function useFileUpload(
+  { pdfOnly, cancelOnLeave }: UploadOptions,
+  onUploaded: (file: StoredFile) => unknown,
+) {
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState(0);
   const [error, setError] = useState<unknown>(null);
   const transfer = useRef<AbortController>(undefined);
-  useEffect(() => () => transfer.current?.abort(), []);
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => {
+      hasLeft.current = true;
+      if (cancelOnLeave) transfer.current?.abort();
+    };
+  }, [cancelOnLeave]);
 
   const upload = useMutation({
     mutationKey,
@@ -31,15 +54,24 @@ export function useFileUpload(pdfOnly: boolean, onUploaded: (file: StoredFile) =
     },
   });
 
+  useUnloadWarning(upload.isPending);
+
   async function pickAndUpload(source: FileSource) {
-    const { signal } = (transfer.current = new AbortController());
+    const controller = (transfer.current = new AbortController());
+    const { signal } = controller;
+    const stopWatching = onSessionEnd(() => controller.abort());
     setError(null);
     setProgress(0);
     try {
       const picked = await pickFile(source, pdfOnly);
-      if (picked) await upload.mutateAsync({ picked, signal });
+      const file = picked && (await upload.mutateAsync({ picked, signal }));
+      if (file && hasLeft.current) toast.success(`${file.name} uploaded`);
     } catch (failure) {
-      if (!signal.aborted) setError(failure);
+      if (signal.aborted) return;
+      if (hasLeft.current) toast.error(`Your file was not saved. ${errorMessage(failure)}`);
+      else setError(failure);
+    } finally {
+      stopWatching();
     }
   }
 

@@ -29,7 +29,7 @@ export function InviteCandidateScreen({ route }: ScreenProps<'InviteCandidate'>)
       title="Invite candidate"
       form={form}
       submitLabel="Create invite"
-      onSubmit={createInvite}
+      onSubmit={createInvite.mutateAsync}
       onSaved={setInvite}
     >
       {jobId && <AboutJob id={jobId} />}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMe } from '@/api/account';
-import { ApiError, hasCode } from '@/api/errors';
+import { ApiError, hasCode, mayHaveArrived } from '@/api/errors';
 import { useAcceptInvite } from '@/api/invites';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
@@ -34,11 +34,12 @@ const DEAD_ENDS: Partial<Record<string, { title: string; message: string }>> = {
 /** Accepts the invite as it opens, and gives way to the conversation. */
 export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
   const { email } = useMe().user;
-  const { mutate: accept, data, error, isIdle } = useAcceptInvite(route.params.token);
+  const { mutate: accept, data, error, isIdle, variables } = useAcceptInvite(route.params.token);
 
   const online = useOnline();
+  const tryAccepting = () => accept(variables ?? false);
   const acceptIfDue = useEffectEvent(() => {
-    if (isIdle || (online && hasCode(error, 'offline'))) accept(false);
+    if (isIdle || (online && mayHaveArrived(error))) tryAccepting();
   });
   useEffect(() => acceptIfDue(), [online]);
   useEffect(() => {
@@ -64,7 +65,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
           <Button label="Not now" variant="plain" onPress={back.onPress} />
         </>
       ) : (
-        <ErrorState error={error} onRetry={() => accept(false)} />
+        <ErrorState error={error} onRetry={tryAccepting} />
       )}
     </Screen>
   );

@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useClosingCount, useKeepJobs } from '@/api/recruiter-jobs';
 import { Banner } from '@/components/feedback/Banner';
 import { toast } from '@/components/feedback/toast';
-import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { space } from '@/theme/tokens';
 
 export function ClosingBanner() {
-  const { data: count, refetch } = useClosingCount();
-  useRefetchOnFocus(refetch);
-  useNotificationArrival('application', () => void refetch());
+  const query = useClosingCount();
+  const count = query.data;
+  useRefetchOnFocus(query);
   const keep = useKeepJobs();
   if (!count) return null;
 

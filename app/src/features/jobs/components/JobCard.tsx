@@ -3,11 +3,9 @@ import { jobTypeLabel } from '@hjs/domain/catalog/work';
 import { formatPay, formatPlace, formatShifts } from '@hjs/domain/format/job';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { rememberJob } from '@/api/jobs';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -45,11 +43,7 @@ function termChips({ specialty, shifts, jobType, status }: Job): JobChip[] {
 
 export function JobCard({ job, score, isNew, chips = termChips(job), note }: JobCardProps) {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const open = () => {
-    rememberJob(queryClient, job);
-    navigation.navigate('JobDetail', { id: job.id });
-  };
+  const open = () => navigation.navigate('JobDetail', { id: job.id });
   const spoken = [
     job.title,
     formatPlace(job),

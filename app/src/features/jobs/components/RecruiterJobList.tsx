@@ -4,8 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { pagedItems } from '@/api/paging';
 import { useRecruiterJobs, type JobFilter } from '@/api/recruiter-jobs';
 import { QueryList } from '@/components/feedback/QueryList';
-import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 import { JobActionsSheet } from './JobActionsSheet';
 import { RecruiterJobCard } from './RecruiterJobCard';
@@ -17,8 +15,6 @@ interface ListProps {
 
 export function RecruiterJobList({ filter, empty }: ListProps) {
   const query = useRecruiterJobs(filter);
-  useRefetchOnFocus(query.refetch);
-  useNotificationArrival('application', () => void query.refetch());
   const [chosen, setChosen] = useState<Job | null>(null);
 
   return (

@@ -7,12 +7,18 @@ import { IconButton } from '@/components/ui/IconButton';
 export function SaveJobButton({ job, variant }: { job: Job; variant?: 'header' }) {
   const saved = useIsSaved(job.id);
   const { mutateAsync: setSaved } = useSetSaved();
+  const save = () => void setSaved({ jobId: job.id, saved: true }).catch(toast.error);
+  const unsave = () =>
+    void setSaved({ jobId: job.id, saved: false }).then(
+      () => toast.info('Removed from Saved.', { label: 'Undo', onPress: save }),
+      toast.error,
+    );
   return (
     <IconButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}
       label={`${saved ? 'Unsave' : 'Save'} ${job.title}`}
       variant={variant}
-      onPress={() => void setSaved({ jobId: job.id, saved: !saved }).catch(toast.error)}
+      onPress={saved ? unsave : save}
     />
   );
 }

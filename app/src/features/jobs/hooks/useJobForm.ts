@@ -1,7 +1,7 @@
 import type { Shift } from '@hjs/domain/catalog/work';
 import { jobDraft, type Job } from '@hjs/domain/schemas/job';
 import { belongsToRole } from '@hjs/domain/schemas/profile';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useZodForm } from '@/components/form/useZodForm';
 
@@ -21,7 +21,7 @@ const BLANK = {
 } as const;
 
 /** A required state that is only the job's own stays unset, so that it follows the city. */
-export const draftOf = (job: Job) => ({
+const draftOf = (job: Job) => ({
   ...job,
   licenseStateRequired: job.licenseStateRequired === job.state ? null : job.licenseStateRequired,
 });
@@ -30,20 +30,10 @@ export const draftOf = (job: Job) => ({
 export function useJobForm({ copied, edited }: { copied?: Job; edited?: Job }) {
   const [schema] = useState(() => jobDraft(edited));
   const start = edited ?? (copied && { ...copied, expiresOn: null });
-  const form = useZodForm(schema, start ? draftOf(start) : BLANK);
-
-  // A specialty that the form no longer offers must not stay chosen unseen.
-  useEffect(
-    () =>
-      form.subscribe({
-        name: 'profession',
-        formState: { values: true },
-        callback: ({ values: { profession, specialty } }) => {
-          if (specialty && !belongsToRole(profession, specialty)) form.setValue('specialty', null);
-        },
-      }),
-    [form],
-  );
-
-  return form;
+  return useZodForm(schema, start ? draftOf(start) : BLANK, (values) => {
+    const { profession, specialty } = values;
+    return specialty && !belongsToRole(profession, specialty)
+      ? { ...values, specialty: null }
+      : values;
+  });
 }

@@ -1,14 +1,15 @@
-import { jobChanges, type Job, type JobDraft } from '@hjs/domain/schemas/job';
+import { jobChanges, type Job } from '@hjs/domain/schemas/job';
 
 import { useJob } from '@/api/jobs';
 import { useUpdateJob } from '@/api/recruiter-jobs';
 import { toast } from '@/components/feedback/toast';
+import { changedValues } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { ScreenProps } from '@/routes/routes';
 
 import { JobFields } from '../components/JobFields';
-import { draftOf, useJobForm } from '../hooks/useJobForm';
+import { useJobForm } from '../hooks/useJobForm';
 
 const TITLE = 'Edit job';
 
@@ -20,22 +21,6 @@ export function EditJobScreen({ route: { params } }: ScreenProps<'EditJob'>) {
   );
 }
 
-const differing = (after: object, before: Record<string, unknown>) =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    ),
-  );
-
-/** Only what was edited is sent, so the rest stays as it is: not stated, read, or changed meanwhile. */
-function changesTo(job: Job, { requirements, ...draft }: JobDraft) {
-  const asked = differing(requirements ?? {}, job.requirements);
-  return jobChanges.parse({
-    ...differing(draft, draftOf(job)),
-    ...(Object.keys(asked).length > 0 && { requirements: asked }),
-  });
-}
-
 function EditJobForm({ job }: { job: Job }) {
   const form = useJobForm({ edited: job });
   const update = useUpdateJob(job.id);
@@ -45,7 +30,7 @@ function EditJobForm({ job }: { job: Job }) {
       title={TITLE}
       subtitle={job.title}
       onSubmit={async (draft) => {
-        await update.mutateAsync(changesTo(job, draft));
+        await update.mutateAsync(jobChanges.parse(changedValues(form, draft)));
         toast.success('Job saved');
       }}
     >

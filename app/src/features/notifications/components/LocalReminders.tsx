@@ -8,7 +8,6 @@ import { notifier } from '@/device/notifications';
 import { useTimeZone } from '@/device/time-zone';
 import { useForeground } from '@/hooks/useForeground';
 
-import { useNotificationArrival } from '../hooks/useNotificationArrival';
 import { syncLocalReminders } from '../local-reminders';
 import { askForNotifications, usePermission } from '../permission';
 
@@ -48,7 +47,6 @@ export function LocalReminders() {
 
   // Each refresh, even one that fails offline, ends in the effect above.
   useForeground(() => void refetch());
-  useNotificationArrival('credential_expiry', () => void refetch());
 
   // On a new phone the wallet is full from the start, so no save would bring the question up.
   const isLoaded = credentials !== undefined;

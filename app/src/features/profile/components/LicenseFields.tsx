@@ -17,6 +17,7 @@ export function LicenseFields({ form }: PreferencesProps) {
   });
   const compactStates = states.filter((state) => canHoldMultistate(profession, state));
   const [first] = compactStates;
+  const isMultistate = compactStates.some((state) => state === home);
 
   return (
     <>
@@ -33,13 +34,13 @@ export function LicenseFields({ form }: PreferencesProps) {
           icon="map"
           title="Multistate license"
           subtitle={`Turn this on only if your license says multistate. It adds jobs in the ${compactStatesFor(profession, first).length} states and territories of the Nurse Licensure Compact, as of ${COMPACT_AS_OF}.`}
-          value={Boolean(home)}
+          value={isMultistate}
           onChange={(on) =>
             form.setValue('multistateFrom', on ? first : null, { shouldDirty: true })
           }
         />
       )}
-      {home && compactStates.length > 1 && (
+      {isMultistate && compactStates.length > 1 && (
         <FormChipGroup
           control={control}
           name="multistateFrom"

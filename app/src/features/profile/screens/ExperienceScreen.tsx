@@ -2,12 +2,17 @@ import { experienceInput, type Experience } from '@hjs/domain/schemas/experience
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useDeleteExperience, useExperience, useSaveExperience } from '@/api/experiences';
+import {
+  useAddExperience,
+  useDeleteExperience,
+  useExperience,
+  useUpdateExperience,
+} from '@/api/experiences';
 import { confirm } from '@/components/feedback/confirm';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { toast } from '@/components/feedback/toast';
 import { FormDateField, FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
@@ -36,7 +41,8 @@ function EditedExperience({ id }: { id: string }) {
 
 function ExperienceForm({ old }: { old?: Experience }) {
   const navigation = useNavigation();
-  const save = useSaveExperience(old?.id);
+  const add = useAddExperience();
+  const update = useUpdateExperience();
   const { mutate: remove, isPending: deleting, isSuccess: deleted } = useDeleteExperience();
   const form = useZodForm(experienceInput, {
     title: old?.title ?? '',
@@ -63,7 +69,15 @@ function ExperienceForm({ old }: { old?: Experience }) {
   };
 
   return (
-    <FormScreen form={form} title={old ? EDIT_TITLE : 'Add experience'} onSubmit={save.mutateAsync}>
+    <FormScreen
+      form={form}
+      title={old ? EDIT_TITLE : 'Add experience'}
+      onSubmit={(values) =>
+        old
+          ? update.mutateAsync({ id: old.id, ...changedValues(form, values) })
+          : add.mutateAsync(values)
+      }
+    >
       <FormTextField control={control} name="title" label="Job title" autoCapitalize="words" />
       <FormTextField control={control} name="employer" label="Employer" autoCapitalize="words" />
       <FormTextField control={control} name="unit" label="Unit (optional)" />

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { signOut } from '@/api/auth';
 import { useSaveProfile } from '@/api/profile';
 import { confirmDiscard } from '@/components/feedback/confirm';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
+import { showFirstError } from '@/components/layout/errors-in-view';
 import { HeaderBand, HeaderTitle } from '@/components/layout/HeaderBand';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -61,22 +62,10 @@ export function OnboardingScreen() {
   useStepHistory(save.isPending || save.isSuccess ? 0 : index, setIndex);
   useUnloadWarning(isDirty);
 
-  // The form rechecks a field by itself only after a submit, and these steps come before one.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ name }) => {
-          const field = names.find((one) => one === name);
-          if (field && form.getFieldState(field).invalid) void form.trigger(field);
-        },
-      }),
-    [form, names],
-  );
-
   const next = async () => {
     if (isLast) await form.handleSubmit((values) => save.mutate(values))();
     else if (await form.trigger(names, { shouldFocus: true })) setIndex(index + 1);
+    else showFirstError();
   };
   const leave = async () => {
     if (!isDirty || (await confirmDiscard())) await signOut();

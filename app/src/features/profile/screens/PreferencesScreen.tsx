@@ -1,5 +1,11 @@
-import { useProfile, useSaveProfile } from '@/api/profile';
+import type { Profile } from '@hjs/domain/schemas/profile';
+import { useQuery } from '@tanstack/react-query';
+
+import { meQuery } from '@/api/account';
+import { useUpdateProfile } from '@/api/profile';
 import { toast } from '@/components/feedback/toast';
+import { changedValues } from '@/components/form/useZodForm';
+import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 
@@ -9,16 +15,26 @@ import { SpecialtyFields } from '../components/SpecialtyFields';
 import { WorkFields } from '../components/WorkFields';
 import { usePreferencesForm } from '../hooks/usePreferencesForm';
 
+const TITLE = 'Preferences';
+
 export function PreferencesScreen() {
-  const form = usePreferencesForm(useProfile());
-  const save = useSaveProfile();
+  return (
+    <FormLoader query={useQuery({ ...meQuery, select: (me) => me.profile })} title={TITLE}>
+      {(profile) => <PreferencesForm profile={profile} />}
+    </FormLoader>
+  );
+}
+
+function PreferencesForm({ profile }: { profile: Profile }) {
+  const form = usePreferencesForm(profile);
+  const save = useUpdateProfile();
   return (
     <FormScreen
-      title="Preferences"
+      title={TITLE}
       subtitle="Your brief follows these at once"
       form={form}
       onSubmit={async (values) => {
-        await save.mutateAsync(values);
+        await save.mutateAsync(changedValues(form, values));
         toast.success('Preferences saved');
       }}
     >

@@ -12,7 +12,7 @@ export function EditSearchSheet({ search, onClose }: { search: SavedSearch; onCl
       title="Edit search"
       subtitle={describeSearch(search)}
       initial={{ name: search.name, frequency: search.frequency }}
-      onSubmit={edit.mutateAsync}
+      onSubmit={(_values, changes) => edit.mutateAsync(changes)}
       onClose={onClose}
     />
   );

@@ -7,7 +7,7 @@ import { useFormState } from 'react-hook-form';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
 import { optionsOf } from '@/components/form/catalog-options';
 import { FormChipGroup, FormTextField } from '@/components/form/fields';
-import { useZodForm } from '@/components/form/useZodForm';
+import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -21,15 +21,19 @@ interface SearchFormSheetProps {
   subtitle: string;
   initial: Values;
   /** What it throws is shown, and the sheet stays open. */
-  onSubmit: (values: Values) => Promise<unknown>;
+  onSubmit: (values: Values, changes: Partial<Values>) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** A search's name and frequency. Open for as long as it is mounted. */
 export function SearchFormSheet({ initial, onSubmit, onClose, ...text }: SearchFormSheetProps) {
-  const { control, handleSubmit } = useZodForm(FIELDS, initial);
+  const form = useZodForm(FIELDS, initial);
+  const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
-  const save = useMutation({ mutationFn: onSubmit, onSuccess: onClose });
+  const save = useMutation({
+    mutationFn: (values: Values) => onSubmit(values, changedValues(form, values)),
+    onSuccess: onClose,
+  });
   const submit = () => void handleSubmit((values) => save.mutate(values))();
 
   const footer = (
