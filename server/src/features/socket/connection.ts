@@ -7,18 +7,18 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError, parseInput, tooManyRequests } from '../../http/api-error';
 import { resumeSession } from '../../http/session';
+import type { LimitPerKey } from '../../limit-per-key';
 import { describeError } from '../../log';
 import { closeConversation } from '../conversations/presence';
 import type { Ticket } from './admission';
 import { createClient, sendFrame, type Client } from './client';
 import { actOn } from './frames';
 import type { Hub } from './hub';
-import type { Lanes } from './lanes';
 
 interface Shared {
   ctx: Context;
   hub: Hub;
-  lanes: Lanes<WebSocket>;
+  inOrder: LimitPerKey<WebSocket>;
   frameCounts: MemoryStore;
 }
 
@@ -41,7 +41,7 @@ function parseJson(data: Buffer): unknown {
 
 /** Serves one socket: signs it in, then handles its frames one at a time, in order. */
 export function serveSocket(
-  { ctx, hub, lanes, frameCounts }: Shared,
+  { ctx, hub, inOrder, frameCounts }: Shared,
   socket: WebSocket,
   ticket: Ticket,
 ) {
@@ -92,7 +92,7 @@ export function serveSocket(
     clearTimeout(deadline);
     // Reading no further leaves a fast sender's backlog in its own buffers, not in our memory.
     if (++waiting > 1) socket.pause();
-    lanes.run(socket, async () => {
+    void inOrder(socket, async () => {
       if (socket.readyState === socket.OPEN) {
         const input = parseJson(data);
         await handle(input).catch((error: unknown) => refuse(error, input));
@@ -106,7 +106,7 @@ export function serveSocket(
 
   socket.on('close', () => {
     clearTimeout(deadline);
-    lanes.run(socket, async () => {
+    void inOrder(socket, async () => {
       if (!client) return;
       hub.leave(client);
       if (client.hasOpenConversation)

@@ -3,11 +3,11 @@ import { LIMITS } from '@hjs/domain/limits';
 import { CHAT_PATH, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { perMinuteCounter } from '../../http/rate-limits';
+import { limitPerKey } from '../../limit-per-key';
 import type { Feature } from '../feature';
 import { createAdmission } from './admission';
 import { serveSocket } from './connection';
 import { createHub } from './hub';
-import { createLanes } from './lanes';
 
 const HEARTBEAT_MS = 30_000;
 const GOODBYE_MS = 1000;
@@ -43,13 +43,13 @@ export const socket: Feature = {
     const maxPayload = LIMITS.chatFrameBytes;
     const sockets = new WebSocketServer({ noServer: true, path: CHAT_PATH, maxPayload });
     const hub = createHub(ctx);
-    const lanes = createLanes<WebSocket>();
+    const inOrder = limitPerKey<WebSocket>(1);
     const frameCounts = perMinuteCounter();
     const admission = createAdmission(ctx);
     const heartbeat = startHeartbeat(sockets);
 
     sockets.on('connection', (client, request) =>
-      serveSocket({ ctx, hub, lanes, frameCounts }, client, admission.admit(client, request)),
+      serveSocket({ ctx, hub, inOrder, frameCounts }, client, admission.admit(client, request)),
     );
     server.on('upgrade', (request, stream, head) => {
       sockets.handleUpgrade(request, stream, head, (client) =>
@@ -60,7 +60,7 @@ export const socket: Feature = {
     return async () => {
       clearInterval(heartbeat);
       await closeAll(sockets);
-      await lanes.settled();
+      await inOrder.onIdle();
       await hub.stop();
       frameCounts.shutdown();
       admission.stop();

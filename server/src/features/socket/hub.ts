@@ -2,6 +2,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { CLOSE_CODES, type ServerFrame } from '@hjs/domain/schemas/chat-frames';
 import type { Context } from '../../context';
 import { found } from '../../http/api-error';
+import { limitPerKey } from '../../limit-per-key';
 import { describeError } from '../../log';
 import { sessionsEnded } from '../auth/sessions';
 import { conversationActivity, type Activity } from '../conversations/activity';
@@ -10,7 +11,6 @@ import { presentMessage } from '../conversations/presenter';
 import { recordsChanged } from '../notifications/changes';
 import { inboxChanged } from '../notifications/notify';
 import { sendFrame, type Client } from './client';
-import { createLanes } from './lanes';
 
 async function frameFor({ db }: Context, activity: Activity): Promise<ServerFrame> {
   if (activity.kind === 'changed') return { type: 'resync' };
@@ -26,7 +26,7 @@ async function frameFor({ db }: Context, activity: Activity): Promise<ServerFram
 /** Knows this process's signed-in sockets, and tells them what any process has published. */
 export function createHub(ctx: Context) {
   const clientsByUser = new Map<string, Set<Client>>();
-  const deliveries = createLanes<string>();
+  const inOrder = limitPerKey(1);
 
   const clientsOf = (userIds: Iterable<string>) =>
     [...userIds].flatMap((userId) => [...(clientsByUser.get(userId) ?? [])]);
@@ -63,7 +63,7 @@ export function createHub(ctx: Context) {
     ctx.events.subscribe(conversationActivity, (activity) => {
       const clients = clientsOf(activity.userIds);
       if (clients.length === 0) return;
-      deliveries.run(activity.conversationId, () =>
+      void inOrder(activity.conversationId, () =>
         orDrop(clients, async () => tell(clients, await frameFor(ctx, activity))),
       );
     }),
@@ -104,7 +104,7 @@ export function createHub(ctx: Context) {
     leave,
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      await deliveries.settled();
+      await inOrder.onIdle();
     },
   };
 }
