@@ -1,3 +1,5 @@
+import { knownCredential } from '@hjs/domain/catalog/find-credentials';
+import { STATES } from '@hjs/domain/catalog/states';
 import type { Credential } from '@hjs/domain/schemas/credential';
 
 import { useAddCredential, useFullCredential, useUpdateCredential } from '@/api/credentials';
@@ -36,8 +38,16 @@ export function EditCredentialScreen({ route }: ScreenProps<'EditCredential'>) {
   );
 }
 
-export function AddCredentialScreen() {
-  const form = useCredentialForm();
+export function AddCredentialScreen({ route }: ScreenProps<'AddCredential'>) {
+  const { name = '', state } = route.params ?? {};
+  const known = knownCredential(name);
+  const form = useCredentialForm({
+    name,
+    // A name that the catalog lacks comes from a job's list of certifications.
+    kind: known?.kind ?? (name ? 'certification' : 'license'),
+    issuer: known?.issuer ?? '',
+    state: STATES.find((code) => code === state) ?? null,
+  });
   const add = useAddCredential();
   return (
     <CredentialFormScreen title="Add credential" outcome="added" form={form} save={add.mutateAsync}>
