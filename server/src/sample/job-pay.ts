@@ -1,7 +1,7 @@
 import type { Profession } from '@hjs/domain/catalog/professions';
 import type { StateCode } from '@hjs/domain/catalog/states';
 import type { Job } from '@hjs/domain/schemas/job';
-import type { Opening } from './job-wording';
+import type { Opening } from './job-description';
 import type { SeededRandom } from './seeded-random';
 
 /** Plausible starting rates in dollars an hour. They are invented, not wage data. */

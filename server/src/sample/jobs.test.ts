@@ -6,9 +6,9 @@ import { jobInput } from '@hjs/domain/schemas/job';
 import { expect, it, onTestFinished } from 'vitest';
 import { ICU_NURSE } from '../testing/samples';
 import { startTestServer } from '../testing/test-server';
-import { loadSampleAccounts } from './accounts';
+import { loadSampleAccounts, SAMPLE_CANDIDATE } from './accounts';
 import { generateSampleJobs } from './generate-jobs';
-import { keepSampleJobsRecent, loadSampleJobsFor } from './jobs';
+import { keepSampleJobsRecent, loadSampleJobs, loadSampleJobsFor } from './jobs';
 
 const NOW = new Date('2027-03-01T15:00:00Z');
 const jobs = generateSampleJobs(NOW);
@@ -42,6 +42,25 @@ it('gives any role in any state a brief, even with no home city, travel or commo
     expect(items.length, JSON.stringify(role)).toBeGreaterThan(1);
     expect(items.filter(({ job }) => !jobInput.safeParse(job).success)).toEqual([]);
   }
+});
+
+it('shows look-alikes, every level, what jobs ask for, and nearby jobs under a thin brief', async () => {
+  const overrides = { onProfileSaved: loadSampleJobsFor };
+  const server = await startTestServer({ now: NOW, overrides });
+  onTestFinished(() => server.stop());
+  await loadSampleAccounts(server.ctx);
+  await loadSampleJobs(server.ctx);
+  const { items } = (await (await server.sessionFor(SAMPLE_CANDIDATE.email)).get('/feed')).body;
+  expect(items[0]).toMatchObject({
+    openings: 3,
+    job: { requirements: { required: expect.arrayContaining(['BLS', 'ACLS']) } },
+  });
+  expect(new Set(items.map(({ job }) => job.level)).size).toBe(4);
+  expect(items.map(({ job }) => job.weeks)).toContain(13);
+  expect(items.map(({ job }) => job.hoursPerWeek)).toContain(36);
+
+  const visitor = await server.candidate({ profession: 'lpn', specialties: ['clinic'] });
+  expect((await visitor.get('/feed')).body.nearby).toHaveLength(5);
 });
 
 it('keeps sample jobs, and no others, open and recent however long the demo runs', async () => {
