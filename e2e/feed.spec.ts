@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../server/src/testing/test-server';
 import { expectNothingCutOff } from './support/cut-off';
+import { card, cards } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { review } from './support/screens';
 import { screenshot } from './support/screenshot';
@@ -11,8 +12,6 @@ const DAY_MS = 86_400_000;
 test.use({ serverOptions: { now: NOW } });
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const cards = (page: Page) => button(page, /Match score/);
-const card = (page: Page, title: string) => button(page, new RegExp(`^${title}\\. `));
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 /** Jobs that score 100, 90, 75 and 65 for a night ICU nurse in Oakland. */
@@ -60,7 +59,7 @@ test('check 1: a new RN who onboards for California sees only California RN jobs
   await page.getByRole('checkbox', { name: 'Nights' }).click();
   await button(page, 'Finish').click();
 
-  await expect(page.getByText('Wed, Jan 6 · 2 matches · 2 new')).toBeVisible();
+  await expect(page.getByText('Wed, Jan 6 · 2 matches')).toBeVisible();
   await expect(cards(page)).toHaveCount(2);
   await expect(card(page, 'Berkeley RN')).toHaveAccessibleName(/score 75.*No home city/);
   await expect(card(page, 'San Diego RN')).toBeVisible();
@@ -84,19 +83,24 @@ test('cards show what fits and what does not, and a job explains its score', asy
   await nurse.post('/credentials', { ...acls, expiresOn: '2027-01-31' }).expect(201);
   await openAs(page, nurse, '/feed');
 
-  await expect(page.getByText('Wed, Jan 6 · 4 matches · 4 new')).toBeVisible();
+  await expect(page.getByText('Wed, Jan 6 · 4 matches')).toBeVisible();
   await expect(page.getByText('ACLS expires in 25 days').first()).toBeVisible();
   await expect(card(page, 'Critical Care Nurse')).toHaveAccessibleName(
     'Critical Care Nurse. Harbor General · Berkeley, CA. Match score 75 of 100. New. ICU, fits. ' +
-      'Days, does not fit. 5 mi, fits. 2 days old, fits',
+      'Days, does not fit. 5 mi, fits',
   );
-  await expect(card(page, 'Travel RN, Medical ICU')).toContainText(/90.*Travel.*9 days old/);
+  await expect(card(page, 'Travel RN, Medical ICU')).toContainText(/90.*Travel/);
+  await expect(page.getByText('Posted 9 days ago')).toBeVisible();
   await expect(page.getByText('$2,850–$3,100/wk')).toBeVisible();
   await expect(button(page, 'Apply to Critical Care Nurse')).toBeInViewport({ ratio: 1 });
   await review(page, 'feed');
 
   await card(page, 'Critical Care Nurse').click();
-  await expect(heading(page, 'Why this matches')).toBeVisible();
+  const score = button(page, /Why this matches Specialty and distance fit/);
+  await expect(score).toHaveAttribute('aria-expanded', 'false');
+  await expect(heading(page, 'About the role')).toBeInViewport();
+  await review(page, 'job-detail');
+  await score.click();
   for (const text of ['Covered by your California RN license', '4 West ICU', 'Jan 4']) {
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   }
@@ -108,7 +112,7 @@ test('cards show what fits and what does not, and a job explains its score', asy
   ]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
-  await review(page, 'job-detail');
+  await review(page, 'job-detail-score');
 });
 
 test('a job that has closed hides Apply and leaves the Feed', async ({ page, server, openAs }) => {
@@ -217,6 +221,7 @@ test('offline, a cold start shows the last brief, but never to another account',
   await expect(page.getByText('This is your saved brief from Wed, Jan 6.')).toBeVisible();
   await review(page, 'feed-offline');
   await card(page, days.title).click();
+  await button(page, /Why this matches/).click();
   await expect(page.getByText('Days; you chose nights')).toBeVisible();
   await expect(page.getByText('Three 12-hour shifts a week')).toBeVisible();
 
@@ -273,6 +278,12 @@ test('an empty brief speaks of no license to a role without one, and leads to se
   server,
   openAs,
 }) => {
+  const role = {
+    profession: 'medical_assistant',
+    specialty: 'front_office',
+    shift: 'day',
+  } as const;
+  await server.postJob(await server.recruiter(), role);
   const assistant = await server.candidate({
     profession: 'medical_assistant',
     specialties: ['general'],

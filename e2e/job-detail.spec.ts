@@ -58,6 +58,7 @@ test('a job opened by its link names the multistate license, or why it is exclud
   const nurse = await server.candidate({ licenseStates: ['TX'], multistateFrom: 'TX' });
 
   await openAs(page, nurse, `/jobs/${covered.id}`);
+  await button(page, /Why this matches/).click();
   await expect(page.getByText('Covered by your TX multistate license')).toBeVisible();
   await page.goto(`/app/jobs/${excluded.id}`);
   await expect(heading(page, 'Why this is not in your brief')).toBeVisible();

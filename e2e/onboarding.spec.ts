@@ -110,6 +110,7 @@ test('the Feed follows a multistate license at once', async ({ page, server, ope
 });
 
 test("the browser's Back asks before a change is lost", async ({ page, server, openAs }) => {
+  await server.postJob(await server.recruiter(), { specialty: 'nicu', shift: 'day' });
   await openAs(page, await server.candidate());
   await page.getByRole('button', { name: /Widen preferences/ }).click();
   await checkbox(page, 'Days').click();

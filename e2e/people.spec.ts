@@ -28,7 +28,7 @@ test('a nurse reports and blocks from a job and a conversation, and unblocks in 
   await openAs(page, nurse, '/feed');
   await shown(page, job.title).click();
   await reportAndBlock('job', 'Report or block');
-  await expect(shown(page, /No matches today/)).toBeVisible();
+  await expect(shown(page, /No open RN jobs/)).toBeVisible();
 
   await page.goto(`${server.url}/app/profile`);
   await button(page, /Blocked recruiters/).click();
@@ -75,7 +75,7 @@ test('signing out of other devices signs the other one out, and clears it', asyn
 }) => {
   const nurse = await server.candidate();
   await openAs(otherPage, await server.sessionFor(nurse.email), '/feed');
-  await expect(shown(otherPage, /No matches today/)).toBeVisible();
+  await expect(shown(otherPage, /No open RN jobs/)).toBeVisible();
   await openAs(page, nurse, '/profile');
   await button(page, /Sign out of other devices/).scrollIntoViewIfNeeded();
   await review(page, 'account');

@@ -8,9 +8,14 @@ export const paging = {
 };
 
 /** The items of all loaded pages. One that a change has pushed onto the next page is kept once. */
-export function pagedItems<Item extends { id: string }>(
+export function pagedItemsBy<Item>(
   data: InfiniteData<List<Item>> | undefined,
+  idOf: (item: Item) => string,
 ): Item[] | undefined {
   const items = data?.pages.flatMap((page) => page.items);
-  return items && [...new Map(items.map((item) => [item.id, item])).values()];
+  return items && [...new Map(items.map((item) => [idOf(item), item])).values()];
 }
+
+export const pagedItems = <Item extends { id: string }>(
+  data: InfiniteData<List<Item>> | undefined,
+) => pagedItemsBy(data, ({ id }) => id);

@@ -1,6 +1,8 @@
 import { profileApi } from '@hjs/domain/api/profile';
+import { withRuleChanges } from '@hjs/domain/rules/brief-rules';
+import type { BriefRuleChanges, BriefRules } from '@hjs/domain/schemas/brief-rules';
 import type { Profile, ProfileChanges, ProfileInput } from '@hjs/domain/schemas/profile';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import { meQuery, useMe } from './account';
 import { call } from './client';
@@ -12,9 +14,12 @@ export function useProfile(): Profile {
   return profile;
 }
 
+const MUTATION_KEY = ['profile'];
+
 function useProfileMutation<Body>(mutationFn: (body: Body) => Promise<Profile>) {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn,
     // Quick taps reach the server in the order in which they were made.
     scope: { id: 'profile' },
@@ -34,3 +39,16 @@ export const useSaveProfile = () =>
 /** Changes only the given fields. */
 export const useUpdateProfile = () =>
   useProfileMutation((body: ProfileChanges) => call(profileApi.update, { body }));
+
+/** The brief rules as the user has just set them. A change that fails is undone. */
+export function useBriefRules(onError: (error: unknown) => void) {
+  const { mutateAsync: update } = useUpdateProfile();
+  const unsaved = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => (state.variables as ProfileChanges).briefRules,
+  });
+  return {
+    rules: unsaved.reduce<BriefRules>(withRuleChanges, useProfile().briefRules),
+    change: (briefRules: BriefRuleChanges) => void update({ briefRules }).catch(onError),
+  };
+}

@@ -12,9 +12,18 @@ export const queryKeys = {
   cities: (text: string) => ['cities', text],
   file: (id: string) => ['files', id],
 
-  feed: { all: ['feed'], brief: ['feed', 'brief'], suggestions: ['feed', 'suggestions'] },
+  feed: {
+    all: ['feed'],
+    brief: ['feed', 'brief'],
+    suggestions: ['feed', 'suggestions'],
+    matches: (choice: object) => ['feed', 'matches', choice],
+    nearby: ['feed', 'nearby'],
+    ruleCounts: (jobId = '') => ['feed', 'rule-counts', jobId],
+    hidden: ['feed', 'hidden'],
+    isHidden: (id: string) => ['feed', 'is-hidden', id],
+  },
   job: (id: string) => ['job', id],
-  hiddenJob: (id: string) => ['hidden-job', id],
+  otherOpenings: (id: string) => ['other-openings', id],
   jobSearch: { all: ['job-search'], of: (query: SearchQuery) => ['job-search', query] },
   savedJobs: { all: ['saved-jobs'], ids: ['saved-jobs', 'ids'], list: ['saved-jobs', 'list'] },
   savedSearches: {

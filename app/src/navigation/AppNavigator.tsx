@@ -21,6 +21,7 @@ import {
 } from '@/features/credentials/screens/CredentialFormScreens';
 import { CredentialScreen } from '@/features/credentials/screens/CredentialScreen';
 import { RenewCredentialScreen } from '@/features/credentials/screens/RenewCredentialScreen';
+import { BriefRulesScreen } from '@/features/feed/screens/BriefRulesScreen';
 import { InviteCandidateScreen } from '@/features/invites/screens/InviteCandidateScreen';
 import { InviteScreen } from '@/features/invites/screens/InviteScreen';
 import { EditJobScreen } from '@/features/jobs/screens/EditJobScreen';
@@ -73,6 +74,7 @@ export function AppNavigator({ role }: { role: Role }) {
         {role === 'candidate' ? (
           <>
             <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+            <Stack.Screen name="BriefRules" component={BriefRulesScreen} />
             <Stack.Screen name="Credential" component={CredentialScreen} />
             <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Group screenOptions={form}>

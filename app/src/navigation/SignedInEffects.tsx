@@ -7,6 +7,7 @@ import { useUpcomingInterviews } from '@/api/interviews';
 import { refresher } from '@/api/refresher';
 import { ApplyHost } from '@/features/applications/components/ApplyHost';
 import { ChatConnection } from '@/features/conversations/components/ChatConnection';
+import { FewerLikeItSheet } from '@/features/feed/components/FewerLikeItSheet';
 import { LocalReminders } from '@/features/notifications/components/LocalReminders';
 import { NotificationsListener } from '@/features/notifications/components/NotificationsListener';
 import { PermissionSheet } from '@/features/notifications/components/PermissionSheet';
@@ -29,6 +30,7 @@ export function SignedInEffects({ role }: { role: Role }) {
         <>
           <LocalReminders />
           <ApplyHost />
+          <FewerLikeItSheet />
           <UpcomingInterviewsLoader />
         </>
       )}

@@ -12,6 +12,7 @@ import { TrackerScreen } from '@/features/applications/screens/TrackerScreen';
 import { InboxScreen } from '@/features/conversations/screens/InboxScreen';
 import { CredentialsScreen } from '@/features/credentials/screens/CredentialsScreen';
 import { FeedScreen } from '@/features/feed/screens/FeedScreen';
+import { NearbyScreen } from '@/features/feed/screens/NearbyScreen';
 import { RecruiterJobsScreen } from '@/features/jobs/screens/RecruiterJobsScreen';
 import { DiscoverScreen } from '@/features/search/screens/DiscoverScreen';
 import { SavedScreen } from '@/features/search/screens/SavedScreen';
@@ -38,6 +39,7 @@ const TabStack = ({ children }: { children: ReactNode }) => (
 const FeedStack = () => (
   <TabStack>
     <Stack.Screen name="Feed" component={FeedScreen} />
+    <Stack.Screen name="Nearby" component={NearbyScreen} />
   </TabStack>
 );
 

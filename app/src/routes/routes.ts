@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** The screens in a tab's own stack, which keep the tab bar. Open them with `useOpenTab`. */
 export type TabRoutes = {
   Feed: undefined;
+  Nearby: undefined;
   Discover: undefined;
   Saved: { show?: 'jobs' | 'searches' } | undefined;
   SavedSearch: { id: string };
@@ -31,6 +32,7 @@ export type RootRoutes = {
   Profile: undefined;
   NotificationSettings: undefined;
   Preferences: undefined;
+  BriefRules: undefined;
   /** Without an id, it adds a position. */
   Experience: { id?: string } | undefined;
   Phone: undefined;
@@ -54,7 +56,7 @@ export type RootRoutes = {
 
 /** Each tab's screens with their paths. A stack starts with the first. */
 export const TAB_PATHS = {
-  FeedTab: { Feed: 'feed' },
+  FeedTab: { Feed: 'feed', Nearby: 'feed/nearby' },
   DiscoverTab: { Discover: 'discover', Saved: 'saved', SavedSearch: 'searches/:id' },
   InboxTab: { Inbox: 'inbox' },
   TrackerTab: { Tracker: 'tracker', Application: 'applications/:id' },
@@ -71,6 +73,7 @@ export const ROOT_PATHS: Record<Exclude<keyof RootRoutes, 'Tabs'>, string> = {
   Profile: 'profile',
   NotificationSettings: 'profile/notifications',
   Preferences: 'preferences',
+  BriefRules: 'preferences/rules',
   Experience: 'profile/experience',
   Phone: 'profile/phone',
   Blocked: 'profile/blocked',

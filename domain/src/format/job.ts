@@ -1,4 +1,5 @@
 import { shiftLabel, type PayUnit, type Shift } from '../catalog/work';
+import { DAY_MS, HOUR_MS } from '../rules/calendar';
 import type { Job } from '../schemas/job';
 import { countOf } from './words';
 
@@ -32,6 +33,18 @@ export const formatHours = ({ hoursPerWeek }: Pick<Job, 'hoursPerWeek'>) =>
 /** "13 weeks"; null when not stated. */
 export const formatWeeks = ({ weeks }: Pick<Job, 'weeks'>) =>
   weeks === null ? null : countOf(weeks, 'week');
+
+const MONTH_DAYS = 30;
+
+/** "2 hours ago", "5 days ago", "3 months ago": the time that has passed, whatever the dates. */
+export function formatAge({ postedAt }: Pick<Job, 'postedAt'>, now: Date) {
+  const age = now.getTime() - Date.parse(postedAt);
+  if (age < HOUR_MS) return 'just now';
+  if (age < DAY_MS) return `${countOf(Math.floor(age / HOUR_MS), 'hour')} ago`;
+  const days = Math.floor(age / DAY_MS);
+  const months = Math.floor(days / MONTH_DAYS);
+  return `${months >= 2 ? countOf(months, 'month') : countOf(days, 'day')} ago`;
+}
 
 /** "Harbor General · Oakland, CA" */
 export const formatPlace = ({ facility, city, state }: Pick<Job, 'facility' | 'city' | 'state'>) =>

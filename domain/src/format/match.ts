@@ -15,8 +15,8 @@ import {
 } from '../rules/match';
 import type { Job } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
-import { formatShifts } from './job';
-import { countOf, formatNumber } from './words';
+import { formatAge, formatShifts } from './job';
+import { formatNumber } from './words';
 
 interface Wording {
   /** A word or two for a card: "Nights". */
@@ -28,6 +28,7 @@ interface Wording {
 }
 
 export interface PartExplanation extends Wording {
+  part: MatchPart;
   title: string;
   points: number;
   possible: number;
@@ -72,24 +73,23 @@ function distanceWording(preferences: Preferences, job: Job, hit: boolean): Word
   return { chip: `${miles} mi`, sentence };
 }
 
-const MONTH_DAYS = 30;
-
-function recencyWording(daysOld: number, hit: boolean): Wording {
-  const months = Math.floor(daysOld / MONTH_DAYS);
-  const age = months >= 2 ? countOf(months, 'month') : countOf(daysOld, 'day');
-  if (daysOld <= 0) return { chip: 'Posted today', sentence: 'Posted today' };
-  const limit = hit || daysOld > RECENT_HOURS / 24 ? '' : `, over ${RECENT_HOURS} hours`;
-  return { chip: `${age} old`, sentence: `Posted ${age} ago${limit}` };
+function recencyWording(job: Job, now: Date, hit: boolean): Wording {
+  const age = formatAge(job, now);
+  // The brief judges recency once a day, so the points can outlast the 72 hours.
+  const isBorderline = /^[34] days/.test(age);
+  const limit = hit ? ', recent when your brief was built' : `, over ${RECENT_HOURS} hours`;
+  return { chip: age, sentence: `Posted ${age}${isBorderline ? limit : ''}` };
 }
 
-/** Each part of a score in plain words. `daysOld` counts calendar days since the posting. */
+/** Each part of a score in plain words. */
 export function explainParts(
   preferences: Preferences,
   job: Job,
   parts: MatchParts,
-  daysOld: number,
+  now: Date,
 ): PartExplanation[] {
   const explain = (part: MatchPart, title: string, word: (hit: boolean) => Wording) => ({
+    part,
     title,
     points: parts[part],
     possible: POINTS[part],
@@ -99,8 +99,17 @@ export function explainParts(
     explain('specialty', 'Specialty', (hit) => specialtyWording(job, hit)),
     explain('shift', 'Shift', (hit) => shiftWording(preferences, job, hit)),
     explain('distance', 'Distance', (hit) => distanceWording(preferences, job, hit)),
-    explain('recency', 'Recency', (hit) => recencyWording(daysOld, hit)),
+    explain('recency', 'Recency', (hit) => recencyWording(job, now, hit)),
   ];
+}
+
+/** "Specialty, shift and distance fit" */
+export function fitSummary(parts: MatchParts) {
+  const fitting = (['specialty', 'shift', 'distance'] as const).filter((part) => parts[part] > 0);
+  const last = fitting.pop();
+  if (!last) return 'No points for specialty, shift or distance';
+  const words = fitting.length > 0 ? `${fitting.join(', ')} and ${last} fit` : `${last} fits`;
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 export const travelPrefNote = (preferences: Preferences, job: Job) =>

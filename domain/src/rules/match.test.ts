@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { compactStatesFor } from '../catalog/compact';
-import { exclusionSentence, explainParts } from '../format/match';
+import { formatAge } from '../format/job';
+import { exclusionSentence, explainParts, fitSummary } from '../format/match';
 import { HOUR_MS } from './calendar';
 import { boxAround, milesBetween } from './distance';
 import { licenseSentence } from './license';
@@ -169,11 +170,11 @@ describe('a brief', () => {
 });
 
 describe('the explanation', () => {
-  const explain = (posting: object, daysOld: number) =>
-    explainParts(nurse(), job(posting), matchJob(nurse(), job(posting), NOW)!.parts, daysOld);
+  const explain = (posting: object) =>
+    explainParts(nurse(), job(posting), matchJob(nurse(), job(posting), NOW)!.parts, NOW);
 
   it('never shows a miss as if it were on the limit', () => {
-    const parts = explain({ lat: 38.24, postedAt: ago(73 * HOUR_MS) }, 3);
+    const parts = explain({ lat: 38.24, postedAt: ago(73 * HOUR_MS) });
     expect(parts.slice(2).map(({ sentence }) => sentence)).toEqual([
       'About 31 mi, beyond your 30',
       'Posted 3 days ago, over 72 hours',
@@ -181,23 +182,32 @@ describe('the explanation', () => {
   });
 
   it('says what the posting leaves out', () => {
-    expect(explain({ specialty: null, shifts: [] }, 0).map(({ chip }) => chip)).toEqual([
+    expect(explain({ specialty: null, shifts: [] }).map(({ chip }) => chip)).toEqual([
       'Specialty not stated',
       'Shift not stated',
       'Nearby',
-      'Posted today',
+      'just now',
     ]);
-    expect(explain({ shifts: [] }, 0).filter(({ isUnknown }) => isUnknown)).toMatchObject([
+    expect(explain({ shifts: [] }).filter(({ isUnknown }) => isUnknown)).toMatchObject([
       { title: 'Shift' },
     ]);
   });
 
   it.each([
-    [59, '59 days old'],
-    [60, '2 months old'],
-    [295, '9 months old'],
-  ])('gives an age of %i days as "%s"', (days, chip) => {
-    expect(explain({ postedAt: ago(days * 24 * HOUR_MS) }, days).at(-1)?.chip).toBe(chip);
+    [2, '2 hours ago'],
+    [23.9, '23 hours ago'],
+    [47, '1 day ago'],
+    [59 * 24, '59 days ago'],
+    [60 * 24, '2 months ago'],
+  ])('gives an age of %d hours as "%s"', (hours, age) => {
+    expect(formatAge({ postedAt: ago(hours * HOUR_MS) }, NOW)).toBe(age);
+  });
+
+  it.each([
+    [{}, 'Specialty, shift and distance fit'],
+    [{ shifts: ['day'], ...SAN_DIEGO }, 'Specialty fits'],
+  ])('sums up a job with %o', (posting, summary) => {
+    expect(fitSummary(matchJob(nurse(), job(posting), NOW)!.parts)).toBe(summary);
   });
 });
 

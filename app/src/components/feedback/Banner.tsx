@@ -27,19 +27,21 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
-  action?: Action;
+  /** Two take a line of their own. */
+  action?: Action | Action[];
   /** A lighter voice, for a note that needs no attention. */
   quiet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A tinted line of news, with at most one action. */
+/** A tinted line of news, with what can be done about it. */
 export function Banner({ message, tone = 'blue', icon, action, quiet, style }: BannerProps) {
   const { fill, text } = tones[tone];
   const backgroundColor = quiet && tone === 'blue' ? colors.tint : fill;
   const variant = quiet ? 'detail' : 'small';
   const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < WIDTH_FOR_ONE_ROW;
+  const actions = [action ?? []].flat();
+  const stacked = actions.length > 1 || width / fontScale < WIDTH_FOR_ONE_ROW;
   return (
     <View style={[styles.banner, stacked && styles.stacked, { backgroundColor }, style]}>
       <Icon name={icon ?? ICONS[tone]} size={18} color={text} />
@@ -52,17 +54,19 @@ export function Banner({ message, tone = 'blue', icon, action, quiet, style }: B
       >
         {message}
       </Text>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          onPress={action.onPress}
-          style={[styles.action, stacked && styles.ownLine]}
-        >
-          <Text variant={variant} weight="700" color={text} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-          {!quiet && <Icon name="chevron-forward" size={16} color={text} />}
-        </Touchable>
+      {actions.length > 0 && (
+        <View style={[styles.actions, stacked && styles.ownLine]}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
+              <Text variant={variant} weight="700" color={text} style={styles.actionLabel}>
+                {label}
+              </Text>
+              {!quiet && actions.length === 1 && (
+                <Icon name="chevron-forward" size={16} color={text} />
+              )}
+            </Touchable>
+          ))}
+        </View>
       )}
     </View>
   );
@@ -78,10 +82,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   message: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: 10 },
+  actions: {
+    maxWidth: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.xl,
+  },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,
-    maxWidth: '55%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -89,6 +100,6 @@ const styles = StyleSheet.create({
   },
   stacked: { flexWrap: 'wrap', rowGap: 0 },
   besideIcon: { flexBasis: '50%' },
-  ownLine: { width: '100%', maxWidth: '100%' },
+  ownLine: { marginTop: -space.sm, width: '100%', maxWidth: '100%' },
   actionLabel: { flexShrink: 1 },
 });

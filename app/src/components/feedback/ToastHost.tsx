@@ -23,19 +23,17 @@ export function ToastHost() {
 function ToastBanner() {
   const shown = useShownToast();
   if (!shown) return null;
-  const { tone, message, action } = shown;
-  const act = () => {
-    toast.hide();
-    action?.onPress();
-  };
+  const { tone, message } = shown;
+  const actions = shown.actions.map(({ label, onPress }) => ({
+    label,
+    onPress: () => {
+      toast.hide();
+      onPress();
+    },
+  }));
   return (
     <View role="status" style={styles.frame}>
-      <Banner
-        tone={tone}
-        message={message}
-        action={action && { label: action.label, onPress: act }}
-        style={styles.banner}
-      />
+      <Banner tone={tone} message={message} action={actions} style={styles.banner} />
     </View>
   );
 }

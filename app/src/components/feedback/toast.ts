@@ -12,7 +12,7 @@ const LINGERING_MS = 7000;
 interface ShownToast {
   tone: Tone;
   message: string;
-  action?: Action;
+  actions: Action[];
 }
 
 /** Held here and not in the view, so that a toast outlives the sheet that raised it. */
@@ -25,16 +25,16 @@ function hide() {
   useShownToast.setState(null, true);
 }
 
-function show(tone: Tone, message: string, action?: Action) {
+function show(tone: Tone, message: string, ...actions: Action[]) {
   clearTimeout(timer);
-  timer = setTimeout(hide, action || tone === 'red' ? LINGERING_MS : SHOWN_MS);
-  useShownToast.setState({ tone, message, action }, true);
+  timer = setTimeout(hide, actions.length > 0 || tone === 'red' ? LINGERING_MS : SHOWN_MS);
+  useShownToast.setState({ tone, message, actions }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const toast = {
-  success: (message: string, action?: Action) => show('green', message, action),
-  info: (message: string, action?: Action) => show('blue', message, action),
+  success: (message: string, ...actions: Action[]) => show('green', message, ...actions),
+  info: (message: string, ...actions: Action[]) => show('blue', message, ...actions),
   /** Takes a sentence, or whatever was thrown. It fits a mutation's `onError` as it is. */
   error: (cause: unknown) => show('red', typeof cause === 'string' ? cause : errorMessage(cause)),
   hide,

@@ -33,7 +33,7 @@ test('pulling down rebuilds the brief', async () => {
   expect(await screen.findByText('No matches today.')).toBeOnTheScreen();
 
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-  expect(await screen.findByText('Wed, Jan 6 · 1 match · 1 new')).toBeOnTheScreen();
+  expect(await screen.findByText('Wed, Jan 6 · 1 match')).toBeOnTheScreen();
   expect(screen.getByText('$78.50–$96/hr')).toBeOnTheScreen();
 });
 

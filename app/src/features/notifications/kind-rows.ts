@@ -28,7 +28,7 @@ export const KIND_ROWS: Record<Role, KindRow[]> = {
     row('message', 'chatbubbles', 'blue', 'When a recruiter replies'),
     row('application', 'checkmark-done', 'green', 'When a recruiter changes your status'),
     row('saved_search', 'search', 'blue', 'When a saved search has new jobs'),
-    row('brief', 'sparkles', 'blue', 'When your morning brief is ready'),
+    row('brief', 'sparkles', 'blue', 'On mornings when your brief has something new'),
   ],
   recruiter: [
     row('message', 'chatbubbles', 'blue', 'When a candidate replies'),

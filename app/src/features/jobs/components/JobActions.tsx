@@ -9,6 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { ApplyButton } from '@/features/applications/components/ApplyButton';
 import { space } from '@/theme/tokens';
 
+import { useJustHidden } from '../hooks/useJustHidden';
+
 export function JobActions({ job }: { job: Job }) {
   const navigation = useNavigation();
   const hasApplied = useHasApplied(job.id);
@@ -19,7 +21,11 @@ export function JobActions({ job }: { job: Job }) {
     void setHidden(false).then(() => toast.success('This job is no longer hidden.'), toast.error);
   const hide = () =>
     void setHidden(true).then(() => {
-      toast.info('Hidden from your briefs.', { label: 'Undo', onPress: unhide });
+      toast.info(
+        'Hidden from your briefs.',
+        { label: 'Undo', onPress: unhide },
+        { label: 'Fewer like it', onPress: () => useJustHidden.setState({ job }) },
+      );
       if (navigation.isFocused()) navigation.goBack();
     }, toast.error);
 

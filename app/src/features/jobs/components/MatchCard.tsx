@@ -1,11 +1,18 @@
-import { exclusionSentence, travelPrefNote } from '@hjs/domain/format/match';
+import {
+  exclusionSentence,
+  explainParts,
+  fitSummary,
+  travelPrefNote,
+  type PartExplanation,
+} from '@hjs/domain/format/match';
 import { lapseWarning } from '@hjs/domain/rules/apply-warnings';
+import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { licenseSentence } from '@hjs/domain/rules/license';
 import { exclusionOf, matchJob, type Match } from '@hjs/domain/rules/match';
 import { LOWEST_MATCH_SCORE } from '@hjs/domain/rules/matches';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCredentials } from '@/api/credentials';
@@ -16,19 +23,22 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
 import { colors, space, tones } from '@/theme/tokens';
 
-import { useExplanation } from '../hooks/useExplanation';
 import { ScoreRing } from './ScoreRing';
 
-/** The job's score part by part, or why it gets none. */
+/** The job's score, which unfolds part by part, or why it gets none. */
 export function MatchCard({ job }: { job: Job }) {
   const profile = useProfile();
   const { data: feed } = useQuery({ ...feedQuery, enabled: false });
-  // A job of the brief is scored as of the build, so that it agrees with its card.
-  const isInBrief = feed?.items.some((item) => item.job.id === job.id);
-  const match = matchJob(profile, job, feed && isInBrief ? new Date(feed.builtAt) : new Date());
+  // Scored as of the brief, so that it agrees with its card, unless that brief is out of date.
+  const now = new Date();
+  const builtAt = new Date(feed?.builtAt ?? now);
+  const isInBrief = feed?.items.some((item) => item.job.id === job.id) ?? false;
+  const isCurrent = isInBrief || now.getTime() - builtAt.getTime() < DAY_MS;
+  const match = matchJob(profile, job, isCurrent ? builtAt : now);
   if (match) return <Scored job={job} match={match} />;
 
   const exclusion = exclusionOf(profile, job) ?? 'closed';
@@ -48,59 +58,82 @@ export function MatchCard({ job }: { job: Job }) {
   );
 }
 
-function Scored({ job, match: { score, parts } }: { job: Job; match: Match }) {
+function Scored({ job, match }: { job: Job; match: Match }) {
+  const lapse = lapseWarning(job, useProfile(), useCredentials().data ?? [], useToday());
+  const [isOpen, setOpen] = useState(false);
+  const title = match.score >= LOWEST_MATCH_SCORE ? 'Why this matches' : 'How this scores';
+  return (
+    <Card contentStyle={styles.card}>
+      <Touchable feedback="dim" aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Heading
+          title={title}
+          sentence={fitSummary(match.parts)}
+          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.caption} />}
+        >
+          <ScoreRing score={match.score} size={48} />
+        </Heading>
+      </Touchable>
+      {lapse !== null && <Banner quiet tone="amber" message={lapse} />}
+      {isOpen && <Arithmetic job={job} match={match} />}
+    </Card>
+  );
+}
+
+function Arithmetic({ job, match: { score, parts } }: { job: Job; match: Match }) {
   const profile = useProfile();
-  const lapse = lapseWarning(job, profile, useCredentials().data ?? [], useToday());
-  const isMatch = score >= LOWEST_MATCH_SCORE;
   const notes = [
+    licenseSentence(profile, job),
     travelPrefNote(profile, job),
-    !isMatch && `A job needs ${LOWEST_MATCH_SCORE} points to reach your brief`,
+    score < LOWEST_MATCH_SCORE && `A job needs ${LOWEST_MATCH_SCORE} points to reach your brief`,
   ];
   return (
-    <Card>
-      <Heading
-        title={isMatch ? 'Why this matches' : 'How this scores'}
-        sentence={licenseSentence(profile, job)}
-      >
-        <ScoreRing score={score} size={60} />
-      </Heading>
-      {lapse !== null && <Banner quiet tone="amber" message={lapse} />}
-      {useExplanation(job, parts).map(({ title, sentence, points, possible, isUnknown }) => {
-        const missIcon = isUnknown ? 'help-circle-outline' : 'close-circle-outline';
-        const color = points > 0 ? tones.green.text : colors.caption;
-        return (
-          <View
-            key={title}
-            accessible
-            role="group"
-            aria-label={`${title}: ${points} of ${possible} points. ${sentence}`}
-            style={styles.part}
-          >
-            <Icon name={points > 0 ? 'checkmark-circle' : missIcon} color={color} />
-            <View style={styles.words}>
-              <Text variant="label" weight="700">
-                {title}
-              </Text>
-              <Text variant="caption" color={colors.caption}>
-                {sentence}
-              </Text>
-            </View>
-            <Text variant="label" weight="700" color={color}>
-              {points} / {possible}
-            </Text>
-          </View>
-        );
-      })}
+    <>
+      {explainParts(profile, job, parts, new Date()).map((part) => (
+        <Part key={part.title} {...part} />
+      ))}
       {notes.filter(Boolean).map((note, at) => (
         <Text key={at} variant="detail" color={colors.secondary}>
           {note}
         </Text>
       ))}
-    </Card>
+    </>
   );
 }
 
-function Heading(props: { title: string; sentence: string; children: ReactNode }) {
+function Part({ title, sentence, points, possible, isUnknown }: PartExplanation) {
+  const missIcon = isUnknown ? 'help-circle-outline' : 'close-circle-outline';
+  const color = points > 0 ? tones.green.text : colors.caption;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${title}: ${points} of ${possible} points. ${sentence}`}
+      style={styles.part}
+    >
+      <Icon name={points > 0 ? 'checkmark-circle' : missIcon} color={color} />
+      <View style={styles.words}>
+        <Text variant="label" weight="700">
+          {title}
+        </Text>
+        <Text variant="caption" color={colors.caption}>
+          {sentence}
+        </Text>
+      </View>
+      <Text variant="label" weight="700" color={color}>
+        {points} / {possible}
+      </Text>
+    </View>
+  );
+}
+
+interface HeadingProps {
+  title: string;
+  sentence: string;
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+function Heading(props: HeadingProps) {
   return (
     <View style={styles.heading}>
       {props.children}
@@ -112,11 +145,13 @@ function Heading(props: { title: string; sentence: string; children: ReactNode }
           {props.sentence}
         </Text>
       </View>
+      {props.trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   part: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },

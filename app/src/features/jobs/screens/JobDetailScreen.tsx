@@ -19,6 +19,7 @@ import { JobDescription } from '../components/JobDescription';
 import { JobFacts } from '../components/JobFacts';
 import { ListingCard } from '../components/ListingCard';
 import { MatchCard } from '../components/MatchCard';
+import { OtherOpenings } from '../components/OtherOpenings';
 import { SaveJobButton } from '../components/SaveJobButton';
 
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
@@ -48,6 +49,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
               <FullName job={job} />
               <JobDescription text={job.description ?? 'The employer gave no description.'} />
             </Card>
+            <OtherOpenings job={job} />
             <ListingCard job={job} />
             <ReportOrBlockButton
               recruiter={{ id: job.recruiterId, name: job.recruiter.name }}

@@ -1,0 +1,55 @@
+import { formatNumber } from '@hjs/domain/format/words';
+import type { Feed } from '@hjs/domain/schemas/feed';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useProfile } from '@/api/profile';
+import { Chip } from '@/components/ui/Chip';
+import { space } from '@/theme/tokens';
+
+import { rulesLabel } from '../wording';
+
+export type FeedView = 'today' | 'new' | 'all';
+
+interface ViewChipsProps {
+  feed: Feed;
+  view: FeedView;
+  onChange: (view: FeedView) => void;
+}
+
+export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
+  const navigation = useNavigation();
+  const { briefRules } = useProfile();
+  const views: [FeedView, string][] = [
+    ['today', `Today’s ${feed.items.length}`],
+    ['new', `${formatNumber(feed.newCount)} new`],
+    ['all', `All ${formatNumber(feed.matchCount)}`],
+  ];
+  return (
+    <View style={styles.bar}>
+      <View role="radiogroup" aria-label="Matches to show" style={styles.views}>
+        {views.map(([value, label]) => (
+          <Chip
+            key={value}
+            kind="radio"
+            label={label}
+            selected={view === value}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </View>
+      <Chip
+        icon="options-outline"
+        label={rulesLabel(briefRules)}
+        onPress={() => navigation.navigate('BriefRules')}
+      />
+    </View>
+  );
+}
+
+const row = { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs } as const;
+
+const styles = StyleSheet.create({
+  bar: { ...row, justifyContent: 'space-between', paddingHorizontal: space.lg, paddingTop: 6 },
+  views: { ...row, flexShrink: 1 },
+});
