@@ -1,4 +1,4 @@
-import { levelLabel } from '@hjs/domain/catalog/work';
+import { jobTypeLabel, levelLabel } from '@hjs/domain/catalog/work';
 import {
   formatAge,
   formatHours,
@@ -56,6 +56,14 @@ function quietLine({ job, miles, openings = 1 }: JobCardProps) {
   return [facts.length > 0 && /^\d/.test(age) ? age : `Posted ${age}`, ...facts].join(' · ');
 }
 
+/** "Leadership role · Per diem": what sets the job apart from a staff job, where no chip says it. */
+function kindOf({ job: { level, jobType }, match }: JobCardProps) {
+  const namesType = match && (jobType === 'per_diem' || jobType === 'contract');
+  return [level !== 'staff' && `${levelLabel(level)} role`, namesType && jobTypeLabel(jobType)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function useChips({ job, match }: JobCardProps) {
   const profile = useProfile();
   const today = useToday();
@@ -73,14 +81,14 @@ export function JobCard(props: JobCardProps) {
   const navigation = useNavigation();
   const chips = useChips(props);
   const mark = isViewed ? 'Viewed' : isNew && 'New';
-  const level = job.level !== 'staff' && `${levelLabel(job.level)} role`;
+  const kind = kindOf(props);
   const facts = quietLine(props);
   const spoken = [
     job.title,
     formatPlace(job),
     match && `Match score ${match.score} of 100`,
     mark,
-    level,
+    kind,
     ...chips.map((chip) => chip.spoken ?? chip.label),
     note,
   ];
@@ -108,9 +116,9 @@ export function JobCard(props: JobCardProps) {
           <Text variant="detail" color={colors.secondary}>
             {wrapAtDots(formatPlace(job))}
           </Text>
-          {level && (
+          {kind !== '' && (
             <Text variant="detail" weight="600" color={colors.brand}>
-              {level}
+              {kind}
             </Text>
           )}
         </View>
