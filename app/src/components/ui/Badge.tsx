@@ -10,12 +10,14 @@ interface BadgeProps {
   tone: Tone;
   /** A status always has one, so that color is never the only sign. */
   icon?: IconName;
+  /** With less padding, for several that share a row. */
+  tight?: boolean;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps) {
+export function Badge({ label, tone, icon, tight }: BadgeProps) {
   const { fill, text } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
+    <View style={[styles.pill, tight && styles.tight, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={13} color={text} />}
       <Text variant="pill" color={text} style={styles.label}>
         {label}
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.md,
   },
+  tight: { gap: 2, paddingHorizontal: 7 },
   label: { flexShrink: 1 },
 });

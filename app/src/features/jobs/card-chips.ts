@@ -101,7 +101,7 @@ const ROW_WIDTH = 326;
 function widthOf({ label, icon }: JobChip) {
   const narrow = label.match(/[ ,./Iijlrtf]/g)?.length ?? 0;
   const wide = label.match(/[A-HJ-Z&mw]/g)?.length ?? 0;
-  return 18 + (icon ? 17 : 0) + label.length * 6.8 - narrow * 3.1 + wide * 1.6;
+  return 14 + (icon ? 15 : 0) + label.length * 6.8 - narrow * 3.1 + wide * 1.6;
 }
 
 const fitsRow = (chips: JobChip[]) =>

@@ -1,7 +1,7 @@
 import type { PayUnit } from '@hjs/domain/catalog/work';
 import type { Feed, MatchSort } from '@hjs/domain/schemas/feed';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useMatches } from '@/api/feed';
 import { pagedItemsBy } from '@/api/paging';
@@ -46,7 +46,14 @@ export function MatchList({ feed, only }: { feed: Feed; only?: 'new' }) {
       renderItem={(item) => <FeedCard item={item} />}
       header={
         !only && (
-          <View role="radiogroup" aria-label="Sort by" style={styles.orders}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            role="radiogroup"
+            aria-label="Sort by"
+            style={styles.bar}
+            contentContainerStyle={styles.orders}
+          >
             {orders.map(([label, one]) => (
               <Chip
                 key={label}
@@ -56,7 +63,7 @@ export function MatchList({ feed, only }: { feed: Feed; only?: 'new' }) {
                 onPress={() => setOrder(one)}
               />
             ))}
-          </View>
+          </ScrollView>
         )
       }
       empty={
@@ -71,11 +78,6 @@ export function MatchList({ feed, only }: { feed: Feed; only?: 'new' }) {
 }
 
 const styles = StyleSheet.create({
-  orders: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.xs,
-    marginTop: -space.md,
-    marginBottom: -space.xs,
-  },
+  bar: { marginHorizontal: -space.lg, marginTop: -space.md, marginBottom: -space.xs },
+  orders: { gap: space.xs, paddingHorizontal: space.lg },
 });

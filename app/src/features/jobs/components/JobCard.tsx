@@ -125,7 +125,7 @@ export function JobCard(props: JobCardProps) {
       </View>
       <View style={styles.chips} testID="chips">
         {inOneRow(chips).map(({ label, tone, icon }, at) => (
-          <Badge key={at} label={label} tone={tone} icon={icon} />
+          <Badge key={at} label={label} tone={tone} icon={icon} tight />
         ))}
       </View>
       {note ? (
