@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, type ReactNode, type RefObject } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,18 +42,17 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
         {scroll ? (
           <ScrollView
             ref={scroller}
-            innerViewRef={content as RefObject<View>}
             {...followsInput}
             keyboardShouldPersistTaps="handled"
             // A page of text alone must still scroll from a keyboard.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            contentContainerStyle={[
-              styles.content,
-              plain && styles.roomy,
-              { paddingBottom: clearance },
-            ]}
           >
-            <InvalidFields value={invalidFields}>{children}</InvalidFields>
+            <View
+              ref={content}
+              style={[styles.content, plain && styles.roomy, { paddingBottom: clearance }]}
+            >
+              <InvalidFields value={invalidFields}>{children}</InvalidFields>
+            </View>
           </ScrollView>
         ) : (
           <BottomClearance value={clearance}>{children}</BottomClearance>
