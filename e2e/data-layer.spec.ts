@@ -1,6 +1,11 @@
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Locator, Page } from '@playwright/test';
-import { applicationsOf, applyTo, giveCredential } from '../server/src/testing/applying';
+import {
+  applicationsOf,
+  applyTo,
+  giveCredential,
+  giveResume,
+} from '../server/src/testing/applying';
 import { pdfOf } from '../server/src/testing/files';
 import { choosePdf } from './support/applying';
 import { acquaintances, composer } from './support/chat';
@@ -88,7 +93,9 @@ test.describe('stale lists', () => {
 
   test('open screens follow the other side', async ({ page, otherPage, server, openAs }) => {
     const { recruiter, nurse, job } = await setUp(server);
+    await giveResume(nurse, 'Dana Reyes.pdf');
     const { id } = await applyTo(nurse, job.id, {
+      includeResume: true,
       sharedCredentialIds: [await giveCredential(nurse)],
     });
     await nurse.patch('/notification-settings', { kinds: { application: false } }).expect(200);

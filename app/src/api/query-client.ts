@@ -3,6 +3,7 @@ import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack
 
 import { shareJobs } from './cached-jobs';
 import { ApiError, mayHaveArrived } from './errors';
+import { queryKeys } from './query-keys';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,7 +37,7 @@ export function createQueryClient() {
     },
   });
 
-  return new QueryClient({
+  const queryClient = new QueryClient({
     queryCache,
     mutationCache,
     defaultOptions: {
@@ -50,4 +51,7 @@ export function createQueryClient() {
       mutations: { networkMode: 'always', retry: false },
     },
   });
+  // An applicant's files are named in the cache too, and must not reach the recruiter's disk.
+  queryClient.setQueryDefaults(queryKeys.file('').slice(0, 1), { meta: { persist: false } });
+  return queryClient;
 }
