@@ -54,6 +54,8 @@ const UNLISTED_TOWNS = {
   Vernon: '06066',
   Wilton: '12831',
 };
+/** GeoNames puts these at a namesake elsewhere in the state, so the ZIP list places them. */
+const MISPLACED_TOWNS = ['Voorhees, NJ'];
 /** Ranks a town that only the ZIP list knows. */
 const PEOPLE_PER_ZIP = 900;
 
@@ -81,7 +83,7 @@ const namedTowns = geoNames
     lng: loc.coordinates[0],
     population,
   }))
-  .filter(({ state }) => states.has(state));
+  .filter(({ name, state }) => states.has(state) && !MISPLACED_TOWNS.includes(`${name}, ${state}`));
 const namesakesById = groupById(namedTowns, ({ name, state }) => idOf(name, state));
 
 // Military and retired ZIP codes are listed at latitude 0.

@@ -44,6 +44,8 @@ describe('the specialty in a title', () => {
     ['Trauma ICU RN', 'icu'],
     ['Float Pool RN - Emergency', 'emergency'],
     ['Case Manager, Hospice', 'hospice'],
+    ['ED Utilization Management RN', 'case_management'],
+    ['RN Neuro/Endo', null],
     ['RN L&D', 'labor_delivery'],
     ['RN M/S', 'med_surg'],
     ['RN, OR', 'operating_room'],

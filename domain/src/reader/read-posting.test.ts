@@ -129,6 +129,7 @@ describe('the specialty', () => {
     ['RN Ortho', 'Example General', 'Our clinic is hiring a nurse.', 'clinic'],
     ['RN', 'Example General', 'Join our team: we have oncology, hospice and ICU care.', undefined],
     ['RN', 'Example General', 'ICU experience is helpful.', undefined],
+    ['Triage RN', 'Elm Group', 'Give home care advice.\nWrite home care instructions.', undefined],
     ['Physical Therapist', 'Elm Home Health', '', 'home_health'],
     ['Pharmacist', 'Example General', 'Department: Retail', 'retail'],
     ['Pharmacist', 'Lakeside Hospice', '', undefined],

@@ -90,7 +90,7 @@ export const DESCRIBED_SETTINGS: Partial<Record<Specialty, string>> = {
   long_term_care: `long[- ]term care(?! insurance), skilled nursing (?:facility|facilities|center|and rehab[a-z]*),
     nursing home, assisted living, senior living, memory care, snf, ltc,
     resident(?<!(?:area|county|local|nurse|rn) resident)s?(?! (?:of|in|physician))`,
-  home_health: `home ?health(?:care)?, home ?care, private duty, in-home, home visits?, oasis,
+  home_health: `home ?health(?:care)?, home ?care(?! advice| instructions), private duty, in-home, home visits?, oasis,
     patient(?:.s|s.?)? homes?, client(?:.s|s.?)? homes?`,
   hospice: 'hospice',
   rehab: 'inpatient rehab[a-z]*, acute rehab[a-z]*, rehabilitation (?:hospital|nursing|nurse)',

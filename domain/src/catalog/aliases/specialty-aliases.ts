@@ -134,7 +134,7 @@ export const SPECIALTY_ALIASES: AliasTable<Specialty> = {
     tele triage, school of, mayo clinic, cleveland clinic, trauma program, trauma registry,
     recovery center, enhanced recovery, post op, intermediate care facility, special ed,
     surgical trauma, trauma surgical, trauma unit, renal medical, renal transplant,
-    patient care manager, rheumatology infusion, iv infusion`,
+    patient care manager, rheumatology infusion, iv infusion, neuro endo`,
 };
 
 /** Settings that a narrower specialty in the same title outranks, as in "Float Pool, ICU". */
@@ -152,6 +152,7 @@ export const BROAD_SPECIALTIES: readonly Specialty[] = [
 /** Two specialties in one title that together mean a third: a pediatric cardiac ICU is a PICU. */
 export const COMBINED_SPECIALTIES: readonly [Specialty, Specialty, Specialty][] = [
   ['long_term_care', 'dialysis', 'dialysis'],
+  ['emergency', 'case_management', 'case_management'],
   ['nicu', 'icu', 'nicu'],
   ['picu', 'icu', 'picu'],
   ['pediatrics', 'icu', 'picu'],

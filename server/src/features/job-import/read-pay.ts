@@ -21,6 +21,9 @@ const BELIEVABLE: Record<PayUnit, { least: number; most: number }> = {
   year: { least: 5000, most: LIMITS.pay },
 };
 
+/** A range wider than this, such as $20 to $180 an hour, is a form's placeholder. */
+const WIDEST_RANGE = 6;
+
 function readUnit(text: string) {
   const word = text
     .toLowerCase()
@@ -76,5 +79,6 @@ export function readPay(cells: Cells, warn: Warn): Pay {
     return leftOut('the amount does not fit its unit');
   }
   if (payMin && payMax && payMin > payMax) return leftOut('the minimum is above the maximum');
+  if (payMin && payMax && payMax > payMin * WIDEST_RANGE) return leftOut('the range is too wide');
   return { payMin, payMax, payUnit };
 }

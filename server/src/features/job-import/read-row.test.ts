@@ -75,6 +75,7 @@ it.each([
   [pay('85000', '99000', 'hour'), NO_PAY, 'does not fit'],
   [pay('45', '', 'year'), NO_PAY, 'does not fit'],
   [pay('1.850', '', 'week'), NO_PAY, 'does not fit'],
+  [pay('20', '180', 'hour'), NO_PAY, 'too wide'],
   [pay('60', '50', 'hour'), NO_PAY, 'above the maximum'],
   [pay('-40', '', 'hour'), NO_PAY, 'Unreadable pay'],
   [pay('#N/A', '45', 'hour'), { payMin: null, payMax: 45 }, 'Unreadable pay'],
