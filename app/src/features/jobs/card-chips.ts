@@ -94,14 +94,15 @@ export function certificationChips(fit: ReturnType<typeof certificationFit>): Jo
 
 export const CHIP_GAP = 5;
 
-/** A card's inner width on a phone of 390 points. On a narrower one the row wraps. */
-const ROW_WIDTH = 326;
+/** A card's inner width on a phone of 390 points, less a margin for fonts. A narrower row wraps. */
+const ROW_WIDTH = 318;
 
-/** A little more than a chip takes at the usual text size. */
+/** About what a chip takes at the usual text size. */
 function widthOf({ label, icon }: JobChip) {
-  const narrow = label.match(/[ ,./Iijlrtf]/g)?.length ?? 0;
-  const wide = label.match(/[A-HJ-Z&mw]/g)?.length ?? 0;
-  return 14 + (icon ? 15 : 0) + label.length * 6.8 - narrow * 3.1 + wide * 1.6;
+  const count = (letters: RegExp) => label.match(letters)?.length ?? 0;
+  const narrowing = count(/[ ,./Iijlrtf-]/g) * 3.2;
+  const widening = count(/[A-HJ-Z&]/g) * 1.3 + count(/[mw]/gi) * 3.2;
+  return 14 + (icon ? 15 : 0) + label.length * 7 - narrowing + widening;
 }
 
 const fitsRow = (chips: JobChip[]) =>

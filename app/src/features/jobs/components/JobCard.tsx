@@ -56,9 +56,9 @@ function quietLine({ job, miles, openings = 1 }: JobCardProps) {
   return [facts.length > 0 && /^\d/.test(age) ? age : `Posted ${age}`, ...facts].join(' · ');
 }
 
-/** "Leadership role · Per diem": what sets the job apart from a staff job, where no chip says it. */
-function kindOf({ job: { level, jobType }, match }: JobCardProps) {
-  const namesType = match && (jobType === 'per_diem' || jobType === 'contract');
+/** "Leadership role · Per diem": what sets the job apart from a staff job, where nothing else says it. */
+function kindOf({ job: { level, jobType }, match, note }: JobCardProps) {
+  const namesType = match && !note && (jobType === 'per_diem' || jobType === 'contract');
   return [level !== 'staff' && `${levelLabel(level)} role`, namesType && jobTypeLabel(jobType)]
     .filter(Boolean)
     .join(' · ');
