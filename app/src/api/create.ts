@@ -15,15 +15,16 @@ type TakesKey = Endpoint & ({ status: 201 } | { worksOnce: true });
 export function useCreate() {
   const key = useRef<string>(undefined);
 
-  return async <E extends TakesKey>(endpoint: E, input: CallInput<E>) => {
+  function onFailure(error: unknown): never {
+    if (hasCode(error, 'key_used')) key.current = undefined;
+    throw error;
+  }
+
+  return <E extends TakesKey>(endpoint: E, input: CallInput<E>) => {
     key.current ??= randomId();
-    try {
-      const answer = await call(endpoint, { ...input, idempotencyKey: key.current });
+    return call(endpoint, { ...input, idempotencyKey: key.current }).then((answer) => {
       key.current = undefined;
       return answer;
-    } catch (error) {
-      if (hasCode(error, 'key_used')) key.current = undefined;
-      throw error;
-    }
+    }, onFailure);
   };
 }

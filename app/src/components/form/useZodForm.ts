@@ -38,8 +38,8 @@ export function useZodForm<Values extends FieldValues, Output>(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values, errors = {} }) => {
-          const invalid = Object.keys(errors) as FieldPath<typeof values>[];
+        callback: ({ errors = {} }) => {
+          const invalid = Object.keys(errors) as FieldPath<Values>[];
           if (invalid.length > 0) void form.trigger(invalid);
         },
       }),
