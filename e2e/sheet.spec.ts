@@ -12,10 +12,11 @@ test('a sheet whose content grows and shrinks again at once still rests on the b
   await openApplySheet(page);
   const send = page.getByRole('button', { name: 'Send application' });
   await send.click({ trial: true });
+  await page.clock.runFor(1000);
   const content = page
     .getByRole('dialog')
     .locator('[tabindex="0"]')
-    .filter({ hasText: 'Profile' })
+    .filter({ hasText: 'What is sent' })
     .first()
     .locator('> div');
   const resting = await send.boundingBox();

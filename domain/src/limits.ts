@@ -64,8 +64,10 @@ export const LIMITS = {
   statusChangesKept: 100,
   interviewsPerApplication: 50,
   upcomingDays: 14,
+  interviewDaysAhead: 366,
   upcomingInterviews: 100,
   interviewPlaceLength: 1000,
+  coverNoteLength: 1000,
   notesLength: 4000,
 
   // Credentials

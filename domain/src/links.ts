@@ -7,6 +7,9 @@ export const conversationPath = (id: string) => `/conversations/${id}`;
 /** Also the `url` of a status change's or a chat invitation's notification. */
 export const applicationPath = (id: string) => `/applications/${id}`;
 
+/** Also the `url` of a new applicant's notification. */
+export const applicantsPath = (jobId: string) => `/recruiter/jobs/${jobId}/applicants`;
+
 /** Also the `url` of a digest's notification. */
 export const savedSearchPath = (id: string) => `/searches/${id}`;
 

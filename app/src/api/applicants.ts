@@ -1,9 +1,9 @@
 import { applicantsApi } from '@hjs/domain/api/applicants';
 import { applicationsApi } from '@hjs/domain/api/applications';
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
-import { applicant, type Applicant } from '@hjs/domain/schemas/applicant';
-import type { List } from '@hjs/domain/schemas/fields';
+import { applicant, type ApplicantList, type ApplicantsQuery } from '@hjs/domain/schemas/applicant';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
@@ -15,14 +15,17 @@ import { fileDetailsQuery } from './files';
 import { paging } from './paging';
 import { queryKeys } from './query-keys';
 
+export type ApplicantFilter = Omit<ApplicantsQuery, 'page'>;
+
 /** One job's applicants, or all. Never stored on the phone, and never trusted for long. */
-export const useApplicants = (jobId?: string) =>
+export const useApplicants = (jobId: string | undefined, filter: ApplicantFilter) =>
   useInfiniteQuery({
-    queryKey: queryKeys.applicants.ofJob(jobId),
+    queryKey: queryKeys.applicants.of({ jobId, ...filter }),
     queryFn: async ({ client, pageParam: page, signal }) => {
+      const query = { ...filter, page };
       const list = await (jobId === undefined
-        ? call(applicantsApi.latest, { query: { page }, signal })
-        : call(applicantsApi.ofJob, { params: { id: jobId }, query: { page }, signal }));
+        ? call(applicantsApi.latest, { query, signal })
+        : call(applicantsApi.ofJob, { params: { id: jobId }, query, signal }));
       // Spares each file's row a request of its own.
       for (const { resume, credentials } of list.items) {
         for (const file of [resume, ...credentials.map((credential) => credential.file)]) {
@@ -32,6 +35,8 @@ export const useApplicants = (jobId?: string) =>
       return list;
     },
     ...paging,
+    // The filters keep their counts while another choice loads.
+    placeholderData: keepPreviousData,
     staleTime: 0,
     gcTime: 0,
   });
@@ -44,7 +49,7 @@ export function useSetApplicantStatus() {
       applicant.parse(await call(applicationsApi.update, { params: { id }, body: { status } })),
     onSuccess: async (saved) => {
       await queryClient.cancelQueries(lists);
-      queryClient.setQueriesData<InfiniteData<List<Applicant>>>(
+      queryClient.setQueriesData<InfiniteData<ApplicantList>>(
         lists,
         (data) =>
           data && {
@@ -55,6 +60,8 @@ export function useSetApplicantStatus() {
             })),
           },
       );
+      // The counts have changed, and a filter may no longer hold this applicant.
+      void queryClient.invalidateQueries(lists);
     },
   });
 }

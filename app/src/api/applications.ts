@@ -89,14 +89,14 @@ export const useUpdateApplication = (id: string) =>
 export const useRestoreApplication = () =>
   useSaveApplication((id: string) => call(applicationsApi.restore, { params: { id } }));
 
-export function useDeleteApplication({ id, jobId }: Application) {
+export function useDeleteApplication({ id, jobId, terms, status, appliedAt }: Application) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => call(applicationsApi.remove, { params: { id } }),
     onSuccess: () =>
       changeList(queryClient, ({ items, deleted }) => ({
         items: items.filter((one) => one.id !== id),
-        deleted: jobId === null ? deleted : [{ id, jobId }, ...deleted],
+        deleted: jobId && terms ? [{ id, jobId, terms, status, appliedAt }, ...deleted] : deleted,
       })),
   });
 }

@@ -22,6 +22,14 @@ export const usePreview = (body: ApplyInput) =>
     gcTime: 0,
   });
 
+/** Earlier applications to other postings of a job. The sheet does not wait for them. */
+export const useLookAlikeApplications = (id: string) =>
+  useQuery({
+    queryKey: queryKeys.applications.lookAlikes(id),
+    queryFn: async ({ signal }) =>
+      (await call(applicationsApi.lookAlikes, { params: { id }, signal })).items,
+  });
+
 export function useApply() {
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,4 +1,5 @@
 import { interviewsApi } from '@hjs/domain/api/interviews';
+import { LIMITS } from '@hjs/domain/limits';
 import type { InterviewChanges, InterviewInput } from '@hjs/domain/schemas/interview';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
@@ -6,10 +7,11 @@ import { call } from './client';
 import { useCreate } from './create';
 import { queryKeys } from './query-keys';
 
-export const useUpcomingInterviews = () =>
+export const useUpcomingInterviews = (days: number = LIMITS.upcomingDays) =>
   useQuery({
-    queryKey: queryKeys.applications.upcomingInterviews,
-    queryFn: async ({ signal }) => (await call(interviewsApi.upcoming, { signal })).items,
+    queryKey: queryKeys.applications.upcomingInterviews(days),
+    queryFn: async ({ signal }) =>
+      (await call(interviewsApi.upcoming, { query: { days }, signal })).items,
     meta: { persist: true },
   });
 

@@ -40,9 +40,10 @@ export const queryKeys = {
     all: ['applications'],
     list: ['applications', 'list'],
     one: (id: string) => ['applications', 'detail', id],
-    upcomingInterviews: ['applications', 'upcoming'],
+    upcomingInterviews: (days: number) => ['applications', 'upcoming', days],
+    lookAlikes: (jobId: string) => ['applications', 'look-alikes', jobId],
   },
-  applicants: { all: ['applicants'], ofJob: (id = 'latest') => ['applicants', id] },
+  applicants: { all: ['applicants'], of: (filter: object) => ['applicants', filter] },
 
   credentials: ['credentials'],
   credential: (id: string) => ['credential', id],

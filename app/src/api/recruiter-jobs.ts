@@ -21,6 +21,7 @@ import { queryKeys } from './query-keys';
 export interface JobFilter {
   status: JobList;
   keyword: string;
+  hasApplicants: boolean;
 }
 
 /** Pages of the recruiter's own jobs; read them with `pagedItems`. */

@@ -17,8 +17,8 @@ export type TabRoutes = {
   ShareLinks: undefined;
   /** `posted` is the id of a job that was just posted, which no search or filter may hide. */
   Jobs: { posted?: string } | undefined;
-  /** `id` is the job's. */
-  JobApplicants: { id: string };
+  /** `id` is the job's. With `applicationId` it shows that applicant alone. */
+  JobApplicants: { id: string; applicationId?: string };
   Applicants: undefined;
 };
 

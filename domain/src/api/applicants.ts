@@ -1,6 +1,4 @@
-import { z } from 'zod';
-import { applicant } from '../schemas/applicant';
-import { listOf, page } from '../schemas/fields';
+import { applicantList, applicantsQuery } from '../schemas/applicant';
 import { endpoint } from './endpoint';
 
 export const applicantsApi = {
@@ -9,15 +7,15 @@ export const applicantsApi = {
     path: '/applicants',
     access: 'recruiter',
     summary: 'List the applicants to all your jobs, the latest first',
-    query: z.object({ page }),
-    answer: listOf(applicant),
+    query: applicantsQuery,
+    answer: applicantList,
   }),
   ofJob: endpoint({
     method: 'get',
     path: '/jobs/:id/applicants',
     access: 'recruiter',
     summary: 'List the applicants to one of your jobs, the latest first',
-    query: z.object({ page }),
-    answer: listOf(applicant),
+    query: applicantsQuery,
+    answer: applicantList,
   }),
 };

@@ -8,7 +8,10 @@ import {
   applyInput,
   applyPreferences,
   externalInput,
+  lookAlikeApplication,
 } from '../schemas/application';
+import { listOf } from '../schemas/fields';
+import { jobFit } from '../schemas/job-fit';
 import { endpoint } from './endpoint';
 
 export const applicationsApi = {
@@ -33,6 +36,20 @@ export const applicationsApi = {
     summary: 'Read what you last chose to send with an application',
     answer: applyPreferences,
   }),
+  fit: endpoint({
+    method: 'get',
+    path: '/jobs/:id/fit',
+    access: 'candidate',
+    summary: 'Hold the certifications that a job asks for against your credentials',
+    answer: jobFit,
+  }),
+  lookAlikes: endpoint({
+    method: 'get',
+    path: '/jobs/:id/look-alike-applications',
+    access: 'candidate',
+    summary: 'List your applications to other postings of a job, through any recruiter',
+    answer: listOf(lookAlikeApplication),
+  }),
   preview: endpoint({
     method: 'post',
     path: '/applications/preview',
@@ -45,7 +62,7 @@ export const applicationsApi = {
     method: 'post',
     path: '/applications',
     access: 'candidate',
-    summary: 'Apply to a job; 409 already_applied, 410 job_closed',
+    summary: 'Apply to a job; 409 already_applied or terms_changed, 410 job_closed',
     storesKey: true,
     body: applyInput,
     answer: application,

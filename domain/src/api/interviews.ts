@@ -1,5 +1,5 @@
 import { listOf } from '../schemas/fields';
-import { interview, interviewChanges, interviewInput } from '../schemas/interview';
+import { interview, interviewChanges, interviewInput, upcomingQuery } from '../schemas/interview';
 import { endpoint } from './endpoint';
 
 export const interviewsApi = {
@@ -7,7 +7,8 @@ export const interviewsApi = {
     method: 'get',
     path: '/interviews/upcoming',
     access: 'candidate',
-    summary: 'List your interviews of the next 14 days, the soonest first',
+    summary: 'List your interviews of the next 14 days, or `days`, the soonest first',
+    query: upcomingQuery,
     answer: listOf(interview),
   }),
   create: endpoint({

@@ -16,6 +16,9 @@ const ISSUING: readonly StateCode[] = [
 
 const ACCEPTING_ONLY: readonly StateCode[] = ['GU'];
 
+/** Where any multistate license is valid. */
+export const COMPACT_STATES = [...ISSUING, ...ACCEPTING_ONLY];
+
 /** The compact covers RN and LPN practice alone. Other compacts need a step in each state. */
 export const canHoldMultistate = (profession: Profession, state: StateCode): boolean =>
   (profession === 'rn' || profession === 'lpn') && ISSUING.includes(state);
@@ -23,5 +26,5 @@ export const canHoldMultistate = (profession: Profession, state: StateCode): boo
 /** Every state where a multistate license from `homeState` is valid, that state included. */
 export function compactStatesFor(profession: Profession, homeState: StateCode | null): StateCode[] {
   if (homeState === null || !canHoldMultistate(profession, homeState)) return [];
-  return [...ISSUING, ...ACCEPTING_ONLY];
+  return [...COMPACT_STATES];
 }

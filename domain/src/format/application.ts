@@ -2,7 +2,7 @@ import { professionShortLabel } from '../catalog/professions';
 import { specialtyLabel } from '../catalog/specialties';
 import { jobTypeLabel, shiftLabel } from '../catalog/work';
 import type { ApplicantProfile } from '../schemas/applicant';
-import type { Application, JobTerms } from '../schemas/application';
+import type { Application, JobTerms, SeenTerms } from '../schemas/application';
 import type { InterviewType } from '../schemas/interview';
 import { formatPay, formatPlace, formatShifts } from './job';
 
@@ -19,6 +19,9 @@ export const applicationTitle = ({ terms, externalTitle }: Named) =>
 
 export const applicationPlace = ({ terms, externalEmployer }: Named) =>
   terms ? formatPlace(terms) : (externalEmployer ?? '');
+
+export const applicationEmployer = ({ terms, externalEmployer }: Named) =>
+  terms ? (terms.facility ?? formatPlace(terms)) : (externalEmployer ?? '');
 
 type Licensed = Pick<ApplicantProfile, 'licenseStates' | 'multistateFrom'>;
 
@@ -38,18 +41,35 @@ export const formatQualifications = (profile: ApplicantProfile) =>
     .map((part) => part.join(', '))
     .join(' · ');
 
-const TERMS: Record<string, (terms: JobTerms) => string> = {
-  Title: ({ title }) => title,
+const SEEN_TERMS: Record<string, (terms: SeenTerms) => string> = {
   Pay: formatPay,
   Shift: ({ shifts }) => formatShifts([...shifts].sort()) ?? 'Not stated',
   Type: ({ jobType }) => jobTypeLabel(jobType),
   Place: formatPlace,
 };
 
+const compare = <Terms>(shown: Record<string, (terms: Terms) => string>, was: Terms, is: Terms) =>
+  Object.entries(shown).map(([label, show]) => ({
+    label,
+    was: show(was),
+    now: show(is) === show(was) ? null : show(is),
+  }));
+
 /** Each term as it was applied to, and what it is now where that differs. */
 export const compareTerms = (applied: JobTerms, current: JobTerms) =>
-  Object.entries(TERMS).map(([label, show]) => ({
-    label,
-    applied: show(applied),
-    now: show(current) === show(applied) ? null : show(current),
-  }));
+  compare<JobTerms>({ Title: ({ title }) => title, ...SEEN_TERMS }, applied, current);
+
+/** What a candidate must be shown before their application goes. */
+export const changedTerms = (seen: SeenTerms, current: SeenTerms) =>
+  compare(SEEN_TERMS, seen, current).filter(({ now }) => now !== null);
+
+/** "Sam Okafor, Harbor Staffing" */
+export const formatRecruiter = (recruiter: Application['recruiter']) =>
+  [recruiter?.name, recruiter?.organization].filter(Boolean).join(', ') ||
+  'a recruiter who has left';
+
+/** An external application's pay is in the candidate's own words, and may be left out. */
+export const applicationPay = ({
+  terms,
+  externalPay,
+}: Pick<Application, 'terms' | 'externalPay'>) => (terms ? formatPay(terms) : externalPay);

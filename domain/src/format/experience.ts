@@ -1,12 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { daysBetween } from '../rules/calendar';
 import type { Experience } from '../schemas/experience';
+import { formatMonth } from './dates';
 import { countOf } from './words';
 
 type Period = Pick<Experience, 'startDate' | 'endDate'>;
-
-const formatMonth = (date: string) => format(parseISO(date), 'MMM yyyy');
 
 /** "Mar 2020 – present" */
 export const formatPeriod = ({ startDate, endDate }: Period) =>
@@ -30,9 +27,14 @@ function daysWorked(periods: readonly Period[], today: string) {
   return days;
 }
 
+/** Whole months. Leap days are ignored, so that twelve months are never short of a year. */
+export const monthsWorked = (periods: readonly Period[], today: string) =>
+  Math.floor((daysWorked(periods, today) * 12) / 365);
+
+/** "6 years", "under a year" */
+export const formatYears = (months: number) =>
+  months < 12 ? 'under a year' : countOf(Math.floor(months / 12), 'year');
+
 /** "2 positions, 6 years" */
-export function summarizeExperience(periods: readonly Period[], today: string) {
-  const years = Math.floor(daysWorked(periods, today) / 365);
-  const length = years === 0 ? 'under a year' : countOf(years, 'year');
-  return `${countOf(periods.length, 'position')}, ${length}`;
-}
+export const summarizeExperience = (periods: readonly Period[], today: string) =>
+  `${countOf(periods.length, 'position')}, ${formatYears(monthsWorked(periods, today))}`;

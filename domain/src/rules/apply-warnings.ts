@@ -1,8 +1,10 @@
 import { stateName } from '../catalog/states';
 import { credentialTitle, expiryPhrase } from '../format/credential';
+import type { ApplyInput } from '../schemas/application';
 import type { Credential } from '../schemas/credential';
 import type { Job } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
+import { isCurrent, type Fit } from './job-fit';
 import { coversState, licenseSentence } from './license';
 import { expiredLicenseFor } from './license-backing';
 
@@ -39,4 +41,18 @@ export function licenseWarnings(
   }
   const lapse = lapseWarning(job, profile, credentials, today);
   return lapse === null ? warnings : [...warnings, lapse];
+}
+
+/** Says so when the candidate has something that the job asks for, and is not sending it. */
+export function switchedOffWarning(
+  { requirements }: Pick<Job, 'requirements'>,
+  fits: readonly Fit<Pick<Credential, 'id' | 'name' | 'expiresOn'>>[],
+  { sharedCredentialIds = [], includeExperience }: Partial<ApplyInput>,
+) {
+  const off = fits
+    .filter((fit) => isCurrent(fit) && !sharedCredentialIds.some((id) => id === fit.credential?.id))
+    .map(({ name }) => name);
+  if (requirements.experienceMonths && includeExperience === false) off.push('experience');
+  if (off.length === 0) return null;
+  return `This job asks for ${off.join(', ')}, and yours ${off.length === 1 ? 'is' : 'are'} switched off.`;
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { STATES } from '../catalog/states';
+import { APPLICATION_STATUSES } from '../rules/application-status';
 import { application } from './application';
 import { credential } from './credential';
 import { experience } from './experience';
-import { id } from './fields';
+import { flag, id, listOf, page } from './fields';
 import { storedFile } from './file';
+import { certificationFit } from './job-fit';
 import { profile } from './profile';
 
 export const applicantProfile = profile.pick({
@@ -19,6 +22,7 @@ export type ApplicantProfile = z.infer<typeof applicantProfile>;
 /** All that a recruiter learns about a candidate. What is withheld looks like what is absent. */
 export const disclosure = z.object({
   profile: applicantProfile,
+  coverNote: z.string().nullable(),
   experience: z.array(experience),
   resume: storedFile.nullable(),
   credentials: z.array(
@@ -46,5 +50,28 @@ export const applicant = disclosure.extend({
   jobTitle: z.string(),
   /** False once the candidate has withdrawn it, set it aside or deleted it. */
   canChangeStatus: z.boolean(),
+  /** What the job asks for, held against what was disclosed: `missing` means not shared. */
+  fit: z.object({
+    state: z.enum(STATES),
+    coversState: z.boolean(),
+    experienceMonths: z.int().nullable(),
+    credentials: z.array(certificationFit),
+  }),
 });
 export type Applicant = z.infer<typeof applicant>;
+
+export const applicantsQuery = z.object({
+  status: application.shape.status.optional(),
+  /** Only those whose license states include the job's. */
+  coversState: flag,
+  /** Only this one. */
+  applicationId: id.optional(),
+  page,
+});
+export type ApplicantsQuery = z.infer<typeof applicantsQuery>;
+
+export const applicantList = listOf(applicant).extend({
+  /** On the first page: how many have each status, under `coversState`. A status with none is absent. */
+  counts: z.partialRecord(z.enum(APPLICATION_STATUSES), z.int()).optional(),
+});
+export type ApplicantList = z.infer<typeof applicantList>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SHIFTS } from '../catalog/work';
 import { LIMITS } from '../limits';
 import { APPLICATION_STATUSES } from '../rules/application-status';
 import { credentialIds } from './credential';
@@ -24,6 +25,18 @@ export const jobTerms = job.pick({
 });
 export type JobTerms = z.infer<typeof jobTerms>;
 
+const seenPay = z.number().min(0).max(LIMITS.pay).nullable();
+
+/** The terms that must not have changed since the candidate saw them. A job has all of them. */
+export const seenTerms = jobTerms.pick({ state: true, jobType: true, payUnit: true }).extend({
+  facility: text(LIMITS.titleLength).nullable(),
+  city: text(LIMITS.titleLength),
+  shifts: z.array(z.enum(SHIFTS)),
+  payMin: seenPay,
+  payMax: seenPay,
+});
+export type SeenTerms = z.infer<typeof seenTerms>;
+
 export const statusChange = z.object({ status: applicationStatus, by: z.enum(ROLES), at: instant });
 export type StatusChange = z.infer<typeof statusChange>;
 
@@ -37,6 +50,7 @@ export const application = z.object({
   externalTitle: z.string().nullable(),
   externalEmployer: z.string().nullable(),
   externalSource: z.string().nullable(),
+  externalPay: z.string().nullable(),
   status: applicationStatus,
   appliedAt: calendarDate,
   notes: z.string(),
@@ -45,6 +59,12 @@ export const application = z.object({
   includeResume: z.boolean(),
   resumeFileId: id.nullable(),
   sharedCredentialIds: z.array(id),
+  coverNote: z.string().nullable(),
+  /** Who receives it. Null for an external application, and once their account is deleted. */
+  recruiter: job.shape.recruiter.nullable(),
+  isJobClosed: z.boolean(),
+  /** An invitation to chat about this job is waiting. */
+  hasInvite: z.boolean(),
 });
 export type Application = z.infer<typeof application>;
 
@@ -57,10 +77,24 @@ export const applicationDetail = application.extend({
 });
 export type ApplicationDetail = z.infer<typeof applicationDetail>;
 
+/** `status` is the one that restoring brings back. */
+export const deletedApplication = application
+  .pick({ id: true, status: true, appliedAt: true })
+  .extend({ jobId: id, terms: jobTerms });
+export type DeletedApplication = z.infer<typeof deletedApplication>;
+
+/** An application to another posting of what looks like the same job. */
+export const lookAlikeApplication = application.pick({
+  id: true,
+  appliedAt: true,
+  recruiter: true,
+});
+export type LookAlikeApplication = z.infer<typeof lookAlikeApplication>;
+
 export const applicationList = z.object({
   items: z.array(application),
   /** The latest deleted applications to our jobs, which can be restored. */
-  deleted: z.array(z.object({ id, jobId: id })),
+  deleted: z.array(deletedApplication),
 });
 export type ApplicationList = z.infer<typeof applicationList>;
 
@@ -72,6 +106,9 @@ export const applyInput = z.object({
   /** The PDF that `includeResume` sends, where it is not to be the profile's present one. */
   resumeFileId: id.nullish(),
   sharedCredentialIds: credentialIds.optional(),
+  coverNote: optionalText(LIMITS.coverNoteLength),
+  /** If the job's terms now differ from these, the answer is 409 `terms_changed`. */
+  seenTerms: seenTerms.optional(),
   /** Sending the same id again answers with the application that it made, instead of a 409. */
   clientId: id.optional(),
 });
@@ -93,6 +130,8 @@ export const externalInput = z.object({
   externalEmployer: requiredText(LIMITS.titleLength, 'Enter the employer.'),
   /** Where the job was found, such as a job board or a referral. */
   externalSource: optionalText(LIMITS.titleLength),
+  /** As the candidate writes it, such as "$62/hr plus nights". */
+  externalPay: optionalText(LIMITS.nameLength),
   appliedAt: calendarDate,
   notes: notesOrNone.optional(),
 });
@@ -106,5 +145,11 @@ export const externalInputOn = (today: string) =>
   });
 
 /** A recruiter changes only `status`. An application to one of our jobs adds only `notes`. */
-export const applicationChanges = externalInput.extend({ status: applicationStatus }).partial();
+export const applicationChanges = externalInput
+  .extend({
+    status: applicationStatus,
+    /** With false, a status that would give the recruiter access again is 409 `confirm_required`. */
+    resumeSharing: z.boolean(),
+  })
+  .partial();
 export type ApplicationChanges = z.infer<typeof applicationChanges>;

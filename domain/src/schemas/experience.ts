@@ -27,5 +27,12 @@ export const experienceInput = experienceFields.refine(
 );
 export type ExperienceInput = z.infer<typeof experienceInput>;
 
+/** The rule of `startDate` that depends on the user's own date. */
+export const experienceInputOn = (today: string) =>
+  experienceInput.refine(({ startDate }) => startDate <= today, {
+    path: ['startDate'],
+    error: 'Choose today or an earlier date.',
+  });
+
 export const experienceChanges = experienceFields.partial();
 export type ExperienceChanges = z.infer<typeof experienceChanges>;

@@ -69,6 +69,9 @@ export const someOf = <const Id extends string>(ids: readonly Id[], missing: str
 /** The `page` parameter of a query string. */
 export const page = z.coerce.number<number>().int().min(1).max(LIMITS.lastPage).default(1);
 
+/** A switch in a query string, off unless it is given. */
+export const flag = z.union([z.boolean(), z.stringbool()], 'Give true or false.').default(false);
+
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextPage: z.int().optional() });
 

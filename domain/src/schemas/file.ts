@@ -16,7 +16,8 @@ export const inMegabytes = (bytes: number) => `${bytes / 1024 / 1024} MB`;
 export const FILE_TOO_LARGE = `This file is too large. Choose one of ${inMegabytes(LIMITS.fileBytes)} or less.`;
 export const FILE_TYPE_REFUSED = 'This type of file is not accepted. Choose a PDF, JPEG or PNG.';
 
-export const PDF_ONLY = 'This type of file is not accepted here. Choose a PDF.';
+export const RESUME_NOT_PDF =
+  'A resume must be a PDF. In Word, Pages or Google Docs, choose Save As, Export or Download, then PDF.';
 
 export const storedFile = z.object({
   id,

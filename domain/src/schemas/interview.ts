@@ -26,3 +26,12 @@ export type InterviewInput = z.infer<typeof interviewInput>;
 
 export const interviewChanges = interviewInput.partial();
 export type InterviewChanges = z.infer<typeof interviewChanges>;
+
+export const upcomingQuery = z.object({
+  days: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(LIMITS.interviewDaysAhead)
+    .default(LIMITS.upcomingDays),
+});

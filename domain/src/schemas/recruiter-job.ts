@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { calendarDate, page, text } from './fields';
+import { calendarDate, flag, page, text } from './fields';
 import { CLOSED_BY, job, JOB_STATUSES } from './job';
 
 export const recruiterJob = job.extend({
@@ -19,6 +19,7 @@ export type JobList = (typeof JOB_LISTS)[number];
 export const recruiterJobParams = z.object({
   status: z.enum(JOB_LISTS, 'Choose open, closed or closing.').default('open'),
   keyword: text(LIMITS.keywordLength).default(''),
+  hasApplicants: flag,
   page,
 });
 export type RecruiterJobParams = z.infer<typeof recruiterJobParams>;

@@ -41,7 +41,7 @@ function expectNoLeak({ text }: Answer, ownersIds: Set<string>, role?: string) {
 }
 
 /** Here an id only narrows what the caller has, so one that is not theirs matches nothing. */
-const FILTERS = ['query.partnerId', 'body.ids.0'];
+const FILTERS = ['query.partnerId', 'query.applicationId', 'body.ids.0'];
 
 /** The fields that name a record which a caller of this role has no business with. */
 const foreignFields = (call: Call, ownersIds: Set<string>, role?: string) =>

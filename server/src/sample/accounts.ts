@@ -12,7 +12,7 @@ export const SAMPLE_RECRUITER = {
 
 export const SAMPLE_CANDIDATE = { email: 'nurse@example.com', timeZone: 'America/Los_Angeles' };
 
-const SAMPLE_PROFILE: ProfileInput = {
+export const SAMPLE_PROFILE: ProfileInput = {
   displayName: 'Jordan Sample',
   profession: 'rn',
   licenseStates: ['CA'],

@@ -22,5 +22,7 @@ test('loading twice leaves one sample Tracker with an upcoming interview', async
     { source: 'external', status: 'applied' },
   ]);
   expect((await user.get('/interviews/upcoming')).body.items).toHaveLength(1);
-  expect((await hirer.get('/applicants')).body.items[0].experience).toHaveLength(2);
+  const { items, counts } = (await hirer.get('/applicants')).body;
+  expect(items[0].experience).toHaveLength(2);
+  expect(counts).toEqual({ applied: 5, interviewing: 1 });
 });

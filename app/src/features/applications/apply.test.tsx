@@ -6,7 +6,7 @@ import { FIRST_PREFERENCES } from '@hjs/domain/rules/apply-choices';
 import { screen } from '@testing-library/react-native';
 
 import { haptics } from '@/device/haptics';
-import { candidate, recruiter } from '@/testing/accounts';
+import { icuApplication } from '@/testing/applications';
 import { fakeApi } from '@/testing/fake-api';
 import { icuJob as JOB } from '@/testing/jobs';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
@@ -14,24 +14,7 @@ import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 import { forgetApplying } from './apply-store';
 import { ApplyButton } from './components/ApplyButton';
 
-const stored = ({ clientId }) => ({
-  id: '3f0c7f0e-0000-4000-8000-000000000002',
-  userId: candidate.user.id,
-  jobId: JOB.id,
-  clientId,
-  source: 'in_app',
-  externalTitle: null,
-  externalEmployer: null,
-  externalSource: null,
-  status: 'applied',
-  appliedAt: '2027-01-06',
-  notes: '',
-  terms: JOB,
-  includeExperience: false,
-  includeResume: false,
-  resumeFileId: null,
-  sharedCredentialIds: [],
-});
+const stored = ({ clientId }) => ({ ...icuApplication, clientId });
 
 const launch = (job = JOB) => ({
   home: () => <ApplyButton job={job} />,

@@ -1,6 +1,6 @@
 import { filesApi } from '@hjs/domain/api/files';
 import { LIMITS } from '@hjs/domain/limits';
-import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, PDF_ONLY } from '@hjs/domain/schemas/file';
+import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, RESUME_NOT_PDF } from '@hjs/domain/schemas/file';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -135,7 +135,7 @@ test('where only a PDF will do, no camera is offered and a renamed photo is refu
   expect(screen.queryByText('Take photo')).toBeNull();
   offerDocument(10);
   await press('Choose file');
-  expect(screen.getByText(PDF_ONLY)).toBeOnTheScreen();
+  expect(screen.getByText(RESUME_NOT_PDF)).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
 });
 

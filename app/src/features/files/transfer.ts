@@ -1,8 +1,9 @@
 import { filesApi } from '@hjs/domain/api/files';
 import { LIMITS } from '@hjs/domain/limits';
-import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, PDF_ONLY } from '@hjs/domain/schemas/file';
+import { FILE_TOO_LARGE, FILE_TYPE_REFUSED, RESUME_NOT_PDF } from '@hjs/domain/schemas/file';
 
 import { call } from '@/api/client';
+import { hasCode } from '@/api/errors';
 import { discardCopy, keepDownload, toFileForm } from '@/device/local-files';
 import { reencodePhoto } from '@/device/photo';
 import type { PickedFile } from '@/device/picked-file';
@@ -24,8 +25,11 @@ export async function uploadFile(picked: PickedFile, { pdfOnly, ...options }: Up
     const { form, bytes } = await toFileForm(file);
     if (bytes > LIMITS.fileBytes) throw new UserError(FILE_TOO_LARGE);
     const stored = await call(filesApi.upload, { body: form, ...options });
-    if (pdfOnly && stored.mime !== 'application/pdf') throw new UserError(PDF_ONLY);
+    if (pdfOnly && stored.mime !== 'application/pdf') throw new UserError(RESUME_NOT_PDF);
     return stored;
+  } catch (error) {
+    // The server's own refusal also offers the image types.
+    throw pdfOnly && hasCode(error, 'unsupported_type') ? new UserError(RESUME_NOT_PDF) : error;
   } finally {
     discardCopy(picked.uri);
     discardCopy(file.uri);

@@ -1,6 +1,9 @@
 import { accountApi } from '@hjs/domain/api/account';
+import { applicationsApi } from '@hjs/domain/api/applications';
 import { credentialsApi } from '@hjs/domain/api/credentials';
+import { interviewsApi } from '@hjs/domain/api/interviews';
 import { notificationsApi } from '@hjs/domain/api/notifications';
+import { LIMITS } from '@hjs/domain/limits';
 
 import { call } from '@/api/client';
 import { defineBackgroundTask } from '@/device/background-task';
@@ -10,17 +13,26 @@ import { restoreSession } from '@/store/session';
 import { drainInbox } from './inbox';
 import { syncLocalReminders } from './local-reminders';
 
+async function readInterviewPlans() {
+  const query = { days: LIMITS.interviewDaysAhead };
+  const { items: interviews } = await call(interviewsApi.upcoming, { query });
+  const applications = interviews.length > 0 ? (await call(applicationsApi.list)).items : [];
+  return { interviews, applications };
+}
+
 /** What the open app does on coming to the front, without its screens or its query cache. */
 export const backgroundRefresh = defineBackgroundTask('refresh-notifications', async () => {
   const session = await restoreSession();
   await drainInbox();
   if (session?.role !== 'candidate') return;
   const timeZone = currentTimeZone();
-  const [{ user, profile }, { items: credentials }, settings] = await Promise.all([
+  const [{ user, profile }, { items: credentials }, settings, plans] = await Promise.all([
     call(accountApi.me),
     call(credentialsApi.list),
     call(notificationsApi.settings),
+    // Credential reminders must not depend on it.
+    readInterviewPlans().catch(() => undefined),
   ]);
   const shifts = profile?.shifts ?? [];
-  await syncLocalReminders({ userId: user.id, credentials, settings, shifts, timeZone });
+  await syncLocalReminders({ userId: user.id, credentials, plans, settings, shifts, timeZone });
 });

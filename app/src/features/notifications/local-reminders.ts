@@ -2,6 +2,7 @@ import type { Shift } from '@hjs/domain/catalog/work';
 import { reminderNotice, type Named } from '@hjs/domain/format/reminder';
 import { LIMITS } from '@hjs/domain/limits';
 import { localDate } from '@hjs/domain/rules/calendar';
+import { interviewReminders, type InterviewPlans } from '@hjs/domain/rules/interview-reminders';
 import {
   planReminders,
   remindersOf,
@@ -20,9 +21,21 @@ import { changeTray, raiseUnseen } from './tray';
 interface ReminderFacts {
   userId: string;
   credentials: readonly (Expiry & Named)[];
+  /** Undefined while they are not known, which leaves their reminders as they are. */
+  plans: InterviewPlans | undefined;
   settings: NotificationSettings;
   shifts: readonly Shift[];
   timeZone: string;
+}
+
+function forInterviews(
+  { plans, settings, timeZone }: ReminderFacts,
+  now: Date,
+  pending: ScheduledNotice[],
+) {
+  if (!settings.kinds.application) return [];
+  if (plans) return interviewReminders(plans, now, timeZone);
+  return pending.filter(({ notice, at }) => notice.kind === 'application' && at > now.getTime());
 }
 
 function planFor(facts: ReminderFacts, seen: ReadonlySet<string>, pending: ScheduledNotice[]) {
@@ -50,7 +63,9 @@ function planFor(facts: ReminderFacts, seen: ReadonlySet<string>, pending: Sched
     unseenNotice(group).map((notice) => ({ notice, at: group.at.getTime() }));
   return {
     due: due ? unseenNotice(due) : [],
-    wanted: upcoming.flatMap(toSchedule).slice(0, LIMITS.localReminders),
+    wanted: [...upcoming.flatMap(toSchedule), ...forInterviews(facts, now, pending)]
+      .sort((a, b) => a.at - b.at)
+      .slice(0, LIMITS.localReminders),
   };
 }
 

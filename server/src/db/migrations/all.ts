@@ -19,6 +19,7 @@ import { pausedShares } from './018-paused-shares';
 import { moderation } from './019-moderation';
 import { jobReadings } from './020-job-readings';
 import { briefRules } from './021-brief-rules';
+import { applying } from './022-applying';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -43,4 +44,5 @@ export const migrations = [
   moderation,
   jobReadings,
   briefRules,
+  applying,
 ];

@@ -35,7 +35,7 @@ export interface SignInCodeRow {
 
 declare module 'knex/types/tables' {
   interface Tables {
-    users: UserRow;
+    users: UserRow & { applicantsEmailedAt: Date | null };
     sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Date };
     signInCodes: SignInCodeRow;
     rateCounters: { key: string; hits: number; resetsAt: Date };

@@ -1,15 +1,26 @@
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
+import type { ApplicantProfile } from '@hjs/domain/schemas/applicant';
 import type { Application, ApplyPreferences, StatusChange } from '@hjs/domain/schemas/application';
 import type { Interview } from '@hjs/domain/schemas/interview';
 import type { Db } from '../database';
 import { notBarred } from './moderation';
 
-export interface ApplicationRow extends Omit<Application, 'source' | 'includeResume'> {
+/** What a candidate's application shows of its job and its recruiter as they are now. */
+export type ApplicationNews = Pick<Application, 'recruiter' | 'isJobClosed' | 'hasInvite'>;
+
+export interface ApplicationRow extends Omit<
+  Application,
+  'source' | 'includeResume' | keyof ApplicationNews
+> {
   /** Oldest first. */
   history: StatusChange[];
   createdAt: Date;
   /** Not null while the candidate has deleted it: the status that restoring brings back. */
   hiddenFromStatus: ApplicationStatus | null;
+  /** Not null while it shares nothing: the profile as it was when sharing ended. */
+  lastSharedProfile: ApplicantProfile | null;
+  /** Its recruiter has yet to be emailed about it. */
+  awaitsEmail: boolean;
 }
 
 export interface InterviewRow extends Omit<Interview, 'startsAt'> {

@@ -183,7 +183,8 @@ test("a recruiter's jobs close and invites end, and candidates keep applications
   await candidate.post(`/invites/${inviteToken}/accept`, { confirm: true }).expect(410);
 
   await server.runDueWork();
-  expect(await applicationsOf(candidate)).toEqual(before);
+  const orphaned = before.map((one) => ({ ...one, isJobClosed: true, recruiter: null }));
+  expect(await applicationsOf(candidate)).toEqual(orphaned);
   await candidate.get(`/applications/${application.id}`).expect(200);
   const { body } = await candidate.get(`/jobs/${job.id}`).expect(200);
   expect(body).toMatchObject({ title: ICU_JOB.title, status: 'closed', description: null });

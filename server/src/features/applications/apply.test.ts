@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, DAY_MS, localDate } from '@hjs/domain/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
 import {
   applicantsOf,
@@ -44,7 +45,7 @@ test('what a request leaves out is not shared', async () => {
 
 test('a repeat with the same client id gets the same application', async () => {
   const [user, jobId, clientId] = [await server.candidate(), await newJob(), randomUUID()];
-  const first = await applyTo(user, jobId, { clientId });
+  const first = { ...(await applyTo(user, jobId, { clientId })), isJobClosed: true };
   await recruiter.patch(`/jobs/${jobId}`, { status: 'closed' }).expect(200);
   expect(await applyTo(user, jobId, { clientId })).toEqual(first);
   await user.post('/applications', { jobId, clientId: randomUUID() }).expect(409);
@@ -124,6 +125,104 @@ test('the recruiter hears of an application, and the candidate of each change by
     server.pushes(token).flatMap(({ payload }) => (payload.kind === 'application' ? payload : []));
   expect(heard(hirer.id)).toMatchObject([{ url: `/recruiter/jobs/${job.id}/applicants` }]);
   expect(heard(user.id)).toMatchObject([
-    { url: `/applications/${id}`, body: 'ICU Registered Nurse: Offer' },
+    { url: `/applications/${id}`, body: 'ICU Registered Nurse at Harbor General: Offer' },
   ]);
+  expect(server.mails(user.email)).toMatchObject([{ text: expect.stringMatching(/: Offer\n/) }]);
+
+  await user.patch('/notification-settings', { email: false }).expect(200);
+  await hirer.patch(`/applications/${id}`, { status: 'rejected' }).expect(200);
+  await server.runDueWork();
+  expect(server.mails(user.email)).toHaveLength(1);
+});
+
+test('a recruiter gets one email a day, and every standing applicant is in one', async () => {
+  const hirer = await server.recruiter();
+  const [icu, pacu] = [
+    await server.postJob(hirer),
+    await server.postJob(hirer, { title: 'PACU RN' }),
+  ];
+  const subjectsAfter = async (ms: number) => {
+    server.clock.advance(ms);
+    await server.runDueWork();
+    return server.mails(hirer.email).map(({ subject }) => subject);
+  };
+  await applyTo(await server.candidate(), icu.id);
+  expect(await subjectsAfter(0)).toEqual(['1 new applicant']);
+
+  const [user, quitter] = [await server.candidate(), await server.candidate()];
+  for (const job of [icu, pacu]) await applyTo(user, job.id);
+  await quitter.delete(`/applications/${(await applyTo(quitter, icu.id)).id}`).expect(204);
+  expect(await subjectsAfter(DAY_MS - 1)).toHaveLength(1);
+  expect(await subjectsAfter(1)).toEqual(['1 new applicant', '2 new applicants']);
+  expect(server.mails(hirer.email)[1].text).toContain('PACU RN: 1 new applicant');
+  expect(await subjectsAfter(DAY_MS)).toHaveLength(2);
+});
+
+test.each([
+  { payMin: 40, payMax: 45 },
+  { shifts: ['day'] },
+  { jobType: 'travel' },
+  { city: 'Fresno' },
+  { facility: 'Harbor East' },
+])(
+  'terms that changed by %o since they were seen are shown before they are stored',
+  async (edit) => {
+    const [user, job] = [await server.candidate(), await server.postJob(recruiter)];
+    await recruiter.patch(`/jobs/${job.id}`, edit).expect(200);
+    const { body } = await user
+      .post('/applications', { jobId: job.id, seenTerms: job })
+      .expect(409);
+    expect(body.error).toMatchObject({ code: 'terms_changed', terms: edit });
+    expect(await applicationsOf(user)).toEqual([]);
+    expect((await applyTo(user, job.id, { seenTerms: body.error.terms })).terms).toMatchObject(
+      edit,
+    );
+  },
+);
+
+test('a new title or description needs no second look', async () => {
+  const [user, job] = [await server.candidate(), await server.postJob(recruiter)];
+  await recruiter.patch(`/jobs/${job.id}`, { title: 'ICU RN', description: 'New.' }).expect(200);
+  await applyTo(user, job.id, { seenTerms: job });
+});
+
+test('an application to a look-alike is named, through any recruiter and once deleted', async () => {
+  const [user, agency] = [await server.candidate(), await server.recruiter('Lee Tran', 'Vista')];
+  const earlier = await applyTo(user, (await server.postJob(agency, { title: 'ICU - RN' })).id);
+  const lookAlikes = async (title: string, as = user) => {
+    const { id } = await server.postJob(recruiter, { title });
+    return (await as.get(`/jobs/${id}/look-alike-applications`).expect(200)).body.items;
+  };
+  const { id, appliedAt } = earlier;
+  const named = [{ id, appliedAt, recruiter: { name: 'Lee Tran', organization: 'Vista' } }];
+  expect(await lookAlikes('icu rn')).toEqual(named);
+  expect(await lookAlikes('ICU Charge RN')).toEqual([]);
+  expect(await lookAlikes('icu rn', await server.candidate())).toEqual([]);
+  await user.delete(`/applications/${id}`).expect(204);
+  expect(await lookAlikes('icu rn')).toEqual(named);
+});
+
+test("a job's certifications are held against the wallet, and none blocks applying", async () => {
+  const user = await server.candidate();
+  const inDays = (days: number) =>
+    addDays(localDate(server.clock.now(), 'America/Los_Angeles'), days);
+  await giveCredential(user, { name: 'CPR' });
+  await giveCredential(user, { name: 'ACLS', expiresOn: inDays(80) });
+  await giveCredential(user, { name: 'PALS', expiresOn: inDays(-1) });
+  const requirements = { required: ['BLS', 'ACLS'], later: ['PALS'], preferred: ['CCRN'] };
+  const { id } = await server.postJob(recruiter, { requirements, weeks: 13 });
+  expect((await user.get(`/jobs/${id}/fit`).expect(200)).body.credentials).toEqual([
+    { name: 'BLS', need: 'required', state: 'held' },
+    { name: 'ACLS', need: 'required', state: 'expiring' },
+    { name: 'PALS', need: 'later', state: 'expired' },
+    { name: 'CCRN', need: 'preferred', state: 'missing' },
+  ]);
+  await applyTo(user, id);
+});
+
+test('a note of up to 1,000 characters reaches the recruiter', async () => {
+  const [user, jobId, coverNote] = [await server.candidate(), await newJob(), 'x'.repeat(1000)];
+  await user.post('/applications', { jobId, coverNote: `${coverNote}x` }).expect(400);
+  await applyTo(user, jobId, { coverNote });
+  expect(await applicantsOf(recruiter, jobId)).toMatchObject([{ coverNote }]);
 });

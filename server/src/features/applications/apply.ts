@@ -1,3 +1,4 @@
+import { changedTerms } from '@hjs/domain/format/application';
 import { localDate } from '@hjs/domain/rules/calendar';
 import { jobTerms, type ApplyInput } from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
@@ -29,6 +30,7 @@ async function checkedChoices(db: Db, userId: string, input: ApplyInput) {
     includeExperience,
     resumeFileId: includeResume ? resumeFileId : null,
     sharedCredentialIds,
+    coverNote: input.coverNote ?? null,
   };
 }
 
@@ -36,7 +38,7 @@ export async function previewApplication(ctx: Context, user: UserRow, input: App
   await requireJob(ctx.db, user, input.jobId);
   const choices = await checkedChoices(ctx.db, user.id, input);
   const [disclosed] = await disclose(ctx.db, [
-    { ...choices, status: 'applied', hiddenFromStatus: null },
+    { ...choices, status: 'applied', hiddenFromStatus: null, lastSharedProfile: null },
   ]);
   return presentDisclosure(found(disclosed, 'profile'), ctx.clock.now());
 }
@@ -49,7 +51,7 @@ const alreadyApplied = ({ id, hiddenFromStatus }: ApplicationRow) =>
 
 export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
   ctx.db.transaction(async (trx) => {
-    const { jobId, clientId } = input;
+    const { jobId, clientId, seenTerms } = input;
     await lockTracker(trx, user.id);
     const earlier = await trx('applications').where({ userId: user.id, jobId }).first();
     if (earlier) {
@@ -65,6 +67,10 @@ export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
     if (job.status === 'closed') {
       throw new ApiError(410, 'job_closed', 'This job is no longer taking applications.');
     }
+    const terms = jobTerms.parse({ ...job, shift: job.shifts[0] ?? null });
+    if (seenTerms && changedTerms(seenTerms, terms).length > 0) {
+      throw new ApiError(409, 'terms_changed', 'This job has changed since you saw it.', { terms });
+    }
     await requireTrackerRoom(trx, user.id);
 
     const now = ctx.clock.now();
@@ -76,7 +82,8 @@ export const apply = (ctx: Context, user: UserRow, input: ApplyInput) =>
         jobId,
         clientId,
         appliedAt,
-        terms: jobTerms.parse({ ...job, shift: job.shifts[0] ?? null }),
+        terms,
+        awaitsEmail: true,
       },
       '*',
     );

@@ -23,7 +23,12 @@ async function fullCandidate() {
   const [card, unchosenCard] = [await uploadNamed(user, 'a.pdf'), await uploadNamed(user, 'b.pdf')];
   const credential = await giveCredential(user, { fileId: card });
   await giveCredential(user, { name: 'Unchosen', fileId: unchosenCard });
-  const all = { includeExperience: true, includeResume: true, sharedCredentialIds: [credential] };
+  const all = {
+    includeExperience: true,
+    includeResume: true,
+    sharedCredentialIds: [credential],
+    coverNote: 'Free from March.',
+  };
   return { user, resume, card, unchosenCard, credential, all };
 }
 
@@ -70,8 +75,8 @@ test.each(COMBINATIONS)(
         credentials: both('credentials') ? [{ id: credential, file: { id: card } }] : [],
       });
       const applicants = await applicantsOf(recruiter, jobId);
-      const { profile, experience, resume: sent, credentials } = applicants[0];
-      expect({ profile, experience, resume: sent, credentials }).toEqual(preview);
+      const { profile, coverNote, experience, resume: sent, credentials } = applicants[0];
+      expect({ profile, coverNote, experience, resume: sent, credentials }).toEqual(preview);
       expect((await recruiter.get('/applicants')).body.items).toEqual(applicants);
       await recruiter.get(`/files/${resume}`).expect(both('resume') ? 200 : 404);
       await recruiter.get(`/files/${card}`).expect(both('credentials') ? 200 : 404);
@@ -111,7 +116,9 @@ test('another recruiter or candidate gets 404', async () => {
 });
 
 const NOTHING = {
-  applicants: [{ experience: [], resume: null, credentials: [], canChangeStatus: false }],
+  applicants: [
+    { experience: [], resume: null, credentials: [], coverNote: null, canChangeStatus: false },
+  ],
   downloads: [404, 404],
 };
 
@@ -121,8 +128,26 @@ test('withdrawing ends access at once, until the candidate undoes it', async () 
   expect(before.downloads).toEqual([200, 200]);
   await user.patch(path, { status: 'withdrawn' }).expect(200);
   expect(await sees()).toMatchObject(NOTHING);
+  await user.patch(path, { status: 'saved', resumeSharing: false }).expect(200);
+  expect(await sees()).toMatchObject(NOTHING);
+  const { body } = await user.patch(path, { status: 'offer', resumeSharing: false }).expect(409);
+  expect(body.error.code).toBe('confirm_required');
+  expect(await sees()).toMatchObject(NOTHING);
   await user.patch(path, { status: 'applied' }).expect(200);
   expect(await sees()).toEqual(before);
+});
+
+test('once deleted, no later change of the profile reaches the recruiter, until it is restored', async () => {
+  const { user, path, sees } = await applyWithEverything();
+  await user.patch(path, { status: 'withdrawn' }).expect(200);
+  const before = await sees();
+  await user.patch('/profile', { displayName: 'Dana Cole', licenseStates: ['NV'] }).expect(200);
+  await user.delete(path).expect(204);
+  expect(await sees()).toEqual(before);
+  await user.post(`${path}/restore`).expect(200);
+  expect(await sees()).toEqual(before);
+  await user.patch(path, { status: 'applied' }).expect(200);
+  expect((await sees()).applicants).toMatchObject([{ profile: { displayName: 'Dana Cole' } }]);
 });
 
 test('deleting a decided application ends access too', async () => {
@@ -163,5 +188,6 @@ test('applicants come in pages, at a number of queries that does not grow', asyn
   const [first, second] = [await read(1), await read(2)];
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(ids);
   expect([first.nextPage, second.nextPage]).toEqual([2, undefined]);
-  expect(first.queries).toBe(second.queries);
+  expect([first.counts, second.counts]).toEqual([{ applied: ids.length }, undefined]);
+  expect(first.queries).toBe(second.queries + 1);
 });

@@ -1,3 +1,4 @@
+import { isCandidateOnly } from '@hjs/domain/rules/application-status';
 import type { Visibility } from '@hjs/domain/schemas/profile';
 import type { Db } from '../../db/database';
 import type { ApplicationRow } from '../../db/tables/applications';
@@ -14,13 +15,19 @@ export type Sending = Pick<
   | 'includeExperience'
   | 'resumeFileId'
   | 'sharedCredentialIds'
+  | 'coverNote'
+  | 'lastSharedProfile'
 > & { id?: string };
+
+/** False once the candidate has withdrawn it, set it aside or deleted it. */
+export const isShared = ({ status, hiddenFromStatus }: Sending) =>
+  hiddenFromStatus === null && !isCandidateOnly(status);
 
 /** What the application included, and the visibility toggles still allow, while it stands. */
 function allowedBy(sending: Sending, visibility: Visibility, paused: Set<string | undefined>) {
-  const { id, status, hiddenFromStatus } = sending;
-  const stands = status !== 'withdrawn' && hiddenFromStatus === null && !paused.has(id);
+  const stands = isShared(sending) && !paused.has(sending.id);
   return {
+    coverNote: stands ? sending.coverNote : null,
     experience: stands && visibility.experience && sending.includeExperience,
     resumeFileId: stands && visibility.resume ? sending.resumeFileId : null,
     credentialIds: stands && visibility.credentials ? sending.sharedCredentialIds : [],
@@ -59,11 +66,12 @@ export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
   const filesById = new Map(files.map((file) => [file.id, file]));
   const fileOf = (id: string | null) => (id === null ? null : (filesById.get(id) ?? null));
 
-  return allowed.map(({ sending, profile, experience, resumeFileId, credentialIds }) => {
+  return allowed.map(({ sending, profile, coverNote, experience, resumeFileId, credentialIds }) => {
     const chosen = new Set(credentialIds);
     return {
       sending,
-      profile,
+      profile: { ...profile, ...sending.lastSharedProfile },
+      coverNote,
       experience: experience ? experiences.filter(({ userId }) => userId === sending.userId) : [],
       resume: fileOf(resumeFileId),
       credentials: credentials

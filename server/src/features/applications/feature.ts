@@ -3,8 +3,11 @@ import { applicationsApi } from '@hjs/domain/api/applications';
 import { interviewsApi } from '@hjs/domain/api/interviews';
 import { idempotencyKeyOf } from '../../http/idempotency';
 import { route } from '../../http/route';
+import { todayOf } from '../../today';
+import { credentialsOf } from '../credentials/policy';
 import type { Feature } from '../feature';
 import { requireJob } from '../jobs/policy';
+import { applicantEmails } from './applicant-emails';
 import { listApplicants, setApplicantStatus } from './applicants';
 import { apply, previewApplication } from './apply';
 import {
@@ -15,41 +18,43 @@ import {
   upcomingInterviews,
 } from './interviews';
 import { readPreferences } from './preferences';
-import { presentApplication } from './presenter';
-import {
-  addExternal,
-  deleteApplication,
-  editApplication,
-  listApplications,
-  readDetail,
-  restoreApplication,
-} from './tracker';
+import { presentFit } from './presenter';
+import { listApplications, listLookAlikes, readDetail, readSaved } from './read-applications';
+import { addExternal, deleteApplication, editApplication, restoreApplication } from './tracker';
 
 export const applications: Feature = {
   routes: [
-    route(applicationsApi.list, ({ ctx, user }) => listApplications(ctx.db, user.id)),
-    route(applicationsApi.get, ({ ctx, user, params }) => readDetail(ctx.db, user.id, params.id)),
+    route(applicationsApi.list, ({ ctx, user }) => listApplications(ctx, user.id)),
+    route(applicationsApi.get, ({ ctx, user, params }) => readDetail(ctx, user.id, params.id)),
     route(applicationsApi.preferences, ({ ctx, user }) => readPreferences(ctx.db, user.id)),
+    route(applicationsApi.fit, async ({ ctx, user, params }) => {
+      const job = await requireJob(ctx.db, user, params.id);
+      const wallet = await credentialsOf(ctx.db, user.id);
+      return { credentials: presentFit(job, wallet, todayOf(ctx, user)) };
+    }),
+    route(applicationsApi.lookAlikes, ({ ctx, user, params }) =>
+      listLookAlikes(ctx, user, params.id),
+    ),
     route(applicationsApi.preview, ({ ctx, user, body }) => previewApplication(ctx, user, body)),
     route(applicationsApi.apply, async ({ ctx, user, body, req }) =>
-      presentApplication(await apply(ctx, user, { clientId: idempotencyKeyOf(req), ...body })),
+      readSaved(ctx, await apply(ctx, user, { clientId: idempotencyKeyOf(req), ...body })),
     ),
     route(applicationsApi.addExternal, async ({ ctx, user, body }) =>
-      presentApplication(await addExternal(ctx, user, body)),
+      readSaved(ctx, await addExternal(ctx, user, body)),
     ),
     route(applicationsApi.update, async ({ ctx, user, params, body }) =>
       user.role === 'recruiter'
         ? setApplicantStatus(ctx, user.id, params.id, body)
-        : presentApplication(await editApplication(ctx, user, params.id, body)),
+        : readSaved(ctx, await editApplication(ctx, user, params.id, body)),
     ),
     route(applicationsApi.remove, ({ ctx, user, params }) =>
       deleteApplication(ctx, user.id, params.id),
     ),
     route(applicationsApi.restore, async ({ ctx, user, params }) =>
-      presentApplication(await restoreApplication(ctx, user.id, params.id)),
+      readSaved(ctx, await restoreApplication(ctx, user.id, params.id)),
     ),
-    route(interviewsApi.upcoming, async ({ ctx, user }) => ({
-      items: (await upcomingInterviews(ctx, user.id)).map(presentInterview),
+    route(interviewsApi.upcoming, async ({ ctx, user, query }) => ({
+      items: (await upcomingInterviews(ctx, user.id, query.days)).map(presentInterview),
     })),
     route(interviewsApi.create, async ({ ctx, user, params, body }) =>
       presentInterview(await logInterview(ctx, user.id, params.id, body)),
@@ -66,4 +71,5 @@ export const applications: Feature = {
       return listApplicants(ctx, user.id, { ...query, jobId: job.id });
     }),
   ],
+  dueWork: [applicantEmails],
 };

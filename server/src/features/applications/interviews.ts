@@ -1,5 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { statusAfterInterview } from '@hjs/domain/rules/application-status';
+import { ENDED_STATUSES, statusAfterInterview } from '@hjs/domain/rules/application-status';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { Interview, InterviewChanges, InterviewInput } from '@hjs/domain/schemas/interview';
 import type { Context } from '../../context';
@@ -25,10 +25,17 @@ const ownedBy = (db: Db, userId: string) =>
 export const interviewsOf = (db: Db, applicationId: string) =>
   db('interviews').where({ applicationId }).orderBy(['startsAt', 'id']);
 
-export function upcomingInterviews({ db, clock }: Context, userId: string) {
+/** A candidate's interviews, without those of a deleted, withdrawn or rejected application. */
+export const liveInterviews = (db: Db, userId: string) =>
+  db('interviews').whereIn(
+    'applicationId',
+    trackedBy(db, userId).whereNotIn('status', ENDED_STATUSES).select('id'),
+  );
+
+export function upcomingInterviews({ db, clock }: Context, userId: string, days: number) {
   const now = clock.now();
-  return ownedBy(db, userId)
-    .whereBetween('startsAt', [now, new Date(now.getTime() + LIMITS.upcomingDays * DAY_MS)])
+  return liveInterviews(db, userId)
+    .whereBetween('startsAt', [now, new Date(now.getTime() + days * DAY_MS)])
     .orderBy(['startsAt', 'id'])
     .limit(LIMITS.upcomingInterviews);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { applicationPath } from '@hjs/domain/links';
+import { applicantsPath, applicationPath } from '@hjs/domain/links';
 import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
 import type { JobRow } from '../../db/tables/jobs';
 import type { UserNotice } from '../notifications/notify';
@@ -12,14 +12,18 @@ export const newApplicantNotice = (applicationId: string, job: JobRow): UserNoti
   key: `application:${job.recruiterId}:${applicationId}`,
   title: 'New applicant',
   body: `Someone applied to ${job.title}.`,
-  url: `/recruiter/jobs/${job.id}/applicants`,
+  url: applicantsPath(job.id),
 });
 
-export const statusNotice = ({ id, userId, status, jobTitle }: ReceivedRow): UserNotice => ({
-  userId,
-  kind: 'application',
-  key: `application:${id}:${randomUUID()}`,
-  title: 'Your application has an update',
-  body: `${jobTitle}: ${applicationStatusLabel(status)}`,
-  url: applicationPath(id),
-});
+export function statusNotice({ id, userId, status, jobTitle, terms }: ReceivedRow): UserNotice {
+  const job = [jobTitle, terms?.facility].filter(Boolean).join(' at ');
+  return {
+    userId,
+    kind: 'application',
+    key: `application:${id}:${randomUUID()}`,
+    title: 'Your application has an update',
+    body: `${job}: ${applicationStatusLabel(status)}`,
+    url: applicationPath(id),
+    email: true,
+  };
+}

@@ -1,9 +1,9 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
-import { isCandidateOnly } from '@hjs/domain/rules/application-status';
 import type { Db } from '../../db/database';
 import { acquireLock } from '../../db/locks';
 import { liveApplications, type ApplicationRow } from '../../db/tables/applications';
+import type { JobRow } from '../../db/tables/jobs';
 import { found, limitReached } from '../../http/api-error';
 import type { FileGrant } from '../files/policy';
 import { disclose } from './disclosure';
@@ -29,16 +29,23 @@ export async function requireTrackerRoom(trx: Db, userId: string) {
   }
 }
 
-export type ReceivedRow = ApplicationRow & { jobId: string; jobTitle: string };
+export type ReceivedRow = ApplicationRow &
+  Pick<JobRow, 'requirements' | 'weeks' | 'licenseStateRequired'> & {
+    jobId: string;
+    jobTitle: string;
+  };
 
 /** The applications to a recruiter's own jobs. */
 export const receivedBy = (db: Db, recruiterId: string) =>
   liveApplications(db)
     .where('jobs.recruiterId', recruiterId)
-    .select<ReceivedRow[]>('applications.*', 'jobs.title as jobTitle');
-
-export const recruiterMayChange = ({ status, hiddenFromStatus }: ApplicationRow) =>
-  hiddenFromStatus === null && !isCandidateOnly(status);
+    .select<ReceivedRow[]>(
+      'applications.*',
+      'jobs.title as jobTitle',
+      'jobs.requirements',
+      'jobs.weeks',
+      'jobs.licenseStateRequired',
+    );
 
 /** A recruiter downloads exactly the files that their Applicants view names. */
 export const applicantFiles: FileGrant = async (db, viewer, file) => {

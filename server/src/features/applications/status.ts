@@ -1,5 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
+import { applicantProfile } from '@hjs/domain/schemas/applicant';
 import type { StatusChange } from '@hjs/domain/schemas/application';
 import type { Role } from '@hjs/domain/schemas/user';
 import type { Context } from '../../context';
@@ -7,6 +7,8 @@ import type { Db } from '../../db/database';
 import type { ApplicationRow } from '../../db/tables/applications';
 import { found } from '../../http/api-error';
 import { refreshApps } from '../notifications/changes';
+import { requireProfile } from '../profile/service';
+import { isShared } from './disclosure';
 
 // The driver would write a bare array as a PostgreSQL array.
 const asJson = (db: Db, history: StatusChange[]) => db.raw('?::jsonb', [JSON.stringify(history)]);
@@ -18,25 +20,42 @@ export function firstStatus(db: Db, now: Date) {
   return { status, history, createdAt: now };
 }
 
-/** The recruiter may have this application on screen. */
-export async function refreshRecruiter(ctx: Context, trx: Db, { jobId }: ApplicationRow) {
-  if (jobId === null) return;
-  await refreshApps(ctx, trx, await trx('jobs').where({ id: jobId }).pluck('recruiterId'));
+type Standing = Pick<ApplicationRow, 'status' | 'hiddenFromStatus'>;
+
+/** The profile is kept as it was when sharing ended, so that no later change reaches the recruiter. */
+async function profileToKeep(trx: Db, row: ApplicationRow) {
+  if (row.jobId === null || isShared(row)) return null;
+  return row.lastSharedProfile ?? applicantProfile.parse(await requireProfile(trx, row.userId));
 }
 
-/** The one way to change a status, so that each change records who and when. The row is locked. */
+/**
+ * The one way to change a status, or to delete or restore, so that each change records who and
+ * when, and starts or ends sharing. The row is locked.
+ */
 export async function changeStatus(
   ctx: Context,
   trx: Db,
   row: ApplicationRow,
-  { status, by }: { status: ApplicationStatus; by: Role },
+  { by, ...change }: Partial<Standing> & { by: Role },
 ) {
-  if (status === row.status) return row;
-  const history = [...row.history, { status, by, at: ctx.clock.now().toISOString() }];
+  const { status = row.status, hiddenFromStatus = row.hiddenFromStatus } = change;
+  if (status === row.status && hiddenFromStatus === row.hiddenFromStatus) return row;
+  const entry = status === row.status ? [] : [{ status, by, at: ctx.clock.now().toISOString() }];
   const [changed] = await trx('applications')
     .where({ id: row.id })
-    .update({ status, history: asJson(trx, history.slice(-LIMITS.statusChangesKept)) }, '*');
-  if (by === 'recruiter') await refreshApps(ctx, trx, [row.userId]);
-  else await refreshRecruiter(ctx, trx, row);
+    .update(
+      {
+        status,
+        hiddenFromStatus,
+        history: asJson(trx, [...row.history, ...entry].slice(-LIMITS.statusChangesKept)),
+        lastSharedProfile: await profileToKeep(trx, { ...row, status, hiddenFromStatus }),
+      },
+      '*',
+    );
+  const otherSide =
+    by === 'recruiter'
+      ? [row.userId]
+      : await trx('jobs').where('id', row.jobId).pluck('recruiterId');
+  await refreshApps(ctx, trx, otherSide);
   return found(changed, 'application');
 }

@@ -9,7 +9,12 @@ const server = await startTestServer({ now: '2027-01-06T17:00:00Z' });
 afterAll(() => server.stop());
 const recruiter = await server.recruiter();
 
-const EXTERNAL = { externalTitle: 'PACU RN', externalEmployer: 'Mercy', appliedAt: '2027-01-02' };
+const EXTERNAL = {
+  externalTitle: 'PACU RN',
+  externalEmployer: 'Mercy',
+  externalPay: '$62/hr',
+  appliedAt: '2027-01-02',
+};
 const addExternal = async (user: Client) =>
   (await user.post('/applications/external', EXTERNAL).expect(201)).body.id;
 const fromNow = (ms: number) => new Date(server.clock.now().getTime() + ms).toISOString();
@@ -39,6 +44,35 @@ test('Upcoming runs from now to 14 × 24 hours, without deleted applications', a
   expect(await upcoming(user)).toMatchObject([{ startsAt: times[3] }, { startsAt: times[1] }]);
   await user.delete(path).expect(204);
   expect(await upcoming(user)).toEqual([]);
+});
+
+test.each(['withdrawn', 'rejected'])('an interview leaves Upcoming while %s', async (status) => {
+  const { user, id, path } = await applied();
+  await logInterview(user, id, fromNow(DAY_MS));
+  await user.patch(path, { status }).expect(200);
+  expect(await upcoming(user)).toEqual([]);
+  await user.patch(path, { status: 'interviewing' }).expect(200);
+  expect(await upcoming(user)).toHaveLength(1);
+});
+
+test('reminders can read further ahead than Upcoming', async () => {
+  const { user, id } = await applied();
+  await logInterview(user, id, fromNow(40 * DAY_MS));
+  expect((await user.get('/interviews/upcoming?days=41')).body.items).toHaveLength(1);
+});
+
+test('the list names the recruiter, a waiting invite and a closed job', async () => {
+  const { user, jobId, id } = await applied();
+  await applyTo(user, (await server.postJob(recruiter)).id);
+  const read = async () => (await applicationsOf(user)).sort((a) => (a.id === id ? -1 : 1));
+  const plain = { hasInvite: false, isJobClosed: false, recruiter: { name: 'Sam Okafor' } };
+  expect(await read()).toMatchObject([plain, plain]);
+  await recruiter.post(`/applications/${id}/invite`).expect(201);
+  await recruiter.patch(`/jobs/${jobId}`, { status: 'closed' }).expect(200);
+  expect(await read()).toMatchObject([{ hasInvite: true, isJobClosed: true }, plain]);
+  const { invite } = (await user.get(`/applications/${id}/invite`)).body;
+  await user.post(`/invites/${invite.token}/accept`).expect(200);
+  expect(await read()).toMatchObject([{ hasInvite: false }, plain]);
 });
 
 test('an interview is edited and deleted by its owner alone', async () => {
@@ -86,7 +120,10 @@ test('deleting withdraws, still blocks a second application, and can be undone',
   await user.patch(path, { status: 'offer', notes: 'Ask about ratios' }).expect(200);
   await user.delete(path).expect(204);
   await user.get(path).expect(404);
-  expect((await user.get('/applications')).body).toEqual({ items: [], deleted: [{ id, jobId }] });
+  expect((await user.get('/applications')).body).toMatchObject({
+    items: [],
+    deleted: [{ id, jobId, status: 'offer', terms: { payMin: 78 } }],
+  });
   expect(await applicantsOf(recruiter, jobId)).toMatchObject([{ status: 'withdrawn' }]);
   const { body } = await user.post('/applications', { jobId }).expect(409);
   expect(body.error).toMatchObject({ applicationId: id, deleted: true });

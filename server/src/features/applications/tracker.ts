@@ -1,9 +1,7 @@
-import { LIMITS } from '@hjs/domain/limits';
-import { statusAfterDeleting } from '@hjs/domain/rules/application-status';
+import { resumesSharing, statusAfterDeleting } from '@hjs/domain/rules/application-status';
 import {
   externalInputOn,
   type ApplicationChanges,
-  type ApplicationDetail,
   type ExternalInput,
 } from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
@@ -11,28 +9,10 @@ import { hasChanges } from '../../db/changes';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ApplicationRow } from '../../db/tables/applications';
-import { shownJobs } from '../../db/tables/jobs';
-import { notBarred } from '../../db/tables/moderation';
 import { ApiError, found, parseInput } from '../../http/api-error';
 import { todayOf } from '../../today';
-import { presentJob } from '../jobs/presenter';
-import { interviewsOf, presentInterview } from './interviews';
-import { lockTracked, requireTrackerRoom, lockTracker, trackedBy } from './policy';
-import { presentApplication } from './presenter';
-import { changeStatus, firstStatus, refreshRecruiter } from './status';
-
-const LATEST_FIRST = 'applied_at desc, created_at desc, id';
-
-export async function listApplications(db: Db, userId: string) {
-  const rows = await trackedBy(db, userId).orderByRaw(LATEST_FIRST);
-  const deleted = await db('applications')
-    .where({ userId })
-    .whereNotNull('hiddenFromStatus')
-    .orderByRaw(LATEST_FIRST)
-    .limit(LIMITS.applications)
-    .select<{ id: string; jobId: string }[]>('id', 'jobId');
-  return { items: rows.map(presentApplication), deleted };
-}
+import { lockTracked, requireTrackerRoom, lockTracker } from './policy';
+import { changeStatus, firstStatus } from './status';
 
 const externalRules = (ctx: Context, user: UserRow) => externalInputOn(todayOf(ctx, user));
 
@@ -58,7 +38,7 @@ export const editApplication = (
   ctx: Context,
   user: UserRow,
   id: string,
-  { status, notes, ...external }: ApplicationChanges,
+  { status, resumeSharing = true, notes, ...external }: ApplicationChanges,
 ) =>
   ctx.db.transaction(async (trx) => {
     const old = await lockTracked(trx, user.id, id);
@@ -69,8 +49,12 @@ export const editApplication = (
     if (external.appliedAt !== undefined && external.appliedAt !== old.appliedAt) {
       parseInput(externalRules(ctx, user), { ...old, ...external });
     }
+    if (!resumeSharing && old.jobId !== null && resumesSharing(old.status, status ?? old.status)) {
+      const message = 'This application was withdrawn or set aside. Choose again to share it.';
+      throw new ApiError(409, 'confirm_required', message);
+    }
     const row = await update(trx, old, { notes, ...external });
-    return changeStatus(ctx, trx, row, { status: status ?? row.status, by: 'candidate' });
+    return changeStatus(ctx, trx, row, { status, by: 'candidate' });
   });
 
 export const deleteApplication = (ctx: Context, userId: string, id: string) =>
@@ -80,9 +64,8 @@ export const deleteApplication = (ctx: Context, userId: string, id: string) =>
       await trx('applications').where({ id }).delete();
       return;
     }
-    const row = await update(trx, old, { hiddenFromStatus: old.status });
-    await refreshRecruiter(ctx, trx, row);
-    await changeStatus(ctx, trx, row, { status: statusAfterDeleting(old.status), by: 'candidate' });
+    const status = statusAfterDeleting(old.status);
+    await changeStatus(ctx, trx, old, { status, hiddenFromStatus: old.status, by: 'candidate' });
   });
 
 export const restoreApplication = (ctx: Context, userId: string, id: string) =>
@@ -92,20 +75,6 @@ export const restoreApplication = (ctx: Context, userId: string, id: string) =>
     const old = found(await own.forUpdate().first(), 'application');
     if (old.hiddenFromStatus === null) return old;
     await requireTrackerRoom(trx, userId);
-    const row = await update(trx, old, { hiddenFromStatus: null });
-    await refreshRecruiter(ctx, trx, row);
-    return changeStatus(ctx, trx, row, { status: old.hiddenFromStatus, by: 'candidate' });
+    const status = old.hiddenFromStatus;
+    return changeStatus(ctx, trx, old, { status, hiddenFromStatus: null, by: 'candidate' });
   });
-
-export async function readDetail(db: Db, userId: string, id: string): Promise<ApplicationDetail> {
-  const row = found(await trackedBy(db, userId).where({ id }).first(), 'application');
-  const job =
-    row.jobId &&
-    (await shownJobs(db).where({ id: row.jobId }).whereRaw(notBarred('?'), [userId]).first());
-  return {
-    ...presentApplication(row),
-    job: job ? presentJob(job) : null,
-    history: row.history,
-    interviews: (await interviewsOf(db, id)).map(presentInterview),
-  };
-}

@@ -108,6 +108,16 @@ test.each([
   expect(await uploaded(user, pdfOf(), sent)).toMatchObject({ name });
 });
 
+test.each(['\n', '\r\n\r\n', ' \0'])(
+  'a PDF that starts with %j keeps its bytes and its name',
+  async (blank) => {
+    const content = Buffer.from(`${blank}%PDF-1.7\n%%EOF\n`);
+    const { id, ...file } = await uploaded(user, content, 'Résumé O’Neil.pdf'.normalize('NFD'));
+    expect(file).toMatchObject({ name: 'Résumé O’Neil.pdf', mime: 'application/pdf' });
+    expect(await download(id)).toEqual(content);
+  },
+);
+
 test('any name becomes one with no path, control character or false extension', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (given) => {

@@ -10,9 +10,15 @@ const SIGNATURE_BYTES = 4100;
 const damaged = () =>
   new ApiError(415, 'damaged_file', 'This image is damaged. Take or save it again.');
 
+/** Some programs write blank lines before a PDF's header, and every reader of PDFs accepts them. */
+const BLANKS_BEFORE_PDF = /^[\s\0]{0,1024}(?=%PDF-)/;
+
 export async function readFileType(content: Buffer): Promise<FileType> {
+  const start = BLANKS_BEFORE_PDF.exec(content.toString('latin1', 0, SIGNATURE_BYTES))?.[0].length;
   // The detector throws on some files that end early; they are of no type that we accept.
-  const detected = await fileTypeFromBuffer(content.subarray(0, SIGNATURE_BYTES)).catch(() => null);
+  const detected = await fileTypeFromBuffer(content.subarray(start, SIGNATURE_BYTES)).catch(
+    () => null,
+  );
   const mime = FILE_TYPES.find((type) => type === detected?.mime);
   if (!mime) throw new ApiError(415, 'unsupported_type', FILE_TYPE_REFUSED);
   return mime;

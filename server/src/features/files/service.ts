@@ -51,8 +51,9 @@ export async function storeFile(ctx: Context, ownerId: string, upload: Upload): 
 /** A name that is safe in a header and on any disk, and whose extension tells the true type. */
 export function safeFileName(given: string, mime: FileType) {
   const words = given
+    .normalize()
     .replace(/\.[a-z]\w{1,3}$/i, '')
-    .replace(/[^\p{L}\p{M}\p{N}_.,()&'+-]+/gu, ' ')
+    .replace(/[^\p{L}\p{M}\p{N}_.,()&'’‘–—+-]+/gu, ' ')
     .replace(/^[ .]+/, '');
   const kept = Array.from(words).slice(0, LIMITS.fileNameLength).join('').trimEnd();
   return `${kept || 'document'}.${FILE_EXTENSIONS[mime]}`;

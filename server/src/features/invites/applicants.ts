@@ -9,7 +9,8 @@ import { isBarred } from '../../db/tables/moderation';
 import { ApiError, found } from '../../http/api-error';
 import type { Worker } from '../../scheduler/queue';
 import { keyedHash } from '../../tokens';
-import { receivedBy, recruiterMayChange } from '../applications/policy';
+import { isShared } from '../applications/disclosure';
+import { receivedBy } from '../applications/policy';
 import { findActiveUser } from '../auth/users';
 import { findConversationId } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
@@ -51,7 +52,7 @@ export async function inviteApplicant(
   const pair = { candidateId: userId, recruiterId: recruiter.id };
   const conversationId = await findConversationId(ctx.db, pair);
   if (conversationId) return { applicationId, conversationId };
-  if (!recruiterMayChange(application)) {
+  if (!isShared(application)) {
     throw new ApiError(409, 'application_withdrawn', 'This applicant has withdrawn.');
   }
 

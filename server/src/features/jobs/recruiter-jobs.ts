@@ -36,7 +36,7 @@ function keywordTerms(keyword: string) {
 export async function listRecruiterJobs(
   ctx: Context,
   recruiter: UserRow,
-  { status, keyword, page }: RecruiterJobParams,
+  { status, keyword, hasApplicants, page }: RecruiterJobParams,
 ): Promise<List<RecruiterJob>> {
   const { db } = ctx;
   const terms = keywordTerms(keyword);
@@ -46,6 +46,12 @@ export async function listRecruiterJobs(
     .orderBy('postedAt', 'desc')
     .orderBy('id');
   if (terms !== '') jobs.whereRaw('search_terms @@ ?::tsquery', [terms]);
+  if (hasApplicants) {
+    jobs.whereIn(
+      'id',
+      liveApplications(db).where('jobs.recruiterId', recruiter.id).select('jobId'),
+    );
+  }
 
   const { items, ...next } = await readPage(jobs, page);
   const counts = await applicantCounts(

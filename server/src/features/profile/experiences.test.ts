@@ -32,3 +32,11 @@ test('the cap holds under parallel requests', async () => {
   expect(answers.filter(({ status }) => status === 409)).toHaveLength(3);
   expect((await user.get('/experiences')).body.items).toHaveLength(LIMITS.experiences);
 });
+
+test('a position cannot start in the future', async () => {
+  const user = await server.candidate();
+  const position = { employer: 'Summit Health', title: 'Staff Nurse', startDate: '2020-03-01' };
+  const { body } = await user.post('/experiences', position).expect(201);
+  await user.post('/experiences', { ...position, startDate: '2132-01-01' }).expect(400);
+  await user.patch(`/experiences/${body.id}`, { startDate: '2132-01-01' }).expect(400);
+});

@@ -1,14 +1,17 @@
 import { LIMITS } from '@hjs/domain/limits';
 import {
-  experienceInput,
+  experienceInputOn,
   type Experience,
   type ExperienceChanges,
   type ExperienceInput,
 } from '@hjs/domain/schemas/experience';
+import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';
+import type { UserRow } from '../../db/tables/accounts';
 import type { ExperienceRow } from '../../db/tables/experiences';
 import { found, limitReached, parseInput } from '../../http/api-error';
+import { todayOf } from '../../today';
 
 export const presentExperience = (row: ExperienceRow): Experience => ({
   id: row.id,
@@ -25,23 +28,32 @@ export const experiencesOf = (db: Db, userIds: string[]) =>
     .whereIn('userId', userIds)
     .orderByRaw('end_date desc nulls first, start_date desc, id');
 
-export const addExperience = (db: Db, userId: string, input: ExperienceInput) =>
-  withLock(db, `experiences:${userId}`, async (trx) => {
+const checked = (ctx: Context, user: UserRow, position: unknown) =>
+  parseInput(experienceInputOn(todayOf(ctx, user)), position);
+
+export const addExperience = (ctx: Context, user: UserRow, input: ExperienceInput) =>
+  withLock(ctx.db, `experiences:${user.id}`, async (trx) => {
+    const userId = user.id;
     const existing = await trx('experiences').where({ userId }).pluck('id');
     if (existing.length >= LIMITS.experiences) {
       throw limitReached(`You can list up to ${LIMITS.experiences} positions. Delete one first.`);
     }
-    const [row] = await trx('experiences').insert({ ...input, userId }, '*');
+    const [row] = await trx('experiences').insert({ ...checked(ctx, user, input), userId }, '*');
     return found(row, 'position');
   });
 
-export const editExperience = (db: Db, userId: string, id: string, changes: ExperienceChanges) =>
-  db.transaction(async (trx) => {
+export const editExperience = (
+  ctx: Context,
+  user: UserRow,
+  id: string,
+  changes: ExperienceChanges,
+) =>
+  ctx.db.transaction(async (trx) => {
     const old = found(
-      await trx('experiences').where({ id, userId }).forUpdate().first(),
+      await trx('experiences').where({ id, userId: user.id }).forUpdate().first(),
       'position',
     );
-    const edited = parseInput(experienceInput, { ...old, ...changes });
+    const edited = checked(ctx, user, { ...old, ...changes });
     const [row] = await trx('experiences').where({ id }).update(edited, '*');
     return found(row, 'position');
   });

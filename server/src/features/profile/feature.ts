@@ -25,10 +25,10 @@ export const profile: Feature = {
       items: (await experiencesOf(ctx.db, [user.id])).map(presentExperience),
     })),
     disclosingRoute(experiencesApi.create, async ({ ctx, user, body }) =>
-      presentExperience(await addExperience(ctx.db, user.id, body)),
+      presentExperience(await addExperience(ctx, user, body)),
     ),
     disclosingRoute(experiencesApi.update, async ({ ctx, user, params, body }) =>
-      presentExperience(await editExperience(ctx.db, user.id, params.id, body)),
+      presentExperience(await editExperience(ctx, user, params.id, body)),
     ),
     disclosingRoute(experiencesApi.remove, ({ ctx, user, params }) =>
       deleteExperience(ctx.db, user.id, params.id),

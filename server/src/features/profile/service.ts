@@ -1,5 +1,6 @@
 import { canHoldMultistate, compactStatesFor } from '@hjs/domain/catalog/compact';
 import { withRuleChanges } from '@hjs/domain/rules/brief-rules';
+import { RESUME_NOT_PDF } from '@hjs/domain/schemas/file';
 import { profileInput, type Profile, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
@@ -47,7 +48,7 @@ export async function requireProfile(db: Db, userId: string) {
 export async function requireResume(trx: Db, userId: string, fileId: string) {
   const { mime } = await requireOwnFile(trx, userId, fileId);
   if (mime !== 'application/pdf') {
-    throw new ApiError(415, 'unsupported_type', 'A resume must be a PDF.');
+    throw new ApiError(415, 'unsupported_type', RESUME_NOT_PDF);
   }
 }
 

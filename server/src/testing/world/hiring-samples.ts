@@ -4,9 +4,10 @@ import { applicationsApi } from '@hjs/domain/api/applications';
 import { conversationsApi } from '@hjs/domain/api/conversations';
 import { interviewsApi } from '@hjs/domain/api/interviews';
 import { invitesApi } from '@hjs/domain/api/invites';
-import type { ApplyInput } from '@hjs/domain/schemas/application';
+import { seenTerms, type ApplyInput } from '@hjs/domain/schemas/application';
 import type { CreatedInvite } from '@hjs/domain/schemas/invite';
 import { applyTo } from '../applying';
+import { ICU_JOB } from '../samples';
 import { uniqueEmail } from '../test-server';
 import { deleting, plain, sample } from './sample';
 import { createdId, type World } from './world';
@@ -19,7 +20,16 @@ const choices = (w: World, jobId: string): ApplyInput => ({
   includeResume: true,
   resumeFileId: w.resumeFileId,
   sharedCredentialIds: [w.credentialId],
+  coverNote: w.marks.shared,
+  seenTerms: seenTerms.parse({ ...ICU_JOB, shifts: [ICU_JOB.shift] }),
   clientId: randomUUID(),
+});
+
+const applicantFilters = ({ applicationId }: World) => ({
+  status: 'interviewing' as const,
+  coversState: true,
+  applicationId,
+  page: 1,
 });
 
 export async function newInviteToken({ recruiter, candidate, jobId }: World) {
@@ -32,6 +42,9 @@ export const hiringSamples = [
   plain(applicationsApi.preferences),
   ...[applicationsApi.get, invitesApi.applicationChat].map((endpoint) =>
     sample(endpoint, (w) => ({ as: w.candidate, params: { id: w.applicationId } })),
+  ),
+  ...[applicationsApi.fit, applicationsApi.lookAlikes].map((endpoint) =>
+    sample(endpoint, (w) => ({ as: w.candidate, params: { id: w.jobId } })),
   ),
   sample(applicationsApi.preview, (w) => ({ as: w.candidate, body: choices(w, w.jobId) })),
   sample(
@@ -47,7 +60,7 @@ export const hiringSamples = [
   sample(applicationsApi.update, (w) => ({
     as: w.candidate,
     params: { id: w.externalId },
-    body: { ...w.inputs.external, status: 'offer' as const },
+    body: { ...w.inputs.external, status: 'offer' as const, resumeSharing: false },
   })),
   sample(applicationsApi.update, (w) => ({
     as: w.recruiter,
@@ -64,7 +77,7 @@ export const hiringSamples = [
     return { as: w.candidate, params: { id } };
   }),
 
-  plain(interviewsApi.upcoming),
+  sample(interviewsApi.upcoming, (w) => ({ as: w.candidate, query: { days: 30 } })),
   sample(
     interviewsApi.create,
     (w) => ({ as: w.candidate, params: { id: w.applicationId }, body: w.inputs.interview }),
@@ -80,11 +93,11 @@ export const hiringSamples = [
     return { as: candidate, params: { id: await createdId(candidate, path, inputs.interview) } };
   }),
 
-  sample(applicantsApi.latest, (w) => ({ as: w.recruiter, query: { page: 1 } })),
+  sample(applicantsApi.latest, (w) => ({ as: w.recruiter, query: applicantFilters(w) })),
   sample(applicantsApi.ofJob, (w) => ({
     as: w.recruiter,
     params: { id: w.jobId },
-    query: { page: 1 },
+    query: applicantFilters(w),
   })),
 
   sample(invitesApi.create, (w) => ({

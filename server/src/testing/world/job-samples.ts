@@ -40,7 +40,7 @@ export const jobSamples = [
   })),
   sample(recruiterJobsApi.list, (w) => ({
     as: w.recruiter,
-    query: { status: 'open' as const, keyword: 'icu', page: 1 },
+    query: { status: 'open' as const, keyword: 'icu', hasApplicants: true, page: 1 },
   })),
   plain(recruiterJobsApi.closing),
   plain(recruiterJobsApi.keep),

@@ -79,6 +79,7 @@ export async function createWorld(server: WorldServer) {
     includeExperience: true,
     includeResume: true,
     sharedCredentialIds: [sharedCredentialId],
+    coverNote: marks.shared,
   });
   await candidate.patch(`/applications/${applicationId}`, { notes: marks.private }).expect(200);
   const interview = {
@@ -93,6 +94,7 @@ export async function createWorld(server: WorldServer) {
     externalTitle: marks.private,
     externalEmployer: marks.private,
     externalSource: marks.private,
+    externalPay: marks.private,
     appliedAt: today,
     notes: marks.private,
   };

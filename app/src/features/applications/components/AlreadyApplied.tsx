@@ -50,7 +50,8 @@ export function AlreadyApplied({ id, isDeleted, application }: Earlier) {
       <>
         <Text color={colors.secondary}>
           You applied to this job, then deleted the application. Restoring it brings back its
-          status, and the recruiter sees what you sent again.
+          status. Unless you had withdrawn it or set it aside, the recruiter sees what you sent
+          again.
         </Text>
         <ErrorBanner error={restore.error} />
         <Button

@@ -1,16 +1,27 @@
 import { useState } from 'react';
 
-import { useApplicants, useSetApplicantStatus } from '@/api/applicants';
+import { useApplicants, useSetApplicantStatus, type ApplicantFilter } from '@/api/applicants';
 import { pagedItems } from '@/api/paging';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
+import { Button } from '@/components/ui/Button';
 
 import { ApplicantCard } from './ApplicantCard';
+import { ApplicantFilters } from './ApplicantFilters';
 import { StatusSheet } from './StatusSheet';
 
+const EVERYONE: ApplicantFilter = { coversState: false };
+
 /** One job's applicants, or without `jobId` those of all the recruiter's jobs. */
-export function ApplicantList({ jobId }: { jobId?: string }) {
-  const query = useApplicants(jobId);
+export function ApplicantList({
+  jobId,
+  applicationId,
+}: {
+  jobId?: string;
+  applicationId?: string;
+}) {
+  const [filter, setFilter] = useState<ApplicantFilter>({ ...EVERYONE, applicationId });
+  const query = useApplicants(jobId, filter);
   const setStatus = useSetApplicantStatus();
   const [changingId, setChangingId] = useState<string | null>(null);
   const items = pagedItems(query.data);
@@ -22,7 +33,24 @@ export function ApplicantList({ jobId }: { jobId?: string }) {
   return (
     <>
       <QueryList
-        query={query}
+        // Another filter's rows are not shown while this one's load.
+        query={query.isPlaceholderData ? { ...query, data: undefined, hasNextPage: false } : query}
+        header={
+          filter.applicationId ? (
+            <Button
+              label="Show all applicants"
+              variant="secondary"
+              onPress={() => setFilter(EVERYONE)}
+            />
+          ) : (
+            <ApplicantFilters
+              filter={filter}
+              counts={query.data?.pages[0]?.counts}
+              namesJob={jobId === undefined}
+              onChange={setFilter}
+            />
+          )
+        }
         items={items}
         keyOf={({ id }) => id}
         renderItem={(applicant) => (
@@ -35,11 +63,20 @@ export function ApplicantList({ jobId }: { jobId?: string }) {
           />
         )}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title="No applicants yet"
-            message="Open jobs appear in the daily briefs of candidates who match. You are notified when someone applies."
-          />
+          filter.coversState || filter.status || filter.applicationId ? (
+            <EmptyState
+              icon="funnel-outline"
+              title="No applicant matches"
+              message="Nobody fits these filters."
+              action={{ label: 'Show everyone', onPress: () => setFilter(EVERYONE) }}
+            />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title="No applicants yet"
+              message="Open jobs appear in the daily briefs of candidates who match. You are notified when someone applies."
+            />
+          )
         }
       />
       {changing && (
@@ -48,7 +85,7 @@ export function ApplicantList({ jobId }: { jobId?: string }) {
           status={changing.status}
           side="recruiter"
           shared
-          save={(status) => setStatus.mutateAsync({ id: changing.id, status })}
+          save={({ status }) => setStatus.mutateAsync({ id: changing.id, status })}
           onClose={() => setChangingId(null)}
         />
       )}

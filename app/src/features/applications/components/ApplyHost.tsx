@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-
 import { useApplications } from '@/api/applications';
 import { useResume } from '@/features/profile/hooks/useResume';
 
-import { closeApplySheet, useApplyStore } from '../apply-store';
+import { useApplyStore } from '../apply-store';
 import { useApplyChoices } from '../hooks/useApplyChoices';
+import { useSheetFollowsRoute } from '../hooks/useSheetRoute';
 import { ApplySheet } from './ApplySheet';
 
 /** Shows the one Apply sheet, and keeps all that it needs loaded, so that it opens with no wait. */
@@ -14,8 +12,6 @@ export function ApplyHost() {
   const offer = useApplyChoices();
   const applications = useApplications().data;
   useResume();
-  const navigation = useNavigation();
-  // A browser's Back or a tapped notification must not leave it over another screen.
-  useEffect(() => navigation.addListener('state', closeApplySheet), [navigation]);
+  useSheetFollowsRoute();
   return job && <ApplySheet key={job.id} job={job} offer={offer} applications={applications} />;
 }

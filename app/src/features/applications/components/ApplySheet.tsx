@@ -1,6 +1,7 @@
 import type { ApplicationList } from '@hjs/domain/schemas/application';
 import type { Job } from '@hjs/domain/schemas/job';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ApiError, errorMessage, hasCode } from '@/api/errors';
 import { Banner } from '@/components/feedback/Banner';
@@ -30,7 +31,7 @@ function failureMessage(error: Error) {
 }
 
 export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
-  const { send, isPending, error, clientId } = useSendApplication(job);
+  const { send, changes, isPending, error, clientId } = useSendApplication(job);
   const [previewing, setPreviewing] = useState(false);
   const uploading = useIsUploading();
   const sheet = {
@@ -49,16 +50,19 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
   }
 
   const { data } = offer;
-  const note = previewing ? null : (
-    <Banner
-      quiet
-      icon="lock-closed"
-      message="Your account email and phone are not shared."
-      action={
-        data && !uploading ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
-      }
-    />
-  );
+  const hasChanged = changes.length > 0;
+  const changeLines = changes.map(({ label, was, now }) => `${label}: was ${was}, now ${now}`);
+  const note =
+    previewing || hasChanged ? null : (
+      <Banner
+        quiet
+        icon="lock-closed"
+        message="Your account email and phone are not shared."
+        action={
+          data && !uploading ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
+        }
+      />
+    );
   const footer = hasCode(error, 'job_closed') ? (
     <>
       <Banner tone="red" message={error.message} />
@@ -66,12 +70,20 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
     </>
   ) : (
     <>
+      {hasChanged && (
+        <View role="alert">
+          <Banner
+            tone="amber"
+            message={['Not sent yet. This job has changed.', ...changeLines].join('\n')}
+          />
+        </View>
+      )}
       {error ? <Banner tone="red" message={failureMessage(error)} /> : note}
       {previewing && (
         <Button label="Back to choices" variant="secondary" onPress={() => setPreviewing(false)} />
       )}
       <Button
-        label="Send application"
+        label={hasChanged ? 'Send with the new terms' : 'Send application'}
         size="large"
         loading={isPending}
         disabled={!data || uploading}

@@ -3,7 +3,6 @@ import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/cre
 import { formatDate } from '@hjs/domain/format/dates';
 import { formatPeriod, formatWorkplace } from '@hjs/domain/format/experience';
 import type { Disclosure } from '@hjs/domain/schemas/applicant';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Identity } from '@/components/ui/Identity';
@@ -14,30 +13,27 @@ import { StatusBadge } from '@/features/credentials/components/StatusBadge';
 import { FileRow } from '@/features/files/components/FileRow';
 import { colors } from '@/theme/tokens';
 
-interface DisclosureViewProps {
-  disclosure: Disclosure;
-  /** Stands under the name. */
-  children?: ReactNode;
-  /** Leaves out the resume, experience and credentials. */
-  folded?: boolean;
-}
-
 /** An applicant as a recruiter sees them, and as the candidate previews it. */
-export function DisclosureView({ disclosure, children, folded = false }: DisclosureViewProps) {
+export function DisclosureView({ disclosure }: { disclosure: Disclosure }) {
   const { profile } = disclosure;
   const { displayName } = profile;
   return (
     <>
       <Identity name={displayName} title={displayName} subtitle={formatQualifications(profile)} />
-      {children}
-      {!folded && <Attachments {...disclosure} />}
+      <Attachments {...disclosure} />
     </>
   );
 }
 
-function Attachments({ experience, resume, credentials }: Disclosure) {
+export function Attachments({ coverNote, experience, resume, credentials }: Disclosure) {
   return (
     <>
+      {coverNote !== null && (
+        <View>
+          <SectionLabel>Note</SectionLabel>
+          <Text selectable>{coverNote}</Text>
+        </View>
+      )}
       {resume && (
         <View>
           <SectionLabel>Resume</SectionLabel>

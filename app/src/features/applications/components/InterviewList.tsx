@@ -6,9 +6,8 @@ import { Linking } from 'react-native';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 
+import { readPlace } from '../meeting-link';
 import { InterviewRow } from './InterviewRow';
-
-const WEB_LINK = /https?:\/\/\S+[^\s.,)]/i;
 
 const openLink = (link: string) =>
   void Linking.openURL(link).catch(() => toast.error('This link could not be opened.'));
@@ -19,17 +18,17 @@ export function InterviewList({ id, interviews }: Pick<ApplicationDetail, 'id' |
   return (
     <>
       {interviews.map((interview) => {
-        const link = interview.where?.match(WEB_LINK)?.[0];
+        const { link } = readPlace(interview.where ?? '');
         return (
           <Fragment key={interview.id}>
             <InterviewRow interview={interview} onPress={() => openForm(interview.id)} />
             {link !== undefined && (
               <Button
-                label="Open link"
+                label={`Open ${link.host}`}
                 icon="open-outline"
                 variant="plain"
                 size="small"
-                onPress={() => openLink(link)}
+                onPress={() => openLink(link.href)}
               />
             )}
           </Fragment>

@@ -1,6 +1,11 @@
-import { INTERVIEW_TYPE_LABELS } from '@hjs/domain/format/application';
+import {
+  applicationEmployer,
+  applicationTitle,
+  INTERVIEW_TYPE_LABELS,
+} from '@hjs/domain/format/application';
 import { dateParts, formatTime } from '@hjs/domain/format/dates';
 import { localDate } from '@hjs/domain/rules/calendar';
+import type { Application } from '@hjs/domain/schemas/application';
 import type { Interview } from '@hjs/domain/schemas/interview';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,21 +16,25 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTimeZone } from '@/device/time-zone';
 import { colors, radii, space, tones } from '@/theme/tokens';
 
+import { readPlace } from '../meeting-link';
+
 interface InterviewRowProps {
   interview: Interview;
-  /** The job, where the screen does not name it already. */
-  title?: string;
+  /** Where the screen does not name it already. */
+  application?: Application;
   onPress: () => void;
 }
 
-export function InterviewRow({ interview, title, onPress }: InterviewRowProps) {
+export function InterviewRow({ interview, application, onPress }: InterviewRowProps) {
   const { startsAt, type, where, notes } = interview;
   const timeZone = useTimeZone();
   const { weekday, month, day } = dateParts(localDate(new Date(startsAt), timeZone));
   const when = `${weekday} ${formatTime(startsAt, timeZone)} · ${INTERVIEW_TYPE_LABELS[type]}`;
-  const [first = when, ...rest] = (title ? [title, when, where] : [when, where, notes]).flatMap(
-    (line) => line ?? [],
-  );
+  const place = where && readPlace(where).text;
+  const lines = application
+    ? [applicationTitle(application), applicationEmployer(application), when, place]
+    : [when, place, notes];
+  const [first = when, ...rest] = lines.flatMap((line) => line ?? []);
   return (
     <Touchable feedback="dim" onPress={onPress} style={rowStyle}>
       <View style={styles.tile}>

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/feedback/Banner';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
+import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -12,17 +14,28 @@ import { RESUME_HINT } from '@/features/profile/components/ResumeField';
 import { useResume } from '@/features/profile/hooks/useResume';
 import { sizes } from '@/theme/tokens';
 
-import { changeDraft } from '../apply-store';
+import { changeDraft, useDraft } from '../apply-store';
 
 const CAUTION = 'May show your phone and email';
 
-/** The resume's switch, with a way to add or replace the file without leaving the sheet. */
-export function ResumeChoice({ on, locked }: { on: boolean; locked: boolean }) {
-  const { fileId, name, save } = useResume();
-  const upload = useFileUpload({ pdfOnly: true }, async ({ id }) => {
-    await save(id);
-    changeDraft({ includeResume: true });
-  });
+interface ResumeChoiceProps {
+  jobId: string;
+  on: boolean;
+  locked: boolean;
+}
+
+/** The resume's switch, with a way to send another file without changing the profile's. */
+export function ResumeChoice({ jobId, on, locked }: ResumeChoiceProps) {
+  const saved = useResume();
+  const { resume } = useDraft();
+  const { name } = resume ?? saved;
+  const upload = useFileUpload({ pdfOnly: true }, (file) =>
+    changeDraft(jobId, { resume: file, includeResume: true }),
+  );
+  const keep = (fileId: string) =>
+    void saved
+      .save(fileId)
+      .then(() => toast.success('This is now your profile’s resume.'), toast.error);
   const pick = {
     onPress: () => upload.start('document'),
     disabled: locked || upload.progress !== null,
@@ -30,7 +43,7 @@ export function ResumeChoice({ on, locked }: { on: boolean; locked: boolean }) {
 
   return (
     <>
-      {fileId === null ? (
+      {!resume && saved.fileId === null ? (
         <Row
           icon="document-text"
           title="Resume"
@@ -59,13 +72,20 @@ export function ResumeChoice({ on, locked }: { on: boolean; locked: boolean }) {
                 aria-checked={on}
                 disabled={locked}
                 feedback="dim"
-                onPress={() => changeDraft({ includeResume: !on })}
+                onPress={() => changeDraft(jobId, { includeResume: !on })}
                 style={styles.switch}
               >
                 <Switch on={on} />
               </Touchable>
             </View>
           }
+        />
+      )}
+      {resume && resume.id !== saved.fileId && (
+        <Banner
+          quiet
+          message="For this application only."
+          action={{ label: 'Keep in profile', onPress: () => keep(resume.id) }}
         />
       )}
       {upload.progress !== null && (

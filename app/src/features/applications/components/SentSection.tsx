@@ -4,6 +4,7 @@ import {
   credentialTitle,
   formatExpiry,
 } from '@hjs/domain/format/credential';
+import { isCandidateOnly } from '@hjs/domain/rules/application-status';
 import type { Application } from '@hjs/domain/schemas/application';
 
 import { useCredentials } from '@/api/credentials';
@@ -18,23 +19,24 @@ import { HiddenNotice } from './HiddenNotice';
 import { Section } from './Section';
 
 export function SentSection({ application }: { application: Application }) {
-  const { status, includeExperience, resumeFileId, sharedCredentialIds } = application;
+  const { status, includeExperience, resumeFileId, sharedCredentialIds, coverNote } = application;
   const profile = useProfile();
   const today = useToday();
   const credentials =
     useCredentials().data?.filter(({ id }) => sharedCredentialIds.includes(id)) ?? [];
   return (
     <Section title="What was sent">
-      {status === 'withdrawn' ? (
+      {isCandidateOnly(status) ? (
         <Banner
           quiet
           icon="lock-closed"
-          message="You withdrew, so the recruiter no longer sees your resume, experience or credentials."
+          message={`${status === 'saved' ? 'You set this aside' : 'You withdrew'}, so the recruiter no longer sees your resume, experience, credentials or changes to your profile.`}
         />
       ) : (
         <SharingPausedBanner of={application.id} />
       )}
       <Row icon="person" title={profile.displayName} subtitle={formatQualifications(profile)} />
+      {coverNote !== null && <Row icon="chatbubble" title="Your note" subtitle={coverNote} />}
       {includeExperience && (
         <>
           <Row icon="briefcase" title="Experience" subtitle="As it stands in your profile" />

@@ -7,8 +7,7 @@ import { colors, space } from '@/theme/tokens';
 
 import { StatusBadge } from './StatusBadge';
 
-type StatusLineProps = Pick<Application, 'status' | 'appliedAt'> &
-  Partial<Pick<Application, 'source'>>;
+type StatusLineProps = Pick<Application, 'status' | 'appliedAt' | 'source'>;
 
 export function StatusLine({ status, appliedAt, source }: StatusLineProps) {
   return (

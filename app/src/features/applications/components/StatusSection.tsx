@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useUpdateApplication } from '@/api/applications';
 import { Button } from '@/components/ui/Button';
 
+import { Recipient } from './Recipient';
 import { Section } from './Section';
 import { StatusLine } from './StatusLine';
 import { StatusSheet } from './StatusSheet';
@@ -15,6 +16,9 @@ export function StatusSection({ application }: { application: Application }) {
   return (
     <Section title="Status">
       <StatusLine {...application} />
+      {application.source === 'in_app' && (
+        <Recipient lead="Sent to" recruiter={application.recruiter} />
+      )}
       <Button label="Change status" variant="secondary" onPress={() => setChoosing(true)} />
       {choosing && (
         <StatusSheet
@@ -22,7 +26,7 @@ export function StatusSection({ application }: { application: Application }) {
           status={application.status}
           side="candidate"
           shared={application.source === 'in_app'}
-          save={(status) => update.mutateAsync({ status })}
+          save={(change) => update.mutateAsync(change)}
           onClose={() => setChoosing(false)}
         />
       )}

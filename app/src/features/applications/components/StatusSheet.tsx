@@ -1,6 +1,7 @@
 import {
   applicationStatusLabel,
   needsConfirmation,
+  resumesSharing,
   statusesFor,
   type ApplicationStatus,
 } from '@hjs/domain/rules/application-status';
@@ -19,16 +20,29 @@ interface StatusSheetProps {
   side: Role;
   /** Whether the other side sees the status: true for all but an external application. */
   shared: boolean;
-  save: (status: ApplicationStatus) => Promise<unknown>;
+  /** `resumeSharing` is whether the candidate has agreed that the recruiter gets access again. */
+  save: (change: { status: ApplicationStatus; resumeSharing: boolean }) => Promise<unknown>;
   onClose: () => void;
 }
 
-function questionFor(status: ApplicationStatus, role: Role, shared: boolean) {
-  if (status === 'withdrawn') {
-    const consequence = 'The recruiter loses access to your resume, experience and credentials.';
+export const LOSES_ACCESS =
+  'The recruiter loses access to your resume, experience and credentials.';
+export const GAINS_ACCESS =
+  'The recruiter will see your profile as it is now, and the resume, experience and credentials that you sent.';
+
+function questionFor(from: ApplicationStatus, to: ApplicationStatus, role: Role, shared: boolean) {
+  if (shared && resumesSharing(from, to)) {
+    return {
+      title: 'Share this application again?',
+      message: GAINS_ACCESS,
+      confirmLabel: 'Share again',
+    };
+  }
+  if (!needsConfirmation(to)) return null;
+  if (to === 'withdrawn') {
     return {
       title: 'Withdraw this application?',
-      message: shared ? consequence : undefined,
+      message: shared ? LOSES_ACCESS : undefined,
       confirmLabel: 'Withdraw',
       destructive: true,
     };
@@ -46,9 +60,13 @@ export function StatusSheet({ subject, status, side, shared, save, onClose }: St
   const saving = useMutation({ mutationFn: save });
   const choose = async (next: ApplicationStatus) => {
     if (saving.isPending) return;
+    const question = questionFor(status, next, side, shared);
     if (next === status) onClose();
-    else if (!needsConfirmation(next) || (await confirm(questionFor(next, side, shared)))) {
-      saving.mutate(next, { onSuccess: onClose });
+    else if (!question || (await confirm(question))) {
+      saving.mutate(
+        { status: next, resumeSharing: resumesSharing(status, next) },
+        { onSuccess: onClose },
+      );
     }
   };
   return (

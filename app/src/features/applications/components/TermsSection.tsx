@@ -19,14 +19,14 @@ export function TermsSection({ terms, job }: { terms: JobTerms; job: Job | null 
     <Section title="Terms as applied">
       {!job && <Banner quiet tone="gray" message="This job is not available." />}
       {job?.status === 'closed' && <Banner quiet tone="gray" message="This job has closed." />}
-      {compareTerms(terms, job ?? terms).map(({ label, applied, now }) => (
+      {compareTerms(terms, job ?? terms).map(({ label, was, now }) => (
         <View key={label} style={styles.term}>
           <Text variant="small" color={colors.caption} style={styles.label}>
             {label}
           </Text>
           <View style={styles.value}>
             <Text variant="small" weight="600">
-              {wrapAtDots(applied)}
+              {wrapAtDots(was)}
             </Text>
             {now !== null && <Badge tone="amber" icon="alert-circle" label={`Now ${now}`} />}
           </View>

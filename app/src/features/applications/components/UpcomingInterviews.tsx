@@ -1,4 +1,3 @@
-import { applicationTitle } from '@hjs/domain/format/application';
 import type { Application } from '@hjs/domain/schemas/application';
 import type { Interview } from '@hjs/domain/schemas/interview';
 import { useState } from 'react';
@@ -48,7 +47,7 @@ export function UpcomingInterviews({ query, applications }: UpcomingProps) {
           <InterviewRow
             key={interview.id}
             interview={interview}
-            title={applicationTitle(application)}
+            application={application}
             onPress={() => openTab('Application', { id: application.id })}
           />
         ))}

@@ -9,13 +9,14 @@ import { useProfile } from '@/api/profile';
 import type { QueryState } from '@/components/feedback/QueryView';
 import { useToday } from '@/hooks/useToday';
 
-import { useApplyStore } from '../apply-store';
+import { useDraft } from '../apply-store';
 
 /** What the sheet can offer, and how its switches stand: the last choices under the user's draft. */
 export function useApplyChoices() {
   const queryClient = useQueryClient();
-  const { resumeFileId } = useProfile();
-  const draft = useApplyStore((state) => state.draft);
+  const profile = useProfile();
+  const draft = useDraft();
+  const resumeFileId = draft.resume?.id ?? profile.resumeFileId;
   const today = useToday();
   const sources = [useQuery(applyPreferencesQuery), useExperiences(), useCredentials()] as const;
   const [{ data: last }, { data: experiences }, { data: wallet }] = sources;
@@ -37,6 +38,7 @@ export function useApplyChoices() {
       sharedCredentialIds: credentials
         .filter((one) => draft.credentials[one.id] ?? startsOn(one, last, today))
         .map(({ id }) => id),
+      coverNote: draft.coverNote,
     } satisfies Partial<ApplyInput>;
 
     /** As the server does, so that the next sheet is right without waiting for it. */

@@ -28,7 +28,11 @@ export function JobApplicantsScreen({ route: { params } }: ScreenProps<'JobAppli
         <DetailHeader title={job?.title ?? 'Applicants'} subtitle={job && formatPlace(job)} />
       }
     >
-      <ApplicantList jobId={params.id} />
+      <ApplicantList
+        key={params.applicationId}
+        jobId={params.id}
+        applicationId={params.applicationId}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,9 @@ import { InterviewList } from '../components/InterviewList';
 import { Section } from '../components/Section';
 import { SentSection } from '../components/SentSection';
 import { StatusSection } from '../components/StatusSection';
+import { LOSES_ACCESS } from '../components/StatusSheet';
 import { TermsSection } from '../components/TermsSection';
+import { useRestore } from '../hooks/useRestore';
 
 export function ApplicationScreen({ route: { params } }: ScreenProps<'Application'>) {
   const query = useApplication(params.id);
@@ -45,7 +47,7 @@ export function ApplicationScreen({ route: { params } }: ScreenProps<'Applicatio
 
 function Details({ application }: { application: ApplicationDetail }) {
   const navigation = useNavigation();
-  const { id, source, externalSource, notes, terms, job } = application;
+  const { id, source, externalSource, externalPay, notes, terms, job } = application;
   const isExternal = source === 'external';
   return (
     <>
@@ -54,6 +56,7 @@ function Details({ application }: { application: ApplicationDetail }) {
         <InterviewList {...application} />
       </Section>
       <Section title="Notes">
+        {externalPay !== null && <Text weight="600">{`Pay: ${externalPay}`}</Text>}
         {externalSource !== null && <Text weight="600">{`Source: ${externalSource}`}</Text>}
         <Text selectable color={notes ? colors.text : colors.caption}>
           {notes || 'Only you see your notes and interviews.'}
@@ -77,12 +80,18 @@ function Details({ application }: { application: ApplicationDetail }) {
 function consequenceOfDeleting({ source, status }: Application) {
   if (source === 'external') return 'Its notes and interviews go with it. This cannot be undone.';
   const withdraws = statusAfterDeleting(status) !== status ? 'This withdraws it. ' : '';
-  return `${withdraws}The recruiter loses access to your resume, experience and credentials.`;
+  return `${withdraws}${LOSES_ACCESS} You can restore it from the Tracker.`;
 }
 
 function DeleteButton({ application }: { application: Application }) {
   const navigation = useNavigation();
   const remove = useDeleteApplication(application);
+  const restore = useRestore();
+  const onSuccess = () => {
+    const undo = { label: 'Undo', onPress: () => void restore(application) };
+    toast.info('Application deleted', ...(application.source === 'in_app' ? [undo] : []));
+    navigation.goBack();
+  };
   const ask = async () => {
     const agreed = await confirm({
       title: 'Delete this application?',
@@ -90,8 +99,7 @@ function DeleteButton({ application }: { application: Application }) {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (agreed)
-      remove.mutate(undefined, { onSuccess: () => navigation.goBack(), onError: toast.error });
+    if (agreed) remove.mutate(undefined, { onSuccess, onError: toast.error });
   };
   return (
     <Button

@@ -12,6 +12,8 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/routes/routes';
 
+import { pointOut } from '../apply-store';
+
 interface ExternalFormProps {
   title: string;
   old?: Application;
@@ -25,6 +27,7 @@ function ExternalForm({ title, old, save }: ExternalFormProps) {
     externalEmployer: old?.externalEmployer ?? '',
     appliedAt: old?.appliedAt ?? today,
     externalSource: old?.externalSource ?? '',
+    externalPay: old?.externalPay ?? '',
     notes: old?.notes ?? '',
   });
   const { control } = form;
@@ -50,6 +53,12 @@ function ExternalForm({ title, old, save }: ExternalFormProps) {
       <FormDateField control={control} name="appliedAt" label="Date applied" max={today} />
       <FormTextField
         control={control}
+        name="externalPay"
+        label="Pay (optional)"
+        hint="As it was offered, such as $62/hr."
+      />
+      <FormTextField
+        control={control}
         name="externalSource"
         label="Source (optional)"
         hint="Where you found it, such as a job board or a colleague."
@@ -67,7 +76,9 @@ function ExternalForm({ title, old, save }: ExternalFormProps) {
 
 export function NewExternalScreen() {
   const add = useAddExternal();
-  return <ExternalForm title="Add external" save={(input) => add.mutateAsync(input)} />;
+  const save = (input: ExternalInput) =>
+    add.mutateAsync(input, { onSuccess: ({ id }) => pointOut(id) });
+  return <ExternalForm title="Add external" save={save} />;
 }
 
 export function EditExternalScreen({ route: { params } }: ScreenProps<'EditExternal'>) {

@@ -2,10 +2,12 @@ import { applicationTitle, INTERVIEW_TYPE_LABELS } from '@hjs/domain/format/appl
 import type { ApplicationDetail } from '@hjs/domain/schemas/application';
 import { INTERVIEW_TYPES, interviewInput } from '@hjs/domain/schemas/interview';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useApplication } from '@/api/applications';
 import { useDeleteInterview, useLogInterview, useUpdateInterview } from '@/api/interviews';
+import { Banner } from '@/components/feedback/Banner';
 import { confirm } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
 import { optionsOf } from '@/components/form/catalog-options';
@@ -14,9 +16,15 @@ import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
+import { notifier } from '@/device/notifications';
+import { askForNotifications } from '@/features/notifications/permission';
 import type { ScreenProps } from '@/routes/routes';
 
 const TYPE_OPTIONS = optionsOf(INTERVIEW_TYPES, (type) => INTERVIEW_TYPE_LABELS[type]);
+
+function offerReminders() {
+  if (notifier.isPhone) askForNotifications();
+}
 
 export function InterviewScreen({ route: { params } }: ScreenProps<'Interview'>) {
   return (
@@ -39,6 +47,8 @@ function InterviewForm({ application, id }: { application: ApplicationDetail; id
     notes: old?.notes ?? '',
   });
   const { control } = form;
+  const [openedAt] = useState(Date.now);
+  const isPast = Date.parse(useWatch({ control, name: 'startsAt' })) < openedAt;
 
   useEffect(() => {
     if (remove.isSuccess && navigation.isFocused()) navigation.goBack();
@@ -58,7 +68,7 @@ function InterviewForm({ application, id }: { application: ApplicationDetail; id
       subtitle={applicationTitle(application)}
       onSubmit={(values) =>
         id === undefined
-          ? log.mutateAsync(values)
+          ? log.mutateAsync(values, { onSuccess: offerReminders })
           : update.mutateAsync({ id, ...changedValues(form, values) })
       }
     >
@@ -68,6 +78,13 @@ function InterviewForm({ application, id }: { application: ApplicationDetail; id
         label="Date and time"
         hint="In your own time zone."
       />
+      {isPast && (
+        <Banner
+          quiet
+          tone="amber"
+          message="This time has passed, so it won’t show in Upcoming. Check the date and the year."
+        />
+      )}
       <FormChipGroup control={control} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormTextField
         control={control}

@@ -1,8 +1,5 @@
 import { countOf } from '@hjs/domain/format/words';
-import {
-  applicationStatusLabel,
-  type ApplicationStatus,
-} from '@hjs/domain/rules/application-status';
+import { applicationStatusLabel } from '@hjs/domain/rules/application-status';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
@@ -19,9 +16,10 @@ import { useOpenTab } from '@/routes/useOpenTab';
 
 import { useApplyStore } from '../apply-store';
 import { ApplicationCard } from '../components/ApplicationCard';
+import { DeletedCard } from '../components/DeletedCard';
 import { GroupHeading } from '../components/GroupHeading';
 import { UpcomingInterviews } from '../components/UpcomingInterviews';
-import { FOLDED_SIZE, trackerRows, type TrackerRow } from '../tracker-rows';
+import { trackerRows, type GroupId, type TrackerRow } from '../tracker-rows';
 
 /** A Tracker up to this long is quicker to scroll than to search. */
 const SHORT_TRACKER = 10;
@@ -29,7 +27,7 @@ const SHORT_TRACKER = 10;
 export function TrackerScreen() {
   const navigation = useNavigation();
   const count = useApplications().data?.items.length;
-  const lastSentId = useApplyStore((state) => state.lastSentId);
+  const lastAddedId = useApplyStore((state) => state.lastAddedId);
   return (
     <Screen
       scroll={false}
@@ -43,38 +41,40 @@ export function TrackerScreen() {
       fab={{ label: 'Add external', onPress: () => navigation.navigate('NewExternal') }}
     >
       {/* A new application starts the list afresh: at the top and with no search, it is in view. */}
-      <Applications key={lastSentId} justApplied={lastSentId !== null} />
+      <Applications key={lastAddedId} addedId={lastAddedId} />
     </Screen>
   );
 }
 
-function Applications({ justApplied }: { justApplied: boolean }) {
+function Applications({ addedId }: { addedId: string | null }) {
   const openTab = useOpenTab();
   const query = useApplications();
   const upcoming = useUpcomingInterviews();
   useRefetchOnFocus(upcoming);
   const [search, setSearch] = useState('');
-  const [opened, setOpened] = useState<ApplicationStatus[]>([]);
-  const [confirming, setConfirming] = useState(justApplied);
+  const [opened, setOpened] = useState<GroupId[]>([]);
+  const [confirming, setConfirming] = useState(true);
   useFocusEffect(useCallback(() => () => setConfirming(false), []));
 
   const items = query.data?.items;
-  const rows = useMemo(() => items && trackerRows(items, search, opened), [items, search, opened]);
+  const added = confirming ? items?.find(({ id }) => id === addedId) : undefined;
+  const rows = useMemo(
+    () => query.data && trackerRows(query.data, { search, opened, firstId: addedId }),
+    [query.data, search, opened, addedId],
+  );
 
-  const renderRow = (row: TrackerRow) =>
-    row.type === 'card' ? (
-      <ApplicationCard application={row.application} />
-    ) : (
+  function renderRow(row: TrackerRow) {
+    if (row.type === 'card') return <ApplicationCard application={row.application} />;
+    if (row.type === 'deleted') return <DeletedCard application={row.application} />;
+    const { id, count, foldedSize, isOpen } = row;
+    return (
       <GroupHeading
-        name={applicationStatusLabel(row.id)}
-        count={row.count}
-        foldedSize={FOLDED_SIZE}
-        isOpen={row.isOpen}
-        onToggle={() =>
-          setOpened(row.isOpen ? opened.filter((one) => one !== row.id) : [...opened, row.id])
-        }
+        name={id === 'deleted' ? 'Deleted' : applicationStatusLabel(id)}
+        {...{ count, foldedSize, isOpen }}
+        onToggle={() => setOpened(isOpen ? opened.filter((one) => one !== id) : [...opened, id])}
       />
     );
+  }
 
   return (
     <QueryList
@@ -86,11 +86,18 @@ function Applications({ justApplied }: { justApplied: boolean }) {
       onRefresh={() => Promise.all([query.refetch(), upcoming.refetch()])}
       header={
         <>
-          {confirming && (
+          {added?.source === 'in_app' && (
             <Banner
               tone="green"
               message="Application sent"
               action={{ label: 'Back to your brief', onPress: () => openTab('Feed') }}
+            />
+          )}
+          {added?.source === 'external' && (
+            <Banner
+              tone="green"
+              message="Application saved"
+              action={{ label: 'View', onPress: () => openTab('Application', { id: added.id }) }}
             />
           )}
           {items && <UpcomingInterviews query={upcoming} applications={items} />}

@@ -3,7 +3,7 @@ import { isStateLicensed } from '@hjs/domain/catalog/professions';
 import { jobTypeLabel, levelLabel, type Shift } from '@hjs/domain/catalog/work';
 import { formatHours, formatPay, formatShifts, formatWeeks } from '@hjs/domain/format/job';
 import { requiredLicense } from '@hjs/domain/rules/license';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { Job, Quote } from '@hjs/domain/schemas/job';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -13,6 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
 
 import { useDayOf } from '../hooks/useDayOf';
+import { FactSources } from './FactSources';
+import { isRequirement } from './WhatItAsksFor';
 
 const NOT_STATED = 'Not stated';
 
@@ -29,7 +31,7 @@ const SHIFT_ICONS: Record<Shift, IconName> = {
 
 const joined = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
 
-export function JobFacts({ job }: { job: Job }) {
+export function JobFacts({ job, quotes = [] }: { job: Job; quotes?: Quote[] }) {
   const dayOf = useDayOf();
   const { fontScale } = useWindowDimensions();
   const { shift, specialty, unit } = job;
@@ -63,6 +65,7 @@ export function JobFacts({ job }: { job: Job }) {
           </View>
         </View>
       ))}
+      <FactSources quotes={quotes.filter((quote) => !isRequirement(quote))} />
     </Card>
   );
 }

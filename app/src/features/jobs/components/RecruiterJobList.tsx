@@ -21,7 +21,7 @@ export function RecruiterJobList({ filter, empty }: ListProps) {
     <>
       <QueryList
         // Another search starts at the top of a list of its own.
-        key={`${filter.status} ${filter.keyword}`}
+        key={JSON.stringify(filter)}
         query={query}
         items={pagedItems(query.data)}
         keyOf={({ id }) => id}

@@ -9,6 +9,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { Recipient } from '@/features/applications/components/Recipient';
 import { OpenConversationButton } from '@/features/conversations/components/OpenConversationButton';
 import { ReportOrBlockButton } from '@/features/moderation/components/ReportOrBlockButton';
 import type { ScreenProps } from '@/routes/routes';
@@ -21,6 +22,7 @@ import { ListingCard } from '../components/ListingCard';
 import { MatchCard } from '../components/MatchCard';
 import { OtherOpenings } from '../components/OtherOpenings';
 import { SaveJobButton } from '../components/SaveJobButton';
+import { WhatItAsksFor } from '../components/WhatItAsksFor';
 
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
   const query = useJob(route.params.id);
@@ -39,8 +41,10 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
       <QueryView query={query}>
         {(job) => (
           <>
-            <JobFacts job={job} />
+            <JobFacts job={job} quotes={job.quotes} />
             <MatchCard job={job} />
+            <WhatItAsksFor job={job} quotes={job.quotes} />
+            <Recipient lead="Applications go to" recruiter={job.recruiter} />
             <MessageRecruiterButton job={job} />
             <Card>
               <Text heading={2} variant="title">

@@ -38,6 +38,7 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const [chosen, setStatus] = useState<JobList>('open');
+  const [hasApplicants, setHasApplicants] = useState(false);
   const lists: JobList[] = useClosingCount().data
     ? ['open', 'closing', 'closed']
     : ['open', 'closed'];
@@ -49,7 +50,11 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
     <EmptyState
       icon="search-outline"
       title={`No ${status} jobs found`}
-      message="Try a word from the title, the facility or the city."
+      message={
+        hasApplicants
+          ? 'Only jobs that have applicants are shown.'
+          : 'Try a word from the title, the facility or the city.'
+      }
       action={{ label: `Search ${other} jobs`, onPress: () => setStatus(other) }}
     />
   );
@@ -77,6 +82,12 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
               />
             ))}
           </View>
+          <Chip
+            kind="checkbox"
+            label="Has applicants"
+            selected={hasApplicants}
+            onPress={() => setHasApplicants(!hasApplicants)}
+          />
           <Button
             label="Invite candidate"
             variant="secondary"
@@ -86,8 +97,14 @@ function SearchableJobs({ onPost }: { onPost: () => void }) {
         </View>
       </View>
       <RecruiterJobList
-        filter={{ status, keyword }}
-        empty={keyword === '' ? <NoJobs status={status} onPost={onPost} /> : nothingFound}
+        filter={{ status, keyword, hasApplicants }}
+        empty={
+          keyword === '' && !hasApplicants ? (
+            <NoJobs status={status} onPost={onPost} />
+          ) : (
+            nothingFound
+          )
+        }
       />
     </>
   );

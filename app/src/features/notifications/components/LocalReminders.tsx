@@ -1,7 +1,10 @@
+import { LIMITS } from '@hjs/domain/limits';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMe } from '@/api/account';
+import { useApplications } from '@/api/applications';
 import { useCredentials } from '@/api/credentials';
+import { useUpcomingInterviews } from '@/api/interviews';
 import { useNotificationSettings } from '@/api/notifications';
 import { toast } from '@/components/feedback/toast';
 import { notifier } from '@/device/notifications';
@@ -21,6 +24,8 @@ export function LocalReminders() {
     errorUpdatedAt,
     refetch,
   } = useCredentials();
+  const interviews = useUpcomingInterviews(LIMITS.interviewDaysAhead).data;
+  const applications = useApplications().data?.items;
   const settings = useNotificationSettings().data;
   const timeZone = useTimeZone();
   const permission = usePermission();
@@ -30,12 +35,15 @@ export function LocalReminders() {
   useEffect(() => {
     // A refresh under way may show that a credential was renewed on another device.
     if (isFetching || !credentials || !settings || !shifts || !permission) return;
-    syncLocalReminders({ userId, credentials, settings, shifts, timeZone }).catch(() =>
+    const plans = interviews && applications && { interviews, applications };
+    syncLocalReminders({ userId, credentials, plans, settings, shifts, timeZone }).catch(() =>
       toast.error("Reminders couldn't be set on this phone. Reopen the app to try again."),
     );
   }, [
     userId,
     credentials,
+    interviews,
+    applications,
     settings,
     shifts,
     timeZone,

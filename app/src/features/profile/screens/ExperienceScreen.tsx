@@ -1,4 +1,4 @@
-import { experienceInput, type Experience } from '@hjs/domain/schemas/experience';
+import { experienceInputOn, type Experience } from '@hjs/domain/schemas/experience';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -16,6 +16,7 @@ import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/routes/routes';
 
 const EDIT_TITLE = 'Edit experience';
@@ -44,7 +45,8 @@ function ExperienceForm({ old }: { old?: Experience }) {
   const add = useAddExperience();
   const update = useUpdateExperience();
   const { mutate: remove, isPending: deleting, isSuccess: deleted } = useDeleteExperience();
-  const form = useZodForm(experienceInput, {
+  const today = useToday();
+  const form = useZodForm(experienceInputOn(today), {
     title: old?.title ?? '',
     employer: old?.employer ?? '',
     unit: old?.unit ?? '',
@@ -85,6 +87,7 @@ function ExperienceForm({ old }: { old?: Experience }) {
         control={control}
         name="startDate"
         label="Start date"
+        max={today}
         hint="Shown as month and year, so any day will do."
       />
       <FormDateField

@@ -1,0 +1,81 @@
+import { professionShortLabel } from '@hjs/domain/catalog/professions';
+import { specialtyLabel } from '@hjs/domain/catalog/specialties';
+import { formatYears } from '@hjs/domain/format/experience';
+import type { Applicant } from '@hjs/domain/schemas/applicant';
+import type { FitState } from '@hjs/domain/schemas/job-fit';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { wrapAtDots } from '@/components/ui/wrap-at-dots';
+import { colors, space } from '@/theme/tokens';
+
+import { FIT_LOOKS } from './FitRow';
+import { StatusBadge } from './StatusBadge';
+
+const FIT_WORDS: Record<FitState, string> = {
+  held: '',
+  expiring: ' expiring',
+  expired: ' expired',
+  missing: ' not shared',
+};
+
+/** What a recruiter shortlists by, all of it from what the candidate disclosed. */
+export function ApplicantSummary({
+  applicant,
+  namesJob,
+}: {
+  applicant: Applicant;
+  namesJob: boolean;
+}) {
+  const { profile, status, fit, jobTitle } = applicant;
+  const line = [
+    professionShortLabel(profile.profession),
+    profile.specialties.map(specialtyLabel).join(', '),
+    fit.experienceMonths !== null && formatYears(fit.experienceMonths),
+    namesJob && `for ${jobTitle}`,
+  ];
+  return (
+    <View style={styles.summary}>
+      <View style={styles.top}>
+        <Text variant="title" style={styles.name}>
+          {profile.displayName}
+        </Text>
+        <StatusBadge status={status} />
+      </View>
+      <Text variant="detail" color={colors.secondary}>
+        {wrapAtDots(line.filter(Boolean).join(' · '))}
+      </Text>
+      <View style={styles.badges}>
+        {fit.coversState ? (
+          <Badge {...FIT_LOOKS.held} label={`Covers ${fit.state}`} />
+        ) : (
+          <Badge tone="amber" icon="close" label={`Does not cover ${fit.state}`} />
+        )}
+        {fit.credentials
+          .filter(({ need }) => need === 'required')
+          .map(({ name, state }) => (
+            <Badge
+              key={name}
+              {...FIT_LOOKS[state]}
+              {...(state === 'missing' && { icon: 'remove' })}
+              label={name + FIT_WORDS[state]}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: space.xs / 2 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs / 2 },
+});
