@@ -1,7 +1,7 @@
 import { PAY_UNITS } from '../catalog/work';
 import type { BriefRuleChanges, BriefRules } from '../schemas/brief-rules';
 import type { Job } from '../schemas/job';
-import { isWithinCommute, type MatchableJob, type Preferences, type Terms } from './match';
+import { isWithinCommute, type MatchableJob, type Preferences } from './match';
 import { meetsMinimumPay, type Pay } from './pay';
 
 /** What goes in `hiddenEmployers` for a job: its facility, or else its recruiter. */
@@ -15,8 +15,8 @@ export const employerKey = (employer: string) =>
 export type RuledJob = MatchableJob & Pay & Pick<Job, 'level'> & { employerKey: string };
 
 /** The commute rule leaves travel jobs alone, and waits until there is a home to measure from. */
-export const mustBeNear = ({ briefRules, homeLat }: Preferences, { jobType }: Terms) =>
-  briefRules.withinCommute === true && homeLat !== null && jobType !== 'travel';
+export const mustBeNear = ({ briefRules, homeLat }: Preferences, job: Pick<Job, 'jobType'>) =>
+  briefRules.withinCommute === true && homeLat !== null && job.jobType !== 'travel';
 
 /** Gives the test of whether the user's brief rules let a job through. */
 export function ruleFilter(preferences: Preferences) {

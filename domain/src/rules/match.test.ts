@@ -51,8 +51,8 @@ const score = (profile: object, posting: object) =>
 function order(profile: object, postings: object[]) {
   const none = new Set<string>();
   const seeker = { preferences: nurse(profile), dismissed: none, barredRecruiters: none };
-  const listings = postings.map(job).map((one) => ({
-    ...{ lookAlikeId: one.id, employerKey: one.id, ...one },
+  const listings = postings.map(job).map((one, at) => ({
+    ...{ lookAlikeId: at, employerKey: one.id, ...one },
     postedMs: Date.parse(one.postedAt),
   }));
   return matchesOf({ ...seeker, asOfMs: NOW.getTime() }, listings).map((item) => item.job.id);

@@ -19,7 +19,7 @@ const EMPLOYER_SHARE = 3;
 /** All that matching reads of a job. Look-alikes have the same `lookAlikeId`. */
 export interface Listing extends RuledJob, Pick<Job, 'id' | 'recruiterId'> {
   postedMs: number;
-  lookAlikeId: string;
+  lookAlikeId: number;
 }
 
 /** A candidate as matching sees them. */
@@ -28,7 +28,7 @@ export interface Seeker {
   /** The moment by which recency is judged. */
   asOfMs: number;
   /** The `lookAlikeId` of each job that was hidden or applied to. */
-  dismissed: ReadonlySet<string>;
+  dismissed: ReadonlySet<number>;
   /** Blocked or suspended. */
   barredRecruiters: ReadonlySet<string>;
 }
@@ -63,14 +63,14 @@ export interface Ranked {
 export const scoreOf = ({ tier }: Ranked) => Math.floor(tier / 4);
 
 export const newestFirst = (one: Listing, other: Listing) =>
-  other.postedMs - one.postedMs || (one.id < other.id ? -1 : 1);
+  other.postedMs - one.postedMs || Number(one.id > other.id) - Number(one.id < other.id);
 
 export const byRank = (one: Ranked, other: Ranked) =>
   other.tier - one.tier || newestFirst(one.job, other.job);
 
 /** The best ranked of each set of look-alikes, by `lookAlikeId`. */
 export function bestOfLookAlikes(jobs: Iterable<Ranked>) {
-  const best = new Map<string, Ranked>();
+  const best = new Map<number, Ranked>();
   for (const one of jobs) {
     const other = best.get(one.job.lookAlikeId);
     if (!other || byRank(one, other) < 0) best.set(one.job.lookAlikeId, one);
@@ -84,7 +84,7 @@ export function bestOfLookAlikes(jobs: Iterable<Ranked>) {
  */
 export function inMatchOrder(ranked: Iterable<Ranked>, limit = Infinity) {
   const ordered: Ranked[] = [];
-  const met = new Set<string>();
+  const met = new Set<number>();
   let tier = { value: NaN, perEmployer: new Map<string, number>(), waiting: [] as Ranked[] };
   const endTier = () => {
     for (const one of tier.waiting) ordered.push(one);

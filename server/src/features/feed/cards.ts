@@ -23,7 +23,7 @@ async function showCards(ctx: Context, brief: CurrentBrief, listings: readonly L
     const marks = {
       isNew: seen.isNew(listing),
       isViewed: seen.isViewed(listing),
-      openings: index.openingsOf(listing).length,
+      openings: index.openingsOf(listing.lookAlikeId).length,
     };
     return job ? [{ listing, job: presentJob(job), marks }] : [];
   });

@@ -17,16 +17,18 @@ type StoredBrief = Pick<BriefRow, 'date' | 'isDaily' | 'matchVersion' | 'jobIds'
 
 const findCandidate = prepared<
   { userId: string; today: string },
-  CandidateRow & { seen: SeenRow[] | null; brief: StoredBrief | null }
+  { candidate: CandidateRow & { seen: SeenRow[] | null; brief: StoredBrief | null } }
 >(
   'candidate with brief',
-  `select ${CANDIDATE_COLUMNS}, ${seenRowsOf(':userId')} as seen, (
-     select json_build_object(
-       'date', date, 'builtAt', built_at, 'isDaily', is_daily, 'matchVersion', match_version,
-       'jobIds', job_ids
-     ) from briefs where user_id = :userId and date <= :today order by date desc limit 1
-   ) as brief
-   from profiles where user_id = :userId`,
+  `select to_json(own) as candidate from (
+     select ${CANDIDATE_COLUMNS}, ${seenRowsOf(':userId')} as seen, (
+       select json_build_object(
+         'date', date, 'builtAt', built_at, 'isDaily', is_daily, 'matchVersion', match_version,
+         'jobIds', job_ids
+       ) from briefs where user_id = :userId and date <= :today order by date desc limit 1
+     ) as brief
+     from profiles where user_id = :userId
+   ) as own`,
 );
 
 /** All that a candidate's lists and counts are worked out from. */
@@ -49,14 +51,14 @@ export async function currentBrief(
   const index = await currentIndex(ctx);
   const now = ctx.clock.now();
   const { today, due } = briefDay(now, timeZone);
-  const [candidate] = await findCandidate(ctx.db, { userId, today });
+  const candidate = (await findCandidate(ctx.db, { userId, today }))[0]?.candidate;
   if (!candidate) throw profileRequired();
 
   const stored = candidate.brief && candidate.brief.date >= due ? candidate.brief : null;
   const date = stored?.date ?? today;
   const isDaily = date === due;
   const builtAt = stored ? new Date(stored.builtAt) : now;
-  const seeker = seekerOf(candidate, builtAt);
+  const seeker = seekerOf(index, candidate, builtAt);
   const seen = new SeenJobs(index, today, candidate.seen);
   const current = { userId, date, builtAt, index, seeker, seen };
 

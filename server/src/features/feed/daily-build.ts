@@ -32,28 +32,34 @@ const MATCHES_PER_TURN = 16;
 
 interface WaitingCandidate extends CandidateRow {
   /** Of a brief that was built for this date before 06:00. */
-  builtAt: Date | null;
+  builtAt: string | null;
   /** Null unless they want to be told when their brief is ready. */
   seen: SeenRow[] | null;
 }
 
-// Each subquery is one index look-up per user, so the plan holds whatever the statistics say.
-const waitingCandidates = prepared<Page & Omit<BriefBatch, 'pages'>, WaitingCandidate>(
+// Each subquery is one index look-up per user, so the plan holds whatever the statistics say. One
+// JSON value parses far quicker than rows do, and like candidates in a row read the same jobs.
+const waitingCandidates = prepared<
+  Page & Omit<BriefBatch, 'pages'>,
+  { candidates: WaitingCandidate[] | null }
+>(
   'waiting candidates',
   `
-  select candidate.*, latest.built_at, (
-    select coalesce(${seenRowsOf('users.id')}, '[]') from notification_settings
-    where user_id = users.id and 'brief' <> all(muted_kinds)
-  ) as seen
-  from users left join lateral (
-    select built_at, is_daily or date > :date as is_done from briefs
-    where user_id = users.id and date >= :date order by date desc limit 1
-  ) as latest on true, lateral (
-    select ${CANDIDATE_COLUMNS} from profiles where user_id = users.id limit 1
-  ) as candidate
-  where time_zone = :timeZone and role = 'candidate' and deleted_at is null
-    and id > :after and id <= :through and is_done is not true
-  order by id`,
+  select json_agg(waiting) as candidates from (
+    select candidate.*, latest.built_at as "builtAt", (
+      select coalesce(${seenRowsOf('users.id')}, '[]') from notification_settings
+      where user_id = users.id and 'brief' <> all(muted_kinds)
+    ) as seen
+    from users left join lateral (
+      select built_at, is_daily or date > :date as is_done from briefs
+      where user_id = users.id and date >= :date order by date desc limit 1
+    ) as latest on true, lateral (
+      select ${CANDIDATE_COLUMNS} from profiles where user_id = users.id limit 1
+    ) as candidate
+    where time_zone = :timeZone and role = 'candidate' and deleted_at is null
+      and id > :after and id <= :through and is_done is not true
+    order by profession, "licenseStates"[1], specialties[1], id
+  ) as waiting`,
 );
 
 async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page: Page) {
@@ -63,11 +69,15 @@ async function buildPage(ctx: Context, index: JobIndex, batch: BriefBatch, page:
   // After downtime only the latest date is built.
   if (due > date) return;
 
-  const rows = await waitingCandidates(ctx.db, { timeZone, date, ...page });
+  const [row] = await waitingCandidates(ctx.db, { timeZone, date, ...page });
   const briefs: Brief[] = [];
   const allNews: News[] = [];
-  for (const candidate of rows) {
-    const seeker = seekerOf(candidate, candidate.builtAt ?? builtAt);
+  for (const candidate of row?.candidates ?? []) {
+    const seeker = seekerOf(
+      index,
+      candidate,
+      candidate.builtAt ? new Date(candidate.builtAt) : builtAt,
+    );
     briefs.push(buildBrief(index, candidate, seeker));
     // A brief caught up after midnight is about to be replaced, so it wakes nobody.
     const seen = candidate.seen && date === today && new SeenJobs(index, today, candidate.seen);

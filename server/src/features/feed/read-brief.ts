@@ -10,8 +10,8 @@ import type { CurrentBrief } from './current-brief';
 import { bestMatches, hasJobsFor, matchingJobs, nearbyJobs } from './matcher/find-matches';
 
 /** The stored jobs that still match, as they now stand, and the best others in the free places. */
-function jobsOf({ index, seeker, jobIds }: CurrentBrief, matches: Map<string, Ranked>) {
-  const stillMatching = jobIds.map((id) => matches.get(index.get(id)?.lookAlikeId ?? ''));
+function jobsOf({ index, seeker, jobIds }: CurrentBrief, matches: Map<number, Ranked>) {
+  const stillMatching = jobIds.map((id) => matches.get(index.get(id)?.lookAlikeId ?? -1));
   // An edit can make look-alikes of two of them.
   const kept = [...new Set(stillMatching)].filter((match) => match !== undefined);
   const hasRoom = kept.length < Math.min(LIMITS.briefJobs, matches.size);
@@ -20,7 +20,7 @@ function jobsOf({ index, seeker, jobIds }: CurrentBrief, matches: Map<string, Ra
 
 function emptyCauseOf({ index, seeker }: CurrentBrief): EmptyCause {
   if (!hasJobsFor(index, seeker)) return 'no_jobs';
-  const withNothingSetAside = { ...withoutRules(seeker), dismissed: new Set<string>() };
+  const withNothingSetAside = { ...withoutRules(seeker), dismissed: new Set<number>() };
   return bestMatches(index, withNothingSetAside).length > 0 ? 'set_aside' : 'preferences';
 }
 

@@ -29,9 +29,9 @@ const record = prepared<{ userId: string; jobIds: string[]; today: string; oldes
 /** What one user has been shown and has opened. What holds for a job holds for its look-alikes. */
 export class SeenJobs {
   /** The `lookAlikeId`s of what is no longer new. */
-  readonly shownBefore = new Set<string>();
+  readonly shownBefore = new Set<number>();
   readonly lastNewOn: string | null = null;
-  private readonly viewed = new Set<string>();
+  private readonly viewed = new Set<number>();
   private readonly shownIds = new Set<string>();
 
   constructor(
@@ -63,7 +63,8 @@ export class SeenJobs {
     const { index, today, shownIds } = this;
     const jobIds: string[] = [];
     for (const card of cards) {
-      for (const { id } of index.openingsOf(card)) if (!shownIds.has(id)) jobIds.push(id);
+      for (const { id } of index.openingsOf(card.lookAlikeId))
+        if (!shownIds.has(id)) jobIds.push(id);
     }
     if (jobIds.length === 0 || ctx.disk.isLow()) return;
     const oldestKept = addDays(today, -LIMITS.seenClosedJobDays);

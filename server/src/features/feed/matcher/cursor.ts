@@ -1,13 +1,14 @@
 import type { Box } from '@hjs/domain/rules/distance';
 import { isRecent, isWithinCommute } from '@hjs/domain/rules/match';
-import type { Listing, Seeker } from '@hjs/domain/rules/matches';
-import { holds, overlaps } from './boxes';
-import { FACTS_PER_JOB, type PackedJobs } from './job-group';
+import type { Seeker } from '@hjs/domain/rules/matches';
+import { holds } from './boxes';
+import { FACTS_PER_JOB, STATE_SHIFT, type JobGroup } from './job-group';
 
 export interface Search {
   seeker: Seeker;
-  isWanted: (job: Listing) => boolean;
   shiftBits: number;
+  /** 1 for each covered state, by its `stateNumber`. */
+  covers: Uint8Array;
   /** Holds every place within the commute; null without a home. */
   reach: Box | null;
 }
@@ -20,49 +21,47 @@ export interface Fit {
   isNear: boolean | null;
 }
 
-/** Steps, newest first, through the wanted jobs of a group that have a given fit. */
+/** Steps, newest first, through the jobs of a group that have a given fit. */
 export class Cursor {
-  /** The job that it stands on; none once it has passed the last. */
-  job: Listing | undefined;
-  /** That job's, kept here so that cursors can be compared without reading their jobs. */
+  /** Of the job that it stands on; -Infinity once it has passed the last. */
   postedMs = -Infinity;
-  private at = 0;
-  private readonly reach: Box | null;
+  private at = -FACTS_PER_JOB;
 
   constructor(
     private readonly search: Search,
     private readonly fit: Fit,
-    private readonly group: PackedJobs,
+    private readonly group: JobGroup,
   ) {
-    this.reach = search.reach && overlaps(search.reach, group.extent) ? search.reach : null;
-    if (this.reach || fit.isNear !== true) this.advance();
+    this.advance();
+  }
+
+  get job() {
+    return this.postedMs === -Infinity ? undefined : this.group.jobs[this.at / FACTS_PER_JOB];
   }
 
   advance() {
-    const { search, fit, reach } = this;
-    const { facts, jobs } = this.group;
-    const { asOfMs, preferences } = search.seeker;
-    this.job = undefined;
+    const { seeker, shiftBits, covers, reach } = this.search;
+    const { asOfMs, preferences } = seeker;
+    const { fit } = this;
+    const { facts } = this.group;
+    this.postedMs = -Infinity;
 
-    for (let at = this.at; at < facts.length; at += FACTS_PER_JOB) {
+    for (let at = this.at + FACTS_PER_JOB; at < facts.length; at += FACTS_PER_JOB) {
       const postedMs = facts[at] ?? 0;
       if (isRecent(postedMs, asOfMs) !== fit.isRecent) {
         if (fit.isRecent) return;
         continue;
       }
-      if ((((facts[at + 1] ?? 0) & search.shiftBits) !== 0) !== fit.isOnShift) continue;
-      if (fit.isNear !== null) {
-        const lat = facts[at + 2] ?? 0;
-        const lng = facts[at + 3] ?? 0;
-        const isNear =
-          reach !== null && holds(reach, lat, lng) && isWithinCommute(preferences, { lat, lng });
-        if (isNear !== fit.isNear) continue;
-      }
-      const job = jobs[at / FACTS_PER_JOB];
-      if (!job || !search.isWanted(job)) continue;
-      this.job = job;
+      // The cheapest test that turns most jobs away comes first.
+      const lat = facts[at + 2] ?? 0;
+      const lng = facts[at + 3] ?? 0;
+      const mayBeNear = fit.isNear !== null && reach !== null && holds(reach, lat, lng);
+      if (fit.isNear === true && !mayBeNear) continue;
+      const terms = facts[at + 1] ?? 0;
+      if (((terms & shiftBits) !== 0) !== fit.isOnShift || !covers[terms >> STATE_SHIFT]) continue;
+      if (mayBeNear && isWithinCommute(preferences, { lat, lng }) !== fit.isNear) continue;
       this.postedMs = postedMs;
-      this.at = at + FACTS_PER_JOB;
+      this.at = at;
       return;
     }
   }

@@ -1,47 +1,67 @@
+import { STATES, type StateCode } from '@hjs/domain/catalog/states';
 import { SHIFTS, type Shift } from '@hjs/domain/catalog/work';
-import type { Box } from '@hjs/domain/rules/distance';
 import { newestFirst, type Listing } from '@hjs/domain/rules/matches';
-import { emptyBox, stretch } from './boxes';
 
 export const FACTS_PER_JOB = 4;
+
+const STATE_NUMBERS = new Map(STATES.map((state, number) => [state, number]));
+
+export const stateNumber = (state: StateCode) => STATE_NUMBERS.get(state) ?? STATES.length;
 
 /** Two lists of shifts have one in common when their bits do. */
 export const shiftBits = (shifts: readonly Shift[]) =>
   shifts.reduce((bits, shift) => bits | (1 << SHIFTS.indexOf(shift)), 0);
 
-/** A group's jobs, newest first, packed so that a scan reads memory in sequence. */
-export interface PackedJobs {
-  extent: Box;
-  jobs: Listing[];
-  /** For each job: when it was posted, its `shiftBits`, its latitude and its longitude. */
-  facts: number[];
-}
+/** One number holds a job's `shiftBits`, and above them the number of its required state. */
+export const STATE_SHIFT = SHIFTS.length;
 
-function pack(jobs: Listing[]) {
-  const packed: PackedJobs = { extent: emptyBox(), jobs: jobs.sort(newestFirst), facts: [] };
-  for (const job of jobs) {
-    packed.facts.push(job.postedMs, shiftBits(job.shifts), job.lat, job.lng);
-    stretch(packed.extent, job);
-  }
-  return packed;
-}
+const factsOf = (job: Listing) => [
+  job.postedMs,
+  (stateNumber(job.licenseStateRequired) << STATE_SHIFT) | shiftBits(job.shifts),
+  job.lat,
+  job.lng,
+];
 
 /** Open jobs whose scores can differ only by shift, place and age. */
 export class JobGroup {
-  private readonly members = new Set<Listing>();
-  private cached: PackedJobs | null = null;
+  /** Newest first, once `facts` has been read. */
+  readonly jobs: Listing[] = [];
+  private packed: number[] | null = null;
+
+  /**
+   * For each job: when it was posted, its state and shifts, its latitude and its longitude, so that
+   * a scan reads memory in sequence. A load only appends jobs, and the first read sorts them.
+   */
+  get facts() {
+    if (!this.packed) {
+      this.packed = [];
+      for (const job of this.jobs.sort(newestFirst)) this.packed.push(...factsOf(job));
+    }
+    return this.packed;
+  }
 
   add(job: Listing) {
-    this.members.add(job);
-    this.cached = null;
+    const at = this.packed ? this.placeOf(job) : this.jobs.length;
+    this.packed?.splice(at * FACTS_PER_JOB, 0, ...factsOf(job));
+    if (at === this.jobs.length) this.jobs.push(job);
+    else this.jobs.splice(at, 0, job);
   }
 
   remove(job: Listing) {
-    this.members.delete(job);
-    this.cached = null;
+    const { facts } = this;
+    const at = this.placeOf(job);
+    facts.splice(at * FACTS_PER_JOB, FACTS_PER_JOB);
+    this.jobs.splice(at, 1);
   }
 
-  get packed() {
-    return (this.cached ??= pack([...this.members]));
+  /** The first place whose job does not come before this one. */
+  private placeOf(job: Listing) {
+    let [low, high] = [0, this.jobs.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (newestFirst(this.jobs[middle] ?? job, job) < 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 }

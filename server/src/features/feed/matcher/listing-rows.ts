@@ -1,58 +1,78 @@
-import { PROFESSIONS } from '@hjs/domain/catalog/professions';
-import { SPECIALTIES } from '@hjs/domain/catalog/specialties';
-import { STATES } from '@hjs/domain/catalog/states';
-import { JOB_TYPES, LEVELS, PAY_UNITS, type Shift } from '@hjs/domain/catalog/work';
 import { employerKey, employerOf } from '@hjs/domain/rules/brief-rules';
-import type { Listing } from '@hjs/domain/rules/matches';
-import { JOB_STATUSES } from '@hjs/domain/schemas/job';
-import { entryOf } from './job-index';
+import { entryOf, type KeyedListing } from './job-index';
 
-/** SQL for a job's `lookAlikeId`. */
-export const LOOK_ALIKE_ID = `encode(uuid_send(look_alike_key) || uuid_send(recruiter_id), 'base64')`;
+/** SQL for what look-alikes share: their key and their recruiter, as short text. */
+export const LOOK_ALIKE_KEY = `encode(uuid_send(look_alike_key) || uuid_send(recruiter_id), 'base64')`;
 
 /** Selects a `ListingRow` from `jobs`. The index `jobs_by_change` covers it. */
 export const LISTING_COLUMNS = `
-  id, status, profession, license_state_required, specialty, shifts::text, job_type, level,
-  recruiter_id, facility, lat, lng, pay_min, pay_max, pay_unit,
-  round(date_part('epoch', posted_at) * 1000) as posted_ms, ${LOOK_ALIKE_ID} as look_alike_id`;
+  id, license_state_required, recruiter_id, facility, lat, lng, pay_min, pay_max,
+  json_build_array(status, profession, specialty, shifts, job_type, level, pay_unit)::text as terms,
+  round(date_part('epoch', posted_at) * 1000) as posted_ms, ${LOOK_ALIKE_KEY} as look_alike_key`;
 
-export interface ListingRow extends Omit<Listing, 'shifts' | 'employerKey'> {
-  /** "{day,night}" */
-  shifts: string;
+type Job = KeyedListing;
+
+type Terms = [
+  Job['status'],
+  Job['profession'],
+  Job['specialty'],
+  Job['shifts'],
+  Job['jobType'],
+  Job['level'],
+  Job['payUnit'],
+];
+
+export interface ListingRow extends Pick<
+  Job,
+  | 'id'
+  | 'licenseStateRequired'
+  | 'recruiterId'
+  | 'lat'
+  | 'lng'
+  | 'payMin'
+  | 'payMax'
+  | 'postedMs'
+  | 'lookAlikeKey'
+> {
   facility: string | null;
+  /** `Terms` as JSON. Many jobs have the same, so each is parsed once. */
+  terms: string;
 }
 
-const CATALOGS = [PROFESSIONS, SPECIALTIES, STATES, JOB_TYPES, LEVELS, PAY_UNITS, JOB_STATUSES];
-const CATALOG_IDS = new Map<string | null, string>(CATALOGS.flat().map((id) => [id, id]));
-
-const shared = <Id extends string | null>(id: Id) => (CATALOG_IDS.get(id) ?? id) as Id;
-
-/**
- * Gives a reader whose listings share one copy of each value that repeats. That saves most of
- * their memory, and such strings compare by reference.
- */
+/** Gives a reader whose listings share one copy of each value that repeats, to save memory. */
 export function listingReader() {
-  const recruiters = new Map<string, string>();
-  const shiftLists = new Map<string, Shift[]>();
+  const parsed = new Map<string, Terms>();
   const employers = new Map<string, string>();
+  const copies = new Map<string, string>();
+  const shared = <Text extends string>(text: Text) => entryOf(copies, text, (same) => same) as Text;
+  const parse = (json: string) => JSON.parse(json) as Terms;
 
-  return (row: ListingRow): Listing => ({
-    id: row.id,
-    status: shared(row.status),
-    profession: shared(row.profession),
-    licenseStateRequired: shared(row.licenseStateRequired),
-    specialty: shared(row.specialty),
-    shifts: entryOf(shiftLists, row.shifts, () => (row.shifts.match(/\w+/g) ?? []) as Shift[]),
-    jobType: shared(row.jobType),
-    level: shared(row.level),
-    recruiterId: entryOf(recruiters, row.recruiterId, () => row.recruiterId),
-    employerKey: entryOf(employers, employerOf(row), () => employerKey(employerOf(row))),
-    lat: row.lat,
-    lng: row.lng,
-    payMin: row.payMin,
-    payMax: row.payMax,
-    payUnit: shared(row.payUnit),
-    postedMs: row.postedMs,
-    lookAlikeId: row.lookAlikeId,
-  });
+  return (row: ListingRow): KeyedListing => {
+    const [status, profession, specialty, shifts, jobType, level, payUnit] = entryOf(
+      parsed,
+      row.terms,
+      parse,
+    );
+    return {
+      // What a brief reads of every job comes first, to lie together in memory.
+      id: row.id,
+      lookAlikeId: 0,
+      employerKey: entryOf(employers, employerOf(row), employerKey),
+      jobType,
+      level,
+      payUnit,
+      payMin: row.payMin,
+      payMax: row.payMax,
+      status,
+      profession,
+      specialty,
+      shifts,
+      licenseStateRequired: shared(row.licenseStateRequired),
+      recruiterId: shared(row.recruiterId),
+      lat: row.lat,
+      lng: row.lng,
+      postedMs: row.postedMs,
+      lookAlikeKey: row.lookAlikeKey,
+    };
+  };
 }

@@ -1,3 +1,4 @@
+import { STATES as ALL_STATES } from '@hjs/domain/catalog/states';
 import { JOB_TYPES, TRAVEL_PREFS } from '@hjs/domain/catalog/work';
 import { employerKey, employerOf } from '@hjs/domain/rules/brief-rules';
 import { HOUR_MS } from '@hjs/domain/rules/calendar';
@@ -34,7 +35,8 @@ const terms = {
   title: one('Nurse', 'NURSE!', 'Charge Nurse'),
   facility: one('Harbor General', 'Harbor General', 'harbor  general', 'Elm Clinic', null),
   profession,
-  licenseStateRequired: one(...STATES),
+  // With so many, a multistate license reads the nationwide groups.
+  licenseStateRequired: fc.oneof({ weight: 5, arbitrary: one(...STATES) }, one(...ALL_STATES)),
   specialty: one(...SPECIALTIES, null),
   shifts: fc.shuffledSubarray([...SHIFTS], { maxLength: 2 }),
   jobType: one(...JOB_TYPES),
@@ -110,16 +112,13 @@ it('finds what a full scan finds, through posts, edits and closings', async () =
     const jobs = await openListings();
     for (const { home, hidesSome, blocksOne, ...profile } of candidates) {
       const hidden = hidesSome ? jobs.filter((_, at) => at % 5 === 0) : [];
-      const [scanning, indexed] = [(job) => job, (job) => index.get(job.id)].map((listingOf) =>
-        seekerOf(
-          {
-            ...{ ...profile, homeLat: home?.[0] ?? null, homeLng: home?.[1] ?? null },
-            dismissed: hidden.map((job) => listingOf(job).lookAlikeId),
-            barredRecruiters: blocksOne ? [recruiters[1].id] : [],
-          },
-          NOW,
-        ),
-      );
+      const row = {
+        ...{ ...profile, homeLat: home?.[0] ?? null, homeLng: home?.[1] ?? null },
+        dismissed: hidden.map(({ id }) => index.get(id).lookAlikeKey),
+        barredRecruiters: blocksOne ? [recruiters[1].id] : [],
+      };
+      const indexed = seekerOf(index, row, NOW);
+      const scanning = { ...indexed, dismissed: new Set(hidden.map((job) => job.lookAlikeId)) };
       const scanned = matchesOf(scanning, jobs);
       expect(named(allMatches(index, indexed))).toEqual(named(scanned));
       expect(named(bestMatches(index, indexed))).toEqual(named(scanned.slice(0, 20)));
@@ -129,7 +128,7 @@ it('finds what a full scan finds, through posts, edits and closings', async () =
       met.sizes.add(scanned.length);
       met.nearby += nearby.length;
       for (const [at, { job, tier }] of scanned.slice(0, 20).entries()) {
-        if (index.openingsOf(index.get(job.id)).length > 1) met.lookAlikes++;
+        if (index.openingsOf(index.get(job.id).lookAlikeId).length > 1) met.lookAlikes++;
         if (tier === scanned[at + 1]?.tier && job.postedMs < scanned[at + 1].job.postedMs) {
           met.spread++;
         }
@@ -175,8 +174,8 @@ it('follows a write of more jobs than one query reads', async () => {
     [id],
   );
   const indexed = async () =>
-    [...(await currentIndex(ctx)).statesOf('pharmacist').get('CA').local.values()].flatMap(
-      (group) => group.packed.jobs,
+    [...(await currentIndex(ctx)).regionsOf('pharmacist').get('CA').local.values()].flatMap(
+      (group) => group.jobs,
     ).length;
   expect(await indexed()).toBe(10_501);
   await ctx.db('jobs').whereNot({ id }).update({ status: 'closed' });
