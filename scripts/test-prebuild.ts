@@ -13,12 +13,12 @@ const scratch = mkdtempSync(join(tmpdir(), 'hjs-prebuild-'));
 symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'));
 process.on('exit', () => rmSync(scratch, { recursive: true }));
 
+const NOT_COPIED = /^app\/(\..*|src|node_modules|android|ios|babel.config.js|tsconfig.json)$/;
+
 /** Runs Expo in a new copy whose settings are in `.env` alone, as they are under Xcode or Gradle. */
 function runExpo(args: string[], dotEnv: string) {
   const cwd = mkdtempSync(join(scratch, 'app-'));
-  for (const name of ['package.json', 'app.config.ts', 'metro.config.js', 'index.ts', 'assets']) {
-    cpSync(join('app', name), join(cwd, name), { recursive: true });
-  }
+  cpSync('app', cwd, { recursive: true, filter: (path) => !NOT_COPIED.test(path) });
   writeFileSync(join(cwd, '.env'), dotEnv);
   const { EXPO_PUBLIC_API_URL, IOS_APP_ID, ...env } = process.env;
   runQuietly(process.execPath, [resolvePackage('expo/bin/cli'), ...args], {

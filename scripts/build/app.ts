@@ -3,9 +3,10 @@ import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { runQuietly } from './run-quietly';
+import { checkSizes, phoneSizes, webSizes } from './sizes';
 import type { Target } from './target';
 
-const inputs = ['app', 'domain/src', 'package-lock.json', 'scripts/build/app.ts'];
+const inputs = ['app', 'domain/src', 'package-lock.json', 'scripts/build'];
 
 /** Exports aside and then swaps, so a running server keeps its files until the build has worked. */
 function expoExport(output: string, flags: string[], env: NodeJS.ProcessEnv = {}) {
@@ -36,7 +37,10 @@ export const web: Target = {
   name: 'web',
   label: 'the app for the web',
   output: 'dist/web',
-  build: () => expoExport(web.output, ['--platform', 'web']),
+  build() {
+    expoExport(web.output, ['--platform', 'web']);
+    checkSizes(webSizes(web.output));
+  },
 };
 
 // The Hermes compiler has no build for Linux on Arm.
@@ -47,11 +51,13 @@ export const phones: Target = {
   name: 'phones',
   label: 'the iOS and Android bundles',
   output: 'dist/phones',
-  build: () =>
+  build() {
     expoExport(
       phones.output,
       ['--platform=ios', '--platform=android', ...(hasHermesCompiler ? [] : ['--no-bytecode'])],
       // These bundles are only checked, never installed.
       { EXPO_PUBLIC_API_URL: 'https://jobs.example.com' },
-    ),
+    );
+    checkSizes(phoneSizes(phones.output));
+  },
 };
