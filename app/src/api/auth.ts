@@ -22,7 +22,10 @@ export const usePlatformSignIn = () =>
   useMutation({
     mutationFn: async (issuer: Issuer) => {
       const body = await proveIdentity(issuer);
-      if (body) await startSession(await call(authApi.platform, { body }));
+      if (!body) return;
+      const answer =
+        'code' in body ? call(authApi.platformCode, { body }) : call(authApi.platform, { body });
+      await startSession(await answer);
     },
   });
 

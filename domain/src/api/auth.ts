@@ -1,5 +1,9 @@
-import { codeGuess, codeRequest, identityProof, sentCode, signedIn } from '../schemas/sign-in';
+import { codeGuess, codeRequest, identityCode, identityProof, sentCode, signedIn } from '../schemas/sign-in';
 import { endpoint } from './endpoint';
+
+/** Where a browser stops on its way to an issuer and back, if the client goes through the server. */
+export const SIGN_IN_START_PATH = '/sign-in/start';
+export const SIGN_IN_CALLBACK_PATH = '/sign-in/callback';
 
 export const authApi = {
   requestCode: endpoint({
@@ -24,6 +28,14 @@ export const authApi = {
     access: 'public',
     summary: 'Exchange an identity token, whose nonce claim is the hex SHA-256 of `nonce`, once',
     body: identityProof,
+    answer: signedIn,
+  }),
+  platformCode: endpoint({
+    method: 'post',
+    path: '/auth/platform/code',
+    access: 'public',
+    summary: "Exchange an issuer's code, from a sign-in that began at `/sign-in/start`, once",
+    body: identityCode,
     answer: signedIn,
   }),
   signOut: endpoint({

@@ -21,8 +21,24 @@ export const codeGuess = z.object({
   code: requiredText(LIMITS.typedCodeLength, 'Enter the code from the email.'),
 });
 
-/** An OpenID Connect issuer that the operator has configured. */
-export const issuer = z.object({ name: z.string(), issuer: z.string(), clientId: z.string() });
+export const appPlatform = z.enum(['ios', 'android', 'web']);
+export type AppPlatform = z.infer<typeof appPlatform>;
+
+const client = z.object({
+  clientId: z.string(),
+  /** The issuer answers to the server, which also exchanges the code. */
+  viaServer: z.boolean().optional(),
+});
+
+/** An OpenID Connect issuer that the operator has configured. A platform may have its own client. */
+export const issuer = z.object({
+  name: z.string(),
+  issuer: z.string(),
+  ...client.shape,
+  ios: client.optional(),
+  android: client.optional(),
+  web: client.optional(),
+});
 export type Issuer = z.infer<typeof issuer>;
 
 /**
@@ -34,6 +50,16 @@ export const identityProof = z.object({
   nonce: requiredText(LIMITS.nonceLength, 'Send the nonce.'),
 });
 export type IdentityProof = z.infer<typeof identityProof>;
+
+/** An issuer's code is of no use without the verifier and the nonce, which never leave in an address. */
+export const identityCode = z.object({
+  issuer: requiredText(LIMITS.urlLength, 'Send the issuer.'),
+  platform: appPlatform,
+  code: requiredText(LIMITS.identityTokenLength, 'Send the code.'),
+  codeVerifier: requiredText(LIMITS.nonceLength, 'Send the code verifier.'),
+  nonce: identityProof.shape.nonce,
+});
+export type IdentityCode = z.infer<typeof identityCode>;
 
 export const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.infer<typeof signedIn>;

@@ -67,6 +67,7 @@ test('only these routes are open to someone who is not signed in', () => {
     'GET /openapi.json',
     'POST /auth/code',
     'POST /auth/platform',
+    'POST /auth/platform/code',
     'POST /auth/verify',
   ]);
 });

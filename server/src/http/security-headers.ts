@@ -1,12 +1,16 @@
+import { SIGN_IN_CALLBACK_PATH, SIGN_IN_START_PATH } from '@hjs/domain/api/auth';
 import { SIGN_IN_RETURN_PATH } from '@hjs/domain/links';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Context } from '../context';
 
+const POPUP_PATHS = [SIGN_IN_START_PATH, SIGN_IN_CALLBACK_PATH, `/app${SIGN_IN_RETURN_PATH}`];
+
 /** Platform sign-in runs in a popup, whose last page must still reach the app that opened it. */
 function openerPolicy({ settings }: Context, path: string) {
-  if (settings.issuers.length === 0 || !path.startsWith('/app/')) return 'same-origin';
-  return path === `/app${SIGN_IN_RETURN_PATH}` ? 'unsafe-none' : 'same-origin-allow-popups';
+  if (settings.issuers.length === 0) return 'same-origin';
+  if (POPUP_PATHS.includes(path)) return 'unsafe-none';
+  return path.startsWith('/app/') ? 'same-origin-allow-popups' : 'same-origin';
 }
 
 export function securityHeaders(ctx: Context, origins: () => Iterable<string>): RequestHandler {

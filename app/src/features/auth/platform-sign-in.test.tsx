@@ -4,8 +4,10 @@ import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
 
 import { watchLinks } from '@/device/page';
+import { SERVER_URL } from '@/device/server-url';
 import { candidate } from '@/testing/accounts';
 import { fakeApi, refuse } from '@/testing/fake-api';
 import { renderApp, serveAccount, settle, tap } from '@/testing/render';
@@ -20,11 +22,11 @@ let asked;
 let tokenEndpoint;
 
 /** The browser comes back with these parameters, and the request's own state. */
-const returnWith = (query) =>
+const returnWith = (query, after = '?') =>
   openAuthSessionAsync.mockImplementation(async (url, returnTo) => {
     asked = Object.fromEntries(new URL(url).searchParams);
     const answer = new URLSearchParams({ state: asked.state, ...query });
-    return { type: 'success', url: `${returnTo}?${answer}` };
+    return { type: 'success', url: `${returnTo}${after}${answer}` };
   });
 
 async function continueWithIssuer() {
@@ -63,6 +65,39 @@ test('signs in by code and PKCE, and shows the issuer only the hash of the nonce
     redirect_uri: 'healthcarejobs://sign-in-return',
     code_challenge: sha256(grant.code_verifier, 'base64url'),
     nonce: sha256(body.nonce, 'hex'),
+  });
+});
+
+describe('a client that goes through the server', () => {
+  beforeEach(() => {
+    const own = { [Platform.OS]: { clientId: 'own', viaServer: true } };
+    fakeApi.on(metaApi.get, { sampleData: false, platformSignIn: [{ ...ISSUER, ...own }] });
+    fakeApi.on(authApi.platformCode, { token: 'fresh', user: candidate.user });
+    global.fetch = jest.fn();
+  });
+
+  test('hands over the code with its proofs, which were in no address', async () => {
+    returnWith({ code: 'one-time' }, '#');
+    await continueWithIssuer();
+    expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
+
+    const [{ body }] = fakeApi.callsTo(authApi.platformCode);
+    const where = { issuer: ISSUER.issuer, platform: Platform.OS };
+    expect(openAuthSessionAsync.mock.lastCall[0]).toContain(`${SERVER_URL}/sign-in/start?`);
+    expect(body).toMatchObject({ ...where, code: 'one-time' });
+    expect(asked).toMatchObject({
+      ...where,
+      code_challenge: sha256(body.codeVerifier, 'base64url'),
+      nonce: sha256(body.nonce, 'hex'),
+    });
+    expect(global.fetch).not.toHaveBeenCalled();
+  });
+
+  test('ignores the answer to a sign-in that someone else started', async () => {
+    returnWith({ code: 'one-time', state: 'theirs' }, '#');
+    await continueWithIssuer();
+    expect(await screen.findByText(FAILED)).toBeOnTheScreen();
+    expect(fakeApi.callsTo(authApi.platformCode)).toEqual([]);
   });
 });
 

@@ -5,9 +5,11 @@ import type { DueWork } from '../../scheduler/due-work';
 import type { Feature } from '../feature';
 import { CODE_RETENTION_MS } from './code-rules';
 import { sendCode, signInWithCode } from './codes';
+import { exchangeCode } from './issuer-client';
 import { issuerDiscovery } from './issuers';
 import { signInWithIdentity } from './platform';
 import { endSessions } from './sessions';
+import { signInRedirects } from './sign-in-redirects';
 
 const signInCleanUp: DueWork = {
   name: 'sign-in clean-up',
@@ -27,6 +29,9 @@ export const auth: Feature = {
     route(authApi.requestCode, ({ ctx, body }) => sendCode(ctx, body.email)),
     route(authApi.verify, ({ ctx, body }) => signInWithCode(ctx, body.email, body.code)),
     route(authApi.platform, ({ ctx, body }) => signInWithIdentity(ctx, body)),
+    route(authApi.platformCode, async ({ ctx, body }) =>
+      signInWithIdentity(ctx, await exchangeCode(ctx, body)),
+    ),
     route(authApi.signOut, ({ ctx, user, sessionId }) =>
       ctx.db.transaction((trx) => endSessions(ctx, trx, { userId: user.id, only: sessionId })),
     ),
@@ -36,5 +41,6 @@ export const auth: Feature = {
       ),
     ),
   ],
+  pages: signInRedirects,
   dueWork: [signInCleanUp, issuerDiscovery],
 };

@@ -2,12 +2,13 @@ import { createHash } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
 import { MINUTE_MS } from '@hjs/domain/rules/calendar';
 import { email } from '@hjs/domain/schemas/fields';
-import type { IdentityProof, Issuer } from '@hjs/domain/schemas/sign-in';
+import type { IdentityProof } from '@hjs/domain/schemas/sign-in';
 import { decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
-import { discover } from './issuers';
+import type { IssuerSetting } from '../../issuer-list';
+import { discover, findIssuer, issuerUnavailable } from './issuers';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 
@@ -17,6 +18,9 @@ export const TOKEN_LIFE_MS = 2 * LIMITS.identityTokenMinutes * MINUTE_MS;
 export const invalidToken = () =>
   new ApiError(401, 'invalid_token', 'We could not confirm that sign-in. Try again.');
 
+/** All that the issuer, and any address, gets to see of a nonce. */
+export const hashNonce = (nonce: string) => createHash('sha256').update(nonce).digest('hex');
+
 const subject = z.string().regex(/^\P{Cc}{1,255}$/u);
 
 // Some issuers send the flag as text, and "false" is truthy.
@@ -24,7 +28,7 @@ const verifiedEmail = z.object({ email, email_verified: z.literal([true, 'true']
 
 /** An issuer that cannot be reached is an outage, and says nothing about the token. */
 const keysOf =
-  (ctx: Context, issuer: Issuer): JWTVerifyGetKey =>
+  (ctx: Context, issuer: IssuerSetting): JWTVerifyGetKey =>
   async (header, token) => {
     try {
       return await (await discover(ctx, issuer)).keys(header, token);
@@ -32,26 +36,25 @@ const keysOf =
       const { JWKSNoMatchingKey, JWKSMultipleMatchingKeys, JOSENotSupported } = errors;
       const tokenFaults = [JWKSNoMatchingKey, JWKSMultipleMatchingKeys, JOSENotSupported];
       if (tokenFaults.some((fault) => error instanceof fault)) throw error;
-      ctx.log.warn('An issuer could not be read', { issuer: issuer.issuer, reason: String(error) });
-      const message = `We could not reach ${issuer.name}. Try again, or sign in with your email.`;
-      throw new ApiError(503, 'issuer_unavailable', message);
+      throw issuerUnavailable(ctx, issuer, error);
     }
   };
 
 async function verify(ctx: Context, idToken: string) {
-  // The token only picks among the operator's issuers, so it cannot send us to an address.
-  const { iss } = decodeJwt(idToken);
-  const issuer = ctx.settings.issuers.find((one) => one.issuer === iss);
+  const issuer = findIssuer(ctx, decodeJwt(idToken).iss);
   if (!issuer) throw invalidToken();
+  const clients = [issuer, issuer.ios, issuer.android, issuer.web];
+  const audience = clients.flatMap((client) => client?.clientId ?? []);
   const { payload } = await jwtVerify(idToken, keysOf(ctx, issuer), {
     issuer: issuer.issuer,
-    audience: issuer.clientId,
+    audience,
     requiredClaims: ['exp'],
     maxTokenAge: LIMITS.identityTokenMinutes * 60,
     clockTolerance: CLOCK_TOLERANCE_SECONDS,
     currentDate: ctx.clock.now(),
   });
-  if ([payload.aud].flat().length > 1 && payload.azp !== issuer.clientId) throw invalidToken();
+  const askedByUs = audience.some((clientId) => clientId === payload.azp);
+  if ([payload.aud].flat().length > 1 && !askedByUs) throw invalidToken();
   return { issuer, claims: payload };
 }
 
@@ -60,7 +63,7 @@ export async function readIdentity(ctx: Context, { idToken, nonce }: IdentityPro
   const { issuer, claims } = await verify(ctx, idToken).catch((error: unknown) => {
     throw error instanceof ApiError ? error : invalidToken();
   });
-  const nonceHash = createHash('sha256').update(nonce).digest('hex');
+  const nonceHash = hashNonce(nonce);
   const sub = subject.safeParse(claims.sub).data;
   if (sub === undefined || claims.nonce !== nonceHash) throw invalidToken();
   const verified = verifiedEmail.safeParse(claims).data;

@@ -1,39 +1,79 @@
 import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
+import { allowInsecureRequests, discovery, type ServerMetadata } from 'openid-client';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { trustedUrl } from '../../issuer-list';
+import { ApiError } from '../../http/api-error';
+import { trustedUrl, type ClientSetting, type IssuerSetting } from '../../issuer-list';
 import { perContext } from '../../per-context';
 import type { DueWork } from '../../scheduler/due-work';
 
-// With the 5 s that jose allows for the keys, still under the app's 15 s.
-const DISCOVERY_TIMEOUT_MS = 5000;
+// For each request. With the 5 s that jose allows for the keys, still under the app's 15 s.
+export const ISSUER_TIMEOUT_SECONDS = 4;
+
+// eslint-disable-next-line @typescript-eslint/no-deprecated -- marked so only to stand out. `trustedUrl` allows http on this machine alone.
+export const allowLoopback = allowInsecureRequests;
+
+/** A secret stays on the server, so its client's sign-ins pass through the server. */
+export const goesViaServer = ({ clientSecret, appleKey, viaServer }: ClientSetting) =>
+  Boolean(clientSecret ?? appleKey ?? viaServer);
+
+const presentClient = (client: ClientSetting) => ({
+  clientId: client.clientId,
+  ...(goesViaServer(client) && { viaServer: true }),
+});
+
+export const presentIssuer = (one: IssuerSetting): Issuer => ({
+  name: one.name,
+  issuer: one.issuer,
+  ...presentClient(one),
+  ios: one.ios && presentClient(one.ios),
+  android: one.android && presentClient(one.android),
+  web: one.web && presentClient(one.web),
+});
+
+/** A request only picks among the operator's issuers, so it cannot send us to an address. */
+export const findIssuer = (ctx: Context, issuer: unknown) =>
+  ctx.settings.issuers.find((one) => one.issuer === issuer);
+
+/** Logs why an issuer is of no use, and gives the error that its users see. */
+export function issuerUnavailable(ctx: Context, { name, issuer }: IssuerSetting, cause: unknown) {
+  ctx.log.warn('An issuer could not be used', { issuer, reason: String(cause) });
+  const message = `We could not reach ${name}. Try again, or sign in with your email.`;
+  return new ApiError(503, 'issuer_unavailable', message);
+}
 
 interface Discovered {
+  metadata: ServerMetadata;
   keys: JWTVerifyGetKey;
   tokenOrigin: string;
 }
 
 const discovered = perContext(() => new Map<string, Discovered>());
 
-async function readDiscovery(issuer: string): Promise<Discovered> {
-  const address = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
-  const signal = AbortSignal.timeout(DISCOVERY_TIMEOUT_MS);
-  const answer = await fetch(address, { signal, redirect: 'error' });
-  if (!answer.ok) throw new Error(`${address} answered ${answer.status}.`);
-  const document = z
-    .object({ issuer: z.literal(issuer), jwks_uri: trustedUrl, token_endpoint: trustedUrl })
-    .parse(await answer.json());
+async function readDiscovery({ issuer, clientId }: IssuerSetting): Promise<Discovered> {
+  const options = { timeout: ISSUER_TIMEOUT_SECONDS, execute: [allowLoopback] };
+  const found = await discovery(new URL(issuer), clientId, undefined, undefined, options);
+  const metadata = found.serverMetadata();
+  const checked = z
+    .object({
+      issuer: z.literal(issuer),
+      jwks_uri: trustedUrl,
+      authorization_endpoint: trustedUrl,
+      token_endpoint: trustedUrl,
+    })
+    .parse(metadata);
   return {
-    keys: createRemoteJWKSet(new URL(document.jwks_uri)),
-    tokenOrigin: new URL(document.token_endpoint).origin,
+    metadata,
+    keys: createRemoteJWKSet(new URL(checked.jwks_uri)),
+    tokenOrigin: new URL(checked.token_endpoint).origin,
   };
 }
 
 /** Reads the issuer's discovery document once. Its keys follow a rotation by themselves. */
-export async function discover(ctx: Context, { issuer }: Issuer) {
-  const found = discovered(ctx).get(issuer) ?? (await readDiscovery(issuer));
-  discovered(ctx).set(issuer, found);
+export async function discover(ctx: Context, one: IssuerSetting) {
+  const found = discovered(ctx).get(one.issuer) ?? (await readDiscovery(one));
+  discovered(ctx).set(one.issuer, found);
   return found;
 }
 
@@ -49,9 +89,7 @@ export const issuerDiscovery: DueWork = {
   name: 'issuer discovery',
   async run(ctx) {
     for (const one of ctx.settings.issuers) {
-      await discover(ctx, one).catch((error: unknown) =>
-        ctx.log.warn('An issuer could not be read', { issuer: one.issuer, reason: String(error) }),
-      );
+      await discover(ctx, one).catch((error: unknown) => issuerUnavailable(ctx, one, error));
     }
   },
 };

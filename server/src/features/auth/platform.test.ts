@@ -1,14 +1,15 @@
 import { MINUTE_MS } from '@hjs/domain/rules/calendar';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readSettings } from '../../settings';
-import { CLIENT_ID, startIssuer } from '../../testing/issuer';
+import { startIssuer } from '../../testing/issuer';
+import { CLIENT_ID, plainRules } from '../../testing/issuer-rules';
 import { startTestServer, uniqueEmail } from '../../testing/test-server';
 
 let server, issuer, second, stranger, down;
 
 beforeAll(async () => {
   const names = ['Harbor ID', 'Summit ID', 'Unlisted ID', 'Down ID'];
-  [issuer, second, stranger, down] = await Promise.all(names.map((name) => startIssuer(name)));
+  [issuer, second, stranger, down] = await Promise.all(names.map((name) => startIssuer(plainRules(name))));
   await down.stop();
   const OIDC_ISSUERS = JSON.stringify([issuer.setting, second.setting, down.setting]);
   server = await startTestServer({ now: '2027-03-01T18:00:00Z', env: { OIDC_ISSUERS } });
@@ -21,9 +22,18 @@ const proof = (claims = {}, from = issuer) =>
 const send = (body) => server.anonymous.post('/auth/platform', body);
 const signIn = async (claims, from) => (await send(await proof(claims, from)).expect(200)).body;
 
-test('lists the issuers', async () => {
+test('lists the issuers and their clients, without a secret', async () => {
   const { body } = await server.anonymous.get('/meta').expect(200);
-  expect(body.platformSignIn).toEqual([issuer.setting, second.setting, down.setting]);
+  expect(body.platformSignIn).toEqual(
+    [issuer, second, down].map(({ setting }) => ({
+      ...setting,
+      android: { clientId: 'jobs-android', viaServer: true },
+    })),
+  );
+});
+
+test("a token for a platform's own client is taken too", async () => {
+  await send(await proof({ aud: 'jobs-ios' })).expect(200);
 });
 
 test('an identity is its issuer and subject, whatever its email becomes', async () => {
@@ -116,7 +126,12 @@ test.each([
   ['https://id.example.org', 'must be JSON'],
   [JSON.stringify([{ ...entry, issuer: 'http://id.example.org' }]), 'must be https'],
   [JSON.stringify([{ ...entry, clientId: undefined }]), 'clientId is required'],
-  [JSON.stringify([{ ...entry, clientSecret: 'secret' }]), 'must be JSON'],
+  [JSON.stringify([{ ...entry, client_secret: 'secret' }]), 'only the fields name, issuer'],
+  [JSON.stringify([{ ...entry, ios: { clientSecret: 'secret' } }]), 'ios.clientId is required'],
+  [
+    JSON.stringify([{ ...entry, appleKey: { teamId: 'T', keyId: 'K', file: 'missing.p8' } }]),
+    "appleKey.file must be the path of Apple's .p8 file",
+  ],
   [JSON.stringify([entry, entry]), 'each issuer once'],
 ])('OIDC_ISSUERS=%s is refused', (OIDC_ISSUERS, fault) => {
   expect(() => readSettings({ OIDC_ISSUERS })).toThrow(fault);

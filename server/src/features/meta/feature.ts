@@ -1,6 +1,7 @@
 import { metaApi } from '@hjs/domain/api/meta';
 import { ApiError } from '../../http/api-error';
 import { route } from '../../http/route';
+import { presentIssuer } from '../auth/issuers';
 import type { Feature } from '../feature';
 import { privacyPage } from './privacy-page';
 
@@ -14,7 +15,7 @@ export const meta: Feature = {
     }),
     route(metaApi.get, ({ ctx }) => ({
       sampleData: ctx.settings.sampleData,
-      platformSignIn: ctx.settings.issuers,
+      platformSignIn: ctx.settings.issuers.map(presentIssuer),
     })),
   ],
   pages: privacyPage,

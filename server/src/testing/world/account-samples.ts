@@ -27,6 +27,9 @@ export const accountSamples = [
   sample(authApi.platform, async ({ server }) => ({
     body: await server.issuer.proof({ email: uniqueEmail() }, server.clock.now()),
   })),
+  sample(authApi.platformCode, async ({ server }) => ({
+    body: await server.issuer.grant(server.ctx.settings.publicUrl, { email: uniqueEmail() }),
+  })),
   sample(authApi.signOut, async (w) => ({ as: await w.server.sessionFor(w.candidate.email) }), {
     signsOut: true,
   }),
