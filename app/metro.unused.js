@@ -12,11 +12,12 @@ const UNUSED = [
   /\/react-native-reanimated\/.*\/(default(Animations|Transitions)|screenTransition)\/(?!index)/,
   /\/react-native-reanimated\/.*\/(PerformanceMonitor|jestUtils)\b/,
   /\/react-native-gesture-handler\/.*\/components\/(DrawerLayout|Swipeable)\./,
-  /\/bottom-sheet\/.*\/BottomSheet(Modal|ModalProvider|Backdrop|TextInput)\./,
+  /\/bottom-sheet\/.*\/BottomSheet(Modal|ModalProvider|Backdrop)\./,
   /\/react-native-svg\/.*\/(xml\.|elements\/filters\/Fe)/,
 ];
 
 const INDEX = /[\\/](index|external|elements|ReactNativeSVG)(\.\w+)+$/;
+const COMMENT_LINE = /^\s*(\/\/|\/?\*+ ).*/gm;
 const EXPORT = /^export (?:async |abstract )?(?:class|const|function) (\w+)/gm;
 
 /** The file that each left-out import stands for, by where it points. */
@@ -54,7 +55,7 @@ function checkUnused({ dependencies: modules }) {
           for (const next of inverseDependencies) importers.add(next);
           continue;
         }
-        const [, name] = use.exec(output[0].data.code) ?? [];
+        const [, name] = use.exec(output[0].data.code.replace(COMMENT_LINE, '')) ?? [];
         if (name) throw new Error(`${importer} uses ${name}. Take ${file} off metro.unused.js.`);
       }
     }
