@@ -43,6 +43,8 @@ export default defineConfig(({ mode }) => {
     test: {
       // Each worker holds a whole database in memory.
       maxWorkers: Math.min(availableParallelism(), 6),
+      // The test issuer objects to being set up for tests.
+      onConsoleLog: (text: string) => !text.includes('oidc-provider WARNING'),
       globalSetup: [
         'scripts/vitest/build-cities.ts',
         ...(mode === 'postgres' ? ['scripts/vitest/postgres-setup.ts'] : []),

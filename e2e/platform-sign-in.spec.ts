@@ -17,6 +17,8 @@ const test = base.extend<{ issuers: Record<(typeof NAMES)[number], TestIssuer> }
     await use(issuers);
     for (const issuer of Object.values(issuers)) await issuer.stop();
   },
+  // The server sends the popup back to its public address, where the app must be too.
+  baseURL: ({ server }, use) => use(server.ctx.settings.publicUrl),
   serverOptions: ({ issuers }, use) => {
     const settings = Object.values(issuers).map(({ setting }) => setting);
     return use({ env: { OIDC_ISSUERS: JSON.stringify(settings) } });
