@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withMainActivity } from 'expo/config-plugins';
 
 const APP_ID = 'app.healthcarejobs';
 const BRAND = '#2563A8';
@@ -76,9 +76,23 @@ const config: ExpoConfig = {
   ],
 };
 
+// Android starts an activity with its first link again whenever it rebuilds it or reopens it from
+// Recents. Only native code can tell that from a new tap.
+const FORGET_OLD_LINK = `
+    val fromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || fromRecents) intent.data = null`;
+
+const withFreshLinks = withMainActivity(config, (project) => {
+  const activity = project.modResults;
+  activity.contents = activity.contents
+    .replace(FORGET_OLD_LINK, '')
+    .replace(/fun onCreate\(savedInstanceState: Bundle\?\) \{/, `$&${FORGET_OLD_LINK}`);
+  return project;
+});
+
 // expo-notifications always adds the push entitlement. Every notification here is local, and a free
 // Apple team cannot sign it.
-export default withEntitlementsPlist(config, (project) => {
+export default withEntitlementsPlist(withFreshLinks, (project) => {
   delete project.modResults['aps-environment'];
   return project;
 });

@@ -84,6 +84,13 @@ await describe('the generated projects', () => {
     assert.match(manifest, /android:allowBackup="false"/);
   });
 
+  void test('Android drops an old link before Expo reads it', () => {
+    assert.match(
+      read('android/app/src/main/java/app/healthcarejobs/MainActivity.kt'),
+      /savedInstanceState != null \|\| fromRecents\) intent\.data = null[^]*super\.onCreate/,
+    );
+  });
+
   void test('Android asks for neither the microphone nor background location', () => {
     assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
     assert.doesNotMatch(manifest, /BACKGROUND_LOCATION|ACTIVITY_RECOGNITION/);

@@ -13,7 +13,6 @@ import { useQuestion } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
 import { clearDownloads } from '@/device/local-files';
 import { notifier } from '@/device/notifications';
-import { watchLinks } from '@/device/page';
 import { forgetApplying } from '@/features/applications/apply-store';
 import { clearDrafts } from '@/features/conversations/drafts';
 import { clearOutbox } from '@/features/conversations/outbox';
@@ -22,7 +21,7 @@ import { forgetPermission } from '@/features/notifications/permission';
 import { receive } from '@/features/notifications/push-service';
 import { clearTray } from '@/features/notifications/tray';
 import { SessionGate } from '@/navigation/SessionGate';
-import { openPath } from '@/routes/open-path';
+import { followLinks } from '@/routes/follow-links';
 import { registerLocalData } from '@/store/local-data';
 import { onSessionEnd, restoreSession, useSessionStore, useUserId } from '@/store/session';
 
@@ -57,7 +56,7 @@ export function App() {
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => (restoring ? undefined : watchUnreportedSignOut()), [restoring]);
-  useEffect(() => watchLinks(openPath), []);
+  useEffect(() => followLinks(), []);
 
   return (
     <GestureHandlerRootView>
