@@ -152,6 +152,16 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...colorOutsideTheme, ...localTime] },
   },
   {
+    files: ['app/src/**'],
+    ignores: ['app/src/components/layout/QueuedModal.tsx', ...TESTS],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Modal'], message: 'Use Sheet or confirm.' },
+      ],
+    },
+  },
+  {
     files: [...UNTYPED, ...TESTS],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {

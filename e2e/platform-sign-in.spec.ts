@@ -44,7 +44,11 @@ for (const name of NAMES) {
   });
 }
 
-test('a verified email opens its account at the waiting link', async ({ page, server, issuers }) => {
+test('a verified email opens its account at the waiting link', async ({
+  page,
+  server,
+  issuers,
+}) => {
   const job = await server.postJob(await server.recruiter());
   issuers.Google.signsIn({ email: (await server.candidate()).email });
   await page.goto(`/app/jobs/${job.id}`);

@@ -15,8 +15,10 @@ import { openPath } from '@/routes/open-path';
 import { renderApp, settle, tap } from '@/testing/render';
 
 import { Banner } from './feedback/Banner';
+import { confirm } from './feedback/confirm';
 import { toast } from './feedback/toast';
 import { Screen } from './layout/Screen';
+import { Button } from './ui/Button';
 import { PickerField } from './ui/PickerField';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
@@ -59,9 +61,43 @@ describe('sheets', () => {
     expect(await screen.findByText('Hello')).toBeOnTheScreen();
 
     await tap('radio', 'Day');
+    await settle(200);
     await tap('button', 'Close');
-    await settle(500);
+    await settle(300);
+    await settle(200);
     expect(modals()).toEqual(['Second']);
+  });
+
+  test('a sheet, a question and a sheet that follow each other at once are all shown', async () => {
+    function Chain() {
+      const [sheet, setSheet] = useState('First');
+      const next = async () => {
+        setSheet('');
+        await confirm({ title: 'Add Nevada?', confirmLabel: 'Add', cancelLabel: 'Not now' });
+        setSheet('Last');
+      };
+      return (
+        <Sheet key={sheet} open={sheet !== ''} title={sheet} onClose={jest.fn()}>
+          <Button label="Save" onPress={next} />
+        </Sheet>
+      );
+    }
+    await renderApp({ home: Chain });
+    await tap('button', 'Save');
+    await tap('button', 'Not now');
+    await settle(500);
+    expect(modals()).toEqual(['Last']);
+  });
+
+  test('one that opens with another inside it is shown first', async () => {
+    const home = () => (
+      <OpenSheet title="Outer">
+        <OpenSheet title="Inner" />
+      </OpenSheet>
+    );
+    await renderApp({ home });
+    await settle();
+    expect(modals()).toEqual(['Outer', 'Inner']);
   });
 
   test('they close, from the top down, for the screen that a notification opens', async () => {
@@ -70,6 +106,7 @@ describe('sheets', () => {
     act(() => openPath('/feed'));
     await settle(300);
     expect(modals()).toEqual(['Filters']);
+    await settle(200);
     await settle(300);
     expect(modals()).toEqual([]);
   });

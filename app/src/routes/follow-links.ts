@@ -8,7 +8,8 @@ import { openPath, usePendingPath } from './open-path';
 const INVITE_KEY = 'waiting-invite';
 const storage = new Mutex();
 
-const inTurn = (work: () => Promise<void>) => void storage.runExclusive(work).catch(() => undefined);
+const inTurn = (work: () => Promise<void>) =>
+  void storage.runExclusive(work).catch(() => undefined);
 
 /**
  * Opens each link that reaches the app. An invite that waits for sign-in is stored, since the system

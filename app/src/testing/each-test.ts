@@ -5,10 +5,12 @@ import { configure } from '@testing-library/react-native';
 
 import { useQuestion } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
+import { useModals } from '@/components/layout/QueuedModal';
 import { usePendingPath } from '@/routes/open-path';
 import { useSessionStore } from '@/store/session';
 
 import { fakeApi } from './fake-api';
+import { resetModals } from './fake-modal';
 import { notificationCenter } from './fake-notifications';
 import { resetPhone } from './phone';
 
@@ -18,9 +20,10 @@ configure({ asyncUtilTimeout: 2500 });
 beforeEach(async () => {
   jest.clearAllTimers();
   resetPhone();
+  resetModals();
   notificationCenter.reset();
   await AsyncStorage.clear();
-  for (const store of [useSessionStore, usePendingPath, useQuestion]) {
+  for (const store of [useSessionStore, usePendingPath, useQuestion, useModals]) {
     store.setState(store.getInitialState(), true);
   }
   toast.hide();

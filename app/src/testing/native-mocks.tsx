@@ -10,6 +10,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./fake-modal').FakeModal,
+}));
+
 // The sheet is real. Only its scroll view needs native measurements.
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet'),
@@ -31,8 +36,8 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-localization', () => {
   const { phone } = require('./phone');
-  const getCalendars = () => [{ timeZone: phone.timeZone }];
-  return { getCalendars, useCalendars: getCalendars };
+  // No `useCalendars`: on Android it misses a change of zone.
+  return { getCalendars: () => [{ timeZone: phone.timeZone }] };
 });
 
 jest.mock('expo-linking', () => {

@@ -1,4 +1,11 @@
-import { codeGuess, codeRequest, identityCode, identityProof, sentCode, signedIn } from '../schemas/sign-in';
+import {
+  codeGuess,
+  codeRequest,
+  identityCode,
+  identityProof,
+  sentCode,
+  signedIn,
+} from '../schemas/sign-in';
 import { endpoint } from './endpoint';
 
 /** Where a browser stops on its way to an issuer and back, if the client goes through the server. */

@@ -38,7 +38,10 @@ export async function startIssuer(rules = plainRules()) {
 
   const provider = new Provider(url, {
     clients: rules.clients,
-    clientDefaults: { id_token_signed_response_alg: alg, redirect_uris: ['https://unused.example'] },
+    clientDefaults: {
+      id_token_signed_response_alg: alg,
+      redirect_uris: ['https://unused.example'],
+    },
     jwks: { keys: [{ ...privateKey.export({ format: 'jwk' }), kid: 'first' }] },
     cookies: { keys: [randomUUID()] },
     claims: { email: ['email', 'email_verified'] },

@@ -1,5 +1,6 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { QueuedModal } from '@/components/layout/QueuedModal';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, space } from '@/theme/tokens';
@@ -12,13 +13,7 @@ export function ConfirmDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <QueuedModal kind="dialog" label={title} onRequestClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
         <View style={styles.dialog}>
           <Text heading={2} variant="h4" center>
@@ -40,7 +35,7 @@ export function ConfirmDialog() {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

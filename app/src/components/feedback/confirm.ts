@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { afterLeaving, isAnyLayerOpen } from '@/components/layout/QueuedModal';
+
 interface Question {
   title: string;
   message?: string;
@@ -21,7 +23,9 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useQuestion.setState(null, true);
-      resolve(confirmed);
+      // The answer may close the sheet below, and iOS cannot take both away at once.
+      if (isAnyLayerOpen()) afterLeaving(() => resolve(confirmed));
+      else resolve(confirmed);
     };
     useQuestion.setState({ ...question, answer }, true);
   });

@@ -10,7 +10,7 @@ import {
 
 import { space } from '@/theme/tokens';
 
-import { isAnyLayerOpen } from './Layer';
+import { isAnyLayerOpen } from './QueuedModal';
 
 /** Room for a field's label above its input, and for its hint or error below. */
 const MARGIN = space.xxxl;

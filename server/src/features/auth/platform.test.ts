@@ -9,7 +9,9 @@ let server, issuer, second, stranger, down;
 
 beforeAll(async () => {
   const names = ['Harbor ID', 'Summit ID', 'Unlisted ID', 'Down ID'];
-  [issuer, second, stranger, down] = await Promise.all(names.map((name) => startIssuer(plainRules(name))));
+  [issuer, second, stranger, down] = await Promise.all(
+    names.map((name) => startIssuer(plainRules(name))),
+  );
   await down.stop();
   const OIDC_ISSUERS = JSON.stringify([issuer.setting, second.setting, down.setting]);
   server = await startTestServer({ now: '2027-03-01T18:00:00Z', env: { OIDC_ISSUERS } });

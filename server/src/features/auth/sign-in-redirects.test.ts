@@ -82,7 +82,9 @@ describe.each([
 ])('%s on %s', (key, platform) => {
   test('signs in once, with no token in any address', async () => {
     const email = uniqueEmail();
-    const { addresses, returnedTo, outcome, state, body } = await signInAt(key, platform, { email });
+    const { addresses, returnedTo, outcome, state, body } = await signInAt(key, platform, {
+      email,
+    });
     expect(returnedTo).toBe(RETURNS[platform]);
     expect(outcome).toEqual({ state, code: expect.any(String) });
     // Only an issuer that cannot send a form puts even its code in one.
@@ -136,8 +138,11 @@ test.each(['apple', 'google'])('declining at %s is passed on as that', async (ke
   expect(outcome).toEqual({ state, error: 'access_denied' });
 });
 
-test("Apple's \"false\" is not a verified email", async () => {
-  const { body } = await signInAt('apple', 'ios', { email: uniqueEmail(), email_verified: 'false' });
+test('Apple\'s "false" is not a verified email', async () => {
+  const { body } = await signInAt('apple', 'ios', {
+    email: uniqueEmail(),
+    email_verified: 'false',
+  });
   expect((await exchange(body).expect(401)).body.error.code).toBe('email_unverified');
 });
 
