@@ -74,6 +74,11 @@ export const LIMITS = {
   credentialsPerUser: 100,
   credentialNumberLength: 100,
   shareLinksPerUser: 200,
+  earlierTerms: 100,
+  coursesPerUser: 1000,
+  ceHours: 1000,
+  calendarPastDays: 90,
+  calendarInterviews: 1000,
 
   // Notifications
   devicesPerUser: 20,

@@ -1,4 +1,5 @@
 import { credential, credentialChanges, credentialInput } from '../schemas/credential';
+import { credentialDemand, credentialViewers } from '../schemas/credential-use';
 import { listOf } from '../schemas/fields';
 import { endpoint } from './endpoint';
 
@@ -39,5 +40,19 @@ export const credentialsApi = {
     path: '/credentials/:id',
     access: 'candidate',
     summary: 'Delete a credential, which also leaves applications and share links',
+  }),
+  viewers: endpoint({
+    method: 'get',
+    path: '/credentials/:id/viewers',
+    access: 'candidate',
+    summary: 'List the share links and recruiters that see a credential',
+    answer: credentialViewers,
+  }),
+  demand: endpoint({
+    method: 'get',
+    path: '/credential-demand',
+    access: 'candidate',
+    summary: 'Count the matches and open applications that need each credential, held or not',
+    answer: credentialDemand,
   }),
 };

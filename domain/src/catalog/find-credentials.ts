@@ -1,6 +1,7 @@
 import { countOf } from '../format/words';
-import { KNOWN_CREDENTIALS, type KnownCredential } from './credentials';
-import type { Profession } from './professions';
+import type { Profile } from '../schemas/profile';
+import { KNOWN_CREDENTIALS, stateLicenseName, type KnownCredential } from './credentials';
+import { isStateLicensed, type Profession } from './professions';
 import { tokenize } from './tokenize';
 
 const wordsOf = (text: string) => tokenize(text.replace(/\./g, '')).map(({ word }) => word);
@@ -32,6 +33,20 @@ export function suggestCredentials(role: Profession, typed: string): KnownCreden
   )
     .sort((a, b) => rank(a) - rank(b))
     .map(({ known }) => known);
+}
+
+const MOST_USUAL = 4;
+
+/** What a new wallet offers: a license for each of the profile's states, then the role's usual ones. */
+export function firstCredentials(profile: Pick<Profile, 'profession' | 'licenseStates'>) {
+  const { profession, licenseStates } = profile;
+  const license = stateLicenseName(profession);
+  const states = isStateLicensed(profession) ? licenseStates : [];
+  const usual = suggestCredentials(profession, '').filter(({ name }) => name !== license);
+  return [
+    ...states.map((state) => ({ name: license, state })),
+    ...usual.slice(0, MOST_USUAL).map(({ name }) => ({ name, state: null })),
+  ];
 }
 
 const ENDINGS = { month_end: ', to the end of a month', year_end: ', to December 31' };

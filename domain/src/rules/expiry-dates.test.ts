@@ -41,7 +41,7 @@ test.each([
   ['RN license', '2024-02-11', '2027-02-10', '2030-02-10'],
   ['RN license', '2011-06-01', '2022-08-31', '2028-08-31'],
 ])('renewing %s (%s to %s) suggests %s', (name, issuedOn, expiresOn, next) => {
-  expect(suggestRenewal({ name, issuedOn, expiresOn }, '2027-01-06')).toBe(next);
+  expect(suggestRenewal({ name, issuedOn, expiresOn, earlierTerms: [] }, '2027-01-06')).toBe(next);
 });
 
 test('a suggestion is a real date, after today and after the old one', () => {
@@ -49,7 +49,7 @@ test('a suggestion is a real date, after today and after the old one', () => {
   const held = fc.record({ name, issuedOn: fc.option(anyDate), expiresOn: anyDate });
   fc.assert(
     fc.property(held, anyDate, (credential, today) => {
-      const next = calendarDate.parse(suggestRenewal(credential, today));
+      const next = calendarDate.parse(suggestRenewal({ ...credential, earlierTerms: [] }, today));
       return next > today && next > credential.expiresOn;
     }),
   );

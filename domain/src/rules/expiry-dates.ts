@@ -32,12 +32,24 @@ export function readMonthAndYear(text: string) {
 /** "03/2027" */
 export const writeMonthAndYear = (date: string) => `${date.slice(5, 7)}/${date.slice(0, 4)}`;
 
-type Renewable = Pick<Credential, 'name' | 'issuedOn' | 'expiresOn'>;
+type Renewable = Pick<Credential, 'name' | 'issuedOn' | 'expiresOn' | 'earlierTerms'>;
 
-/** A longer span than any license's term means that the issue date is the first one. */
-function guessTerm({ issuedOn, expiresOn }: Renewable) {
-  const years = issuedOn === null ? 0 : Math.round(daysBetween(issuedOn, expiresOn) / 365);
-  return years >= 1 && years <= LONGEST_GUESSED_TERM ? years : DEFAULT_TERM_YEARS;
+const yearsBetween = (from: string, to: string) => Math.round(daysBetween(from, to) / 365);
+
+/**
+ * The length of the latest term that shows one. An issue date that a renewal left unchanged does
+ * not, nor does a term after a lapse of a year, which may have skipped one.
+ */
+function guessTerm(credential: Renewable) {
+  const lengths = [...credential.earlierTerms, credential].map(({ issuedOn, expiresOn }, at) => {
+    const before = credential.earlierTerms[at - 1];
+    if (before && daysBetween(before.expiresOn, before.renewedOn) < 365) {
+      return yearsBetween(before.expiresOn, expiresOn);
+    }
+    return issuedOn === null || issuedOn === before?.issuedOn ? 0 : yearsBetween(issuedOn, expiresOn);
+  });
+  const likely = lengths.filter((years) => years >= 1 && years <= LONGEST_GUESSED_TERM);
+  return likely.at(-1) ?? DEFAULT_TERM_YEARS;
 }
 
 /** The likely expiry date after renewing today, for the holder to check against the new card. */

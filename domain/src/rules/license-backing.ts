@@ -2,8 +2,8 @@ import type { StateCode } from '../catalog/states';
 import type { Credential } from '../schemas/credential';
 import type { Profile } from '../schemas/profile';
 
-type License = Pick<Credential, 'kind' | 'name' | 'issuer' | 'state'>;
-type Compact = Pick<Profile, 'multistateFrom' | 'compactStates'>;
+export type License = Pick<Credential, 'kind' | 'name' | 'issuer' | 'state'>;
+export type Compact = Pick<Profile, 'multistateFrom' | 'compactStates'>;
 
 const DEA = /\bD\.?E\.?A\b|\bdrug enforcement\b/i;
 
@@ -22,18 +22,22 @@ export function statesBackedBy(credential: License, profile: Compact): StateCode
   return state === profile.multistateFrom ? profile.compactStates : [state];
 }
 
+/** The licenses on which work in a state rests: the state's own, or else the compact's. */
+export function licensesFor<One extends License>(
+  state: StateCode,
+  credentials: readonly One[],
+  profile: Compact,
+) {
+  const issuedThere = credentials.filter((one) => licensedState(one) === state);
+  return issuedThere.length > 0
+    ? issuedThere
+    : credentials.filter((one) => statesBackedBy(one, profile).includes(state));
+}
+
 /** The expired license to warn about for work in a state, if there is one. */
-export function expiredLicenseFor<One extends License & Pick<Credential, 'expiresOn'>>(
+export const expiredLicenseFor = <One extends License & Pick<Credential, 'expiresOn'>>(
   state: StateCode,
   credentials: readonly One[],
   profile: Compact,
   today: string,
-) {
-  const issuedThere = credentials.filter((one) => licensedState(one) === state);
-  // With a license from the state itself, work there does not rest on the compact.
-  const backing =
-    issuedThere.length > 0
-      ? issuedThere
-      : credentials.filter((one) => statesBackedBy(one, profile).includes(state));
-  return backing.find(({ expiresOn }) => expiresOn < today);
-}
+) => licensesFor(state, credentials, profile).find(({ expiresOn }) => expiresOn < today);

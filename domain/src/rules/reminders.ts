@@ -3,7 +3,7 @@ import type { Shift } from '../catalog/work';
 import { addDays, localDate, localMoment } from './calendar';
 
 /** Days before expiry, earliest reminder first. */
-const REMINDER_THRESHOLDS = [60, 30, 7, 0] as const;
+export const REMINDER_THRESHOLDS = [60, 30, 7, 0] as const;
 
 const DAY_WORKER_HOUR = 9;
 const NIGHT_WORKER_HOUR = 17;

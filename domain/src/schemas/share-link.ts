@@ -16,6 +16,7 @@ export const shareLink = z.object({
   expiresAt: instant.nullable(),
   revokedAt: instant.nullable(),
   viewCount: z.int(),
-  status: z.enum(['active', 'paused', 'expired', 'revoked']),
+  /** `ended` is a link whose credentials have all been deleted. */
+  status: z.enum(['active', 'paused', 'expired', 'revoked', 'ended']),
 });
 export type ShareLink = z.infer<typeof shareLink>;

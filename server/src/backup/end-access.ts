@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 const SHARES = [
   `select id, user_id from share_links
    where revoked_at is null and (expires_at is null or expires_at > :now)`,
+  'select id, user_id from calendar_links',
   `select id, user_id from applications
    where job_id is not null and status <> 'withdrawn' and hidden_from_status is null`,
 ];

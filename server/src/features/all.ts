@@ -2,8 +2,10 @@ import { account } from './account/feature';
 import { applications } from './applications/feature';
 import { applicantFiles } from './applications/policy';
 import { auth } from './auth/feature';
+import { calendar } from './calendar/feature';
 import { cities } from './cities/feature';
 import { conversations } from './conversations/feature';
+import { credentialUses } from './credential-uses/feature';
 import { credentials } from './credentials/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
@@ -34,6 +36,8 @@ const features: Feature[] = [
   notifications,
   applications,
   feed,
+  credentialUses,
+  calendar,
   search,
   invites,
   conversations,

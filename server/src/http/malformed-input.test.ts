@@ -145,7 +145,9 @@ test('an upload that is no well-formed form is refused', async () => {
 
 test('a public page refuses a malformed address, and minds no query', async () => {
   const token = world.shareLink.url.split('/').at(-1) ?? '';
+  const calendar = (await world.candidate.post('/calendar-link')).body.url.split('/').at(-1);
   const valid: Record<string, Record<string, string>> = {
+    '/calendar/:token.ics': { token: calendar.replace('.ics', '') },
     '/s/:token': { token },
     '/s/:token/files/:fileId': { token, fileId: world.fileId },
     '/i/:token': { token: await newInviteToken(world) },

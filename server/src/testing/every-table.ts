@@ -46,6 +46,9 @@ export async function fillEveryTable(server: TestServer) {
   const fileId = await uploadNamed(nurse, 'license.pdf');
   const licenseId = await giveCredential(nurse, { ...STORY.license, kind: 'license', fileId });
   await nurse.post('/share-links', { credentialIds: [licenseId] }).expect(201);
+  const course = { title: 'Sepsis care update', completedOn: '2026-11-12', hours: 1.5, fileId };
+  await nurse.post('/courses', { ...course, credentialIds: [licenseId] }).expect(201);
+  await nurse.post('/calendar-link').expect(200);
 
   const post = (title: string) => server.postJob(recruiter, { title });
   const [applied, saved, hidden] = [await post('ICU RN'), await post('CVICU'), await post('MICU')];

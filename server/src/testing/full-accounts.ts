@@ -47,6 +47,10 @@ export async function createFullAccounts(server: TestServer) {
   const expiresOn = addDays(today, 31);
   const credentialIds = [await giveCredential(candidate, { ...card, expiresOn })];
   candidate.traces.push(...credentialIds);
+  const course = { title: mine, completedOn: today, hours: 2, credentialIds };
+  const certificate = await uploadNamed(candidate, `${mine}-course.pdf`);
+  await candidate.post('/courses', { ...course, fileId: certificate }).expect(201);
+  await candidate.post('/calendar-link').expect(200);
   const resumeId = await giveResume(candidate, `${mine}.pdf`);
   await candidate.post('/experiences', { ...ICU_POSITION, employer: mine }).expect(201);
   const link = await candidate.post('/share-links', { credentialIds }).expect(201);

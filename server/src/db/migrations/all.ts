@@ -20,6 +20,7 @@ import { moderation } from './019-moderation';
 import { jobReadings } from './020-job-readings';
 import { briefRules } from './021-brief-rules';
 import { applying } from './022-applying';
+import { education } from './023-education';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -45,4 +46,5 @@ export const migrations = [
   jobReadings,
   briefRules,
   applying,
+  education,
 ];

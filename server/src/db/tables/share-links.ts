@@ -13,6 +13,7 @@ export interface ShareLinkRow {
 declare module 'knex/types/tables' {
   interface Tables {
     shareLinks: ShareLinkRow;
+    calendarLinks: Pick<ShareLinkRow, 'id' | 'userId' | 'token'>;
     pausedShares: { id: string; userId: string };
   }
 }

@@ -66,7 +66,29 @@ test('expiry before issue is refused, whichever date changes', async () => {
   const path = `/credentials/${(await add(user)).id}`;
   await user.patch(path, { expiresOn: '2025-02-28' }).expect(400);
   await user.patch(path, { issuedOn: '2028-09-01' }).expect(400);
-  await user.patch(path, { issuedOn: LICENSE.expiresOn }).expect(200);
+  await user.patch(path, { expiresOn: LICENSE.issuedOn }).expect(200);
+});
+
+test("an issue date in the owner's future is refused, unless it is the stored one", async () => {
+  const [user, inGuam] = [await server.candidate(), await server.candidate({}, 'Pacific/Guam')];
+  const { body } = await user.post('/credentials', { ...LICENSE, issuedOn: '2027-03-01' });
+  expect(body.error.fields).toEqual({ issuedOn: expect.stringContaining('future') });
+  const path = `/credentials/${(await add(inGuam, { issuedOn: '2027-03-01' })).id}`;
+  await inGuam.patch(path, { issuedOn: '2027-03-02' }).expect(400);
+  await inGuam.patch('/me', { timeZone: 'America/Los_Angeles' }).expect(200);
+  await inGuam.patch(path, { name: 'RN' }).expect(200);
+});
+
+test('a renewal link is a web address, which may be typed without https', async () => {
+  const user = await server.candidate();
+  const { id, renewalUrl } = await add(user, { renewalUrl: ' rn.example.org/renew ' });
+  expect(renewalUrl).toBe('https://rn.example.org/renew');
+  const path = `/credentials/${id}`;
+  for (const bad of ['javascript:alert(1)', 'ftp://example.org', 'the board', 'https://a.org/\nb']) {
+    await user.patch(path, { renewalUrl: bad }).expect(400);
+  }
+  expect((await user.patch(path, { notes: 'Fee' })).body.renewalUrl).toBe(renewalUrl);
+  expect((await user.patch(path, { renewalUrl: '' })).body.renewalUrl).toBeNull();
 });
 
 test('only a new expiry date moves the date on which it was saved', async () => {

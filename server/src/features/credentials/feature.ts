@@ -1,8 +1,10 @@
+import { coursesApi } from '@hjs/domain/api/courses';
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { route } from '../../http/route';
 import { todayOf } from '../../today';
 import type { Feature } from '../feature';
 import { disclosingRoute } from '../notifications/changes';
+import { addCourse, coursesOf, deleteCourse, editCourse, presentCourse } from './courses';
 import { credentialsOf, requireCredential } from './policy';
 import { reminderMailWorker } from './reminders/mail';
 import { dueReminders } from './reminders/send-due';
@@ -27,6 +29,17 @@ export const credentials: Feature = {
     disclosingRoute(credentialsApi.remove, ({ ctx, user, params }) =>
       deleteCredential(ctx, user.id, params.id),
     ),
+
+    route(coursesApi.list, async ({ ctx, user }) => ({
+      items: (await coursesOf(ctx.db, user.id)).map(presentCourse),
+    })),
+    route(coursesApi.create, async ({ ctx, user, body }) =>
+      presentCourse(await addCourse(ctx, user, body)),
+    ),
+    route(coursesApi.update, async ({ ctx, user, params, body }) =>
+      presentCourse(await editCourse(ctx, user, params.id, body)),
+    ),
+    route(coursesApi.remove, ({ ctx, user, params }) => deleteCourse(ctx, user.id, params.id)),
   ],
   workers: [reminderMailWorker],
   dueWork: [dueReminders],

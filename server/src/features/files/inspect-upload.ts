@@ -27,7 +27,7 @@ export async function readFileType(content: Buffer): Promise<FileType> {
 /** A large image takes hundreds of megabytes, and one of the four threads that all requests share. */
 const oneImageAtATime = pLimit(1);
 
-/** The same picture, upright and with no metadata, which can hold the position of a home. */
+/** The same picture, upright, on white and with no metadata, which can hold the position of a home. */
 export async function cleanImage(content: Buffer) {
   // Loaded here, since it is the slowest import of the server and few requests need it.
   const { default: sharp } = await import('sharp');
@@ -41,6 +41,7 @@ export async function cleanImage(content: Buffer) {
   }
   const side = LIMITS.imageSidePixels;
   image.rotate().resize(side, side, { fit: 'inside', withoutEnlargement: true });
+  image.flatten({ background: 'white' });
   if (format === 'jpeg') image.jpeg({ quality: 90 });
   return oneImageAtATime(() => image.toBuffer()).catch(() => Promise.reject(damaged()));
 }

@@ -2,6 +2,7 @@ import { applicant, disclosure } from '@hjs/domain/schemas/applicant';
 import { application, applicationDetail } from '@hjs/domain/schemas/application';
 import { city } from '@hjs/domain/schemas/city';
 import { conversation, message } from '@hjs/domain/schemas/conversation';
+import { course } from '@hjs/domain/schemas/course';
 import { credential } from '@hjs/domain/schemas/credential';
 import { errorAnswer } from '@hjs/domain/schemas/error';
 import { experience } from '@hjs/domain/schemas/experience';
@@ -24,6 +25,7 @@ const NAMED = {
   applicationDetail,
   city,
   conversation,
+  course,
   credential,
   disclosure,
   errorAnswer,

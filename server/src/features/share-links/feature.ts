@@ -2,18 +2,16 @@ import { shareLinksApi } from '@hjs/domain/api/share-links';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { sharePages } from './pages';
-import { createShareLink, listShareLinks, presentShareLink, revokeShareLink } from './service';
+import { createShareLink, listShareLinks, revokeShareLink } from './service';
 
 export const shareLinks: Feature = {
   routes: [
     route(shareLinksApi.list, async ({ ctx, user }) => ({
       items: await listShareLinks(ctx, user.id),
     })),
-    route(shareLinksApi.create, async ({ ctx, user, body }) =>
-      presentShareLink(ctx, await createShareLink(ctx, user.id, body)),
+    route(shareLinksApi.create, ({ ctx, user, body }) => createShareLink(ctx, user.id, body),
     ),
-    route(shareLinksApi.revoke, async ({ ctx, user, params }) =>
-      presentShareLink(ctx, await revokeShareLink(ctx, user.id, params.id)),
+    route(shareLinksApi.revoke, ({ ctx, user, params }) => revokeShareLink(ctx, user.id, params.id),
     ),
   ],
   pages: sharePages,

@@ -11,19 +11,28 @@ const TOKEN = /^[\w-]{22}$/;
 export const shareLinksOf = (db: Db, userId: string) =>
   db('shareLinks').where({ userId }).orderBy('createdAt', 'desc').orderBy('id');
 
-export function linkStatus({ revokedAt, expiresAt }: ShareLinkRow, now: Date): ShareLink['status'] {
-  if (revokedAt !== null) return 'revoked';
-  return expiresAt !== null && expiresAt <= now ? 'expired' : 'active';
+/** Tells the status of any of this user's links, as of now. */
+export async function statusReader(db: Db, userId: string, now: Date) {
+  const held = new Set(await credentialsOf(db, userId).pluck('id'));
+  const paused = await pausedShares(db, [userId]);
+  return ({ id, revokedAt, expiresAt, credentialIds }: ShareLinkRow): ShareLink['status'] => {
+    if (revokedAt !== null) return 'revoked';
+    if (expiresAt !== null && expiresAt <= now) return 'expired';
+    if (!credentialIds.some((one) => held.has(one))) return 'ended';
+    return paused.has(id) ? 'paused' : 'active';
+  };
 }
+
+/** It works, or will again once its owner resumes sharing. */
+export const isOpen = (status: ShareLink['status']) => status === 'active' || status === 'paused';
 
 /** What a token opens at this moment, or null. The caller cannot tell why it opens nothing. */
 export async function findShared({ db, clock }: Context, token: string) {
   const link = TOKEN.test(token) ? await db('shareLinks').where({ token }).first() : undefined;
-  if (!link || linkStatus(link, clock.now()) !== 'active') return null;
-  if ((await pausedShares(db, [link.userId])).has(link.id)) return null;
+  if (!link || (await statusReader(db, link.userId, clock.now()))(link) !== 'active') return null;
   const owner = await findActiveUser(db, link.userId);
   const credentials = await credentialsOf(db, link.userId).whereIn('id', link.credentialIds);
-  return owner && credentials.length > 0 ? { link, timeZone: owner.timeZone, credentials } : null;
+  return owner ? { link, timeZone: owner.timeZone, credentials } : null;
 }
 
 export type Shared = NonNullable<Awaited<ReturnType<typeof findShared>>>;

@@ -7,15 +7,30 @@ import { withLock } from '../../db/locks';
 import type { ShareLinkRow } from '../../db/tables/share-links';
 import { found, invalidField, limitReached } from '../../http/api-error';
 import { randomToken } from '../../tokens';
-import { pausedShares } from '../auth/paused-shares';
 import { requireOwnCredentials } from '../credentials/policy';
-import { linkStatus, shareLinksOf } from './policy';
+import { isOpen, shareLinksOf, statusReader } from './policy';
+
+const presentShareLink = (
+  { settings }: Context,
+  row: ShareLinkRow,
+  status: ShareLink['status'],
+): ShareLink => ({
+  id: row.id,
+  url: `${settings.publicUrl}/s/${row.token}`,
+  credentialIds: row.credentialIds,
+  createdAt: row.createdAt.toISOString(),
+  expiresAt: row.expiresAt?.toISOString() ?? null,
+  revokedAt: row.revokedAt?.toISOString() ?? null,
+  viewCount: row.viewCount,
+  status,
+});
 
 /** At the cap, the oldest link that has ended gives up its place. */
 async function makeRoom(trx: Db, userId: string, now: Date) {
   const held = await shareLinksOf(trx, userId);
   if (held.length < LIMITS.shareLinksPerUser) return;
-  const ended = held.filter((link) => linkStatus(link, now) !== 'active').at(-1);
+  const statusOf = await statusReader(trx, userId, now);
+  const ended = held.filter((link) => !isOpen(statusOf(link))).at(-1);
   if (!ended) {
     throw limitReached(`You have ${LIMITS.shareLinksPerUser} active links. Revoke one first.`);
   }
@@ -34,7 +49,7 @@ export async function createShareLink(ctx: Context, userId: string, input: Share
     revokedAt: null,
     viewCount: 0,
   };
-  if (linkStatus(link, now) !== 'active') {
+  if (link.expiresAt !== null && link.expiresAt <= now) {
     throw invalidField('expiresAt', 'Choose a time in the future.');
   }
   await withLock(ctx.db, `share-links:${userId}`, async (trx) => {
@@ -42,29 +57,18 @@ export async function createShareLink(ctx: Context, userId: string, input: Share
     await makeRoom(trx, userId, now);
     await trx('shareLinks').insert(link);
   });
-  return link;
+  return presentShareLink(ctx, link, 'active');
 }
 
-export async function revokeShareLink({ db, clock }: Context, userId: string, id: string) {
+export async function revokeShareLink(ctx: Context, userId: string, id: string) {
+  const { db, clock } = ctx;
   await db('shareLinks').where({ id, userId, revokedAt: null }).update({ revokedAt: clock.now() });
-  return found(await db('shareLinks').where({ id, userId }).first(), 'link');
+  const link = found(await db('shareLinks').where({ id, userId }).first(), 'link');
+  return presentShareLink(ctx, link, 'revoked');
 }
-
-export const presentShareLink = ({ settings, clock }: Context, row: ShareLinkRow): ShareLink => ({
-  id: row.id,
-  url: `${settings.publicUrl}/s/${row.token}`,
-  credentialIds: row.credentialIds,
-  createdAt: row.createdAt.toISOString(),
-  expiresAt: row.expiresAt?.toISOString() ?? null,
-  revokedAt: row.revokedAt?.toISOString() ?? null,
-  viewCount: row.viewCount,
-  status: linkStatus(row, clock.now()),
-});
 
 export async function listShareLinks(ctx: Context, userId: string) {
-  const paused = await pausedShares(ctx.db, [userId]);
-  return (await shareLinksOf(ctx.db, userId)).map((row): ShareLink => {
-    const link = presentShareLink(ctx, row);
-    return link.status === 'active' && paused.has(link.id) ? { ...link, status: 'paused' } : link;
-  });
+  const statusOf = await statusReader(ctx.db, userId, ctx.clock.now());
+  const rows = await shareLinksOf(ctx.db, userId);
+  return rows.map((row) => presentShareLink(ctx, row, statusOf(row)));
 }

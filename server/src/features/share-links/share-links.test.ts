@@ -40,6 +40,19 @@ test('check 7: a link shows only its credential, with no email or phone, until r
   expect((await open(link.path).expect(404)).text).toContain(INACTIVE);
 });
 
+test('a link ends with the last of its credentials', async () => {
+  const user = await server.candidate();
+  const held = [await add(user), await add(user)];
+  const link = await share(user, held);
+  const statuses = [];
+  for (const { id } of held) {
+    await user.delete(`/credentials/${id}`).expect(204);
+    statuses.push((await user.get('/share-links')).body.items[0].status);
+  }
+  expect(statuses).toEqual(['active', 'ended']);
+  await open(link.path).expect(404);
+});
+
 test('what a user typed stays text', async () => {
   const attack = `<script>alert(1)</script>"'><img src=x>&amp;`;
   const user = await server.candidate({ displayName: attack });

@@ -1,3 +1,5 @@
+import { calendarApi } from '@hjs/domain/api/calendar';
+import { coursesApi } from '@hjs/domain/api/courses';
 import { credentialsApi } from '@hjs/domain/api/credentials';
 import { filesApi } from '@hjs/domain/api/files';
 import { shareLinksApi } from '@hjs/domain/api/share-links';
@@ -17,7 +19,20 @@ const license = ({ marks, today, fileId }: World): CredentialInput => ({
   issuedOn: '2020-03-01',
   expiresOn: addDays(today, 45),
   fileId,
+  ceHoursRequired: 30,
+  renewalUrl: `https://board.example.org/${marks.private}`,
+  notes: marks.private,
 });
+
+const course = ({ marks, today, credentialId, fileId }: World) => ({
+  title: marks.private,
+  completedOn: today,
+  hours: 1.5,
+  credentialIds: [credentialId],
+  fileId,
+});
+
+const newCourse = async (w: World) => ({ id: await createdId(w.candidate, '/courses', course(w)) });
 
 export const walletSamples = [
   sample(filesApi.upload, (w) => ({ as: w.candidate, file: pdfOf() }), {
@@ -28,7 +43,10 @@ export const walletSamples = [
   ),
 
   plain(credentialsApi.list),
-  sample(credentialsApi.get, (w) => ({ as: w.candidate, params: { id: w.credentialId } })),
+  plain(credentialsApi.demand),
+  ...[credentialsApi.get, credentialsApi.viewers].map((endpoint) =>
+    sample(endpoint, (w) => ({ as: w.candidate, params: { id: w.credentialId } })),
+  ),
   sample(
     credentialsApi.create,
     (w) => ({ as: w.candidate, body: license(w) }),
@@ -37,12 +55,23 @@ export const walletSamples = [
   sample(credentialsApi.update, (w) => ({
     as: w.candidate,
     params: { id: w.credentialId },
-    body: license(w),
+    body: { ...license(w), isRenewal: false },
   })),
   sample(credentialsApi.remove, async (w) => ({
     as: w.candidate,
     params: { id: await giveCredential(w.candidate) },
   })),
+
+  plain(coursesApi.list),
+  sample(coursesApi.create, (w) => ({ as: w.candidate, body: course(w) }), deleting('/courses')),
+  sample(coursesApi.update, async (w) => ({
+    as: w.candidate,
+    params: await newCourse(w),
+    body: course(w),
+  })),
+  sample(coursesApi.remove, async (w) => ({ as: w.candidate, params: await newCourse(w) })),
+
+  ...Object.values(calendarApi).map(plain),
 
   plain(shareLinksApi.list),
   sample(

@@ -63,6 +63,8 @@ export async function createWorld(server: WorldServer) {
   const experienceId = await createdId(candidate, '/experiences', position);
   const sharedCredentialId = await giveCredential(candidate, {
     number: marks.shared,
+    notes: marks.private,
+    renewalUrl: `https://board.example.org/${marks.private}`,
     fileId: await uploadNamed(candidate, `${marks.shared}.pdf`),
   });
   const fileId = await uploadNamed(candidate, `${marks.private}.pdf`);
