@@ -18,8 +18,11 @@ test('a nurse changes her notification settings', async ({ page, server, openAs 
 
   await toggle(page, /Daily brief/).click();
   await toggle(page, /Expiry reminders/).click();
+  await expect(toggle(page, /Expiry reminders.*still comes by email/)).not.toBeChecked();
+  await screenshot(page, 'notification-settings-email-only');
   await toggle(page, /^Email/).click();
-  await expect(page.getByText("You won't be reminded")).toBeVisible();
+  await expect(page.getByText('No reminder can reach you')).toBeVisible();
+  await expect(page.getByText('still comes by email')).toHaveCount(0);
   await page.getByRole('button', { name: /Reminder time.*5:00 PM/ }).click();
   await page.getByRole('radio', { name: '7:00 AM' }).click();
 
@@ -61,8 +64,9 @@ test('permission is explained when the first credential is saved', async ({
 }) => {
   const notifications = await watchNotifications(page);
   await openAs(page, await server.candidate(), '/credentials');
-  await page.getByRole('button', { name: /^Add/ }).first().click();
+  await page.getByRole('button', { name: 'Add credential' }).click();
   await page.getByLabel('Name').fill('Wound care');
+  await page.getByRole('radio', { name: 'Certification' }).click();
   await page.getByLabel('Expiry date').fill('2099-02-05');
   await page.getByRole('button', { name: 'Save' }).click();
 

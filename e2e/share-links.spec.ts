@@ -108,6 +108,28 @@ test('the public page shows text as text, loads only its own, and fits a phone a
   await screenshot(page, 'share-page-print');
 });
 
+test('with a long wallet the expiry and the notice are in view, and an emptied link ends', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const user = await server.candidate();
+  const ids = [];
+  for (let count = 1; count <= 11; count++) ids.push(await add(user, { ...PALS, name: `Card ${count}` }));
+  await openAs(page, user, `/credentials/${ids[0]}`);
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await expect(page.getByRole('radio', { name: 'In 30 days' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Anyone with the link')).toBeInViewport({ ratio: 1 });
+  await review(page, 'share-sheet-long');
+  for (const name of ['Create link', 'Delete credential', 'Delete']) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+  await page.getByRole('tab', { name: /Credentials/ }).click();
+  await page.getByRole('button', { name: /Share links/ }).click();
+  await expect(page.getByText('Ended', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Send the link/ })).toHaveCount(0);
+});
+
 test('a whole wallet is shared with one choice', async ({ page, server, openAs }) => {
   const user = await server.candidate();
   for (const credential of [LICENSE, PALS, { ...PALS, name: 'BLS' }]) await add(user, credential);

@@ -24,12 +24,12 @@ import { useCreate } from './create';
 import { queryKeys } from './query-keys';
 
 /**
- * A credential as the phone keeps it. It has no `number`, so that none can reach the disk and no
- * form can save a masked one, and no `status`, which would go stale.
+ * A credential as the phone keeps it. It has no `number` or `notes`, so that neither can reach the
+ * disk and no form can save a masked number, and no `status`, which would go stale.
  */
-export type ListedCredential = Omit<Credential, 'number' | 'status'> & { maskedNumber: string };
+export type ListedCredential = Omit<Credential, 'number' | 'notes' | 'status'> & { maskedNumber: string };
 
-const toListed = ({ number, status, ...rest }: Credential): ListedCredential => ({
+const toListed = ({ number, notes, status, ...rest }: Credential): ListedCredential => ({
   ...rest,
   maskedNumber: maskNumber(number),
 });
@@ -55,8 +55,24 @@ const credentialQuery = (id: string) =>
     staleTime: 0,
   });
 
-/** One credential with its full number, which is held in memory only. */
+/** One credential with its full number and its notes, which are held in memory only. */
 export const useFullCredential = (id: string) => useQuery(credentialQuery(id));
+
+/** What the matches and open applications need. */
+export const useCredentialDemand = () =>
+  useQuery({
+    queryKey: queryKeys.credentialDemand,
+    queryFn: ({ signal }) => call(credentialsApi.demand, { signal }),
+  });
+
+/** A form's promise of privacy rests on this, so no earlier answer is kept. */
+export const useCredentialViewers = (id: string) =>
+  useQuery({
+    queryKey: queryKeys.credentialViewers.of(id),
+    queryFn: ({ signal }) => call(credentialsApi.viewers, { params: { id }, signal }),
+    staleTime: 0,
+    gcTime: 0,
+  });
 
 async function showChange(queryClient: QueryClient, id: string, saved?: Credential) {
   // An answer that is still on its way predates this change.

@@ -2,6 +2,8 @@ import { shareLinksApi } from '@hjs/domain/api/share-links';
 import type { ShareLink, ShareLinkInput } from '@hjs/domain/schemas/share-link';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useMinute } from '@/hooks/useToday';
+
 import { call } from './client';
 import { useCreate } from './create';
 import { queryKeys } from './query-keys';
@@ -14,7 +16,16 @@ const shareLinksQuery = queryOptions({
   meta: { persist: false },
 });
 
-export const useShareLinks = () => useQuery(shareLinksQuery);
+const asOf = (now: number, link: ShareLink): ShareLink =>
+  link.revokedAt === null && link.expiresAt !== null && Date.parse(link.expiresAt) <= now
+    ? { ...link, status: 'expired' }
+    : link;
+
+/** A link that runs out shows so by the phone's clock, with no call to the server. */
+export function useShareLinks() {
+  const now = useMinute();
+  return useQuery({ ...shareLinksQuery, select: (links) => links.map((link) => asOf(now, link)) });
+}
 
 function useLinkMutation<Input>(mutationFn: (input: Input) => Promise<ShareLink>) {
   const queryClient = useQueryClient();
@@ -28,6 +39,7 @@ function useLinkMutation<Input>(mutationFn: (input: Input) => Promise<ShareLink>
           : links && [link, ...links],
       );
       void queryClient.invalidateQueries(shareLinksQuery);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.credentialViewers.all });
     },
   });
 }

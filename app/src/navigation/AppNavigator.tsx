@@ -15,6 +15,8 @@ import {
 import { InterviewScreen } from '@/features/applications/screens/InterviewScreen';
 import { NotesScreen } from '@/features/applications/screens/NotesScreen';
 import { ConversationScreen } from '@/features/conversations/screens/ConversationScreen';
+import { CourseScreen } from '@/features/credentials/screens/CourseScreen';
+import { CoursesScreen } from '@/features/credentials/screens/CoursesScreen';
 import {
   AddCredentialScreen,
   EditCredentialScreen,
@@ -76,6 +78,7 @@ export function AppNavigator({ role }: { role: Role }) {
             <Stack.Screen name="JobDetail" component={JobDetailScreen} />
             <Stack.Screen name="BriefRules" component={BriefRulesScreen} />
             <Stack.Screen name="Credential" component={CredentialScreen} />
+<Stack.Screen name="Courses" component={CoursesScreen} />
             <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Group screenOptions={form}>
               <Stack.Screen name="Preferences" component={PreferencesScreen} />
@@ -85,6 +88,7 @@ export function AppNavigator({ role }: { role: Role }) {
               <Stack.Screen name="AddCredential" component={AddCredentialScreen} />
               <Stack.Screen name="EditCredential" component={EditCredentialScreen} />
               <Stack.Screen name="RenewCredential" component={RenewCredentialScreen} />
+<Stack.Screen name="Course" component={CourseScreen} />
               <Stack.Screen name="NewExternal" component={NewExternalScreen} />
               <Stack.Screen name="EditExternal" component={EditExternalScreen} />
               <Stack.Screen name="ApplicationNotes" component={NotesScreen} />

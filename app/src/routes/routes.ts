@@ -41,8 +41,12 @@ export type RootRoutes = {
   Report: { jobId?: string; conversationId?: string } | undefined;
   /** Prefills the form. A catalog name also fills in its kind and issuer. */
   AddCredential: { name?: string; state?: string } | undefined;
-  EditCredential: { id: string };
+  EditCredential: { id: string; only?: 'renewal' };
   RenewCredential: { id: string };
+  /** With a credential's id, its courses by term. */
+  Courses: { credentialId?: string } | undefined;
+  /** Without an id, it logs a new course, for the credential if one is named. */
+  Course: { id?: string; credentialId?: string } | undefined;
   NewExternal: undefined;
   EditExternal: { id: string };
   ApplicationNotes: { id: string };
@@ -81,6 +85,8 @@ export const ROOT_PATHS: Record<Exclude<keyof RootRoutes, 'Tabs'>, string> = {
   AddCredential: 'credentials/new',
   EditCredential: 'credentials/:id/edit',
   RenewCredential: 'credentials/:id/renew',
+  Courses: 'courses',
+  Course: 'course',
   NewExternal: 'applications/new',
   EditExternal: 'applications/:id/edit',
   ApplicationNotes: 'applications/:id/notes',

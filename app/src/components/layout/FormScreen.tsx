@@ -25,8 +25,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Saved> extends Hea
   onSubmit: (values: Output) => Promise<Saved>;
   /** Runs after a save, instead of going back. Leaving from here asks no question. */
   onSaved?: (saved: Saved) => void;
-  /** Unsaved work that is held outside `form`, such as a picked file. */
-  dirty?: boolean;
+  /** A file is on its way. The form cannot be saved until it is there, and asks before it is left. */
+  uploading?: boolean;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   submitLabel = 'Save',
   onSubmit,
   onSaved,
-  dirty = false,
+  uploading = false,
   children,
   ...header
 }: FormScreenProps<Values, Output, Saved>) {
@@ -45,9 +45,11 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   const { isDirty, isSubmitting, errors, submitCount } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<unknown>(null);
   const saved = useRef(false);
+  const [cameTooEarly, setCameTooEarly] = useState(false);
+  if (cameTooEarly && !uploading) setCameTooEarly(false);
 
-  useUnloadWarning(isDirty || dirty);
-  usePreventRemove(isDirty || dirty, ({ data }) => {
+  useUnloadWarning(isDirty || uploading);
+  usePreventRemove(isDirty || uploading, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (saved.current) leave();
     else void confirmDiscard().then((discard) => discard && leave());
@@ -69,7 +71,8 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   };
   const submit = () => {
     setFailure(null);
-    void form.handleSubmit(save)();
+    if (uploading) setCameTooEarly(true);
+    else void form.handleSubmit(save)();
   };
 
   return (
@@ -81,6 +84,8 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
           {!failure && submitCount > 0 && Object.keys(errors).length > 0 && (
             <Banner tone="amber" message="Check the fields marked in red." />
           )}
+          {cameTooEarly && (
+<Banner tone="red" message="Wait for the upload to finish, or cancel it." />)}
           <ErrorBanner error={failure} />
           <Button label={submitLabel} size="large" loading={isSubmitting} onPress={submit} />
         </>

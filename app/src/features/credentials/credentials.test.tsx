@@ -137,6 +137,19 @@ test("a new link goes to the system's share sheet", async () => {
   expect(share).toHaveBeenCalledWith(Platform.OS === 'ios' ? { url } : { message: url });
 });
 
+test('a link that runs out on the screen shows as expired, with no call to the server', async () => {
+  const [createdAt, expiresAt] = ['2027-01-06T08:01:00Z', '2027-01-07T08:01:00Z'];
+  const link = { id: LICENSE.id, url: 'https://jobs.example.org/s/token', createdAt, expiresAt };
+  const state = { credentialIds: [LICENSE.id], revokedAt: null, viewCount: 0, status: 'active' };
+  fakeApi.on(shareLinksApi.list, { items: [{ ...link, ...state }] });
+  await renderApp({ path: '/share-links' });
+  expect(screen.getByText('Send')).toBeOnTheScreen();
+  fakeApi.network = 'offline';
+  await settle(2 * MINUTE_MS);
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.queryByText('Send')).toBeNull();
+});
+
 test('labels over the year never overlap or leave the bar, and count every date', () => {
   for (const step of [1, 13, 44, 88, 365]) {
     const dates = Array.from({ length: 365 / step + 1 }, (_, at) => ({ daysLeft: at * step }));

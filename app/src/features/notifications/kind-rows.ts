@@ -6,7 +6,10 @@ import type { IconName } from '@/components/ui/Icon';
 import type { RowContentProps } from '@/components/ui/Row';
 import type { Tone } from '@/theme/tokens';
 
-type KindRow = RowContentProps & { kind: NotificationKind };
+type KindRow = RowContentProps & { kind: NotificationKind; isEmailed: boolean };
+
+/** These also go by email, under the Email switch alone. */
+const EMAILED_KINDS: NotificationKind[] = ['credential_expiry', 'message', 'application'];
 
 const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: string): KindRow => ({
   kind,
@@ -14,6 +17,7 @@ const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: strin
   tone,
   subtitle,
   title: NOTIFICATION_LABELS[kind],
+  isEmailed: EMAILED_KINDS.includes(kind),
 });
 
 /** The kinds of notification that each role gets, most important first. */

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { wrapAtDots } from '@/components/ui/wrap-at-dots';
+import { useIsReminded } from '@/features/notifications/hooks/useIsReminded';
 import { colors, space, tones } from '@/theme/tokens';
 
-import { useIsReminded } from '../hooks/useIsReminded';
-import { countdownLine, expiryLine, identityLine } from '../wording';
+import { countdownLine, expiryLine, hoursLine, identityLine } from '../wording';
 import { CredentialHeading } from './CredentialHeading';
 
 interface CredentialCardProps {
@@ -40,6 +40,11 @@ export function CredentialCard({ credential, today }: CredentialCardProps) {
             >
               {wrapAtDots(countdownLine(credential, today, isReminded))}
             </Text>
+            {credential.ceHoursRequired !== null && (
+              <Text variant="caption" color={colors.caption}>
+                {`Continuing education: ${hoursLine(credential)}`}
+              </Text>
+            )}
           </View>
           {status !== 'valid' && (
             <Button

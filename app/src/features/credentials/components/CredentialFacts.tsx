@@ -6,10 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { WalletCredential } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { FileRow } from '@/features/files/components/FileRow';
 import { colors, space } from '@/theme/tokens';
-
-import { timeLeft } from '../wording';
-import { CredentialHeading } from './CredentialHeading';
 
 interface CredentialFactsProps {
   credential: WalletCredential;
@@ -29,7 +27,6 @@ export function CredentialFacts({ credential, fullNumber }: CredentialFactsProps
   }).filter(([, value]) => value);
   return (
     <Card>
-      <CredentialHeading credential={credential} detail={timeLeft(credential)} />
       <View style={styles.facts}>
         {facts.map(([label, value]) => (
           <View key={label} style={styles.fact}>
@@ -42,11 +39,12 @@ export function CredentialFacts({ credential, fullNumber }: CredentialFactsProps
           </View>
         ))}
       </View>
+      {credential.fileId && <FileRow fileId={credential.fileId} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginTop: space.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   fact: { minWidth: '50%', maxWidth: '100%', paddingRight: space.md },
 });

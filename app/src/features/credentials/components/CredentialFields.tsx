@@ -4,8 +4,9 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useProfile } from '@/api/profile';
 import { STATE_OPTIONS } from '@/components/form/catalog-options';
-import { FormChipGroup, FormDateField, FormTextField } from '@/components/form/fields';
+import { FormChipGroup, FormDateField, FormNumberField, FormTextField } from '@/components/form/fields';
 import { PickerField } from '@/components/ui/PickerField';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
 import { ExpiryField } from './ExpiryField';
@@ -33,11 +34,42 @@ function StateField({ form }: { form: CredentialForm }) {
   );
 }
 
-export function CredentialFields({ form }: { form: CredentialForm }) {
+export function RenewalFields({ form: { control } }: { form: CredentialForm }) {
+  return (
+    <>
+      <FormNumberField
+        control={control}
+        name="ceHoursRequired"
+        label="Continuing education hours (optional)"
+        hint="What one renewal needs. Your board or issuer has the figure."
+      />
+      <FormTextField
+        nullable
+        control={control}
+        name="renewalUrl"
+        label="Renewal link (optional)"
+        hint="It comes with each reminder email."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="notes"
+        label="Notes (optional)"
+        hint="Only you see your hours, link and notes."
+      />
+    </>
+  );
+}
+
+/** `id` is that of the credential, unless it is new. */
+export function CredentialFields({ form, id }: { form: CredentialForm; id?: string }) {
   const { control } = form;
   return (
     <>
-      <NameField form={form} />
+      <NameField form={form} isNew={id === undefined} />
       <FormChipGroup control={control} name="kind" label="Type" options={KINDS} />
       <ExpiryField form={form} />
       <StateField form={form} />
@@ -52,7 +84,9 @@ export function CredentialFields({ form }: { form: CredentialForm }) {
       />
       <FormTextField control={control} name="issuer" label="Issuer (optional)" />
       <FormDateField control={control} name="issuedOn" label="Issue date (optional)" clearable />
-      <ScanField form={form} label="Photo or PDF (optional)" />
+      <ScanField form={form} id={id} label="Photo or PDF (optional)" />
+      <SectionLabel>For renewing</SectionLabel>
+      <RenewalFields form={form} />
     </>
   );
 }

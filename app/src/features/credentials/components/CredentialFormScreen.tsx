@@ -6,7 +6,6 @@ import { toast } from '@/components/feedback/toast';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useIsUploading } from '@/features/files/hooks/useFileUpload';
 import { askForNotifications } from '@/features/notifications/permission';
-import { UserError } from '@/utils/user-error';
 
 import type { CredentialForm } from '../hooks/useCredentialForm';
 import { useStateOffer } from '../hooks/useStateOffer';
@@ -30,10 +29,6 @@ export function CredentialFormScreen({ old, save, outcome, ...screen }: Credenti
   const uploading = useIsUploading();
   const offerState = useStateOffer();
 
-  const submit = (values: CredentialInput) => {
-    if (uploading) throw new UserError('Wait for the upload to finish, or cancel it.');
-    return save(values);
-  };
   const finish = async (saved: Credential) => {
     if (navigation.isFocused()) navigation.goBack();
     toast.success(`${saved.name} ${outcome}`);
@@ -44,8 +39,8 @@ export function CredentialFormScreen({ old, save, outcome, ...screen }: Credenti
   return (
     <FormScreen
       {...screen}
-      dirty={uploading}
-      onSubmit={submit}
+      uploading={uploading}
+      onSubmit={save}
       onSaved={(saved) => void finish(saved)}
     />
   );

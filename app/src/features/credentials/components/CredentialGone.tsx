@@ -8,7 +8,8 @@ export function CredentialGone() {
   return (
     <EmptyState
       icon="ribbon-outline"
-      title="This credential was deleted"
+      title="This credential is not in your wallet"
+      message="It was deleted, or it belongs to another account."
       action={{ label: 'Go back', onPress: () => navigation.goBack() }}
     />
   );

@@ -14,13 +14,15 @@ import type { CredentialForm } from '../hooks/useCredentialForm';
 
 const MOST_SUGGESTIONS = 6;
 
+type Filled = Partial<Record<'kind' | 'issuer', string>>;
+
 /** Free text, with the catalog's matches below it. A known name fills in its kind and issuer. */
-export function NameField({ form }: { form: CredentialForm }) {
+export function NameField({ form, isNew }: { form: CredentialForm; isNew: boolean }) {
   const { profession } = useProfile();
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
   const { value: name, onChange, ref } = field;
   const [suggesting, setSuggesting] = useState(name === '');
-  const [filledIssuer, setFilledIssuer] = useState('');
+  const [filled, setFilled] = useState<Filled>(() => (isNew ? knownCredential(name) : null) ?? {});
   const held = useCredentials().data ?? [];
   // A license can be held once per state, so it is offered again.
   const isHeld = (known: KnownCredential) =>
@@ -29,17 +31,19 @@ export function NameField({ form }: { form: CredentialForm }) {
     (known) => name !== '' || !isHeld(known),
   );
 
+  // What a name filled in goes with that name. What the user entered stays.
   const enter = (text: string) => {
+    const known = knownCredential(text);
+    const nowFilled: Filled = {};
+    for (const part of ['kind', 'issuer'] as const) {
+      const value = form.getValues(part);
+      if (value && value !== filled[part]) continue;
+      nowFilled[part] = known?.[part];
+      form.setValue(part, known?.[part] ?? '', { shouldDirty: true });
+    }
+    setFilled(nowFilled);
     onChange(text);
     setSuggesting(true);
-    const known = knownCredential(text);
-    if (!known) return;
-    form.setValue('kind', known.kind, { shouldDirty: true });
-    // An issuer that the user typed stays.
-    const issuer = form.getValues('issuer');
-    if (issuer && issuer !== filledIssuer) return;
-    form.setValue('issuer', known.issuer, { shouldDirty: true });
-    setFilledIssuer(known.issuer);
   };
   const choose = (suggestion: string) => {
     enter(suggestion);

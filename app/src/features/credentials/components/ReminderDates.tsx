@@ -7,18 +7,15 @@ import type { WalletCredential } from '@/api/credentials';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useIsReminded } from '@/features/notifications/hooks/useIsReminded';
 import { useToday } from '@/hooks/useToday';
-
-import { useIsReminded } from '../hooks/useIsReminded';
-import { RemindersOffBanner } from './RemindersOffBanner';
 
 export function ReminderDates({ credential }: { credential: WalletCredential }) {
   const navigation = useNavigation();
   const isReminded = useIsReminded();
   const today = useToday();
   const coming = remindersOf(credential).filter(({ date }) => date >= today);
-  if (coming.length === 0) return null;
-  if (!isReminded) return <RemindersOffBanner />;
+  if (coming.length === 0 || !isReminded) return null;
   return (
     <>
       <SectionLabel>Reminders</SectionLabel>

@@ -1,18 +1,22 @@
-import { credentialInput, type CredentialInput } from '@hjs/domain/schemas/credential';
+import { credentialInputOn, type Credential, type CredentialInput } from '@hjs/domain/schemas/credential';
 
 import { useZodForm } from '@/components/form/useZodForm';
+import { useToday } from '@/hooks/useToday';
 
+/** No kind is chosen for her. */
 const BLANK = {
-  kind: 'license',
   name: '',
   number: '',
   issuer: '',
   state: null,
   issuedOn: null,
   fileId: null,
+  ceHoursRequired: null,
+  renewalUrl: null,
+  notes: '',
 } as const;
 
-export const useCredentialForm = (start: Partial<CredentialInput> = {}) =>
-  useZodForm(credentialInput, { ...BLANK, ...start });
+export const useCredentialForm = (start: Partial<CredentialInput>, old?: Credential) =>
+  useZodForm(credentialInputOn(useToday(), old), { ...BLANK, ...start });
 
 export type CredentialForm = ReturnType<typeof useCredentialForm>;

@@ -1,39 +1,62 @@
 import { knownCredential } from '@hjs/domain/catalog/find-credentials';
 import { STATES } from '@hjs/domain/catalog/states';
-import type { Credential } from '@hjs/domain/schemas/credential';
+import { credentialTitle } from '@hjs/domain/format/credential';
+import { looksLikeRenewal } from '@hjs/domain/rules/terms';
+import type { Credential, CredentialInput } from '@hjs/domain/schemas/credential';
 
 import { useAddCredential, useFullCredential, useUpdateCredential } from '@/api/credentials';
+import { confirm } from '@/components/feedback/confirm';
 import { changedValues } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/routes/routes';
 
-import { CredentialFields } from '../components/CredentialFields';
+import { CredentialFields, RenewalFields } from '../components/CredentialFields';
 import { CredentialFormScreen } from '../components/CredentialFormScreen';
 import { CredentialGone } from '../components/CredentialGone';
 import { useCredentialForm } from '../hooks/useCredentialForm';
 
 const TITLE = 'Edit credential';
 
-function EditForm({ old }: { old: Credential }) {
-  const form = useCredentialForm(old);
+const askIfRenewed = ({ name }: Credential) =>
+  confirm({
+    title: `Did you renew ${name}?`,
+    message: 'A renewal starts a new term, with a new count of education hours.',
+    confirmLabel: 'I renewed it',
+    cancelLabel: 'The date was wrong',
+  });
+
+function EditForm({ old, onlyRenewal }: { old: Credential; onlyRenewal: boolean }) {
+  const today = useToday();
+  const form = useCredentialForm(old, old);
   const update = useUpdateCredential(old.id);
+
+  async function save(values: CredentialInput) {
+    const changes = changedValues(form, values);
+    if (changes.expiresOn === undefined) return update.mutateAsync(changes);
+    const isRenewal =
+      looksLikeRenewal(old.expiresOn, changes.expiresOn, today) && (await askIfRenewed(old));
+    return update.mutateAsync({ ...changes, isRenewal });
+  }
+
   return (
     <CredentialFormScreen
-      title={TITLE}
+      title={onlyRenewal ? 'What its renewal needs' : TITLE}
+      subtitle={credentialTitle(old)}
       outcome="saved"
       form={form}
       old={old}
-      save={(values) => update.mutateAsync(changedValues(form, values))}
+      save={save}
     >
-      <CredentialFields form={form} />
+      {onlyRenewal ? <RenewalFields form={form} /> : <CredentialFields form={form} id={old.id} />}
     </CredentialFormScreen>
   );
 }
 
-export function EditCredentialScreen({ route }: ScreenProps<'EditCredential'>) {
+export function EditCredentialScreen({ route: { params } }: ScreenProps<'EditCredential'>) {
   return (
-    <FormLoader query={useFullCredential(route.params.id)} gone={<CredentialGone />} title={TITLE}>
-      {(old) => <EditForm old={old} />}
+    <FormLoader query={useFullCredential(params.id)} gone={<CredentialGone />} title={TITLE}>
+      {(old) => <EditForm old={old} onlyRenewal={params.only === 'renewal'} />}
     </FormLoader>
   );
 }
@@ -44,7 +67,7 @@ export function AddCredentialScreen({ route }: ScreenProps<'AddCredential'>) {
   const form = useCredentialForm({
     name,
     // A name that the catalog lacks comes from a job's list of certifications.
-    kind: known?.kind ?? (name ? 'certification' : 'license'),
+    kind: known?.kind ?? (name ? 'certification' : undefined),
     issuer: known?.issuer ?? '',
     state: STATES.find((code) => code === state) ?? null,
   });

@@ -9,16 +9,18 @@ import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { FileRow } from '@/features/files/components/FileRow';
+import { ExpiryAlertsBanner } from '@/features/notifications/components/ExpiryAlertsBanner';
 import { ShareCredentialsSheet } from '@/features/share-links/components/ShareCredentialsSheet';
 import { offerLink } from '@/features/share-links/offer-link';
 import type { ScreenProps } from '@/routes/routes';
 
 import { CredentialFacts } from '../components/CredentialFacts';
 import { CredentialGone } from '../components/CredentialGone';
+import { EducationCard } from '../components/EducationCard';
+import { ExpiryCard } from '../components/ExpiryCard';
 import { ReminderDates } from '../components/ReminderDates';
+import { RenewalCard } from '../components/RenewalCard';
 
 export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'>) {
   const { id } = route.params;
@@ -31,7 +33,7 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
   async function remove(title: string) {
     const agreed = await confirm({
       title: `Delete ${title}?`,
-      message: 'Its reminders stop, and it disappears from your applications and share links.',
+      message: 'Its reminders stop, and it disappears from your applications and share links. Its courses stay.',
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -74,22 +76,21 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
   );
   return (
     <Screen
-      header={<DetailHeader title={title} actions={actions} />}
+      header={<DetailHeader title={title} subtitle={credential.issuer || undefined} actions={actions} />}
       footer={
         <Button
-          label="Renew"
+          label="I renewed it"
           size="large"
           variant={credential.status === 'valid' ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('RenewCredential', { id })}
         />
       }
     >
+      <ExpiryAlertsBanner />
+      <ExpiryCard credential={credential} />
+      <EducationCard credential={credential} />
+      <RenewalCard credential={credential} notes={full.data?.notes} />
       <CredentialFacts credential={credential} fullNumber={full.data?.number} />
-      {credential.fileId && (
-        <Card>
-          <FileRow fileId={credential.fileId} />
-        </Card>
-      )}
       <ReminderDates credential={credential} />
       <Button
         label="Delete credential"

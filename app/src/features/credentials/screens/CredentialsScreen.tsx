@@ -1,24 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCredentials } from '@/api/credentials';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryList } from '@/components/feedback/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { CalendarRow } from '@/features/calendar/components/CalendarRow';
+import { ExpiryAlertsBanner } from '@/features/notifications/components/ExpiryAlertsBanner';
 import { NotificationsOffBanner } from '@/features/notifications/components/NotificationsOffBanner';
 import { ShareLinksRow } from '@/features/share-links/components/ShareLinksRow';
 import { useToday } from '@/hooks/useToday';
+import { colors } from '@/theme/tokens';
 
 import { CredentialCard } from '../components/CredentialCard';
-import { RemindersOffBanner } from '../components/RemindersOffBanner';
+import { WalletOffers } from '../components/WalletOffers';
 import { YearAhead } from '../components/YearAhead';
-import { useIsReminded } from '../hooks/useIsReminded';
 import { walletSummary } from '../wording';
 
 export function CredentialsScreen() {
   const navigation = useNavigation();
   const today = useToday();
-  const isReminded = useIsReminded();
   const query = useCredentials();
   const credentials = query.data ?? [];
   const hasAny = credentials.length > 0;
@@ -44,19 +47,36 @@ export function CredentialsScreen() {
         header={
           hasAny && (
             <>
-              {isReminded ? <NotificationsOffBanner /> : <RemindersOffBanner />}
+              <ExpiryAlertsBanner otherwise={<NotificationsOffBanner />} />
               <YearAhead credentials={credentials} today={today} />
             </>
           )
         }
-        footer={hasAny && <ShareLinksRow />}
+        footer={
+          query.data && (
+            <>
+              <WalletOffers wallet={credentials} />
+              <Card contentStyle={{ gap: 0 }}>
+                <Row
+                  icon="school"
+                  title="Continuing education"
+                  onPress={() => navigation.navigate('Courses')}
+                />
+                <CalendarRow />
+                <ShareLinksRow />
+              </Card>
+            </>
+          )
+        }
         empty={
-          <EmptyState
-            icon="ribbon-outline"
-            title="No credentials yet"
-            message="Add your licenses and certifications, and we will remind you before each one expires."
-            action={{ label: 'Add your first one', onPress: add }}
-          />
+          <Card>
+            <Text heading={2} variant="h4">
+              No credentials yet
+            </Text>
+            <Text color={colors.secondary}>
+              Add your licenses and certifications, and we will remind you before each one expires.
+            </Text>
+          </Card>
         }
       />
     </Screen>

@@ -1,13 +1,13 @@
 import { credentialTitle, formatExpiry } from '@hjs/domain/format/credential';
-import { formatDate } from '@hjs/domain/format/dates';
 import { suggestRenewal } from '@hjs/domain/rules/expiry-dates';
-import { credentialInput, type Credential } from '@hjs/domain/schemas/credential';
+import { renewalInputOn, type Credential } from '@hjs/domain/schemas/credential';
 
 import { useFullCredential, useUpdateCredential } from '@/api/credentials';
 import { Banner } from '@/components/feedback/Banner';
 import { FormDateField } from '@/components/form/fields';
 import { changedValues, useZodForm } from '@/components/form/useZodForm';
 import { FormLoader } from '@/components/layout/FormLoader';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/routes/routes';
 
@@ -16,15 +16,12 @@ import { CredentialGone } from '../components/CredentialGone';
 import { ExpiryField } from '../components/ExpiryField';
 import { ScanField } from '../components/ScanField';
 
-const renewalOf = (old: Credential) =>
-  credentialInput.refine(({ expiresOn }) => expiresOn > old.expiresOn, {
-    path: ['expiresOn'],
-    error: `Enter a date after ${formatDate(old.expiresOn)}.`,
-  });
+const NEW_COUNT = ' Your education hours start again, and this term keeps its courses.';
 
 function RenewForm({ old }: { old: Credential }) {
   const today = useToday();
-  const form = useZodForm(renewalOf(old), { ...old, expiresOn: undefined, fileId: null });
+  const form = useZodForm(renewalInputOn(today, old), { ...old, expiresOn: undefined, fileId: null });
+  const hasHours = old.ceHoursRequired !== null || old.ceHoursLogged > 0;
   const update = useUpdateCredential(old.id);
   return (
     <CredentialFormScreen
@@ -34,12 +31,13 @@ function RenewForm({ old }: { old: Credential }) {
       outcome="renewed"
       form={form}
       old={old}
-      save={(values) => update.mutateAsync(changedValues(form, values))}
+      save={(values) => update.mutateAsync({ ...changedValues(form, values), isRenewal: true })}
     >
       <Banner
         quiet
-        message="Renew with the issuer first, then enter the date on your new card. Your reminders move to that date."
+        message={`Renew with the issuer first, then enter the date on your new card. Your reminders move to that date.${hasHours ? NEW_COUNT : ''}`}
       />
+      <LinkRow title="Renewal page" url={old.renewalUrl} />
       <ExpiryField form={form} label="New expiry date" suggestion={suggestRenewal(old, today)} />
       <FormDateField
         control={form.control}
@@ -49,6 +47,7 @@ function RenewForm({ old }: { old: Credential }) {
       />
       <ScanField
         form={form}
+        id={old.id}
         label="New photo or PDF (optional)"
         hint={old.fileId ? 'It replaces the old one, which otherwise stays attached.' : undefined}
       />

@@ -1,28 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { blue, colors, radii, space } from '@/theme/tokens';
+import { colors, space } from '@/theme/tokens';
 
 export function UploadProgress({ done, onCancel }: { done: number; onCancel: () => void }) {
-  const percent = Math.min(100, Math.round(done * 100));
   return (
     <View style={styles.row}>
       <View style={styles.meter}>
         <Text variant="detail" color={colors.secondary}>
-          Uploading… {percent}%
+          Uploading… {Math.min(100, Math.round(done * 100))}%
         </Text>
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Upload"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label="Upload" done={done} />
       </View>
       <Button label="Cancel" aria-label="Cancel upload" variant="plain" onPress={onCancel} />
     </View>
@@ -32,6 +22,4 @@ export function UploadProgress({ done, onCancel }: { done: number; onCancel: () 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   meter: { flex: 1, gap: space.xs },
-  track: { height: 6, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: blue[100] },
-  done: { height: 6, backgroundColor: colors.brand },
 });

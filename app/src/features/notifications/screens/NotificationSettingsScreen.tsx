@@ -1,6 +1,5 @@
 import { useMe } from '@/api/account';
 import { useEditableNotificationSettings } from '@/api/notifications';
-import { Banner } from '@/components/feedback/Banner';
 import { QueryView } from '@/components/feedback/QueryView';
 import { toast } from '@/components/feedback/toast';
 import { DetailHeader } from '@/components/layout/DetailHeader';
@@ -9,9 +8,17 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 
+import { ExpiryAlertsBanner } from '../components/ExpiryAlertsBanner';
 import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
 import { ReminderHourRow } from '../components/ReminderHourRow';
 import { KIND_ROWS } from '../kind-rows';
+
+const STILL_EMAILED = 'No notification. It still comes by email, unless you turn that off below';
+
+const EMAILED = {
+  candidate: 'Reminders, status changes and unread replies',
+  recruiter: 'New applicants, closing jobs and unread replies',
+};
 
 export function NotificationSettingsScreen() {
   const { role, email: address } = useMe().user;
@@ -21,15 +28,17 @@ export function NotificationSettingsScreen() {
   return (
     <Screen header={<DetailHeader title="Notifications" />}>
       <NotificationsOffBanner />
+      {isCandidate && <ExpiryAlertsBanner inSettings />}
       <QueryView query={query}>
         {({ kinds, email, reminderHour }) => (
           <>
             <SectionLabel>Notify me about</SectionLabel>
             <Card>
-              {KIND_ROWS[role].map(({ kind, ...row }) => (
+              {KIND_ROWS[role].map(({ kind, isEmailed, ...row }) => (
                 <ToggleRow
                   key={kind}
                   {...row}
+                  subtitle={isEmailed && email && !kinds[kind] ? STILL_EMAILED : row.subtitle}
                   value={kinds[kind]}
                   onChange={(on) => change({ kinds: { [kind]: on } })}
                 />
@@ -46,14 +55,11 @@ export function NotificationSettingsScreen() {
               <ToggleRow
                 icon="mail"
                 title="Email"
-                subtitle={`${isCandidate ? 'Reminders and unread' : 'Unread'} replies, to ${address}`}
+                subtitle={`${EMAILED[role]}, to ${address}`}
                 value={email}
                 onChange={(on) => change({ email: on })}
               />
             </Card>
-            {isCandidate && !email && !kinds.credential_expiry && (
-              <Banner tone="amber" message="You won't be reminded before a credential expires." />
-            )}
           </>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import { credentialTitle, formatExpiry } from '@hjs/domain/format/credential';
+import { countOf } from '@hjs/domain/format/words';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -6,7 +7,6 @@ import { useState } from 'react';
 
 import { useCredentials } from '@/api/credentials';
 import { useCreateShareLink } from '@/api/share-links';
-import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -14,7 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import { colors } from '@/theme/tokens';
 
 const NO_EXPIRY = 0;
 const LIFETIMES = [
@@ -71,8 +73,13 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
     detail: formatExpiry(credential.expiresOn, today) + (credential.fileId ? ' · with file' : ''),
   }));
   const hasAll = credentialIds.length === options.length;
+  const lasts = days === NO_EXPIRY ? 'until you revoke it' : `for ${countOf(days, 'day')} or until you revoke it`;
+  // Pinned, so that it is beside the button however long the wallet is.
   const footer = options.length > 0 && (
     <>
+      <Text variant="caption" color={colors.secondary}>
+        {`Anyone with the link sees your name, and these credentials with their full numbers and files, ${lasts}.`}
+      </Text>
       <ErrorBanner error={submit.error} />
       <Button
         label={submitLabel}
@@ -102,6 +109,12 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
             />
           ) : (
             <>
+              <ChipGroup
+                label="Link expires"
+                options={LIFETIMES}
+                value={days}
+                onChange={(chosen) => setLifetime(lifetimeOf(chosen))}
+              />
               <OptionList<string>
                 multiple
                 label="Credentials"
@@ -117,17 +130,6 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
                   onPress={() => setCredentialIds(hasAll ? [] : options.map(({ value }) => value))}
                 />
               )}
-              <ChipGroup
-                label="Link expires"
-                options={LIFETIMES}
-                value={days}
-                onChange={(chosen) => setLifetime(lifetimeOf(chosen))}
-              />
-              <Banner
-                quiet
-                icon="lock-closed"
-                message="Anyone with the link sees your name, and these credentials with their full numbers and files. You can revoke it at any time."
-              />
             </>
           )
         }

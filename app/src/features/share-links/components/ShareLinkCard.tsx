@@ -19,6 +19,7 @@ const BADGES = {
   active: { label: 'Active', tone: 'green', icon: 'link' },
   paused: { label: 'Paused', tone: 'amber', icon: 'pause' },
   expired: { label: 'Expired', tone: 'gray', icon: 'time' },
+  ended: { label: 'Ended', tone: 'gray', icon: 'trash' },
   revoked: { label: 'Revoked', tone: 'gray', icon: 'ban' },
 } as const;
 
@@ -27,6 +28,7 @@ const dayOf = (moment: string, timeZone: string) =>
 
 function lifetime({ status, expiresAt, revokedAt }: ShareLink, timeZone: string) {
   if (revokedAt !== null) return `Revoked ${dayOf(revokedAt, timeZone)}`;
+  if (status === 'ended') return 'Ended when its last credential was deleted';
   if (expiresAt === null) {
     return status === 'paused' ? 'Works again once you resume' : 'Works until you revoke it';
   }

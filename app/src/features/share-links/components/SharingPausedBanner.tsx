@@ -3,8 +3,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { confirm } from '@/components/feedback/confirm';
 import { toast } from '@/components/feedback/toast';
 
-/** Shown while a restore has paused anything, or with `of`, that one application. */
-export function SharingPausedBanner({ of }: { of?: string }) {
+/** Shown while a restore has paused anything, or with `of`, that one application or link. */
+export function SharingPausedBanner({ of, effect }: { of?: string; effect?: string }) {
   const { pausedShares = [] } = useMe();
   const resumption = useResumeSharing();
   if (!pausedShares.some((id) => of === undefined || id === of)) return null;
@@ -31,7 +31,7 @@ export function SharingPausedBanner({ of }: { of?: string }) {
     <Banner
       tone="amber"
       icon="pause-circle"
-      message={`This service was restored from a backup. ${paused}`}
+      message={`This service was restored from a backup. ${effect ?? paused}`}
       // Not "Resume", which in this app is a document.
       action={{ label: 'Unpause', onPress: () => void resume() }}
     />
