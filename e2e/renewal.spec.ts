@@ -144,7 +144,11 @@ test('an empty wallet offers the first credentials and what the matches require'
   await expect(button(page, /^Renewal page/)).toBeVisible();
 });
 
-test('a name that is passed on the way leaves no issuer or kind', async ({ page, server, openAs }) => {
+test('a name that is passed on the way leaves no issuer or kind', async ({
+  page,
+  server,
+  openAs,
+}) => {
   await openAs(page, await server.candidate(), '/credentials/new');
   const [name, issuer] = [page.getByLabel('Name'), page.getByLabel('Issuer (optional)')];
   const kind = page.getByRole('radio', { checked: true });

@@ -115,7 +115,8 @@ test('with a long wallet the expiry and the notice are in view, and an emptied l
 }) => {
   const user = await server.candidate();
   const ids = [];
-  for (let count = 1; count <= 11; count++) ids.push(await add(user, { ...PALS, name: `Card ${count}` }));
+  for (let count = 1; count <= 11; count++)
+    ids.push(await add(user, { ...PALS, name: `Card ${count}` }));
   await openAs(page, user, `/credentials/${ids[0]}`);
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await expect(page.getByRole('radio', { name: 'In 30 days' })).toBeInViewport({ ratio: 1 });

@@ -27,7 +27,9 @@ import { queryKeys } from './query-keys';
  * A credential as the phone keeps it. It has no `number` or `notes`, so that neither can reach the
  * disk and no form can save a masked number, and no `status`, which would go stale.
  */
-export type ListedCredential = Omit<Credential, 'number' | 'notes' | 'status'> & { maskedNumber: string };
+export type ListedCredential = Omit<Credential, 'number' | 'notes' | 'status'> & {
+  maskedNumber: string;
+};
 
 const toListed = ({ number, notes, status, ...rest }: Credential): ListedCredential => ({
   ...rest,

@@ -48,7 +48,10 @@ export const queryKeys = {
   credentials: ['credentials'],
   credential: (id: string) => ['credential', id],
   credentialDemand: ['credential-demand'],
-  credentialViewers: { all: ['credential-viewers'], of: (id: string) => ['credential-viewers', id] },
+  credentialViewers: {
+    all: ['credential-viewers'],
+    of: (id: string) => ['credential-viewers', id],
+  },
   courses: ['courses'],
   calendarLink: ['calendar-link'],
   shareLinks: ['share-links'],

@@ -78,7 +78,7 @@ export function AppNavigator({ role }: { role: Role }) {
             <Stack.Screen name="JobDetail" component={JobDetailScreen} />
             <Stack.Screen name="BriefRules" component={BriefRulesScreen} />
             <Stack.Screen name="Credential" component={CredentialScreen} />
-<Stack.Screen name="Courses" component={CoursesScreen} />
+            <Stack.Screen name="Courses" component={CoursesScreen} />
             <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Group screenOptions={form}>
               <Stack.Screen name="Preferences" component={PreferencesScreen} />
@@ -88,7 +88,7 @@ export function AppNavigator({ role }: { role: Role }) {
               <Stack.Screen name="AddCredential" component={AddCredentialScreen} />
               <Stack.Screen name="EditCredential" component={EditCredentialScreen} />
               <Stack.Screen name="RenewCredential" component={RenewCredentialScreen} />
-<Stack.Screen name="Course" component={CourseScreen} />
+              <Stack.Screen name="Course" component={CourseScreen} />
               <Stack.Screen name="NewExternal" component={NewExternalScreen} />
               <Stack.Screen name="EditExternal" component={EditExternalScreen} />
               <Stack.Screen name="ApplicationNotes" component={NotesScreen} />

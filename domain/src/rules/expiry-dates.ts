@@ -46,7 +46,9 @@ function guessTerm(credential: Renewable) {
     if (before && daysBetween(before.expiresOn, before.renewedOn) < 365) {
       return yearsBetween(before.expiresOn, expiresOn);
     }
-    return issuedOn === null || issuedOn === before?.issuedOn ? 0 : yearsBetween(issuedOn, expiresOn);
+    return issuedOn === null || issuedOn === before?.issuedOn
+      ? 0
+      : yearsBetween(issuedOn, expiresOn);
   });
   const likely = lengths.filter((years) => years >= 1 && years <= LONGEST_GUESSED_TERM);
   return likely.at(-1) ?? DEFAULT_TERM_YEARS;

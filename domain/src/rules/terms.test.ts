@@ -37,11 +37,14 @@ test.each([
   ['2027-02-01', ['march']],
   [null, []],
   ['2015-06-01', []],
-])('a renewal that is saved late with the issue date %s leaves %j to the new term', (issuedOn, left) => {
-  const courses = [course('january', '2027-01-15'), course('march', '2027-03-15')];
-  const renewed = renew(LICENSE, { expiresOn: '2029-02-10', issuedOn }, '2027-04-01', courses);
-  expect(ids(coursesByTerm(renewed, courses).present)).toEqual(left);
-});
+])(
+  'a renewal that is saved late with the issue date %s leaves %j to the new term',
+  (issuedOn, left) => {
+    const courses = [course('january', '2027-01-15'), course('march', '2027-03-15')];
+    const renewed = renew(LICENSE, { expiresOn: '2029-02-10', issuedOn }, '2027-04-01', courses);
+    expect(ids(coursesByTerm(renewed, courses).present)).toEqual(left);
+  },
+);
 
 test('each course is in one place, and a renewal moves none out of an earlier term', () => {
   const day = fc.integer({ min: 0, max: 40 }).map((days) => addDays('2027-01-01', days));
@@ -62,7 +65,9 @@ test('each course is in one place, and a renewal moves none out of an earlier te
 
 test('tenths of an hour add up exactly', () => {
   const ceHoursLogged = totalHours([{ hours: 0.1 }, { hours: 0.2 }]);
-  expect([ceHoursLogged, hoursMissing({ ceHoursLogged, ceHoursRequired: 1.1 })]).toEqual([0.3, 0.8]);
+  expect([ceHoursLogged, hoursMissing({ ceHoursLogged, ceHoursRequired: 1.1 })]).toEqual([
+    0.3, 0.8,
+  ]);
 });
 
 test.each([1, 2, 3])('a license of %i years is offered that term at each renewal', (years) => {

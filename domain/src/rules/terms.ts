@@ -6,7 +6,10 @@ import { daysBetween } from './calendar';
 /** Shorter than any term, and longer than most renewal windows. */
 const HALF_YEAR_DAYS = 183;
 
-type Termed = Pick<Credential, 'id' | 'issuedOn' | 'expiresOn' | 'ceHoursRequired' | 'earlierTerms'>;
+type Termed = Pick<
+  Credential,
+  'id' | 'issuedOn' | 'expiresOn' | 'ceHoursRequired' | 'earlierTerms'
+>;
 type Counted = Pick<Course, 'id' | 'completedOn' | 'hours' | 'credentialIds'>;
 
 /** A date that was near or past has moved on by about a term or more, into the future. */

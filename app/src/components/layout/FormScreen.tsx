@@ -85,7 +85,8 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
             <Banner tone="amber" message="Check the fields marked in red." />
           )}
           {cameTooEarly && (
-<Banner tone="red" message="Wait for the upload to finish, or cancel it." />)}
+            <Banner tone="red" message="Wait for the upload to finish, or cancel it." />
+          )}
           <ErrorBanner error={failure} />
           <Button label={submitLabel} size="large" loading={isSubmitting} onPress={submit} />
         </>

@@ -38,7 +38,11 @@ test('the phone raises four reminders a term with the hours then missing, by its
     const { expiresOn, timeZone = phone.timeZone, logged } = STEPS[date];
     setClock(date, 12);
     phone.timeZone = timeZone;
-    Object.assign(license, { ceHoursLogged: logged }, expiresOn && { expiresOn, expirySavedOn: date });
+    Object.assign(
+      license,
+      { ceHoursLogged: logged },
+      expiresOn && { expiresOn, expirySavedOn: date },
+    );
     await moveTo('active');
     if (expiresOn || date.endsWith('20')) await relaunchApp();
     await moveTo('background');

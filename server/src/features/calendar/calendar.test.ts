@@ -98,7 +98,10 @@ test('what she typed stays text, and no number, note or renewal link is in it', 
   await giveCredential(user, { name: typed, ...secrets });
   await book('2027-01-08T20:00:00Z', { where: typed, notes: 'secret' });
   const path = await linkOf(user);
-  expect(await eventsAt(path)).toMatchObject([{ summary: `${typed} expires` }, { location: typed }]);
+  expect(await eventsAt(path)).toMatchObject([
+    { summary: `${typed} expires` },
+    { location: typed },
+  ]);
   const { text } = await server.anonymous.get(path).expect('Cache-Control', 'no-store');
   expect(text.replaceAll('\r\n ', '')).not.toContain('secret');
 });

@@ -13,7 +13,10 @@ test('the counts are of the matches and open applications that need each credent
   const post = (requirements, more = {}) =>
     server.postJob(recruiter, { title: `ICU RN ${jobs++}`, requirements, ...more });
   await post({ required: ['BLS', 'ACLS', 'NIHSS', 'PALS'], preferred: ['CCRN', 'TNCC'] });
-  await post({ required: ['BLS', 'NIHSS', 'NRP'], later: ['ACLS'] }, { licenseStateRequired: 'TX' });
+  await post(
+    { required: ['BLS', 'NIHSS', 'NRP'], later: ['ACLS'] },
+    { licenseStateRequired: 'TX' },
+  );
   await post({ required: ['PALS', 'NIHSS', 'TNCC'] }, { licenseStateRequired: 'AZ' });
   await post({ required: ['BLS', 'CEN'] }, { licenseStateRequired: 'OR' });
   const [open, withdrawn] = [await post({ required: ['BLS'] }), await post({ required: ['BLS'] })];
@@ -52,7 +55,9 @@ test('the counts are of the matches and open applications that need each credent
   await user.put(`/blocks/${recruiter.id}`).expect(204);
   const blocked = (await user.get('/credential-demand')).body;
   expect(blocked.lacking).toEqual([]);
-  expect(blocked.items.every(({ matches, applications }) => matches + applications === 0)).toBe(true);
+  expect(blocked.items.every(({ matches, applications }) => matches + applications === 0)).toBe(
+    true,
+  );
 });
 
 test('the viewers are the links and recruiters that see a credential now', async () => {

@@ -21,7 +21,7 @@ export async function readDemand(ctx: Context, user: Owner) {
     .where('applications.userId', user.id)
     .whereNull('hiddenFromStatus')
     .whereIn('applications.status', ['applied', 'interviewing', 'offer'])
-.pluck<string[]>('jobs.id');
+    .pluck<string[]>('jobs.id');
   return credentialDemand({
     profile,
     wallet: await credentialsOf(db, user.id),

@@ -13,7 +13,11 @@ const COURSE = { title: 'Sepsis care update', completedOn: '2026-11-12', hours: 
 
 async function holder(changes = {}) {
   const user = await server.candidate();
-  const id = await giveCredential(user, { expiresOn: '2027-02-27', ceHoursRequired: 30, ...changes });
+  const id = await giveCredential(user, {
+    expiresOn: '2027-02-27',
+    ceHoursRequired: 30,
+    ...changes,
+  });
   const path = `/credentials/${id}`;
   return {
     ...{ user, id, path },
@@ -36,7 +40,9 @@ test('a course counts in full for each credential that it names, through edits',
   await user.delete(`/courses/${one.id}`).expect(204);
   await user.delete(`/credentials/${other}`).expect(204);
   expect(await hours()).toEqual([0]);
-  expect((await user.get('/courses')).body.items).toEqual([{ ...both, hours: 8, credentialIds: [] }]);
+  expect((await user.get('/courses')).body.items).toEqual([
+    { ...both, hours: 8, credentialIds: [] },
+  ]);
 });
 
 test('courses that are logged at the same moment all count', async () => {
@@ -103,7 +109,8 @@ test('notes, links and courses reach no share page or recruiter, and a certifica
   const recruiter = await server.recruiter();
   const job = await server.postJob(recruiter);
   await applyTo(user, job.id, { sharedCredentialIds: [id] });
-  const link = new URL((await user.post('/share-links', { credentialIds: [id] })).body.url).pathname;
+  const link = new URL((await user.post('/share-links', { credentialIds: [id] })).body.url)
+    .pathname;
 
   const page = (await server.anonymous.get(link).expect(200)).text;
   const seen = page + JSON.stringify(await applicantsOf(recruiter, job.id));

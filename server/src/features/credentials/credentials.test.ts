@@ -84,7 +84,12 @@ test('a renewal link is a web address, which may be typed without https', async 
   const { id, renewalUrl } = await add(user, { renewalUrl: ' rn.example.org/renew ' });
   expect(renewalUrl).toBe('https://rn.example.org/renew');
   const path = `/credentials/${id}`;
-  for (const bad of ['javascript:alert(1)', 'ftp://example.org', 'the board', 'https://a.org/\nb']) {
+  for (const bad of [
+    'javascript:alert(1)',
+    'ftp://example.org',
+    'the board',
+    'https://a.org/\nb',
+  ]) {
     await user.patch(path, { renewalUrl: bad }).expect(400);
   }
   expect((await user.patch(path, { notes: 'Fee' })).body.renewalUrl).toBe(renewalUrl);

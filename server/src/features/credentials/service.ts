@@ -77,7 +77,10 @@ export const editCredential = (
         throw limitReached(`A credential keeps ${LIMITS.earlierTerms} terms. Add it as a new one.`);
       }
       row.earlierTerms = [...old.earlierTerms, endTerm(old, row.issuedOn, courses, today)];
-    } else if (row.expiresOn !== old.expiresOn && row.expiresOn === old.earlierTerms.at(-1)?.expiresOn) {
+    } else if (
+      row.expiresOn !== old.expiresOn &&
+      row.expiresOn === old.earlierTerms.at(-1)?.expiresOn
+    ) {
       // Putting the last date back undoes a renewal that was saved by mistake.
       row.earlierTerms = old.earlierTerms.slice(0, -1);
     }

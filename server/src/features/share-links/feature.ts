@@ -9,9 +9,9 @@ export const shareLinks: Feature = {
     route(shareLinksApi.list, async ({ ctx, user }) => ({
       items: await listShareLinks(ctx, user.id),
     })),
-    route(shareLinksApi.create, ({ ctx, user, body }) => createShareLink(ctx, user.id, body),
-    ),
-    route(shareLinksApi.revoke, ({ ctx, user, params }) => revokeShareLink(ctx, user.id, params.id),
+    route(shareLinksApi.create, ({ ctx, user, body }) => createShareLink(ctx, user.id, body)),
+    route(shareLinksApi.revoke, ({ ctx, user, params }) =>
+      revokeShareLink(ctx, user.id, params.id),
     ),
   ],
   pages: sharePages,

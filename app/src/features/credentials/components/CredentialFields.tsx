@@ -4,7 +4,12 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useProfile } from '@/api/profile';
 import { STATE_OPTIONS } from '@/components/form/catalog-options';
-import { FormChipGroup, FormDateField, FormNumberField, FormTextField } from '@/components/form/fields';
+import {
+  FormChipGroup,
+  FormDateField,
+  FormNumberField,
+  FormTextField,
+} from '@/components/form/fields';
 import { PickerField } from '@/components/ui/PickerField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 

@@ -22,7 +22,9 @@ export function RenewalCard({ credential, notes }: RenewalCardProps) {
   return (
     <Card contentStyle={{ gap: 0 }}>
       <LinkRow title="Renewal page" url={renewalUrl} />
-      {notes ? <Row icon="document-text" title="Your notes" subtitle={notes} onPress={edit} /> : null}
+      {notes ? (
+        <Row icon="document-text" title="Your notes" subtitle={notes} onPress={edit} />
+      ) : null}
       {renewalUrl === null && (
         <Row
           icon="school"

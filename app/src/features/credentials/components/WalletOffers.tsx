@@ -45,7 +45,9 @@ export function WalletOffers({ wallet }: { wallet: WalletCredential[] }) {
                 icon="add"
                 title={`Add ${credentialTitle({ name, state })}`}
                 subtitle={state ? stateName(state) : knownCredential(name)?.fullName}
-                onPress={() => navigation.navigate('AddCredential', { name, ...(state && { state }) })}
+                onPress={() =>
+                  navigation.navigate('AddCredential', { name, ...(state && { state }) })
+                }
               />
             ))}
           </Card>

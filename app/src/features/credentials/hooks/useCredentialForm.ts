@@ -1,4 +1,8 @@
-import { credentialInputOn, type Credential, type CredentialInput } from '@hjs/domain/schemas/credential';
+import {
+  credentialInputOn,
+  type Credential,
+  type CredentialInput,
+} from '@hjs/domain/schemas/credential';
 
 import { useZodForm } from '@/components/form/useZodForm';
 import { useToday } from '@/hooks/useToday';

@@ -147,7 +147,9 @@ export function CourseScreen({ route }: ScreenProps<'Course'>) {
   if (id) return <EditCourse id={id} />;
   return (
     <FormLoader query={wallet} title={ADD_TITLE}>
-      {(held) => <NewCourse credentialIds={held.flatMap((one) => (one.id === credentialId ? one.id : []))} />}
+      {(held) => (
+        <NewCourse credentialIds={held.flatMap((one) => (one.id === credentialId ? one.id : []))} />
+      )}
     </FormLoader>
   );
 }

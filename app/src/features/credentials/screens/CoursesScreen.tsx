@@ -29,8 +29,15 @@ const isCourse = (item: Course | Heading) => 'hours' in item;
 /** Each term, the latest first, followed by its courses. */
 function byTerm(credential: WalletCredential, all: Course[]): (Course | Heading)[] {
   const { present, earlier, uncounted } = coursesByTerm(credential, all);
-  const terms = [{ term: { ...credential, renewedOn: null }, courses: present }, ...earlier.reverse()];
-  const leftOver = { id: 'uncounted', title: 'Not counted', subtitle: 'From before the issue date' };
+  const terms = [
+    { term: { ...credential, renewedOn: null }, courses: present },
+    ...earlier.reverse(),
+  ];
+  const leftOver = {
+    id: 'uncounted',
+    title: 'Not counted',
+    subtitle: 'From before the issue date',
+  };
   return [
     ...terms.flatMap(({ term: { expiresOn, renewedOn, ceHoursRequired }, courses }, at) => {
       const hours = hoursLine({ ceHoursRequired, ceHoursLogged: totalHours(courses) });

@@ -33,7 +33,8 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
   async function remove(title: string) {
     const agreed = await confirm({
       title: `Delete ${title}?`,
-      message: 'Its reminders stop, and it disappears from your applications and share links. Its courses stay.',
+      message:
+        'Its reminders stop, and it disappears from your applications and share links. Its courses stay.',
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -76,7 +77,9 @@ export function CredentialScreen({ route, navigation }: ScreenProps<'Credential'
   );
   return (
     <Screen
-      header={<DetailHeader title={title} subtitle={credential.issuer || undefined} actions={actions} />}
+      header={
+        <DetailHeader title={title} subtitle={credential.issuer || undefined} actions={actions} />
+      }
       footer={
         <Button
           label="I renewed it"

@@ -20,7 +20,11 @@ const NEW_COUNT = ' Your education hours start again, and this term keeps its co
 
 function RenewForm({ old }: { old: Credential }) {
   const today = useToday();
-  const form = useZodForm(renewalInputOn(today, old), { ...old, expiresOn: undefined, fileId: null });
+  const form = useZodForm(renewalInputOn(today, old), {
+    ...old,
+    expiresOn: undefined,
+    fileId: null,
+  });
   const hasHours = old.ceHoursRequired !== null || old.ceHoursLogged > 0;
   const update = useUpdateCredential(old.id);
   return (

@@ -73,7 +73,10 @@ function OpenSheet(props: Omit<ShareCredentialsSheetProps, 'open'>) {
     detail: formatExpiry(credential.expiresOn, today) + (credential.fileId ? ' · with file' : ''),
   }));
   const hasAll = credentialIds.length === options.length;
-  const lasts = days === NO_EXPIRY ? 'until you revoke it' : `for ${countOf(days, 'day')} or until you revoke it`;
+  const lasts =
+    days === NO_EXPIRY
+      ? 'until you revoke it'
+      : `for ${countOf(days, 'day')} or until you revoke it`;
   // Pinned, so that it is beside the button however long the wallet is.
   const footer = options.length > 0 && (
     <>

@@ -37,7 +37,8 @@ it('gives four reminders a term with the hours then missing, through restarts, m
       await user.post('/courses', input).expect(201);
     }
     if (expiresOn) await user.patch(path, { expiresOn, isRenewal: true }).expect(200);
-    if (move.timeZone) await user.patch('/me', { timeZone: (timeZone = move.timeZone) }).expect(200);
+    if (move.timeZone)
+      await user.patch('/me', { timeZone: (timeZone = move.timeZone) }).expect(200);
     expect((await user.get(path)).body.ceHoursLogged).toBe(logged);
   }
 
