@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import type { z } from 'zod';
 import { pages } from '../features/all';
+import { unsubscribeUrlOf } from '../features/notifications/unsubscribe';
 import {
   BAD_BODIES,
   BAD_SEGMENTS,
@@ -145,17 +146,19 @@ test('an upload that is no well-formed form is refused', async () => {
 
 test('a public page refuses a malformed address, and minds no query', async () => {
   const token = world.shareLink.url.split('/').at(-1) ?? '';
+  const unsubscribe = await unsubscribeUrlOf(server.ctx, world.candidate.id);
+  const [userId, signature] = unsubscribe.split('/').slice(-2);
   const calendar = (await world.candidate.post('/calendar-link')).body.url.split('/').at(-1);
   const valid: Record<string, Record<string, string>> = {
     '/calendar/:token.ics': { token: calendar.replace('.ics', '') },
+    '/unsubscribe/:userId/:signature': { userId, signature },
     '/s/:token': { token },
     '/s/:token/files/:fileId': { token, fileId: world.fileId },
     '/i/:token': { token: await newInviteToken(world) },
   };
   const served = pages.flatMap((page) => page(server.ctx).stack).map(({ route }) => route?.path);
-  // The sign-in redirects have no parameter in their paths, and tests of their own.
-  const checked = served.filter((path) => path && !path.startsWith('/sign-in/'));
-  expect(checked.sort()).toEqual(Object.keys(valid).sort());
+  const withParams = new Set(served.filter((path) => path?.includes(':')));
+  expect([...withParams].sort()).toEqual(Object.keys(valid).sort());
 
   for (const [path, params] of Object.entries(valid)) {
     const query = '?token=%00&fileId[]=%FF';
@@ -165,7 +168,7 @@ test('a public page refuses a malformed address, and minds no query', async () =
         const address = pathOf(path.replace(`:${name}`, segment), params);
         const { status, text } = await answerOf(await fetch(server.url + address));
         expect([400, 404], address.slice(0, 60)).toContain(status);
-        expect(text).toMatch(/no longer active|could not find|malformed/);
+        expect(text).toMatch(/no longer active|does not work|could not find|malformed/);
       }
     }
   }
