@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
-import { colors, sizes, space } from '@/theme/tokens';
+import { colors, space } from '@/theme/tokens';
 
 import { BottomClearance } from './clearance';
 import { InvalidFields, useErrorsInView } from './errors-in-view';
@@ -15,7 +15,7 @@ interface ScreenProps {
   header: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** The floating "add" button. */
+  /** The "add" button at the bottom right. */
   fab?: Action;
   /** Turn off for content that scrolls by itself, such as a `QueryList`; it then has no gutters. */
   scroll?: boolean;
@@ -32,8 +32,7 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
   const invalidFields = useErrorsInView(scroller, content);
   const aboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
-  const edge = (footer ? 0 : homeBar) + space.lg;
-  const clearance = edge + (fab ? sizes.fab + space.md : 0);
+  const clearance = (footer || fab ? 0 : homeBar) + space.lg;
 
   return (
     <View style={[styles.fill, { backgroundColor: plain ? colors.card : colors.page }]}>
@@ -57,12 +56,12 @@ export function Screen({ header, footer, fab, scroll = true, plain, children }: 
         ) : (
           <BottomClearance value={clearance}>{children}</BottomClearance>
         )}
-        {fab && (
-          <View style={[styles.fab, { bottom: edge }]}>
-            <Fab {...fab} />
-          </View>
-        )}
       </View>
+      {fab && (
+        <View style={[styles.fab, { marginBottom: footer ? 0 : homeBar }]}>
+          <Fab {...fab} />
+        </View>
+      )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: homeBar + space.md }]}>{footer}</View>
       ) : null}
@@ -74,7 +73,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
   roomy: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xl },
-  fab: { position: 'absolute', right: space.lg },
+  fab: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
