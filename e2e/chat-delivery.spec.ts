@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import { sendMessage } from '../server/src/features/conversations/service';
 import { connectChat } from '../server/src/testing/chat-socket';
 import { acquaintances, composer, storedTexts, unreliableLine, write } from './support/chat';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { button, review } from './support/screens';
 import { screenshot } from './support/screenshot';
 
 const pending = (page: Page) => page.getByText('Pending', { exact: true });
@@ -112,5 +114,114 @@ test('a refused message says why, and Retry sends it', async ({ page, server, op
   server.ctx.disk = disk;
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(delivered(page)).toHaveCount(2);
+  expect(await storedTexts(nurse, path)).toEqual(['#1', '#2']);
+});
+
+const unreadOf = async (user) => (await user.get('/unread-messages')).body.count;
+
+test('replies that arrive while she is scrolled up get a cue, and stay unread until in view', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { recruiter, nurse, id, path } = await acquaintances(server);
+  const say = (text) =>
+    sendMessage(server.ctx, recruiter.id, { conversationId: id, clientId: text, text });
+  for (let n = 1; n <= 30; n++) await say(`Note ${n}`);
+  await openAs(page, nurse, path);
+  await expect.poll(() => unreadOf(nurse)).toBe(0);
+  const oldest = page.getByText('Note 1', { exact: true });
+  async function scrollTo(target, by) {
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, by);
+      await expect(target).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+  }
+
+  await scrollTo(oldest, -2000);
+  for (const text of ['First', 'Second']) await say(text);
+  await expect(button(page, '2 new messages')).toBeVisible();
+  await expect(oldest).toBeInViewport();
+  await screenshot(page, 'conversation-cue');
+  expect(await unreadOf(nurse)).toBe(2);
+  await button(page, '2 new messages').click();
+  await expect(page.getByText('Second', { exact: true })).toBeInViewport();
+  await expect.poll(() => unreadOf(nurse)).toBe(0);
+
+  await scrollTo(oldest, -2000);
+  await say('Third');
+  await expect(button(page, '1 new message')).toBeVisible();
+  expect(await unreadOf(nurse)).toBe(1);
+  await scrollTo(page.getByText('Third', { exact: true }), 2000);
+  await expect(button(page, '1 new message')).toBeHidden();
+  await expect.poll(() => unreadOf(nurse)).toBe(0);
+});
+
+test('what she read offline is read after reconnecting, also after a restart', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { recruiter, nurse, id, path } = await acquaintances(server);
+  const desk = await connectChat(server.url, recruiter);
+  await openAs(page, nurse, path);
+  await composer(page).waitFor();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+
+  async function readOffline(text) {
+    await desk.say(id, text);
+    const card = button(page, /^Sam Okafor, 1 unread/);
+    await card.waitFor();
+    await page.context().setOffline(true);
+    await expect(page.getByText("You're offline").first()).toBeVisible();
+    await card.click();
+    await expect(page.getByText(text, { exact: true }).last()).toBeInViewport();
+    await button(page, 'Back').click();
+    expect(await unreadOf(nurse)).toBe(1);
+  }
+
+  await readOffline('#1');
+  await page.context().setOffline(false);
+  expect(await desk.next('message.read')).toMatchObject({ seq: 1 });
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+
+  await readOffline('#2');
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/app/feed');
+  expect(await desk.next('message.read')).toMatchObject({ seq: 2 });
+});
+
+test('a network that refuses sockets gets a notice and Retry, and replies still arrive', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { recruiter, nurse, id, path } = await acquaintances(server);
+  const line = await unreliableLine(page);
+  line.blocked = true;
+  await openAs(page, nurse, path);
+  await write(page, '#2');
+  const notice = page.getByText("Chat can't connect");
+  await expect(notice).toBeVisible();
+  await expect(pending(page)).toBeVisible();
+  await review(page, 'conversation-no-socket');
+
+  await (await connectChat(server.url, recruiter)).say(id, '#1');
+  await expect(page.getByText('#1')).toBeVisible({ timeout: 40_000 });
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Connecting…')).toBeVisible();
+  await expect(notice).toBeVisible();
+
+  // The page's own next try may come first, so the network opens with the press.
+  await page.exposeFunction('openLine', () => (line.blocked = false));
+  await button(page, 'Retry').evaluate(async (retry) => {
+    await window.openLine();
+    retry.click();
+  });
+  await expect(delivered(page)).toHaveCount(1);
+  await expect(notice).toBeHidden();
   expect(await storedTexts(nurse, path)).toEqual(['#1', '#2']);
 });

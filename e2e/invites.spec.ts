@@ -1,9 +1,12 @@
 import { DAY_MS } from '@hjs/domain/rules/calendar';
+import { applyTo } from '../server/src/testing/applying';
 import { uniqueEmail } from '../server/src/testing/test-server';
 import { expectAccessible } from './support/accessibility';
 import { composer, write } from './support/chat';
 import { expectNothingCutOff } from './support/cut-off';
 import { expect, test } from './support/fixtures';
+import { button, heading, review, shown, textbox } from './support/screens';
+import { watchNotifications } from './support/notifications';
 import { screenshot } from './support/screenshot';
 
 test('check 8: an invite leads through sign-up to the conversation, and only once', async ({
@@ -129,3 +132,109 @@ test('an invited applicant accepts on the application, and the address stays hid
   await expect(otherPage.getByText('Happy to talk.')).toBeVisible();
   expect(await otherPage.content()).not.toContain(nurse.email);
 });
+
+test('an invite shows in her Inbox; accepting tells the recruiter; the chat leads to the application', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
+  const [recruiter, other, nurse] = [
+    await server.recruiter(),
+    await server.recruiter('Lee Park'),
+    await server.candidate(),
+  ];
+  const job = await server.postJob(recruiter);
+  const { id } = await applyTo(nurse, job.id);
+  await applyTo(await server.candidate(), job.id);
+  const second = await applyTo(nurse, (await server.postJob(other)).id);
+  const notifications = await watchNotifications(otherPage);
+  await notifications.allow();
+  await openAs(otherPage, recruiter, '/inbox');
+  await openAs(page, nurse, '/inbox');
+  await expect(heading(page, 'No conversations yet')).toBeVisible();
+
+  await recruiter.post(`/applications/${id}/invite`).expect(201);
+  await other.post(`/applications/${second.id}/invite`).expect(201);
+  await expect(page.getByRole('tab', { name: 'Inbox, 2' })).toBeVisible();
+  await expect(heading(page, 'No conversations yet')).toBeHidden();
+  await review(page, 'inbox-invites');
+  await button(page, /^Dismiss the invite from Lee Park/).click();
+  await expect(page.getByRole('tab', { name: 'Inbox, 1' })).toBeVisible();
+
+  await expect.poll(() => server.ctx.db('devices').where({ userId: recruiter.id })).toHaveLength(1);
+  await button(page, /^Accept the invite from Sam Okafor/).click();
+  await expect(composer(page)).toBeVisible();
+  await review(page, 'conversation-application');
+  await button(page, 'View application').click();
+  await expect(page).toHaveURL(new RegExp(`/applications/${id}$`));
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+
+  await expect.poll(notifications.titles).toContain('Invite accepted');
+  await notifications.clickLatest();
+  await expect(heading(otherPage, 'Dana Reyes')).toBeVisible();
+  await button(otherPage, 'View application').click();
+  await expect(button(otherPage, 'Message Dana Reyes')).toBeVisible();
+  await expect(button(otherPage, /^Invite to chat/)).toBeHidden();
+});
+
+test('a recruiter cancels a mistyped invite, and an applicant’s', async ({
+  page,
+  otherPage,
+  server,
+  openAs,
+}) => {
+  const [recruiter, nurse] = [await server.recruiter(), await server.candidate()];
+  const job = await server.postJob(recruiter);
+  await applyTo(nurse, job.id);
+  const mistyped = 'alexandria.montgomery.rn@gmial.example';
+  await openAs(otherPage, nurse, '/inbox');
+  await openAs(page, recruiter, '/recruiter/applicants');
+  await button(page, /^Invite to chat/).click();
+  await expect(otherPage.getByRole('tab', { name: 'Inbox, 1' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await page.getByRole('radio', { name: 'Waiting invites' }).click();
+  await button(page, 'Invite candidate').click();
+  await textbox(page, "Candidate's email").fill(mistyped);
+  await button(page, 'Create invite').click();
+  await button(page, 'Done').click();
+  await expect(shown(page, mistyped)).toBeVisible();
+  await review(page, 'inbox-sent-invites');
+  expect(await page.content()).not.toContain(nurse.email);
+
+  for (const to of [mistyped, 'Dana Reyes']) {
+    await button(page, `Cancel invite: ${to}`).click();
+    await button(page, 'Cancel invite').click();
+    await expect(button(page, `Cancel invite: ${to}`)).toBeHidden();
+  }
+  await expect(heading(page, 'No invites are waiting')).toBeVisible();
+  await expect(heading(otherPage, 'No conversations yet')).toBeVisible();
+  await otherPage.goto(server.mails(mistyped)[0].text.match(/\/i\/\S+/)[0]);
+  await expect(otherPage.getByText('This invite has expired.')).toBeVisible();
+  await page.getByRole('tab', { name: 'Applicants' }).click();
+  await expect(button(page, /^Invite to chat/)).toBeVisible();
+});
+
+for (const [who, signedIn] of [
+  ['another candidate', (server) => server.candidate()],
+  ['a recruiter', (server) => server.recruiter('Lee Park')],
+  ['an account that is not set up', (server) => server.signIn(uniqueEmail())],
+] as const) {
+  test(`an invite opened as ${who} waits through a change of account`, async ({
+    page,
+    server,
+    openAs,
+    signIn,
+  }) => {
+    const [recruiter, nurse] = [await server.recruiter(), await server.candidate()];
+    const { token } = (await recruiter.post('/invites', { email: nurse.email })).body;
+    await openAs(page, await signedIn(server), `/invite/${token}`);
+    await button(page, 'Use another account').click();
+    if (!who.includes('not set up')) await button(page, 'Sign out').click();
+    await expect(page.getByText('Your invite opens once you have signed in.')).toBeVisible();
+    await signIn(page, nurse.email);
+    await expect(heading(page, 'Sam Okafor')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+  });
+}

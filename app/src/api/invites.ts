@@ -1,15 +1,48 @@
 import { invitesApi } from '@hjs/domain/api/invites';
 import type { InviteInput } from '@hjs/domain/schemas/invite';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useRole } from '@/store/session';
 
 import { call } from './client';
 import { useCreate } from './create';
+import { paging } from './paging';
 import { queryKeys } from './query-keys';
+
+/** A change after which every list of invites is read again. */
+function useInviteMutation<Input, Answer>(mutationFn: (input: Input) => Promise<Answer>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.invites.all }),
+  });
+}
 
 export function useCreateInvite() {
   const create = useCreate();
-  return useMutation({ mutationFn: (body: InviteInput) => create(invitesApi.create, { body }) });
+  return useInviteMutation((body: InviteInput) => create(invitesApi.create, { body }));
 }
+
+export const useSentInvites = () =>
+  useInfiniteQuery({
+    queryKey: queryKeys.invites.sent,
+    queryFn: ({ pageParam: page, signal }) => call(invitesApi.sent, { query: { page }, signal }),
+    ...paging,
+  });
+
+export const useCancelInvite = () =>
+  useInviteMutation((id: string) => call(invitesApi.cancel, { params: { id } }));
+
+/** A recruiter has none. */
+export const useReceivedInvites = () =>
+  useQuery({
+    queryKey: queryKeys.invites.received,
+    queryFn: ({ signal }) => call(invitesApi.received, { signal }),
+    enabled: useRole() === 'candidate',
+  }).data?.items ?? [];
+
+export const useDismissInvite = () =>
+  useInviteMutation((id: string) => call(invitesApi.dismiss, { params: { id } }));
 
 export function useAcceptInvite(token: string) {
   const create = useCreate();
@@ -32,13 +65,8 @@ export const useApplicantChats = (jobId: string) =>
     queryFn: ({ signal }) => call(invitesApi.applicantChats, { params: { id: jobId }, signal }),
   });
 
-export function useInviteApplicant() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id: string) => call(invitesApi.inviteApplicant, { params: { id } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.invites.all }),
-  });
-}
+export const useInviteApplicant = () =>
+  useInviteMutation((id: string) => call(invitesApi.inviteApplicant, { params: { id } }));
 
 export const useApplicationChat = (id: string) =>
   useQuery({

@@ -67,6 +67,8 @@ export const queryKeys = {
   threads: { all: ['threads'], one: (id: string) => ['threads', id] },
   invites: {
     all: ['invites'],
+    sent: ['invites', 'sent'],
+    received: ['invites', 'received'],
     ofJob: (id: string) => ['invites', 'job', id],
     ofApplication: (id: string) => ['invites', 'application', id],
   },

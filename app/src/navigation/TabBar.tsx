@@ -3,6 +3,7 @@ import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react
 
 import { useUnreadCount } from '@/api/conversations';
 import { useUrgentCount } from '@/api/credentials';
+import { useReceivedInvites } from '@/api/invites';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -13,12 +14,13 @@ import type { TabName } from '@/routes/routes';
 import { colors, sizes, space } from '@/theme/tokens';
 
 const useNoBadge = () => 0;
+const useInboxCount = () => useUnreadCount() + useReceivedInvites().length;
 
 /** `icon` is the filled Ionicon; an idle tab shows its outline. A badge of 0 is hidden. */
 const TABS = {
   FeedTab: { label: 'Feed', icon: 'sparkles', useBadge: useNoBadge },
   DiscoverTab: { label: 'Discover', icon: 'search', useBadge: useNoBadge },
-  InboxTab: { label: 'Inbox', icon: 'chatbubbles', useBadge: useUnreadCount },
+  InboxTab: { label: 'Inbox', icon: 'chatbubbles', useBadge: useInboxCount },
   TrackerTab: { label: 'Tracker', icon: 'checkmark-done', useBadge: useNoBadge },
   CredentialsTab: { label: 'Credentials', icon: 'ribbon', useBadge: useUrgentCount },
   JobsTab: { label: 'Jobs', icon: 'briefcase', useBadge: useNoBadge },

@@ -25,8 +25,9 @@ export function openPath(link: string) {
 /** The path that opens after sign-in. */
 export const useAwaitedPath = () => usePendingPath() ?? toAppPath(currentAddress());
 
-/** The next account starts at its first tab, and not where the last one left off. */
+/** The next account starts at its first tab, unless an invite waits, which may be meant for it. */
 export function forgetPath() {
+  if ((usePendingPath.getState() ?? toAppPath(currentAddress())).startsWith('/invite/')) return;
   usePendingPath.setState(null, true);
   resetAddress(`/${BASE_PATH}/`);
 }

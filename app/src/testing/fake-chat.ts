@@ -39,6 +39,7 @@ export function serveChat() {
     chat.received.push(frame);
     if (frame.type === 'auth') socket.tell({ type: 'ready' });
     if (frame.type === 'ping') socket.tell({ type: 'pong' });
+    if (frame.type === 'message.read') socket.tell({ ...frame, userId: candidate.user.id });
     if (frame.type !== 'message.send' || !chat.takesMessages) return;
     const known = chat.messages.find(({ clientId }) => clientId === frame.clientId);
     socket.tell({ type: 'ack', ...(known ?? chat.store(frame.text, candidate, frame.clientId)) });
@@ -72,7 +73,7 @@ export function serveChat() {
     id: CONVERSATION_ID,
     partner: { id: recruiter.user.id, name: 'Sample Recruiter', organization: null },
     lastMessageAt: new Date().toISOString(),
-    ...{ job: null, lastMessage: null, unreadCount: 0, partnerReadSeq: 0 },
+    ...{ job: null, application: null, lastMessage: null, unreadCount: 0, partnerReadSeq: 0 },
   };
   fakeApi.on(conversationsApi.list, { items: [conversation] });
   fakeApi.on(conversationsApi.get, conversation);

@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { id, listOf } from '../schemas/fields';
-import { applicantChat, applicationChat, createdInvite, inviteInput } from '../schemas/invite';
+import { id, listOf, page } from '../schemas/fields';
+import {
+  applicantChat,
+  applicationChat,
+  createdInvite,
+  inviteInput,
+  receivedInvite,
+  sentInvite,
+} from '../schemas/invite';
 import { endpoint } from './endpoint';
 
 export const invitesApi = {
@@ -21,6 +28,33 @@ export const invitesApi = {
     body: z.object({ confirm: z.boolean().optional() }),
     answer: z.object({ conversationId: id }),
     worksOnce: true,
+  }),
+  sent: endpoint({
+    method: 'get',
+    path: '/invites',
+    access: 'recruiter',
+    summary: 'List your invites that wait to be accepted, the latest first',
+    query: z.object({ page }),
+    answer: listOf(sentInvite),
+  }),
+  cancel: endpoint({
+    method: 'post',
+    path: '/invites/:id/cancel',
+    access: 'recruiter',
+    summary: 'End a waiting invite, so that its link no longer works',
+  }),
+  received: endpoint({
+    method: 'get',
+    path: '/received-invites',
+    access: 'candidate',
+    summary: 'List the waiting invites from the recruiters of your applications',
+    answer: listOf(receivedInvite),
+  }),
+  dismiss: endpoint({
+    method: 'delete',
+    path: '/received-invites/:id',
+    access: 'candidate',
+    summary: 'Take an invite out of your Inbox; it stays on the application',
   }),
   inviteApplicant: endpoint({
     method: 'post',

@@ -38,6 +38,12 @@ export const serverFrame = z.discriminatedUnion('type', [
   frame('resync', {}),
   /** `GET /notifications` has something new. */
   frame('notifications', {}),
-  frame('error', { code: z.string(), message: z.string(), clientId: z.string().optional() }),
+  /** It repeats the refused frame's `clientId` and `conversationId`. */
+  frame('error', {
+    code: z.string(),
+    message: z.string(),
+    clientId: z.string().optional(),
+    conversationId: id.optional(),
+  }),
 ]);
 export type ServerFrame = z.infer<typeof serverFrame>;

@@ -37,6 +37,8 @@ export const conversation = z.object({
   /** Null when the other person is unavailable: deleted, suspended, or kept apart by a block. */
   partner: z.object({ id, name: z.string(), organization: z.string().nullable() }).nullable(),
   job: z.object({ id, title: z.string(), facility: z.string().nullable() }).nullable(),
+  /** The candidate's application to that job, or else their latest to this recruiter. */
+  application: z.object({ id, jobId: id, jobTitle: z.string() }).nullable(),
   lastMessage: z.object({ senderId: id, preview: z.string() }).nullable(),
   /** When it began, until there is a message. */
   lastMessageAt: instant,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, id } from './fields';
+import { email, id, instant } from './fields';
 
 export const inviteInput = z.object({
   email,
@@ -17,6 +17,17 @@ export const createdInvite = z.object({
   emailed: z.boolean(),
 });
 export type CreatedInvite = z.infer<typeof createdInvite>;
+
+const waitingInvite = z.object({ id, jobTitle: z.string().nullable(), expiresAt: instant });
+
+export const sentInvite = waitingInvite.extend({
+  /** The address that was typed, or an applicant's name. Null where no address was kept. */
+  to: z.string().nullable(),
+});
+export type SentInvite = z.infer<typeof sentInvite>;
+
+export const receivedInvite = waitingInvite.extend({ token: z.string(), from: z.string() });
+export type ReceivedInvite = z.infer<typeof receivedInvite>;
 
 /** An applicant whom the recruiter has invited; with a `conversationId`, they already chat. */
 export const applicantChat = z.object({ applicationId: id, conversationId: id.nullable() });

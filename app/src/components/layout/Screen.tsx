@@ -73,7 +73,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
   roomy: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xl },
-  fab: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  fab: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -8,7 +8,7 @@ import { queryKeys } from '@/api/query-keys';
 import { refresher } from '@/api/refresher';
 import { drainInbox } from '@/features/notifications/inbox';
 
-/** Returns the function that brings the cached queries in line with a frame. */
+/** Brings the cached queries in line with what the socket tells. */
 export function createCacheSync(queryClient: QueryClient) {
   const refreshConversations = refresher(queryClient, { queryKey: queryKeys.conversations.all });
   const refreshThreads = refresher(queryClient, { queryKey: queryKeys.threads.all });
@@ -21,7 +21,14 @@ export function createCacheSync(queryClient: QueryClient) {
     refreshThreads();
   }
 
-  return (frame: ServerFrame) => {
+  /** Asks over HTTP for what a socket would have told. */
+  function poll() {
+    refreshChat();
+    refreshInvites();
+    void drainInbox();
+  }
+
+  function onFrame(frame: ServerFrame) {
     switch (frame.type) {
       case 'ready':
         // Anything may have been missed between two sockets. At launch, the rest is being read.
@@ -52,5 +59,7 @@ export function createCacheSync(queryClient: QueryClient) {
       case 'pong':
         break;
     }
-  };
+  }
+
+  return { onFrame, poll };
 }

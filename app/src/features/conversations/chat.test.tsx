@@ -7,16 +7,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { clearLocalData } from '@/store/local-data';
-import { expireSession } from '@/store/session';
+import { expireSession, startSession } from '@/store/session';
 import { candidate, recruiter } from '@/testing/accounts';
 import { controlAppState } from '@/testing/app-state';
-import { fakeApi } from '@/testing/fake-api';
+import { fakeApi, refuse } from '@/testing/fake-api';
 import { CONVERSATION_ID, serveChat } from '@/testing/fake-chat';
 import { serveInbox } from '@/testing/fake-inbox';
 import { notificationCenter, runBackgroundTasks } from '@/testing/fake-notifications';
 import { phone } from '@/testing/phone';
 import { relaunchApp, renderApp, settle, tap } from '@/testing/render';
 
+import { STALL_MS } from './connection';
 import { useDrafts } from './drafts';
 import { MOST_TRIES } from './outbox-sender';
 import { ANSWER_MS, HEARTBEAT_MS } from './transport';
@@ -162,6 +163,31 @@ describe('the outbox', () => {
 });
 
 describe('the socket', () => {
+  test('a receipt is sent on each new socket until it is confirmed, and then no more', async () => {
+    await renderApp({ path });
+    server.sockets[0].dead = true;
+    const data = JSON.stringify({ type: 'message.new', ...server.store('Again') });
+    act(() => server.sockets[0].onmessage({ data }));
+    await settle();
+    await tap('button', 'Back');
+    await settle(HEARTBEAT_MS + ANSWER_MS + 1000);
+    await relaunchApp();
+    expect(framesOf('message.read').filter(({ seq }) => seq === 1)).toHaveLength(1);
+    expect(await AsyncStorage.getItem(`read:${CONVERSATION_ID}`)).toBeNull();
+  });
+
+  test('a short break shows no notice, and a long one does until the socket is back', async () => {
+    const notice = () => screen.queryAllByText(/Chat can't connect/);
+    server.reachable = false;
+    await renderApp({ path });
+    expect(notice()).toHaveLength(0);
+    await settle(STALL_MS);
+    expect(notice()).toHaveLength(1);
+    server.reachable = true;
+    await settle(30_000);
+    expect(notice()).toHaveLength(0);
+  });
+
   test('a silent death is found by the heartbeat, and what was missed is fetched by cursor', async () => {
     server.store('before');
     await renderApp({ path });
@@ -198,6 +224,17 @@ describe('the socket', () => {
   });
 });
 
+test('the draft and the queued message that 0.1.0 stored still open', async () => {
+  await renderApp();
+  const [senderId, conversationId] = [candidate.user.id, CONVERSATION_ID];
+  const queued = { senderId, conversationId, clientId: 'old', text: 'Queued', queuedAt: 1 };
+  await AsyncStorage.setItem(`outbox:${senderId}:old`, JSON.stringify(queued));
+  await AsyncStorage.setItem(`draft:${conversationId}`, 'Typed');
+  await relaunchApp({ path });
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Typed');
+  expect(server.texts()).toEqual(['Queued']);
+});
+
 test('only web addresses are links', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   server.store('See example.org/pay, not tel:5551234, file:///etc or me@example.org');
@@ -212,4 +249,17 @@ test('an invite link that launches the app is accepted once and opens the conver
   await renderApp();
   expect(await screen.findByRole('heading', { name: 'Sample Recruiter' })).toBeOnTheScreen();
   expect(fakeApi.callsTo(invitesApi.accept)).toMatchObject([{ params: { token: 'secret' } }]);
+});
+
+test('an invite waits through a change of account', async () => {
+  fakeApi.on(invitesApi.accept, refuse(409, 'confirm_required', 'It was sent to another address.'));
+  phone.launchUrl = 'https://jobs.example.org/i/secret';
+  await renderApp();
+  await tap('button', 'Use another account');
+  await tap('button', 'Sign out');
+  expect(await screen.findByText('Your invite opens once you have signed in.')).toBeOnTheScreen();
+
+  fakeApi.on(invitesApi.accept, { conversationId: CONVERSATION_ID });
+  await act(() => startSession({ token: `token-${candidate.user.id}`, user: candidate.user }));
+  expect(await screen.findByRole('heading', { name: 'Sample Recruiter' })).toBeOnTheScreen();
 });

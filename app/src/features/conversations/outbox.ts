@@ -8,6 +8,7 @@ import { randomId } from '@/device/random-id';
 import { currentSession } from '@/store/session';
 import { UserError } from '@/utils/user-error';
 
+import { clearReceipts } from './receipts';
 import { storedKeys } from './stored-keys';
 
 const PREFIX = 'outbox:';
@@ -80,8 +81,12 @@ export function removeUnsent(matches: (one: Unsent) => boolean) {
   mutex.runExclusive(() => AsyncStorage.multiRemove(keys)).catch(() => undefined);
 }
 
+/** Drops all that waits to be sent: messages and read receipts. */
 export const clearOutbox = () =>
-  mutex.runExclusive(async () => {
-    change(() => []);
-    await AsyncStorage.multiRemove(await storedKeys(PREFIX));
-  });
+  Promise.all([
+    clearReceipts(),
+    mutex.runExclusive(async () => {
+      change(() => []);
+      await AsyncStorage.multiRemove(await storedKeys(PREFIX));
+    }),
+  ]);

@@ -21,6 +21,7 @@ import { jobReadings } from './020-job-readings';
 import { briefRules } from './021-brief-rules';
 import { applying } from './022-applying';
 import { education } from './023-education';
+import { inviteLists } from './024-invite-lists';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -47,4 +48,5 @@ export const migrations = [
   briefRules,
   applying,
   education,
+  inviteLists,
 ];

@@ -31,9 +31,13 @@ export interface InviteRow {
   candidateId: string | null;
   tokenHash: string;
   emailHash: string;
+  /** What the recruiter typed, kept only while the invite waits. Never an applicant's address. */
+  typedEmail: string | null;
   createdAt: Date;
   expiresAt: Date;
   usedAt: Date | null;
+  /** The applicant has taken it out of their Inbox. The recruiter is not told. */
+  dismissedAt: Date | null;
 }
 
 declare module 'knex/types/tables' {

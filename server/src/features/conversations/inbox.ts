@@ -17,6 +17,14 @@ const inboxOf = (db: Db, userId: string) =>
         where conversation_id = conversations.id and user_id = partner.id) as partner_read_seq,
       (select json_build_object('id', id, 'title', title, 'facility', facility)
         from jobs where id = conversations.job_id) as job,
+      (select json_build_object('id', applications.id, 'jobId', jobs.id, 'jobTitle', jobs.title)
+        from applications join jobs on jobs.id = applications.job_id
+        where applications.user_id = conversations.candidate_id
+          and jobs.recruiter_id = conversations.recruiter_id
+          -- To its recruiter, a deleted application is a withdrawn one.
+          and (hidden_from_status is null or member.user_id = jobs.recruiter_id)
+        order by jobs.id is distinct from conversations.job_id, applications.created_at desc
+        limit 1) as application,
       (select json_build_object('senderId', sender_id, 'text', text)
         from messages where conversation_id = conversations.id and seq = last_seq) as last`),
   );

@@ -33,16 +33,19 @@ export interface InboxRow {
   isClosed: boolean;
   partnerReadSeq: number;
   job: Conversation['job'];
+  application: Conversation['application'];
   last: { senderId: string; text: string } | null;
 }
 
 export function presentConversation(row: InboxRow): Conversation {
   const { id, job, last, partnerReadSeq, unreadCount, organization } = row;
   const shared = { id, job, partnerReadSeq, lastMessageAt: row.lastMessageAt.toISOString() };
-  if (row.isClosed) return { ...shared, partner: null, lastMessage: null, unreadCount: 0 };
+  if (row.isClosed)
+    return { ...shared, partner: null, application: null, lastMessage: null, unreadCount: 0 };
   return {
     ...shared,
     partner: { id: row.partnerId, name: shownName(row.partnerName), organization },
+    application: row.application,
     lastMessage: last && { senderId: last.senderId, preview: previewOf(last.text) },
     unreadCount,
   };

@@ -76,15 +76,15 @@ export const sendMessage = (ctx: Context, senderId: string, draft: Draft) =>
     return earlier;
   });
 
-/** Moves the user's read mark forward, to `upTo` or to the end. */
+/** Moves the user's read mark forward, to `upTo` or to the end. If it moves, both people hear of it. */
 export const markRead = (ctx: Context, userId: string, conversationId: string, upTo = Infinity) =>
   ctx.db.transaction(async (trx) => {
     const { lastSeq, partnerId, isClosed } = await lockMembership(trx, userId, conversationId);
-    if (isClosed) return;
     const seq = Math.min(upTo, lastSeq);
+    if (isClosed) return { seq, moved: false };
     const unreadCount = seq === lastSeq ? 0 : await countFrom(trx, partnerId, conversationId, seq);
     const [moved] = await moveReadMark(trx, { conversationId, userId, seq, unreadCount });
-    if (!moved) return;
+    if (!moved) return { seq, moved: false };
     if (unreadCount === 0)
       await withdrawNotices(trx, { userId, url: conversationPath(conversationId) });
     await ctx.events.publish(trx, conversationActivity, {
@@ -94,6 +94,7 @@ export const markRead = (ctx: Context, userId: string, conversationId: string, u
       readerId: userId,
       userIds: [userId, partnerId],
     });
+    return { seq, moved: true };
   });
 
 async function countFrom(db: Db, senderId: string, conversationId: string, afterSeq: number) {

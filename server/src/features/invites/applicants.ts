@@ -3,28 +3,21 @@ import { LIMITS } from '@hjs/domain/limits';
 import { applicationPath } from '@hjs/domain/links';
 import type { ApplicantChat, ApplicationChat } from '@hjs/domain/schemas/invite';
 import type { Context } from '../../context';
-import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { isBarred } from '../../db/tables/moderation';
 import { ApiError, found } from '../../http/api-error';
 import type { Worker } from '../../scheduler/queue';
-import { keyedHash } from '../../tokens';
 import { isShared } from '../applications/disclosure';
 import { receivedBy } from '../applications/policy';
 import { findActiveUser } from '../auth/users';
 import { findConversationId } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
+import { refreshApps } from '../notifications/changes';
 import { MAIL_QUEUE_OPTIONS, mailUser } from '../notifications/mail';
 import { notify } from '../notifications/notify';
-import { hashAddress } from './policy';
+import { hashAddress, tokenOf, waitingInvites } from './policy';
 import { addInvite, inviting } from './service';
-import { describeSender, invitation, inviteMail, inviteUrl } from './wording';
-
-/** An applicant's token is needed again, for their email and their application, so it is derived. */
-const tokenOf = (ctx: Context, inviteId: string) => keyedHash(ctx, 'invite', inviteId);
-
-const waitingInvites = ({ clock }: Context, db: Db) =>
-  db('invites').whereNull('usedAt').where('expiresAt', '>', clock.now());
+import { describeSender, invitation, inviteMail, inviteNoticeKey, inviteUrl } from './wording';
 
 export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
   queue: 'invite-mail',
@@ -32,8 +25,7 @@ export const inviteMailWorker: Worker<{ userId: string; inviteId: string }> = {
   async run(ctx, { userId, inviteId }) {
     const invite = await waitingInvites(ctx, ctx.db).where({ id: inviteId }).first();
     const sender = invite && (await findActiveUser(ctx.db, invite.recruiterId));
-    if (!sender || (await isBarred(ctx.db, { candidateId: userId, recruiterId: sender.id })))
-      return;
+    if (!sender) return;
     const job = await ctx.db('jobs').where('id', invite.jobId).first('title');
     const url = inviteUrl(ctx.settings, await tokenOf(ctx, inviteId));
     await mailUser(ctx, { userId, ...inviteMail(sender, job?.title, url) });
@@ -61,13 +53,14 @@ export async function inviteApplicant(
   const [token, emailHash] = [await tokenOf(ctx, id), await hashAddress(ctx, email)];
   await inviting(ctx, recruiter.id, async (trx) => {
     if (await waitingInvites(ctx, trx).where(pair).first()) return;
-    await addInvite(ctx, trx, token, { id, ...pair, jobId, emailHash });
+    await addInvite(ctx, trx, token, { id, ...pair, jobId, emailHash, typedEmail: null });
     await ctx.queue.send(trx, inviteMailWorker, { userId, inviteId: id });
     const notice = { title: 'Invitation to chat', body: invitation(recruiter, jobTitle) };
     const url = applicationPath(applicationId);
     await notify(ctx, trx, [
-      { userId, kind: 'message', key: `invite:${recruiter.id}:${id}`, url, ...notice },
+      { userId, kind: 'message', key: inviteNoticeKey(recruiter.id, id), url, ...notice },
     ]);
+    await refreshApps(ctx, trx, [userId]);
   });
   return { applicationId, conversationId: null };
 }
@@ -114,7 +107,7 @@ export async function readApplicationChat(
 
   const pair = { candidateId, recruiterId };
   const conversationId = await findConversationId(ctx.db, pair);
-  const waiting = !conversationId && (await waitingInvites(ctx, ctx.db).where(pair).first());
+  const waiting = await waitingInvites(ctx, ctx.db).where(pair).first();
   if (!waiting) return { invite: null, conversationId };
   const invite = { token: await tokenOf(ctx, waiting.id), from: describeSender(sender) };
   return { invite, conversationId };

@@ -7,6 +7,7 @@ import {
   listApplicantChats,
   readApplicationChat,
 } from './applicants';
+import { cancelInvite, dismissInvite, listReceivedInvites, listSentInvites } from './lists';
 import { appLinkFiles, landingPages } from './pages';
 import { acceptInvite, createInvite, inviteCleanUp } from './service';
 
@@ -16,6 +17,10 @@ export const invites: Feature = {
     route(invitesApi.accept, ({ ctx, user, params, body }) =>
       acceptInvite(ctx, user, params.token, body.confirm),
     ),
+    route(invitesApi.sent, ({ ctx, user, query }) => listSentInvites(ctx, user.id, query.page)),
+    route(invitesApi.cancel, ({ ctx, user, params }) => cancelInvite(ctx, user.id, params.id)),
+    route(invitesApi.received, ({ ctx, user }) => listReceivedInvites(ctx, user.id)),
+    route(invitesApi.dismiss, ({ ctx, user, params }) => dismissInvite(ctx, user.id, params.id)),
     route(invitesApi.inviteApplicant, ({ ctx, user, params }) =>
       inviteApplicant(ctx, user, params.id),
     ),

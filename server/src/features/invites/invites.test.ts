@@ -1,6 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { afterAll, expect, test, vi } from 'vitest';
+import { applyTo } from '../../testing/applying';
 import { introduce } from '../../testing/chat-socket';
 import { startTestServer, uniqueEmail } from '../../testing/test-server';
 
@@ -166,6 +167,113 @@ test('an applicant who withdrew cannot be invited', async () => {
   const { id } = (await candidate.post('/applications', { jobId }).expect(201)).body;
   await candidate.patch(`/applications/${id}`, { status: 'withdrawn' }).expect(200);
   await recruiter.post(`/applications/${id}/invite`).expect(409);
+});
+
+const itemsOf = async (user, path) => (await user.get(path).expect(200)).body.items;
+const isStored = async (text) => JSON.stringify(await server.ctx.db('invites')).includes(text);
+const noticesOf = ({ id }) =>
+  server.ctx.db('notifications').where({ userId: id, kind: 'message', withdrawn: false });
+
+async function invitedApplicant() {
+  const [recruiter, candidate] = [await server.recruiter(), await server.candidate()];
+  const job = await server.postJob(recruiter);
+  const application = await applyTo(candidate, job.id);
+  await recruiter.post(`/applications/${application.id}/invite`).expect(201);
+  const [received] = await itemsOf(candidate, '/received-invites');
+  return { recruiter, candidate, job, application, received };
+}
+
+test('a typed address is listed, and kept only until its invite is cancelled or expires', async () => {
+  const [recruiter, candidate] = [await server.recruiter(), await server.candidate()];
+  const [meant, mistyped] = [uniqueEmail(), uniqueEmail()];
+  await invite(recruiter, { email: meant });
+  server.clock.advance(1);
+  const { token } = await invite(recruiter, { email: mistyped });
+  const sent = await itemsOf(recruiter, '/invites');
+  expect(sent.map(({ to }) => to)).toEqual([mistyped, meant]);
+
+  const cancel = `/invites/${sent[0].id}/cancel`;
+  await (await server.recruiter()).post(cancel).expect(404);
+  await recruiter.post(cancel).expect(204);
+  await recruiter.post(cancel).expect(404);
+  await accept(candidate, token, { confirm: true }).expect(410);
+  expect([await isStored(mistyped), await isStored(meant)]).toEqual([false, true]);
+
+  server.clock.advance(14 * DAY_MS);
+  await server.runDueWork();
+  expect([await itemsOf(recruiter, '/invites'), await isStored(meant)]).toEqual([[], false]);
+});
+
+test('of a cancel and an accept at the same moment, exactly one succeeds', async () => {
+  const { recruiter, candidate, received } = await invitedApplicant();
+  const answers = await Promise.all([
+    accept(candidate, received.token),
+    recruiter.post(`/invites/${received.id}/cancel`),
+  ]);
+  expect(answers.filter(({ ok }) => ok)).toHaveLength(1);
+  expect(await inboxOf(candidate)).toHaveLength(answers[0].ok ? 1 : 0);
+});
+
+test('an applicant is listed by name, and a cancel takes back all that she was sent', async () => {
+  const { recruiter, candidate, job, received } = await invitedApplicant();
+  const { id, expiresAt } = received;
+  expect(received).toMatchObject({ from: 'Sam Okafor of Harbor Staffing', jobTitle: job.title });
+  expect(await itemsOf(recruiter, '/invites')).toEqual([
+    { id, expiresAt, to: 'Dana Reyes', jobTitle: job.title },
+  ]);
+  expect([await isStored(candidate.email), (await noticesOf(candidate)).length]).toEqual([
+    false,
+    1,
+  ]);
+
+  await recruiter.post(`/invites/${id}/cancel`).expect(204);
+  await server.runDueWork();
+  expect(await itemsOf(candidate, '/received-invites')).toEqual([]);
+  expect([await noticesOf(candidate), server.mails(candidate.email)]).toEqual([[], []]);
+});
+
+test('a dismissed invite leaves the Inbox only, and its acceptance is announced', async () => {
+  const { recruiter, candidate, received } = await invitedApplicant();
+  await (await server.candidate()).delete(`/received-invites/${received.id}`).expect(404);
+  await candidate.delete(`/received-invites/${received.id}`).expect(204);
+  expect(await itemsOf(candidate, '/received-invites')).toEqual([]);
+  expect(await itemsOf(recruiter, '/invites')).toHaveLength(1);
+
+  const { conversationId } = (await accept(candidate, received.token).expect(200)).body;
+  expect(await noticesOf(recruiter)).toMatchObject([
+    { body: 'Dana Reyes is ready to chat.', url: `/conversations/${conversationId}` },
+  ]);
+  expect(await itemsOf(recruiter, '/invites')).toEqual([]);
+});
+
+test('a chat begun by another link ends the wait, and leads to the application', async () => {
+  const { recruiter, candidate, job, application } = await invitedApplicant();
+  server.clock.advance(1);
+  const later = await applyTo(candidate, (await server.postJob(recruiter)).id);
+  await introduce(recruiter, candidate, job.id);
+  expect(await itemsOf(candidate, '/received-invites')).toEqual([]);
+  const linked = async (user) => (await inboxOf(user))[0].application?.id;
+  expect([await linked(candidate), await linked(recruiter)]).toEqual([
+    application.id,
+    application.id,
+  ]);
+  await candidate.delete(`/applications/${application.id}`).expect(204);
+  expect([await linked(candidate), await linked(recruiter)]).toEqual([later.id, application.id]);
+  await candidate.put(`/blocks/${recruiter.id}`).expect(204);
+  expect(await linked(recruiter)).toBeUndefined();
+});
+
+test.each([
+  ['blocks him', ({ candidate, recruiter }) => candidate.put(`/blocks/${recruiter.id}`)],
+  ['deletes her account', ({ candidate }) => candidate.delete('/me')],
+])('the recruiter’s invites look the same when an applicant %s', async (_, leave) => {
+  const { recruiter, candidate, received } = await invitedApplicant();
+  await leave({ recruiter, candidate }).expect(204);
+  expect(await itemsOf(recruiter, '/invites')).toEqual([]);
+  await recruiter.post(`/invites/${received.id}/cancel`).expect(404);
+  await invite(recruiter, { email: candidate.email });
+  const [typed] = await itemsOf(recruiter, '/invites');
+  await recruiter.post(`/invites/${typed.id}/cancel`).expect(204);
 });
 
 test('the app-link files come from the settings and claim only invites', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
+import { conversationPath } from '@hjs/domain/links';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
 import type { CreatedInvite, InviteInput } from '@hjs/domain/schemas/invite';
 import type { Mail } from '../../adapters/mail';
@@ -14,9 +15,12 @@ import { describeError } from '../../log';
 import type { DueWork } from '../../scheduler/due-work';
 import { hashToken, randomToken } from '../../tokens';
 import { findUserByEmail } from '../auth/users';
+import { namesOf } from '../conversations/notices';
+import { shownName } from '../conversations/presenter';
 import { startConversation } from '../conversations/service';
 import { requireJob } from '../jobs/policy';
-import { findInvite, hashAddress, inviteUsed, requireUsable } from './policy';
+import { notify } from '../notifications/notify';
+import { findInvite, hashAddress, requireUsable } from './policy';
 import { describeSender, inviteMail, inviteUrl } from './wording';
 
 const daysFromNow = ({ clock }: Context, days: number) =>
@@ -29,7 +33,10 @@ export const inviting = <Result>(
   work: (trx: Db) => Promise<Result>,
 ) => withLock(ctx.db, `invites:${recruiterId}`, work);
 
-type NewInvite = Pick<InviteRow, 'id' | 'recruiterId' | 'jobId' | 'candidateId' | 'emailHash'>;
+type NewInvite = Pick<
+  InviteRow,
+  'id' | 'recruiterId' | 'jobId' | 'candidateId' | 'emailHash' | 'typedEmail'
+>;
 
 /** Returns when it expires. */
 export async function addInvite(ctx: Context, trx: Db, token: string, invite: NewInvite) {
@@ -69,6 +76,7 @@ export async function createInvite(
     jobId: job?.id ?? null,
     candidateId: null,
     emailHash: await hashAddress(ctx, input.email),
+    typedEmail: input.email,
   };
   const expiresAt = await inviting(ctx, recruiter.id, (trx) => addInvite(ctx, trx, token, invite));
   const url = inviteUrl(ctx.settings, token);
@@ -94,9 +102,21 @@ export async function acceptInvite(ctx: Context, user: UserRow, token: string, c
     throw new ApiError(409, 'confirm_required', message);
   }
   return ctx.db.transaction(async (trx) => {
-    const claimed = await trx('invites').where({ id: invite.id, usedAt: null }).update({ usedAt });
-    if (claimed === 0) throw inviteUsed();
-    return { conversationId: await startConversation(ctx, trx, pair, invite.jobId) };
+    // Someone may have accepted or cancelled it since.
+    requireUsable(await findInvite(trx, token).forUpdate('invites'), usedAt);
+    await trx('invites').where({ id: invite.id }).update({ usedAt, typedEmail: null });
+    const conversationId = await startConversation(ctx, trx, pair, invite.jobId);
+    await notify(ctx, trx, [
+      {
+        userId: invite.recruiterId,
+        kind: 'message',
+        key: `accepted:${user.id}:${invite.id}`,
+        title: 'Invite accepted',
+        body: `${shownName((await namesOf(trx, [user.id])).get(user.id))} is ready to chat.`,
+        url: conversationPath(conversationId),
+      },
+    ]);
+    return { conversationId };
   });
 }
 
@@ -104,6 +124,11 @@ export async function acceptInvite(ctx: Context, user: UserRow, token: string, c
 export const inviteCleanUp: DueWork = {
   name: 'invite clean-up',
   async run(ctx) {
+    await ctx
+      .db('invites')
+      .whereNotNull('typedEmail')
+      .where('expiresAt', '<=', ctx.clock.now())
+      .update({ typedEmail: null });
     const oldest = daysFromNow(ctx, -LIMITS.expiredInviteDaysKept);
     await ctx.db('invites').where('expiresAt', '<', oldest).delete();
   },

@@ -14,6 +14,10 @@ export const describeSender = ({ name, organization }: Sender) =>
 export const invitation = (sender: Sender, jobTitle: string | undefined) =>
   `${describeSender(sender)} invited you to chat${jobTitle ? ` about ${jobTitle}` : ''}.`;
 
+/** The key of the notification that tells an applicant of an invite. */
+export const inviteNoticeKey = (recruiterId: string, inviteId: string) =>
+  `invite:${recruiterId}:${inviteId}`;
+
 export const inviteMail = (sender: Sender, jobTitle: string | undefined, url: string) => ({
   subject: `${describeSender(sender)} invited you to chat`,
   text: [

@@ -186,7 +186,8 @@ test('to a recruiter, a block looks like a deleted account', async () => {
     recruiter.send({ type: 'message.send', conversationId, clientId: 'late', text: 'Hello?' });
     const { items } = await read(recruiter, '/conversations');
     const invite = await recruiter.post('/invites', { email: candidate.email }).expect(201);
-    const seen = [await recruiter.next('error'), { ...items[0], id: '' }, invite.body.emailed];
+    const refusal = { ...(await recruiter.next('error')), conversationId: '' };
+    const seen = [refusal, { ...items[0], id: '' }, invite.body.emailed];
     return { seen, candidate };
   }
   const blocked = await viewAfter(block);

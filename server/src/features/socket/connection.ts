@@ -3,6 +3,7 @@ import { clientFrame, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
 import { clientId } from '@hjs/domain/schemas/conversation';
 import type { MemoryStore } from 'express-rate-limit';
 import type { WebSocket } from 'ws';
+import { id } from '@hjs/domain/schemas/fields';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError, parseInput, tooManyRequests } from '../../http/api-error';
@@ -28,7 +29,11 @@ const CLOSING_REFUSALS: Record<string, number> = {
   rate_limited: CLOSE_CODES.rateLimited,
 };
 
-const withClientId = z.object({ clientId });
+/** What an error repeats of the frame that it refuses. */
+const echoed = z.object({
+  clientId: clientId.optional().catch(undefined),
+  conversationId: id.optional().catch(undefined),
+});
 
 /** What is not JSON fails the frame's schema like any other wrong value. */
 function parseJson(data: Buffer): unknown {
@@ -59,7 +64,7 @@ export function serveSocket(
       return;
     }
     const { code, message } = error;
-    sendFrame(socket, { type: 'error', code, message, ...withClientId.safeParse(input).data });
+    sendFrame(socket, { type: 'error', code, message, ...echoed.safeParse(input).data });
     if (code in CLOSING_REFUSALS) socket.close(CLOSING_REFUSALS[code]);
   }
 

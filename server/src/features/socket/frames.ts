@@ -19,9 +19,12 @@ export async function actOn(
       throw new ApiError(400, 'invalid_request', 'This socket has already signed in.');
     case 'message.send':
       return { type: 'ack', ...presentMessage(await sendMessage(ctx, client.userId, frame)) };
-    case 'message.read':
-      await markRead(ctx, client.userId, frame.conversationId, frame.seq);
-      return null;
+    case 'message.read': {
+      const [{ userId }, { conversationId }] = [client, frame];
+      const { seq, moved } = await markRead(ctx, userId, conversationId, frame.seq);
+      // A repeat is confirmed too, so that a device knows when to stop sending it.
+      return moved ? null : { type: 'message.read', conversationId, userId, seq };
+    }
     case 'conversation.open':
       await openConversation(ctx, client, frame.conversationId);
       client.hasOpenConversation = true;

@@ -5,7 +5,7 @@ import { conversationsApi } from '@hjs/domain/api/conversations';
 import { interviewsApi } from '@hjs/domain/api/interviews';
 import { invitesApi } from '@hjs/domain/api/invites';
 import { seenTerms, type ApplyInput } from '@hjs/domain/schemas/application';
-import type { CreatedInvite } from '@hjs/domain/schemas/invite';
+import type { CreatedInvite, ReceivedInvite } from '@hjs/domain/schemas/invite';
 import { applyTo } from '../applying';
 import { ICU_JOB } from '../samples';
 import { uniqueEmail } from '../test-server';
@@ -35,6 +35,14 @@ const applicantFilters = ({ applicationId }: World) => ({
 export async function newInviteToken({ recruiter, candidate, jobId }: World) {
   const invite = { email: candidate.email, jobId, sendEmail: false };
   return ((await recruiter.post('/invites', invite).expect(201)).body as CreatedInvite).token;
+}
+
+/** A new applicant, and the invite that waits for them. */
+async function newInvitedApplicant({ server, recruiter, jobId }: World) {
+  const applicant = await server.candidate();
+  await recruiter.post(`/applications/${(await applyTo(applicant, jobId)).id}/invite`).expect(201);
+  const { body } = await applicant.get('/received-invites').expect(200);
+  return { applicant, params: { id: (body as { items: [ReceivedInvite] }).items[0].id } };
 }
 
 export const hiringSamples = [
@@ -109,6 +117,16 @@ export const hiringSamples = [
     params: { token: await newInviteToken(w) },
     body: { confirm: false },
   })),
+  sample(invitesApi.sent, (w) => ({ as: w.recruiter, query: { page: 1 } })),
+  sample(invitesApi.cancel, async (w) => ({
+    as: w.recruiter,
+    params: (await newInvitedApplicant(w)).params,
+  })),
+  plain(invitesApi.received),
+  sample(invitesApi.dismiss, async (w) => {
+    const { applicant, params } = await newInvitedApplicant(w);
+    return { as: applicant, params };
+  }),
   sample(invitesApi.inviteApplicant, async (w) => ({
     as: w.recruiter,
     params: { id: (await applyTo(await w.server.candidate(), w.jobId)).id },

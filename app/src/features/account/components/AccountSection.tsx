@@ -11,11 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { openPrivacyPage } from '@/features/auth/open-privacy-page';
 
-const SIGNING_OUT: Record<Role, string> = {
-  candidate:
-    'This device stops reminding you of expiry dates, and drops any messages not yet sent.',
-  recruiter: 'This device stops notifying you, and drops any messages not yet sent.',
-};
+import { confirmSignOut } from '../confirm-sign-out';
 
 const DELETING: Record<Role, string> = {
   candidate:
@@ -41,8 +37,7 @@ export function AccountSection({ user: { role, email, phone } }: { user: User })
     toast.success('Other devices are signed out');
   };
   const askToSignOut = async () => {
-    const message = SIGNING_OUT[role];
-    if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await signOut();
+    if (await confirmSignOut(role)) await signOut();
   };
   const askToDelete = async () => {
     const agreed = await confirm({

@@ -10,6 +10,7 @@ import { dismissNotifications } from '@/features/notifications/tray';
 import { useUserId } from '@/store/session';
 
 import { useConnection } from '../connection';
+import { markRead } from '../receipts';
 
 const RENEW_MS = (LIMITS.conversationOpenSeconds * 1000) / 3;
 
@@ -24,7 +25,7 @@ export function useViewing(conversationId: string, thread: readonly Message[] | 
   const viewing = useIsFocused() && inFront && thread !== undefined;
 
   useEffect(() => {
-    if (!viewing || connection.state === 'down') return;
+    if (!viewing || connection.state !== 'up') return;
     const renew = () => connection.send({ type: 'conversation.open', conversationId });
     renew();
     const timer = setInterval(renew, RENEW_MS);
@@ -37,8 +38,8 @@ export function useViewing(conversationId: string, thread: readonly Message[] | 
   const complete = completeUpTo(thread ?? []) ?? 0;
   const seq = thread?.filter((one) => one.senderId !== userId && one.seq <= complete).at(-1)?.seq;
   useEffect(() => {
-    if (!viewing || seq === undefined) return;
+    if (!viewing) return;
     dismissNotifications(conversationPath(conversationId));
-    if (connection.state === 'up') connection.send({ type: 'message.read', conversationId, seq });
-  }, [viewing, connection, conversationId, seq]);
+    if (seq !== undefined) markRead(conversationId, seq);
+  }, [viewing, conversationId, seq]);
 }

@@ -13,17 +13,17 @@ import { askForNotifications } from '@/features/notifications/permission';
 import type { ScreenProps } from '@/routes/routes';
 import { useRole } from '@/store/session';
 
+import { ApplicationLink } from '../components/ApplicationLink';
 import { Composer } from '../components/Composer';
+import { ConnectionNotice } from '../components/ConnectionNotice';
 import { MessageList } from '../components/MessageList';
-import { useViewing } from '../hooks/useViewing';
-import { partnerName, subjectOf } from '../wording';
+import { partnerName } from '../wording';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { id } = route.params;
   const query = useConversation(id);
   const thread = useThread(id);
   const conversation = hasCode(query.error, 'not_found') ? undefined : query.data;
-  useViewing(id, conversation?.partner ? thread.data : undefined);
   // Before the keyboard is up, not in mid-sentence. In a browser the Inbox's banner is enough.
   useEffect(() => {
     if (notifier.isPhone) askForNotifications();
@@ -64,11 +64,13 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       footer={
         <>
           {thread.data && <StaleNotice query={thread} />}
+          <ConnectionNotice />
           <Composer conversationId={id} />
         </>
       }
     >
-      <MessageList conversation={conversation} thread={thread.data} notice={notice} />
+      {conversation.application && <ApplicationLink {...conversation.application} />}
+      <MessageList key={id} conversation={conversation} thread={thread.data} notice={notice} />
     </Screen>
   );
 }
@@ -79,7 +81,7 @@ function Header({ conversation }: { conversation: Conversation }) {
   return (
     <DetailHeader
       title={partnerName(conversation)}
-      subtitle={subjectOf(conversation)}
+      subtitle={[partner?.organization, job?.title].filter(Boolean).join(' · ')}
       actions={
         isCandidate &&
         partner && (

@@ -17,18 +17,17 @@ export function InviteToChatButton({ applicationId, jobId, name }: InviteToChatB
   const invite = useInviteApplicant();
   // Rows are recycled, so the mutation may be another applicant's.
   const mine = invite.variables === applicationId;
-  const known = chat ?? (mine ? invite.data : undefined);
 
-  if (known?.conversationId) {
+  if (chat?.conversationId) {
     return (
       <OpenConversationButton
-        id={known.conversationId}
+        id={chat.conversationId}
         label="Message"
         aria-label={`Message ${name}`}
       />
     );
   }
-  if (known)
+  if (chat)
     return <Banner quiet icon="mail" message="Invited to chat. Waiting for them to accept." />;
   return (
     <Button

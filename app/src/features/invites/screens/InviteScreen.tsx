@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMe } from '@/api/account';
+import { signOut } from '@/api/auth';
 import { ApiError, hasCode, mayHaveArrived } from '@/api/errors';
 import { useAcceptInvite } from '@/api/invites';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -9,7 +10,9 @@ import { CardSkeletons } from '@/components/feedback/Skeleton';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { confirmSignOut } from '@/features/account/confirm-sign-out';
 import { useOnline } from '@/hooks/useOnline';
+import { openPath } from '@/routes/open-path';
 import type { ScreenProps } from '@/routes/routes';
 
 const NEW_LINK = 'Ask the recruiter for a new link.';
@@ -33,8 +36,9 @@ const DEAD_ENDS: Partial<Record<string, { title: string; message: string }>> = {
 
 /** Accepts the invite as it opens, and gives way to the conversation. */
 export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
-  const { email } = useMe().user;
-  const { mutate: accept, data, error, isIdle, variables } = useAcceptInvite(route.params.token);
+  const { token } = route.params;
+  const { email, role } = useMe().user;
+  const { mutate: accept, data, error, isIdle, variables } = useAcceptInvite(token);
 
   const online = useOnline();
   const tryAccepting = () => accept(variables ?? false);
@@ -46,6 +50,20 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
     if (data) navigation.replace('Conversation', { id: data.conversationId });
   }, [data, navigation]);
 
+  async function switchAccount() {
+    if (!(await confirmSignOut(role))) return;
+    void signOut();
+    openPath(`/invite/${token}`);
+  }
+  const switchButton = (
+    <Button
+      label="Use another account"
+      variant="secondary"
+      size="large"
+      onPress={() => void switchAccount()}
+    />
+  );
+
   const back = { label: 'Back', onPress: () => navigation.goBack() };
   const deadEnd = error instanceof ApiError ? DEAD_ENDS[error.code] : undefined;
   return (
@@ -53,7 +71,10 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
       {!error ? (
         <CardSkeletons />
       ) : deadEnd ? (
-        <EmptyState icon="link-outline" {...deadEnd} action={back} />
+        <>
+          <EmptyState icon="link-outline" {...deadEnd} action={back} />
+          {hasCode(error, 'forbidden') && switchButton}
+        </>
       ) : hasCode(error, 'confirm_required') ? (
         <>
           <EmptyState
@@ -62,6 +83,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
             message={`${error.message} You are signed in as ${email}.`}
           />
           <Button label="Accept with this account" size="large" onPress={() => accept(true)} />
+          {switchButton}
           <Button label="Not now" variant="plain" onPress={back.onPress} />
         </>
       ) : (
