@@ -92,6 +92,56 @@ test.describe('with location allowed', () => {
   });
 });
 
+test('Discover says how it read the words, and a saved search keeps the new filters', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { recruiter, micu } = await postJobs(server);
+  await server.postJob(recruiter, { title: 'MICU Nurse' });
+  await server.postJob(recruiter, {
+    title: 'Pharmacist',
+    profession: 'pharmacist',
+    specialty: 'retail',
+  });
+  await openAs(page, await server.candidate(), '/discover');
+  await expect(page.getByText('3 jobs')).toBeVisible();
+  await button(page, 'Remove RN only').click();
+  await expect(page.getByText('4 jobs')).toBeVisible();
+  await button(page, 'My role').click();
+
+  await searchFor(page, 'critcal care nights texas');
+  await expect(page.getByText('Showing results for “critical care nights texas”.')).toBeVisible();
+  await expect(card(page, 'Travel ICU RN')).toBeVisible();
+  await review(page, 'discover-understood');
+  await button(page, 'Remove Texas').click();
+  await expect(page.getByRole('searchbox', { name: 'Search jobs' })).toHaveValue(
+    'critical care nights',
+  );
+
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  await page.getByRole('switch', { name: /^My license states/ }).click();
+  await page.getByRole('radio', { name: 'Last 3 days' }).click();
+  await page.getByRole('textbox', { name: 'Minimum pay' }).fill('60');
+  await review(page, 'discover-more-filters');
+  await button(page, 'Apply 3 filters').click();
+  await expect(page.getByText('1 job', { exact: true })).toBeVisible();
+  await expect(page.getByText(/\d\smi.+2\sopenings/)).toBeVisible();
+
+  for (const name of ['First', 'Second']) {
+    await button(page, 'Save search').click();
+    await expect(page.getByText(/\$60\/hr\sor\smore.+Last\s3\sdays.+My\slicense/)).toBeVisible();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await button(page, 'Save').click();
+    await expect(
+      page.getByText(name === 'First' ? 'Search saved' : /already saved it as “First”/),
+    ).toBeVisible();
+  }
+  await button(page, 'Cancel').click();
+  await card(page, 'MICU Nurse').click();
+  await expect(page.getByText(micu.description)).toBeVisible();
+});
+
 test('more results load on scrolling, and a failed search can be tried again', async ({
   page,
   server,
@@ -147,6 +197,8 @@ test('check 3: a weekly search brings one notification on Monday, which leads to
   await expect(card(page, 'SICU Charge Nurse')).toContainText('New');
   await expect(card(page, 'MICU Nurse')).not.toContainText('New');
   await review(page, 'saved-search');
+  await page.reload();
+  await expect(card(page, 'SICU Charge Nurse')).not.toContainText('New');
 });
 
 test('saved jobs show when they have closed, and can be unsaved', async ({

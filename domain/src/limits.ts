@@ -56,7 +56,9 @@ export const LIMITS = {
   searchRadiusMiles: 10_000,
   citySuggestions: 10,
   savedSearches: 10,
-  digestJobsKept: 20,
+  digestJobsKept: 500,
+  searchCount: 1000,
+  postedWithinDays: 365,
 
   // Applications
   experiences: 50,

@@ -131,7 +131,8 @@ test('a job, from posting through the Feed to its applicants', async () => {
   expect(await dana('GET /feed', 200)).toMatchObject(brief);
   expect(await dana('POST /feed/refresh', 200)).toMatchObject(brief);
   const query = 'keyword=icu&lat=30.27&lng=-97.74&radius=25&type=staff&specialty=icu&shift=night';
-  expect(await dana(`GET /jobs?${query}&page=1`, 200)).toEqual({ items: [job] });
+  const { items } = await dana(`GET /jobs?${query}&page=1`, 200);
+  expect(items).toEqual([{ ...job, description: undefined, openings: 1 }]);
   expect(await dana(`GET /jobs/${job.id}`, 200)).toMatchObject(job);
   const search = { name: 'ICU', frequency: 'weekly', query: { keyword: 'icu', shift: ['night'] } };
   expect(await dana('POST /saved-searches', 201, search)).toMatchObject(search);

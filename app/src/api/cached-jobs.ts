@@ -37,5 +37,10 @@ export function shareJobs(cache: QueryCache, answer: unknown) {
   }
 }
 
-export const findCachedJob = (cache: QueryCache, id: string) =>
-  jobsIn(cache.getAll().map(({ state }) => state.data)).find((job) => job.id === id);
+/** A search result lacks the description, so any other copy is better. */
+export function findCachedJob(cache: QueryCache, id: string) {
+  const copies = jobsIn(cache.getAll().map(({ state }) => state.data)).filter(
+    (job) => job.id === id,
+  );
+  return copies.find((job) => 'description' in job) ?? copies[0];
+}

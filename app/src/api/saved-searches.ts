@@ -1,16 +1,17 @@
 import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
 import type { SavedSearchChanges, SavedSearchInput } from '@hjs/domain/schemas/search';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';
 import { useCreate } from './create';
 import { queryKeys } from './query-keys';
 
-export const useSavedSearches = () =>
-  useQuery({
-    queryKey: queryKeys.savedSearches.list,
-    queryFn: async ({ signal }) => (await call(savedSearchesApi.list, { signal })).items,
-  });
+export const savedSearchesQuery = queryOptions({
+  queryKey: queryKeys.savedSearches.list,
+  queryFn: async ({ signal }) => (await call(savedSearchesApi.list, { signal })).items,
+});
+
+export const useSavedSearches = () => useQuery(savedSearchesQuery);
 
 export const useSavedSearch = (id: string) =>
   useQuery({
@@ -37,6 +38,11 @@ export function useSaveSearch() {
 export const useEditSearch = (id: string) =>
   useSearchMutation((body: SavedSearchChanges) =>
     call(savedSearchesApi.update, { params: { id }, body }),
+  );
+
+export const useMarkSeen = (id: string) =>
+  useSearchMutation((jobIds: string[]) =>
+    call(savedSearchesApi.markSeen, { params: { id }, body: { jobIds } }),
   );
 
 export const useDeleteSearch = () =>

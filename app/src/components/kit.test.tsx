@@ -20,7 +20,7 @@ import { DateField, DateTimeField } from './ui/DateField';
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
 import { TextField } from './ui/TextField';
-import { STATE_OPTIONS } from './form/catalog-options';
+import { PROFESSION_OPTIONS, STATE_OPTIONS } from './form/catalog-options';
 
 test.each([
   ['Dana Reyes', 'DR'],
@@ -36,6 +36,15 @@ test("a state's code finds it before the names that hold those letters", () => {
   const found = searchOptions(STATE_OPTIONS, ' or').map(({ value }) => value);
   expect(found[0]).toBe('OR');
   expect(found).toContain('FL');
+});
+
+test.each([
+  ['x-ray', 'imaging_tech'],
+  ['Doctor', 'physician'],
+  ['PT', 'physical_therapist'],
+  ['ultrasound', 'sonographer'],
+])('the role picker finds %s first', (typed, role) => {
+  expect(searchOptions(PROFESSION_OPTIONS, typed)[0].value).toBe(role);
 });
 
 describe('Sheet', () => {

@@ -4,6 +4,7 @@ import {
   savedSearchChanges,
   savedSearchDetail,
   savedSearchInput,
+  seenJobs,
 } from '../schemas/search';
 import { endpoint } from './endpoint';
 
@@ -19,7 +20,7 @@ export const savedSearchesApi = {
     method: 'get',
     path: '/saved-searches/:id',
     access: 'candidate',
-    summary: 'Read a saved search, with the jobs that it last announced',
+    summary: 'Read a saved search, with the jobs that are new to its owner',
     answer: savedSearchDetail,
   }),
   create: endpoint({
@@ -38,6 +39,13 @@ export const savedSearchesApi = {
     summary: 'Edit a saved search',
     body: savedSearchChanges,
     answer: savedSearch,
+  }),
+  markSeen: endpoint({
+    method: 'put',
+    path: '/saved-searches/:id/seen',
+    access: 'candidate',
+    summary: 'Record that these new jobs of a saved search were shown',
+    body: seenJobs,
   }),
   remove: endpoint({
     method: 'delete',

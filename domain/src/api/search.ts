@@ -1,6 +1,4 @@
-import { listOf } from '../schemas/fields';
-import { job } from '../schemas/job';
-import { searchParams } from '../schemas/search';
+import { searchParams, searchResults } from '../schemas/search';
 import { endpoint } from './endpoint';
 
 export const searchApi = {
@@ -8,8 +6,8 @@ export const searchApi = {
     method: 'get',
     path: '/jobs',
     access: 'user',
-    summary: "Search open jobs: the candidate's role first, then newest; recruiters find their own",
+    summary: 'Search open jobs, best match first; recruiters find their own',
     query: searchParams,
-    answer: listOf(job),
+    answer: searchResults,
   }),
 };

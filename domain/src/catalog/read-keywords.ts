@@ -1,35 +1,58 @@
+import { PROFESSION_ALIASES } from './aliases/profession-aliases';
+import { ROLE_NICKNAMES } from './aliases/role-nicknames';
 import {
   findJobTypes,
-  findProfessions,
   findShifts,
   findSpecialties,
+  termFinder,
   type Term,
   type TermFinder,
 } from './find-terms';
-import type { Profession } from './professions';
+import { PROFESSIONS, professionLabel, type Profession } from './professions';
 import type { Specialty } from './specialties';
 import { tokenize, type Token } from './tokenize';
 import type { JobType, Shift } from './work';
 
-export interface Keyword<Id> {
-  id: Id;
-  /** The words that were typed for it, in lower case. */
-  text: string;
-  /** The words only suggest the id ("trauma", "nurse", "PA"), so search for them as text too. */
-  isHint: boolean;
-}
+/** A catalog id that a search names. */
+export type Keyword =
+  | ({ facet: 'role' } & Term<Profession>)
+  | ({ facet: 'specialty' } & Term<Specialty>)
+  | ({ facet: 'shift' } & Term<Shift>)
+  | ({ facet: 'type' } & Term<JobType>);
 
-interface Keywords {
-  professions: Keyword<Profession>[];
-  specialties: Keyword<Specialty>[];
-  shifts: Keyword<Shift>[];
-  jobTypes: Keyword<JobType>[];
-  /** Every other word, in lower case and without accents. Several lists are alternatives. */
-  words: string[][];
-}
+export const SEARCHED_ROLE_NAMES = Object.fromEntries(
+  PROFESSIONS.map((id) => [
+    id,
+    [PROFESSION_ALIASES.names[id], ROLE_NICKNAMES[id] ?? []].flat().join(),
+  ]),
+) as Record<Profession, string>;
+
+// Other hints, such as "nursing supervisor", say more than the role, so their words are searched.
+const ROLE_HINTS = {
+  rn: 'nurse, nurses',
+  physician: 'physician, md',
+  physician_assistant: 'pa',
+  medical_assistant: 'ma',
+  physical_therapist: 'pt',
+  occupational_therapist: 'ot',
+  respiratory_therapist: 'rt, rrt, crt',
+  counselor: 'counselor',
+};
+
+const findRoles = termFinder<Profession>(
+  {
+    names: SEARCHED_ROLE_NAMES,
+    hints: ROLE_HINTS,
+    falseFriends: `${PROFESSION_ALIASES.falseFriends}, nursing home, skilled nursing`,
+  },
+  professionLabel,
+);
 
 /** An entry of a list, as in "ICU/OR/ER" and "ICU, OR, ER", joins nothing. */
 const LISTED_OR = /\/\s?or\b|\bor\s?[/,]/gi;
+
+export const tokenizeSearch = (text: string) =>
+  tokenize(text.replace(LISTED_OR, ', operating room,'));
 
 /**
  * "Or" joins the words on its two sides. It is the operating room at either end of the text, and
@@ -39,41 +62,29 @@ function isConjunction(tokens: Token[], at: number) {
   if (tokens[at]?.word !== 'or' || at === 0 || at === tokens.length - 1) return false;
   if (/^(or|and)$/.test(tokens[at - 1]?.word ?? '')) return false;
   const [before, after] = [tokens.slice(0, at), tokens.slice(at + 1)];
-  const touchesRole =
-    findProfessions(before).at(-1)?.end === at || findProfessions(after)[0]?.start === 0;
-  const finders: TermFinder<string>[] = [
-    findProfessions,
-    findSpecialties,
-    findShifts,
-    findJobTypes,
-  ];
+  const touchesRole = findRoles(before).at(-1)?.end === at || findRoles(after)[0]?.start === 0;
+  const finders: TermFinder<string>[] = [findRoles, findSpecialties, findShifts, findJobTypes];
   return !touchesRole || finders.some((find) => find(before).length > 0 && find(after).length > 0);
 }
 
-/** What a search such as "travel l&d nights kaiser" asks for. Letter case does not matter. */
-export function readKeywords(text: string): Keywords {
-  const tokens = tokenize(text.replace(LISTED_OR, ', operating room,'));
-  const words = tokens.map((token) => token.word);
-  const isUsed = words.map((word) => word === 'or' || word === 'and');
-  const keywords = <Id>(terms: Term<Id>[]): Keyword<Id>[] =>
-    terms.map(({ id, start, end, isHint }) => {
-      isUsed.fill(true, start, end);
-      return { id, text: words.slice(start, end).join(' '), isHint };
-    });
-  const isJoint = (at: number) => isConjunction(tokens, at);
-  const known = {
-    professions: keywords(findProfessions(tokens)),
-    specialties: keywords(
-      findSpecialties(tokens).filter(({ start, end }) => end > start + 1 || !isJoint(start)),
-    ),
-    shifts: keywords(findShifts(tokens)),
-    jobTypes: keywords(findJobTypes(tokens)),
-  };
+/** The finders pass over what a title denies, but a search for "no nights" is about nights. */
+const withoutDenials = (tokens: Token[]) =>
+  tokens.map((token) => (/^no[nt]?$/.test(token.word) ? { ...token, word: '-' } : token));
 
-  const lists: string[][] = [[]];
-  words.forEach((word, at) => {
-    if (!isUsed[at]) lists.at(-1)?.push(word);
-    else if (isJoint(at) && !isUsed[at - 1] && !isUsed[at + 1]) lists.push([]);
-  });
-  return { ...known, words: lists };
+/**
+ * The catalog ids in a search such as "travel l&d nights kaiser", in any letter case. A word that
+ * only suggests a specialty or a shift ("infusion", "first") is left to be searched as a word.
+ */
+export function readKeywords(typed: Token[]): Keyword[] {
+  const tokens = withoutDenials(typed);
+  const named = <Facet extends Keyword['facet'], Id>(facet: Facet, terms: Term<Id>[]) =>
+    terms.filter(({ isHint }) => !isHint || facet === 'role').map((term) => ({ facet, ...term }));
+  return [
+    ...named('role', findRoles(tokens)),
+    ...named('specialty', findSpecialties(tokens)).filter(
+      ({ start, end }) => end > start + 1 || !isConjunction(tokens, start),
+    ),
+    ...named('shift', findShifts(tokens)),
+    ...named('type', findJobTypes(tokens)),
+  ];
 }

@@ -13,7 +13,7 @@ import {
   type MatchParts,
   type Preferences,
 } from '../rules/match';
-import type { Job } from '../schemas/job';
+import type { JobSummary } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
 import { formatAge, formatShifts } from './job';
 import { formatNumber } from './words';
@@ -40,20 +40,20 @@ const notStated = (part: string): Wording => ({
   isUnknown: true,
 });
 
-function specialtyWording({ specialty }: Job, hit: boolean): Wording {
+function specialtyWording({ specialty }: JobSummary, hit: boolean): Wording {
   if (specialty === null) return notStated('Specialty');
   const chip = specialtyLabel(specialty);
   return { chip, sentence: `${chip} is ${hit ? '' : 'not '}one of yours` };
 }
 
-function shiftWording({ shifts }: Preferences, job: Job, hit: boolean): Wording {
+function shiftWording({ shifts }: Preferences, job: JobSummary, hit: boolean): Wording {
   const chip = formatShifts(job.shifts.filter((shift) => !hit || shifts.includes(shift)));
   if (chip === null) return notStated('Shift');
   const chosen = shifts.map(shiftLabel).join(', ').toLowerCase();
   return { chip, sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}` };
 }
 
-function distanceWording(preferences: Preferences, job: Job, hit: boolean): Wording {
+function distanceWording(preferences: Preferences, job: JobSummary, hit: boolean): Wording {
   if (ignoresDistance(preferences, job)) {
     return { chip: 'Travel', sentence: 'A travel job, so distance does not count against it' };
   }
@@ -73,7 +73,7 @@ function distanceWording(preferences: Preferences, job: Job, hit: boolean): Word
   return { chip: `${miles} mi`, sentence };
 }
 
-function recencyWording(job: Job, now: Date, hit: boolean): Wording {
+function recencyWording(job: JobSummary, now: Date, hit: boolean): Wording {
   const age = formatAge(job, now);
   // The brief judges recency once a day, so the points can outlast the 72 hours.
   const isBorderline = /^[34] days/.test(age);
@@ -84,7 +84,7 @@ function recencyWording(job: Job, now: Date, hit: boolean): Wording {
 /** Each part of a score in plain words. */
 export function explainParts(
   preferences: Preferences,
-  job: Job,
+  job: JobSummary,
   parts: MatchParts,
   now: Date,
 ): PartExplanation[] {
@@ -112,12 +112,12 @@ export function fitSummary(parts: MatchParts) {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-export const travelPrefNote = (preferences: Preferences, job: Job) =>
+export const travelPrefNote = (preferences: Preferences, job: JobSummary) =>
   isOutsideTravelPref(preferences, job)
     ? `${jobTypeLabel(job.jobType)} job, outside your travel-only preference`
     : null;
 
-export function exclusionSentence(profile: Profile, job: Job, exclusion: Exclusion) {
+export function exclusionSentence(profile: Profile, job: JobSummary, exclusion: Exclusion) {
   switch (exclusion) {
     case 'closed':
       return 'This job is closed and takes no more applications';

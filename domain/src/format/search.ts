@@ -1,6 +1,7 @@
 import { specialtyLabel } from '../catalog/specialties';
 import { jobTypeLabel, shiftLabel } from '../catalog/work';
-import type { DigestFrequency, SavedSearch } from '../schemas/search';
+import type { DigestFrequency, SavedSearch, SearchQuery } from '../schemas/search';
+import { formatRate } from './job';
 
 /** A query, with the name of its position. */
 export type PlacedQuery = Pick<SavedSearch, 'query' | 'place'>;
@@ -13,6 +14,13 @@ export const FREQUENCY_LABELS: Record<DigestFrequency, string> = {
 /** "Within 25 mi of Oakland, CA", or null for a search of the whole country. */
 export const formatArea = ({ query, place }: PlacedQuery) =>
   query.lat === null ? null : `Within ${query.radiusMiles} mi of ${place ?? 'a chosen place'}`;
+
+export const formatMinPay = ({ minPay, payUnit }: SearchQuery) =>
+  minPay === null ? null : `${formatRate(minPay, payUnit)} or more`;
+
+export const postedLabel = (days: number) => (days === 1 ? 'Last 24 hours' : `Last ${days} days`);
+
+export const MY_STATES_LABEL = 'My license states';
 
 const termsOf = ({ query }: PlacedQuery) => [
   ...query.specialty.map(specialtyLabel),
@@ -28,6 +36,9 @@ export const describeSearch = (search: PlacedQuery) =>
     search.query.keyword && `“${search.query.keyword}”`,
     ...termsOf(search),
     formatArea(search),
+    formatMinPay(search.query),
+    search.query.postedWithinDays === null ? null : postedLabel(search.query.postedWithinDays),
+    search.query.myStates ? MY_STATES_LABEL : null,
   ]);
 
 /** "icu · Nights · Oakland, CA" */

@@ -83,6 +83,9 @@ export const job = z.object({
 });
 export type Job = z.infer<typeof job>;
 
+export const jobSummary = job.omit({ description: true });
+export type JobSummary = z.infer<typeof jobSummary>;
+
 /** What can be read from a posting's text where nobody entered it. */
 // prettier-ignore
 export const JOB_FACTS = [

@@ -13,6 +13,11 @@ import { restore } from './restore';
  */
 const REWRITTEN = [
   'jobs.changed_in', // A transaction id, which means something only in its own cluster.
+  'jobs.search_terms', // Worked out from the job.
+  'jobs.listed_in', // Now `list_version`.
+  'open_edition', // Now `job_list_version`.
+  'past_listings', // Folded into `list_version`.
+  'saved_searches.seen_edition', // Now `seen_version`.
   'jobs.shift', // Now the list `shifts`.
   'applications.terms', // They gain `shifts`.
 ];
@@ -75,7 +80,9 @@ async function expectWorkCarriesOn(server, nurse) {
   expect(await sentBy(() => server.ctx.queue.drain(server.ctx))).toEqual(
     like(/^brief/, /^cred.*BLS/, /^mail.*BLS/, /^mail: New message/, /^mail.*invit/, /^message/),
   );
-  expect(await sentBy(server.runDueWork)).toEqual(like(/^saved_search: 2 new .*ICU Charge Nurse/));
+  expect(await sentBy(server.runDueWork)).toEqual(
+    like(/^mail: 2 new/, /^saved_search: 2 new .*ICU Charge Nurse/),
+  );
   expect(await server.ctx.db('users').whereNotNull('deletedAt')).toEqual([]);
   const titles = (await itemsOf(nurse, '/feed')).map(({ job }) => job.title);
   expect(titles.sort()).toEqual(['CVICU', STORY.unannouncedJob, 'ICU Float Nurse']);

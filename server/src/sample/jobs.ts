@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Profile } from '@hjs/domain/schemas/profile';
 import type { Context } from '../context';
 import { findUserByEmail } from '../features/auth/users';
 import { markListed } from '../features/jobs/listings';
 import { toRow } from '../features/jobs/service';
+import { saveWords } from '../features/jobs/terms/job-words';
 import type { DueWork } from '../scheduler/due-work';
 import { SAMPLE_RECRUITER } from './accounts';
 import { generateJobsFor, generateSampleJobs, type SampleJob } from './generate-jobs';
@@ -11,14 +13,19 @@ import { generateJobsFor, generateSampleJobs, type SampleJob } from './generate-
 async function addSampleJobs({ db, clock }: Context, jobs: SampleJob[]) {
   const recruiter = await findUserByEmail(db, SAMPLE_RECRUITER.email);
   if (!recruiter) return;
-  const rows = jobs.map((job) => toRow({ ...job, recruiterId: recruiter.id }));
+  const made = jobs.map((job) => ({
+    id: randomUUID(),
+    ...toRow({ ...job, recruiterId: recruiter.id }),
+  }));
+  const rows = made.map(({ id, row }) => ({ id, ...row }));
   await db.transaction(async (trx) => {
     const added = await trx('jobs').insert(rows, 'id').onConflict().ignore();
-    await markListed(
+    const ids = added.map(({ id }) => id);
+    await saveWords(
       trx,
-      added.map(({ id }) => id),
-      clock.now(),
+      made.filter(({ id }) => ids.includes(id)),
     );
+    await markListed(trx, ids, clock.now());
   });
 }
 

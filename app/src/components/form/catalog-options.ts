@@ -1,6 +1,11 @@
 import { PROFESSION_ALIASES } from '@hjs/domain/catalog/aliases/profession-aliases';
+import { ROLE_NICKNAMES } from '@hjs/domain/catalog/aliases/role-nicknames';
 import { SPECIALTY_ALIASES } from '@hjs/domain/catalog/aliases/specialty-aliases';
-import { PROFESSIONS, professionLabel } from '@hjs/domain/catalog/professions';
+import {
+  PROFESSIONS,
+  professionLabel,
+  professionShortLabel,
+} from '@hjs/domain/catalog/professions';
 import { specialtyLabel, type Specialty } from '@hjs/domain/catalog/specialties';
 import { STATES, stateName } from '@hjs/domain/catalog/states';
 import {
@@ -22,10 +27,8 @@ export const optionsOf = <Id extends string | number>(
 ): Option<Id>[] =>
   ids.map((value) => ({ value, label: label(value), keywords: aliases?.(value).split(/,\s*/) }));
 
-export const PROFESSION_OPTIONS = optionsOf(
-  PROFESSIONS,
-  professionLabel,
-  (id) => PROFESSION_ALIASES.names[id],
+export const PROFESSION_OPTIONS = optionsOf(PROFESSIONS, professionLabel, (id) =>
+  [PROFESSION_ALIASES.names[id], ROLE_NICKNAMES[id], professionShortLabel(id)].join(),
 );
 export const STATE_OPTIONS = optionsOf(STATES, stateName, (code) => code);
 export const SHIFT_OPTIONS = optionsOf(SHIFTS, shiftLabel);

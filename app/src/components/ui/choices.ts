@@ -26,15 +26,18 @@ export function choose<T>(selection: Selection<T>, value: T): void {
   selection.onChange(isChosen(selection, value) ? others : [...others, value]);
 }
 
+/** "X-ray", "x ray" and "xray" are one. */
+const lettersOf = (text: string) => text.toLowerCase().replace(/[\s./-]+/g, '');
+
 /** The options that hold `search`: whole names first, then beginnings, then the rest. */
 export function searchOptions<T>(options: readonly Option<T>[], search: string): Option<T>[] {
-  const wanted = search.trim().toLowerCase();
+  const wanted = lettersOf(search);
   if (!wanted) return [...options];
   const exact: Option<T>[] = [];
   const starting: Option<T>[] = [];
   const holding: Option<T>[] = [];
   for (const option of options) {
-    const names = [option.label, ...(option.keywords ?? [])].map((name) => name.toLowerCase());
+    const names = [option.label, ...(option.keywords ?? [])].map(lettersOf);
     if (names.includes(wanted)) exact.push(option);
     else if (names.some((name) => name.startsWith(wanted))) starting.push(option);
     else if (names.some((name) => name.includes(wanted))) holding.push(option);

@@ -1,4 +1,4 @@
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 import type { StoredFile } from '@hjs/domain/schemas/file';
 import { create } from 'zustand';
 
@@ -14,7 +14,7 @@ interface Draft {
 
 interface ApplyState {
   /** As the user saw it. Held here and not by a card, which can leave the Feed or change. */
-  job: Job | null;
+  job: JobSummary | null;
   isOpen: boolean;
   /** The key of the screen on which the sheet opens again, once a credential's form is left. */
   reopensOn: string | null;
@@ -44,7 +44,7 @@ export const changeDraft = (jobId: string, changes: Partial<Draft>) =>
     return { drafts: { ...drafts, [jobId]: { ...draft, ...changes, credentials } } };
   });
 
-export const openApplySheet = (job: Job) => useApplyStore.setState({ job, isOpen: true });
+export const openApplySheet = (job: JobSummary) => useApplyStore.setState({ job, isOpen: true });
 
 export const closeApplySheet = () => useApplyStore.setState({ isOpen: false });
 

@@ -3,7 +3,7 @@ import { jobTypeLabel } from '@hjs/domain/catalog/work';
 import { formatShifts } from '@hjs/domain/format/job';
 import type { PartExplanation } from '@hjs/domain/format/match';
 import type { certificationFit } from '@hjs/domain/rules/job-fit';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/tokens';
@@ -39,7 +39,7 @@ const SHORT_SPECIALTIES: Partial<Record<Specialty, string>> = {
   medical_social_work: 'Medical',
 };
 
-const shortSpecialty = ({ specialty }: Job) =>
+const shortSpecialty = ({ specialty }: JobSummary) =>
   specialty ? SHORT_SPECIALTIES[specialty] : undefined;
 
 /** "Days +2" for "Days/Nights/Weekends". */
@@ -47,7 +47,7 @@ const firstAndCount = ([first = '', ...rest]: string[]) =>
   rest.length > 0 ? `${first} +${rest.length}` : first;
 
 /** For a job without a score: its specialty, its shift and its type. */
-export function termChips(job: Job): JobChip[] {
+export function termChips(job: JobSummary): JobChip[] {
   const shifts = formatShifts(job.shifts);
   const chips: (JobChip | false | null)[] = [
     job.status !== 'open' && { label: 'Closed', tone: 'red', icon: 'lock-closed' },
@@ -65,7 +65,7 @@ export function termChips(job: Job): JobChip[] {
 }
 
 /** A tick, a cross or a question mark for each part of the score but age, which is no fault. */
-export const partChips = (job: Job, parts: PartExplanation[]) =>
+export const partChips = (job: JobSummary, parts: PartExplanation[]) =>
   parts
     .filter(({ part }) => part !== 'recency')
     .map(({ part, title, chip: label, points, isUnknown }): JobChip => {

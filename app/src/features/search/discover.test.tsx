@@ -21,7 +21,17 @@ async function pressNearMe({ granted, fix }) {
   fireEvent.press(await screen.findByRole('button', { name: 'Near me' }));
 }
 
-beforeEach(() => fakeApi.on(searchApi.jobs, { items: [] }));
+beforeEach(() =>
+  fakeApi.on(searchApi.jobs, {
+    items: [],
+    total: 0,
+    isCapped: false,
+    correctedTo: null,
+    understood: [],
+    role: 'rn',
+    center: null,
+  }),
+);
 
 test('near me sends only a rough position, and searches around its city', async () => {
   const nearest = jest.fn(() => ({

@@ -22,6 +22,7 @@ import { briefRules } from './021-brief-rules';
 import { applying } from './022-applying';
 import { education } from './023-education';
 import { inviteLists } from './024-invite-lists';
+import { searchIndex } from './025-search-index';
 
 /** In order. A released migration is never edited; a change is a new one. */
 export const migrations = [
@@ -49,4 +50,5 @@ export const migrations = [
   applying,
   education,
   inviteLists,
+  searchIndex,
 ];

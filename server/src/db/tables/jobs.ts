@@ -35,11 +35,15 @@ const FROM_OTHER_TABLES: Partial<Record<string, string>> = {
   )`,
 };
 
-/** What to select from `jobs` for `presentJob`, named so that it suits JSON too. */
-export const JOB_COLUMNS = Object.keys(job.shape)
-  .filter((field) => field !== 'shift')
-  .map((field) => `${FROM_OTHER_TABLES[field] ?? `jobs.${toSnakeCase(field)}`} as "${field}"`)
-  .join();
+/** What to select from `jobs` for a job without some fields, named so that it suits JSON too. */
+export const jobColumns = (...without: (keyof Job)[]) =>
+  Object.keys(job.shape)
+    .filter((field) => !['shift', ...without].includes(field))
+    .map((field) => `${FROM_OTHER_TABLES[field] ?? `jobs.${toSnakeCase(field)}`} as "${field}"`)
+    .join();
+
+/** What to select from `jobs` for `presentJob`. */
+export const JOB_COLUMNS = jobColumns();
 
 /** Its moments are text where it was read as JSON. */
 export interface ShownJobRow extends Omit<Job, 'recruiter' | 'shift' | 'postedAt' | 'listedAt'> {

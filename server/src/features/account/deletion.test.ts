@@ -16,10 +16,11 @@ const IMPERSONAL = [
   'brief_runs',
   'job_listings', // Only a job's id and times, and it goes with the job.
   'job_reading',
+  'job_history',
+  'job_list_version',
   'job_removals',
   'knex_migrations',
   'knex_migrations_lock',
-  'open_edition',
   'orphaned_sessions',
   'rate_counters',
   'secrets',

@@ -29,7 +29,8 @@ async function anonymize({ clock }: Context, trx: Db, ids: string[]) {
       url: null,
       searchTerms: '',
     });
-  await trx('pastListings').whereIn('jobId', ids).delete();
+  await trx('jobHistory').whereIn('jobId', ids).delete();
+  await trx('jobWords').whereIn('jobId', ids).delete();
 }
 
 const disposeOfBatch = (ctx: Context, recruiterId: string) =>

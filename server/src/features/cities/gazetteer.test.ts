@@ -11,6 +11,11 @@ describe('searchCities', () => {
   });
 
   it.each([
+    ['NYC', 'New York, NY'],
+    ['LA', 'Los Angeles, CA'],
+    ['S.F.', 'San Francisco, CA'],
+    ['DC', 'Washington, DC'],
+    ['Philly', 'Philadelphia, PA'],
     ['portland, me', 'Portland, ME'],
     ['Portland Maine', 'Portland, ME'],
     ['portland, mai', 'Portland, ME'],
@@ -80,6 +85,7 @@ describe('findCity', () => {
 describe('nearestCity', () => {
   it('names the town at a position, and none abroad', () => {
     expect(nearestCity({ lat: 37.8, lng: -122.27 })).toMatchObject({ name: 'Oakland' });
+    expect(nearestCity({ lat: 40.77, lng: -73.95 })).toMatchObject({ name: 'New York' });
     expect(nearestCity({ lat: 51.9, lng: -176.6 })).toMatchObject({ name: 'Adak' });
     expect(nearestCity({ lat: 51.5, lng: -0.1 })).toBeNull();
   });

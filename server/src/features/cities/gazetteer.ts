@@ -3,6 +3,7 @@ import { LIMITS } from '@hjs/domain/limits';
 import { boxAround, milesBetween, type Point } from '@hjs/domain/rules/distance';
 import type { City } from '@hjs/domain/schemas/city';
 import list from './cities.generated.json' with { type: 'json' };
+import { NICKNAMES } from './nicknames';
 import { splitPlace } from './place-text';
 import { abbreviatedKey, plainKey, townKey } from './town-key';
 
@@ -13,6 +14,9 @@ interface Entry {
 }
 
 const NEAR_MILES = 100;
+
+/** The towns of some 40,000 people or more. */
+const LARGE_TOWNS = 1000;
 
 function once<T>(load: () => T): () => T {
   let value: T | undefined;
@@ -31,6 +35,16 @@ const entries = once(() =>
 
 const byStateAndKey = once(
   () => new Map(entries().map(({ city, key }) => [city.state + key, city])),
+);
+
+/** Each name's place in the list: that of its largest town. */
+const rankByKey = once(
+  () =>
+    new Map(
+      entries()
+        .map(({ key }, rank) => [key, rank] as const)
+        .reverse(),
+    ),
 );
 
 /** A ZIP code's town, at the ZIP code's own position, which is closer in a large city. */
@@ -64,6 +78,21 @@ export function findCity(place: { city: string; state: string; zip?: string | nu
   return named ?? null;
 }
 
+function findByNickname(name: string) {
+  const town = NICKNAMES.get(plainKey(name));
+  return town && findByName(...town);
+}
+
+export const isTownName = (name: string) => rankByKey().has(townKey(name));
+
+/** The city that people mean by a name or a nickname, with no state. Small towns need theirs. */
+export function findLargeCity(name: string): City | undefined {
+  const rank = rankByKey().get(townKey(name)) ?? Infinity;
+  return findByNickname(name) ?? (rank < LARGE_TOWNS ? entries()[rank]?.city : undefined);
+}
+
+export const findZip = (zip: string) => byZip().get(zip);
+
 /** Towns in `states` that begin with `name`: the largest, then its namesakes, then the rest. */
 function townsStartingWith(name: string, states: readonly StateCode[]): City[] {
   const key = townKey(name);
@@ -93,7 +122,9 @@ export function searchCities(q: string): City[] {
     plainKey(stateName(code)).startsWith(plainKey(afterComma)),
   );
   const stated = state && findByName(city, state);
+  const nicknamed = findByNickname(q) ?? findByNickname(name);
   const candidates = [
+    ...(nicknamed && halfTypedStates.includes(nicknamed.state) ? [nicknamed] : []),
     ...(stated && afterComma ? [stated] : []),
     // Without a comma, "Santa Ma" is the start of Santa Maria before it is a town in Massachusetts.
     ...townsStartingWith(name, halfTypedStates),
@@ -104,11 +135,14 @@ export function searchCities(q: string): City[] {
   return [...new Set(candidates)].slice(0, LIMITS.citySuggestions);
 }
 
-/** Null far from any town, as abroad or at sea. */
+/**
+ * The town of the nearest ZIP code, as an address there would name it: the nearest town center is
+ * often a neighborhood's, or across a river. Null far from any, as abroad or at sea.
+ */
 export function nearestCity(position: Point): City | null {
   const { south, north } = boxAround(position, NEAR_MILES);
   let nearest = { city: null as City | null, miles: NEAR_MILES };
-  for (const { city } of entries()) {
+  for (const city of byZip().values()) {
     if (city.lat < south || city.lat > north) continue;
     const miles = milesBetween(position, city);
     if (miles < nearest.miles) nearest = { city, miles };

@@ -69,11 +69,16 @@ async function closeMissingJobs(run: ImportRun, openBefore: number, force: boole
 }
 
 /** Searches are planned by the table's statistics, and the next upkeep may be minutes away. */
-async function refreshStatistics({ database }: Context, { counts }: ImportSummary) {
-  const written = counts.created + counts.updated + counts.reopened + counts.closed;
-  if (written < ROWS_PER_LOOK_UP) return;
+export async function analyzeJobs({ database }: Context) {
   if (database.embedded) await database.maintain();
   else await database.knex.raw('analyze jobs');
+  // Each search of descriptions would read all that waits to join the index.
+  await database.knex.raw(`select gin_clean_pending_list('job_words_by_word')`);
+}
+
+async function refreshStatistics(ctx: Context, { counts }: ImportSummary) {
+  const written = counts.created + counts.updated + counts.reopened + counts.closed;
+  if (written >= ROWS_PER_LOOK_UP) await analyzeJobs(ctx);
 }
 
 /** Loads a CSV of jobs for a recruiter. An interrupted import is finished by running it again. */

@@ -10,6 +10,12 @@ import { lockJobs, updateJobs, WRITE_BATCH } from './write-jobs';
 const VERSION = `${READER_VERSION}.${SEARCH_TERMS_VERSION}`;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
+/** Whether some stored jobs still have an older release's facts and search terms. */
+export async function isReadingStoredJobs(db: Db) {
+  const progress = await db('jobReading').first();
+  return (progress?.version ?? VERSION) !== VERSION || Boolean(progress?.nextJobId);
+}
+
 /** Reads the next few jobs, and returns whether any are left. */
 async function readBatch(trx: Db) {
   const progress = await trx('jobReading').forUpdate().first();
@@ -24,6 +30,8 @@ async function readBatch(trx: Db) {
         .pluck('id')
     : [];
   const jobs = await lockJobs(trx, ids.slice(0, WRITE_BATCH));
+  // While a reading is under way, the `version_job` trigger takes no change for news.
+  if (from) await trx('jobReading').update({ nextJobId: from });
   await updateJobs(trx, jobs.map(upgraded).map(readAgain));
   const nextJobId = ids[WRITE_BATCH] ?? null;
   await trx('jobReading').update({ version: VERSION, nextJobId });

@@ -2,7 +2,8 @@ import { toSnakeCase } from '../../db/column-names';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { ImportRecord, JobRow } from '../../db/tables/jobs';
-import { searchTermsOf } from '../jobs/terms/job-terms';
+import { searchTextOf } from '../jobs/terms/job-terms';
+import { saveWords } from '../jobs/terms/job-words';
 
 /** What a nurse or a recruiter sees of a job, and a file can change. */
 // prettier-ignore
@@ -34,10 +35,15 @@ export const looksSame = (one: StoredJob, other: StoredJob) =>
 
 /** One job's part of a batch, with its search terms. */
 export function toRecord(job: StoredJob) {
-  const record: Record<string, unknown> = { search_terms: searchTermsOf(job) };
+  const { searchTerms, words } = searchTextOf(job);
+  const record: Record<string, unknown> = { search_terms: searchTerms };
   FIELDS.forEach((field, at) => (record[WRITTEN_COLUMNS[at] ?? ''] = job[field]));
-  return JSON.stringify(record);
+  return { id: job.id, json: JSON.stringify(record), words };
 }
+
+type JobRecord = ReturnType<typeof toRecord>;
+
+const batchOf = (records: JobRecord[]) => `[${records.map(({ json }) => json).join()}]`;
 
 const columnsOf = (fields: readonly string[], table = '') =>
   [...fields, 'searchTerms'].map((field) => table + toSnakeCase(field)).join();
@@ -67,12 +73,16 @@ export async function lockJobs(trx: Db, ids: string[]): Promise<StoredJob[]> {
     .select(...FIELDS);
 }
 
-export async function insertJobs(db: Db, records: string[]) {
-  if (records.length > 0) await insert(db, { batch: `[${records.join()}]` });
+export async function insertJobs(db: Db, records: JobRecord[]) {
+  if (records.length === 0) return;
+  await insert(db, { batch: batchOf(records) });
+  await saveWords(db, records);
 }
 
 /** Writes those that differ from what is stored, in any field or in their search terms. */
 export async function updateJobs(db: Db, jobs: StoredJob[]) {
   if (jobs.length === 0) return;
-  await update(db, { batch: `[${jobs.map(toRecord).join()}]`, ids: jobs.map(({ id }) => id) });
+  const records = jobs.map(toRecord);
+  await update(db, { batch: batchOf(records), ids: jobs.map(({ id }) => id) });
+  await saveWords(db, records);
 }

@@ -1,9 +1,9 @@
-import type { Job } from '@hjs/domain/schemas/job';
+import type { Job, JobSummary } from '@hjs/domain/schemas/job';
 import type { ShownJobRow } from '../../db/tables/jobs';
 
 const NOBODY = { name: null, organization: null };
 
-export const presentJob = (row: ShownJobRow): Job => ({
+export const presentJobSummary = (row: Omit<ShownJobRow, 'description'>): JobSummary => ({
   id: row.id,
   recruiterId: row.recruiterId,
   recruiter: row.recruiter ?? NOBODY,
@@ -28,10 +28,14 @@ export const presentJob = (row: ShownJobRow): Job => ({
   payUnit: row.payUnit,
   unit: row.unit,
   licenseStateRequired: row.licenseStateRequired,
-  description: row.description,
   url: row.url,
   status: row.status,
   postedAt: new Date(row.postedAt).toISOString(),
   listedAt: new Date(row.listedAt).toISOString(),
   expiresOn: row.expiresOn,
+});
+
+export const presentJob = (row: ShownJobRow): Job => ({
+  ...presentJobSummary(row),
+  description: row.description,
 });

@@ -1,6 +1,5 @@
 import type { List } from '@hjs/domain/schemas/fields';
 import type { RecruiterJob, RecruiterJobParams } from '@hjs/domain/schemas/recruiter-job';
-import { completeQuery } from '@hjs/domain/schemas/search';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
@@ -9,8 +8,7 @@ import { liveApplications } from '../../db/tables/applications';
 import { shownJobs, type JobRow } from '../../db/tables/jobs';
 import { closesOn, isClosingSoon } from './closing-soon';
 import { presentJob } from './presenter';
-import { allOf, queryTermsOf } from './terms/query-terms';
-import { placeTerm, titleTerm, wordsOf } from './terms/terms';
+import { matchesKeyword } from './terms/keyword-sql';
 
 /** How many applicants each job's list shows. A job without any is absent. */
 export async function applicantCounts(db: Db, jobIds: string[]) {
@@ -21,37 +19,24 @@ export async function applicantCounts(db: Db, jobIds: string[]) {
   return new Map(rows.map(({ jobId, count }) => [jobId, count]));
 }
 
-/** Anything shorter is likely an abbreviation: "OR" is not the start of "orthopedic". */
-const SHORTEST_BEGINNING = 3;
-
-/** What Discover finds, and also titles and places whose words begin with the typed ones. */
-function keywordTerms(keyword: string) {
-  const beginnings = wordsOf(keyword).map((word) => {
-    const rest = word.length < SHORTEST_BEGINNING ? '' : ':*';
-    return `(${titleTerm(word)}${rest} | ${placeTerm(word)}${rest})`;
-  });
-  return [queryTermsOf(completeQuery({ keyword })), allOf(beginnings)].filter(Boolean).join(' | ');
-}
-
 export async function listRecruiterJobs(
   ctx: Context,
   recruiter: UserRow,
   { status, keyword, hasApplicants, page }: RecruiterJobParams,
 ): Promise<List<RecruiterJob>> {
   const { db } = ctx;
-  const terms = keywordTerms(keyword);
   const jobs = shownJobs<Pick<JobRow, 'closedBy'>>(db, 'closedBy')
     .where({ recruiterId: recruiter.id })
     .where(status === 'closing' ? isClosingSoon(ctx, recruiter) : db.raw('status = ?', [status]))
     .orderBy('postedAt', 'desc')
     .orderBy('id');
-  if (terms !== '') jobs.whereRaw('search_terms @@ ?::tsquery', [terms]);
   if (hasApplicants) {
     jobs.whereIn(
       'id',
       liveApplications(db).where('jobs.recruiterId', recruiter.id).select('jobId'),
     );
   }
+  jobs.where(matchesKeyword(db, keyword));
 
   const { items, ...next } = await readPage(jobs, page);
   const counts = await applicantCounts(

@@ -12,7 +12,8 @@ import { factsEdited, factsGiven, NO_FACTS, withChanges } from './entered-facts'
 import { markListed } from './listings';
 import { jobsVisibleTo, requireJob } from './policy';
 import { readFacts } from './read-facts';
-import { searchTermsOf } from './terms/job-terms';
+import { searchTextOf } from './terms/job-terms';
+import { saveWords } from './terms/job-words';
 
 export type Posting = Omit<JobRow, 'id' | 'quotes' | 'lookAlikeKey'>;
 
@@ -39,18 +40,19 @@ function requireNotPast(ctx: Context, recruiter: UserRow, { expiresOn }: JobChan
   }
 }
 
-/** A posting as it is stored: with the facts that its text adds, and its search terms. */
+/** A posting as it is stored: with the facts that its text adds, and its search terms. `words` go apart. */
 export function toRow(posting: Posting) {
   const job = { ...posting, ...readFacts(posting, posting.enteredFacts) };
   parseInput(consistentPosting, job);
+  const { searchTerms, words } = searchTextOf(job);
   // Knex would send a list as an SQL array.
-  return { ...job, quotes: JSON.stringify(job.quotes) as never, searchTerms: searchTermsOf(job) };
+  return { row: { ...job, quotes: JSON.stringify(job.quotes) as never, searchTerms }, words };
 }
 
 export function postJob(ctx: Context, recruiter: UserRow, input: JobInput) {
   requireNotPast(ctx, recruiter, input);
   const now = ctx.clock.now();
-  const row = toRow({
+  const { row, words } = toRow({
     ...withChanges({ ...NO_FACTS, unit: null, url: null, expiresOn: null }, input),
     ...locate(input),
     recruiterId: recruiter.id,
@@ -63,6 +65,7 @@ export function postJob(ctx: Context, recruiter: UserRow, input: JobInput) {
   });
   return ctx.db.transaction(async (trx) => {
     const { id } = found((await trx('jobs').insert(row, 'id'))[0], 'job');
+    await saveWords(trx, [{ id, words }]);
     await markListed(trx, [id], now);
     return requireJob(trx, recruiter, id);
   });
@@ -92,7 +95,7 @@ export const editJob = (ctx: Context, recruiter: UserRow, id: string, changes: J
   ctx.db.transaction(async (trx) => {
     const old = found(await jobsVisibleTo(trx, recruiter).where({ id }).forUpdate().first(), 'job');
     if (changes.expiresOn !== old.expiresOn) requireNotPast(ctx, recruiter, changes);
-    const row = toRow({
+    const { row, words } = toRow({
       ...withChanges(old, changes),
       ...newPlace(old, changes),
       ...newStatus(old, changes, todayOf(ctx, recruiter)),
@@ -102,6 +105,7 @@ export const editJob = (ctx: Context, recruiter: UserRow, id: string, changes: J
     await trx('jobs')
       .where({ id })
       .update({ ...row, lookAlikeKey: undefined });
+    await saveWords(trx, [{ id, words }]);
     if (row.status === 'open') await markListed(trx, [id], ctx.clock.now());
     return requireJob(trx, recruiter, id);
   });

@@ -2,7 +2,9 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createSubscriber } from '../../testing/saved-searches';
 import { startTestServer } from '../../testing/test-server';
 import { digests as digestWork } from './digests';
-import { closeEdition, findNewMatches } from './editions';
+import { closeVersion } from './list-versions';
+import { findNewMatches } from './new-matches';
+import { currentSearchIndex } from './search-index';
 
 let server, recruiter, subscriber;
 beforeEach(async () => {
@@ -30,12 +32,11 @@ it('sends each digest once when several processes run them together', async () =
 
 it('announces a job once when it commits while the digest runs', async () => {
   const { db } = server.ctx;
-  const job = await server.postJob(recruiter);
-  await recruiter.patch(`/jobs/${job.id}`, { status: 'closed' }).expect(200);
+  const job = await server.postJob(recruiter, { city: 'Fresno' });
   await subscriber.save();
 
   const slowWrite = await db.transaction();
-  await slowWrite('jobs').where({ id: job.id }).update({ status: 'open' });
+  await slowWrite('jobs').where({ id: job.id }).update({ lat: 37.8, lng: -122.3 });
   server.clock.set('2027-01-07T14:00:00Z');
   const digestRun = digestWork.run(server.ctx);
   await vi.waitUntil(() => db('pg_locks').where({ locktype: 'advisory', granted: false }).first(), {
@@ -56,10 +57,15 @@ it('announces a job once when it is edited while the digest runs', async () => {
   const [search] = await db('savedSearches');
   const job = await server.postJob(recruiter);
 
-  const today = await db.transaction(closeEdition);
-  await recruiter.patch(`/jobs/${job.id}`, { title: 'ICU Charge Nurse' }).expect(200);
-  expect(await findNewMatches(db, [search], today)).toMatchObject([{ count: 1, jobIds: [job.id] }]);
+  const newIn = async (version, seenVersion) => {
+    const index = await currentSearchIndex(server.ctx);
+    const run = { version, now: server.clock.now() };
+    const hits = await findNewMatches(db, index, { ...search, seenVersion }, run);
+    return hits.map((hit) => hit.job.id);
+  };
 
-  const tomorrow = await db.transaction(closeEdition);
-  expect(await findNewMatches(db, [{ ...search, seenEdition: today }], tomorrow)).toEqual([]);
+  const today = await db.transaction(closeVersion);
+  await recruiter.patch(`/jobs/${job.id}`, { title: 'ICU Charge Nurse' }).expect(200);
+  expect(await newIn(today, search.seenVersion)).toEqual([job.id]);
+  expect(await newIn(await db.transaction(closeVersion), today)).toEqual([]);
 });

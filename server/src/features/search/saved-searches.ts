@@ -16,7 +16,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { SavedSearchRow } from '../../db/tables/search';
 import { found, limitReached, notFound } from '../../http/api-error';
 import { withdrawNotices } from '../notifications/notify';
-import { closeEdition } from './editions';
+import { closeVersion } from './list-versions';
 
 export const searchesOf = (db: Db, userId: string) => db('savedSearches').where({ userId });
 
@@ -28,7 +28,7 @@ export const presentSavedSearch = (row: SavedSearchRow): SavedSearch => ({
   userId: row.userId,
   name: row.name,
   frequency: row.frequency,
-  query: row.query,
+  query: completeQuery(row.query),
   place: row.place,
   lastRunAt: row.lastRunAt.toISOString(),
 });
@@ -42,7 +42,7 @@ export function scheduleFrom(now: Date, frequency: DigestFrequency, timeZone: st
 }
 
 const withAllSeen = async (trx: Db, now: Date) => ({
-  seenEdition: await closeEdition(trx),
+  seenVersion: await closeVersion(trx),
   newJobIds: [],
   lastRunAt: now,
 });
@@ -73,8 +73,9 @@ export const editSearch = (ctx: Context, owner: Owner, id: string, changes: Save
     const own = () => searchesOf(trx, owner.id).where({ id });
     const old = found(await own().forUpdate().first(), 'saved search');
     const { name = old.name, frequency = old.frequency } = changes;
-    const query = changes.query ? completeQuery(changes.query) : old.query;
-    const hasMoved = query.lat !== old.query.lat || query.lng !== old.query.lng;
+    const before = completeQuery(old.query);
+    const query = completeQuery(changes.query ?? before);
+    const hasMoved = query.lat !== before.lat || query.lng !== before.lng;
     const { place = hasMoved ? null : old.place } = changes;
     const now = ctx.clock.now();
     const [row] = await own().update(
@@ -84,7 +85,7 @@ export const editSearch = (ctx: Context, owner: Owner, id: string, changes: Save
         query,
         place,
         ...(frequency !== old.frequency && scheduleFrom(now, frequency, owner.timeZone)),
-        ...(!isDeepStrictEqual(query, old.query) && (await withAllSeen(trx, now))),
+        ...(!isDeepStrictEqual(query, before) && (await withAllSeen(trx, now))),
       },
       '*',
     );
@@ -97,3 +98,12 @@ export const deleteSearch = (ctx: Context, userId: string, id: string) =>
     if (deleted === 0) throw notFound('saved search');
     await withdrawNotices(trx, { userId, url: savedSearchPath(id) });
   });
+
+/** Jobs that a digest has announced since these were shown stay new. */
+export async function markSeen(db: Db, userId: string, id: string, jobIds: string[]) {
+  const left = 'array(select id from unnest(new_job_ids) as id where id <> all(?::uuid[]))';
+  const changed = await searchesOf(db, userId)
+    .where({ id })
+    .update({ newJobIds: db.raw(left, [jobIds]) });
+  if (changed === 0) throw notFound('saved search');
+}

@@ -1,115 +1,145 @@
 import { LIMITS } from '@hjs/domain/limits';
-import type { List } from '@hjs/domain/schemas/fields';
-import type { SearchQuery } from '@hjs/domain/schemas/search';
-import type { Knex } from 'knex';
+import type { FoundJob, SearchQuery, SearchResults } from '@hjs/domain/schemas/search';
+import QuickLRU from 'quick-lru';
+import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { UserRow } from '../../db/tables/accounts';
-import { shownJobs, type ShownJobRow } from '../../db/tables/jobs';
-import { barredRecruiterIds } from '../../db/tables/moderation';
-import { fieldTerm } from '../jobs/terms/terms';
-import { matching } from './conditions';
+import { prepared } from '../../db/prepared';
+import { jobColumns, type ShownJobRow } from '../../db/tables/jobs';
+import { perContext } from '../../per-context';
+import { presentJobSummary } from '../jobs/presenter';
+import { keepJobsWithPhrases } from '../jobs/terms/job-words';
+import { withoutPart } from '../jobs/terms/read-search';
+import { planSearch, type Plan } from './plan';
+import {
+  BY_PHRASE,
+  BY_WORDS,
+  findTextMatches,
+  markText,
+  onePerCard,
+  rankJobs,
+  type Hit,
+  type TextMatches,
+} from './rank';
+import { byDate, currentSearchIndex, type SearchIndex } from './search-index';
+import { loadSearcher } from './searchers';
 
-type Searcher = Pick<UserRow, 'id' | 'role'>;
+const findCards = prepared<
+  { ids: string[] },
+  { cards: (Omit<ShownJobRow, 'description'> & { openings: number })[] | null }
+>(
+  'found jobs',
+  `select json_agg(card order by place) as cards
+   from unnest(:ids::uuid[]) with ordinality as wanted (id, place), lateral (
+     select ${jobColumns('description')}, (
+       select count(*) from jobs as alike where alike.status = 'open'
+         and (alike.look_alike_key, alike.recruiter_id) = (jobs.look_alike_key, jobs.recruiter_id)
+     ) as openings
+     from jobs where jobs.id = wanted.id offset 0
+   ) as card`,
+);
 
-/** Jobs that are listed together, newest first. `term` says the same to the term index. */
-interface Section {
-  where: Knex.Raw;
-  term?: string;
+export async function loadCards(db: Db, hits: Hit[]): Promise<FoundJob[]> {
+  if (hits.length === 0) return [];
+  const [row] = await findCards(db, { ids: hits.map(({ job }) => job.id) });
+  return (row?.cards ?? []).map((card) => ({
+    ...presentJobSummary(card),
+    openings: card.openings,
+  }));
 }
 
-async function sectionsFor(db: Db, user: Searcher): Promise<Section[]> {
-  if (user.role === 'recruiter') return [{ where: db.raw('recruiter_id = ?', [user.id]) }];
-  const profile = await db('profiles').where({ userId: user.id }).first('profession');
-  const barred = await barredRecruiterIds(db, user.id);
-  // The search indexes lack the recruiter, so naming it costs a read of each job.
-  const visible = barred.length === 0 || db.raw('recruiter_id <> all(?)', [barred]);
-  if (!profile) return [{ where: db.raw('?', [visible]) }];
-  const { profession } = profile;
-  return [
-    {
-      where: db.raw('profession = ? and ?', [profession, visible]),
-      term: fieldTerm('role', profession),
-    },
-    { where: db.raw('profession <> ? and ?', [profession, visible]) },
-  ];
+const cursorOf = ({ rank, job }: Hit) => `${rank}_${job.postedMs}_${job.id}`;
+
+/** Tells whether a hit, at its place in the list, is beyond the pages before. */
+function startOf(page: number, cursor: string | undefined) {
+  if (cursor === undefined) return (_: Hit, at: number) => at >= (page - 1) * LIMITS.pageSize;
+  const [rank, postedMs, id = ''] = cursor.split('_');
+  const last = { postedMs: Number(postedMs), id };
+  return (hit: Hit) => (hit.rank - Number(rank) || byDate(hit.job, last)) > 0;
 }
 
-/** The first `wanted` matches of a section. Only those after the first `skip` are listed. */
-interface Range {
-  skip: number;
-  wanted: number;
-}
-
-const OPEN_IN_SECTION = `jobs where status = 'open' and :section`;
-const NEWEST = `select * from ${OPEN_IN_SECTION} order by posted_at desc, id limit :depth`;
-
-const AMONG_NEWEST = `select id, posted_at from (${NEWEST}) as newest where :matches`;
-// The offset keeps the planner from reading in order of date here as well.
-const BY_INDEX = `select id, posted_at from ${OPEN_IN_SECTION} and :matches offset 0`;
-
-async function readRange(db: Db, matches: Knex.Raw, { skip, wanted }: Range) {
-  const { rows } = await db.raw<{ rows: [{ found: number; ids: string[] | null }] }>(
-    `select count(*) as found, (array_agg(id order by posted_at desc, id))[(:from) :] as ids
-     from (select * from (:matches) as matches order by posted_at desc, id limit :wanted) as first`,
-    { matches, wanted, from: skip + 1 },
-  );
-  return { found: rows[0].found, ids: rows[0].ids ?? [] };
-}
-
-const SAMPLE_DEPTH = 1000;
-
-/** Where reading by date costs as much as reading by index, in a list of some 250,000 jobs. */
-const deepestFor = (wanted: number) => Math.min(900 * Math.sqrt(wanted), 40_000);
-
-/**
- * Common matches are soon found among the newest jobs, and rare ones by an index. The planner
- * cannot tell which a query has ("pharmacist nights" is two common terms), and a wrong guess reads
- * every job. So this samples the newest jobs, and goes deeper only where that is likely to pay.
- */
-async function readSection(db: Db, { where, term }: Section, query: SearchQuery, range: Range) {
-  const read = (sql: string, bindings: Knex.ValueDict) =>
-    readRange(db, db.raw(sql, { section: where, ...bindings }), range);
-  const amongNewest = (depth: number) =>
-    read(AMONG_NEWEST, { depth, matches: matching(db, query) });
-
-  const sample = await amongNewest(SAMPLE_DEPTH);
-  if (sample.found === range.wanted) return sample;
-
-  const likelyDepth = (SAMPLE_DEPTH * range.wanted) / sample.found;
-  if (likelyDepth <= deepestFor(range.wanted)) {
-    const deeper = await amongNewest(Math.ceil(2 * likelyDepth));
-    if (deeper.found === range.wanted) return deeper;
+/** A page and one hit more, and the count of all up to one over its limit. */
+function takePage(hits: Iterable<Hit>, isAfterStart: ReturnType<typeof startOf>) {
+  const taken: Hit[] = [];
+  let total = 0;
+  for (const hit of hits) {
+    if (taken.length <= LIMITS.pageSize && isAfterStart(hit, total)) taken.push(hit);
+    total++;
+    if (total > LIMITS.searchCount && taken.length > LIMITS.pageSize) {
+      return { taken, total, isFull: true };
+    }
   }
-  return read(BY_INDEX, { matches: matching(db, query, term) });
+  return { taken, total, isFull: false };
 }
 
-export async function jobsInOrder(db: Db, ids: string[]): Promise<ShownJobRow[]> {
-  if (ids.length === 0) return [];
-  const rows = await shownJobs(db).whereIn('id', ids);
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+/** Looking for a phrase reads each text, so only so many of the best are looked at. */
+const TEXTS_READ = 500;
+
+function firstByWords(hits: Iterable<Hit>) {
+  const ids = [];
+  for (const { job, rank } of hits) {
+    if (rank >= BY_WORDS && ids.push(job.id) === TEXTS_READ) break;
+  }
+  return ids;
+}
+
+/** Each step asks the database for more, and is left out where it could not change the answer. */
+async function findPage(
+  db: Db,
+  index: SearchIndex,
+  plan: Plan,
+  take: (hits: Iterable<Hit>) => ReturnType<typeof takePage>,
+) {
+  const hitsWith = (text?: TextMatches) => rankJobs(index, plan, text);
+  const byHeading = take(hitsWith());
+  if (byHeading.isFull || plan.phrases.length === 0) return byHeading;
+
+  const text = await findTextMatches(db, index, plan);
+  const byWords = take(hitsWith(text));
+  const phrases = plan.phrases.filter((words) => words.length > 1);
+  if (phrases.length === 0 || (byWords.taken.at(-1)?.rank ?? 0) < BY_WORDS) return byWords;
+
+  const withPhrases = await keepJobsWithPhrases(db, firstByWords(hitsWith(text)), phrases);
+  return take(hitsWith(markText(index, text, withPhrases, BY_PHRASE)));
+}
+
+/** Where each user's latest pages ended, for callers who send `page` without `after`. */
+const pageEnds = perContext(() => new QuickLRU<string, string>({ maxSize: 10_000 }));
+
+interface Request {
+  query: SearchQuery;
+  myRole: boolean;
+  page: number;
+  after?: string;
 }
 
 export async function searchJobs(
-  db: Db,
-  user: Searcher,
-  query: SearchQuery,
-  page: number,
-): Promise<List<ShownJobRow>> {
-  const { pageSize, lastPage } = LIMITS;
-  const ids: string[] = [];
-  let skip = (page - 1) * pageSize;
-  for (const section of await sectionsFor(db, user)) {
-    // One more than a page tells whether there is another, with no count.
-    const read = await readSection(db, section, query, {
-      skip,
-      wanted: skip + pageSize + 1 - ids.length,
-    });
-    ids.push(...read.ids);
-    if (ids.length > pageSize) break;
-    skip = Math.max(0, skip - read.found);
-  }
+  ctx: Context,
+  userId: string,
+  { query, myRole, page, after }: Request,
+): Promise<SearchResults> {
+  const { db } = ctx;
+  const [searcher, index] = await Promise.all([loadSearcher(db, userId), currentSearchIndex(ctx)]);
+  const plan = await planSearch(db, index, { searcher, query, myRole, now: ctx.clock.now() });
+  const keyOf = (number: number) => JSON.stringify([userId, query, myRole, number]);
+  const start = startOf(page, after ?? pageEnds(ctx).get(keyOf(page - 1)));
+  const { taken, total } = await findPage(db, index, plan, (hits) =>
+    // A recruiter manages each of their openings.
+    takePage(searcher.role === 'recruiter' ? hits : onePerCard(hits), start),
+  );
+
+  const hits = taken.slice(0, LIMITS.pageSize);
+  const last = taken.length > hits.length && page < LIMITS.lastPage ? hits.at(-1) : undefined;
+  if (last) pageEnds(ctx).set(keyOf(page), cursorOf(last));
+  const { reading, correctedTo, role, center } = plan;
   return {
-    items: await jobsInOrder(db, ids.slice(0, pageSize)),
-    ...(ids.length > pageSize && page < lastPage && { nextPage: page + 1 }),
+    items: await loadCards(db, hits),
+    ...(last && { nextPage: page + 1, nextCursor: cursorOf(last) }),
+    total: Math.min(total, LIMITS.searchCount),
+    isCapped: total > LIMITS.searchCount,
+    understood: reading.parts.map((part) => ({
+      label: part.label,
+      without: withoutPart(reading, part),
+    })),
+    ...{ correctedTo, role, center },
   };
 }

@@ -92,6 +92,11 @@ export const jobSamples = [
     params: { id: w.savedSearchId },
     body: search(w),
   })),
+  sample(savedSearchesApi.markSeen, (w) => ({
+    as: w.candidate,
+    params: { id: w.savedSearchId },
+    body: { jobIds: [w.jobId] },
+  })),
   sample(savedSearchesApi.remove, async (w) => ({
     as: w.candidate,
     params: { id: await createdId(w.candidate, '/saved-searches', w.inputs.search) },

@@ -1,4 +1,4 @@
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 
 import { useHasApplied } from '@/api/applications';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -6,7 +6,10 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { openApplySheet } from '../apply-store';
 
 /** Opens the Apply sheet. On an applied job that says "Already applied"; a closed job has none. */
-export function ApplyButton({ job, ...look }: { job: Job } & Pick<ButtonProps, 'size' | 'style'>) {
+export function ApplyButton({
+  job,
+  ...look
+}: { job: JobSummary } & Pick<ButtonProps, 'size' | 'style'>) {
   const hasApplied = useHasApplied(job.id);
   if (job.status === 'closed') return null;
   return (

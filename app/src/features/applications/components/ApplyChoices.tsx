@@ -5,7 +5,7 @@ import { summarizeExperience } from '@hjs/domain/format/experience';
 import { formatPay, formatShifts } from '@hjs/domain/format/job';
 import { licenseWarnings, switchedOffWarning } from '@hjs/domain/rules/apply-warnings';
 import { certificationFit } from '@hjs/domain/rules/job-fit';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 import { StyleSheet, View } from 'react-native';
 
 import { useLookAlikeApplications } from '@/api/apply';
@@ -30,7 +30,7 @@ import { Recipient } from './Recipient';
 import { ResumeChoice } from './ResumeChoice';
 
 interface ApplyChoicesProps {
-  job: Job;
+  job: JobSummary;
   offer: ApplyOffer;
   /** While the application is on its way, the switches must keep showing what it holds. */
   locked: boolean;

@@ -1,5 +1,5 @@
 import type { ApplicationList } from '@hjs/domain/schemas/application';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { ApplyChoices } from './ApplyChoices';
 import { ApplyPreview } from './ApplyPreview';
 
 interface ApplySheetProps {
-  job: Job;
+  job: JobSummary;
   offer: QueryState<ApplyOffer>;
   applications: ApplicationList | undefined;
 }

@@ -1,6 +1,6 @@
 import { changedTerms } from '@hjs/domain/format/application';
 import { jobTerms, seenTerms, type ApplyInput } from '@hjs/domain/schemas/application';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useApplications } from '@/api/applications';
@@ -14,7 +14,7 @@ import { useOpenTab } from '@/routes/useOpenTab';
 import { closeApplySheet, openApplySheet, pointOut, useApplyStore } from '../apply-store';
 import type { ApplyOffer } from './useApplyChoices';
 
-export function useSendApplication(job: Job) {
+export function useSendApplication(job: JobSummary) {
   const apply = useApply();
   const openTab = useOpenTab();
   const attempt = useRef({ choices: '', clientId: '' });

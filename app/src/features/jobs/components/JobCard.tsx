@@ -11,7 +11,7 @@ import { countOf, formatNumber } from '@hjs/domain/format/words';
 import { certificationFit } from '@hjs/domain/rules/job-fit';
 import type { Match } from '@hjs/domain/rules/match';
 import { topPay } from '@hjs/domain/rules/pay';
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -31,7 +31,7 @@ import { SaveJobButton } from './SaveJobButton';
 import { ScoreRing } from './ScoreRing';
 
 interface JobCardProps {
-  job: Job;
+  job: JobSummary;
   /** Draws the score ring and what fits; without one, the facility's initials and the job's terms. */
   match?: Match;
   isNew?: boolean;
@@ -140,7 +140,7 @@ export function JobCard(props: JobCardProps) {
 /** With this much room a long range wraps at its dash; with less, the buttons go below it. */
 const PAY_WIDTH = 104;
 
-function Footer({ job, facts }: { job: Job; facts: string }) {
+function Footer({ job, facts }: { job: JobSummary; facts: string }) {
   const { fontScale } = useWindowDimensions();
   const isStated = topPay(job) !== null;
   return (

@@ -1,10 +1,10 @@
-import type { Job } from '@hjs/domain/schemas/job';
+import type { JobSummary } from '@hjs/domain/schemas/job';
 
 import { useIsSaved, useSetSaved } from '@/api/saved-jobs';
 import { toast } from '@/components/feedback/toast';
 import { IconButton } from '@/components/ui/IconButton';
 
-export function SaveJobButton({ job, variant }: { job: Job; variant?: 'header' }) {
+export function SaveJobButton({ job, variant }: { job: JobSummary; variant?: 'header' }) {
   const saved = useIsSaved(job.id);
   const { mutateAsync: setSaved } = useSetSaved();
   const save = () => void setSaved({ jobId: job.id, saved: true }).catch(toast.error);

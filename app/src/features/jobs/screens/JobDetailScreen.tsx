@@ -51,7 +51,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
                 About the role
               </Text>
               <FullName job={job} />
-              <JobDescription text={job.description ?? 'The employer gave no description.'} />
+              <JobDescription text={descriptionOf(job, query.isFetching)} />
             </Card>
             <OtherOpenings job={job} />
             <ListingCard job={job} />
@@ -64,6 +64,12 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
       </QueryView>
     </Screen>
   );
+}
+
+/** A search result has no description until the server has answered. */
+function descriptionOf({ description }: Partial<Job>, isFetching: boolean) {
+  if (description !== undefined) return description ?? 'The employer gave no description.';
+  return isFetching ? 'Loading the description…' : 'The description has not loaded yet.';
 }
 
 /** The header's two buttons and gutters. */

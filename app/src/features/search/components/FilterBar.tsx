@@ -1,6 +1,6 @@
 import type { PlacedQuery } from '@hjs/domain/format/search';
 import type { City } from '@hjs/domain/schemas/city';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CityField, CitySheet } from '@/components/form/CityField';
@@ -18,16 +18,26 @@ const PROBLEMS = {
 interface FilterBarProps {
   filters: PlacedQuery;
   onChange: Dispatch<SetStateAction<PlacedQuery>>;
+  /** The keyword says "near me". */
+  asksNearMe: boolean;
+  /** Offered while every role is shown. */
+  onMyRole?: () => void;
   /** Offered once there is something to save. */
   onSave?: () => void;
 }
 
 /** The ways to choose a place, and each filter in force as a chip that removes it. */
-export function FilterBar({ filters, onChange, onSave }: FilterBarProps) {
+export function FilterBar({ filters, onChange, asksNearMe, onMyRole, onSave }: FilterBarProps) {
   const [choosing, setChoosing] = useState(false);
   const pickCity = (city: City) => onChange((current) => withCity(current, city));
   const { locate, isLocating, problem } = useNearMe(pickCity);
   const isAnywhere = filters.place === null;
+  const locateIfAnywhere = useEffectEvent(() => {
+    if (isAnywhere && !problem) locate();
+  });
+  useEffect(() => {
+    if (asksNearMe) locateIfAnywhere();
+  }, [asksNearMe]);
 
   return (
     <>
@@ -51,6 +61,7 @@ export function FilterBar({ filters, onChange, onSave }: FilterBarProps) {
         {isAnywhere && !problem && (
           <Chip icon="location" label="Choose a city" onPress={() => setChoosing(true)} />
         )}
+        {onMyRole && <Chip icon="person" label="My role" onPress={onMyRole} />}
       </ScrollView>
       {choosing && <CitySheet title="City" onPick={pickCity} onClose={() => setChoosing(false)} />}
     </>

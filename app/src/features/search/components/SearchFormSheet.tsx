@@ -49,7 +49,7 @@ export function SearchFormSheet({ initial, onSubmit, onClose, ...text }: SearchF
         control={control}
         name="frequency"
         label="Tell me of new matches"
-        hint="At 6 AM each day, or each Monday. Nothing is sent when nothing is new."
+        hint="At 6 AM each day or each Monday, if there are any. Only jobs in your role count, unless the search names another."
         options={FREQUENCY_OPTIONS}
       />
     </Sheet>

@@ -1,6 +1,7 @@
+import { milesBetween } from '@hjs/domain/rules/distance';
 import { lacksLicense, licenseSentence } from '@hjs/domain/rules/license';
-import type { Job } from '@hjs/domain/schemas/job';
-import type { SearchQuery } from '@hjs/domain/schemas/search';
+import { homeOf } from '@hjs/domain/rules/match';
+import type { FoundJob, SearchQuery, SearchResults as Answer } from '@hjs/domain/schemas/search';
 import type { ReactNode } from 'react';
 
 import { pagedItems } from '@/api/paging';
@@ -11,31 +12,37 @@ import { JobCard } from '@/features/jobs/components/JobCard';
 
 interface SearchResultsProps {
   query: SearchQuery;
+  myRole: boolean;
   /** Listed first, and marked as new. */
-  newJobs?: Job[];
-  header?: ReactNode;
+  newJobs?: FoundJob[];
+  /** Takes the first page, once that has come. */
+  header: (answer?: Answer) => ReactNode;
   empty: ReactNode;
 }
 
-export function SearchResults({ query, newJobs = [], header, empty }: SearchResultsProps) {
+export function SearchResults({ query, myRole, newJobs = [], header, empty }: SearchResultsProps) {
   const profile = useProfile();
-  const search = useJobSearch(query);
-  const isNew = (job: Job) => newJobs.some(({ id }) => id === job.id);
+  const search = useJobSearch(query, myRole);
+  const newIds = new Set(newJobs.map(({ id }) => id));
   const found = pagedItems(search.data);
+  const answer = search.data?.pages[0];
+  const center = answer?.center ?? homeOf(profile);
 
   return (
     <QueryList
       query={search}
-      items={found && [...newJobs, ...found.filter((job) => !isNew(job))]}
+      items={found && [...newJobs, ...found.filter(({ id }) => !newIds.has(id))]}
       keyOf={(job) => job.id}
       renderItem={(job) => (
         <JobCard
           job={job}
-          isNew={isNew(job)}
+          isNew={newIds.has(job.id)}
+          openings={job.openings}
+          miles={center && milesBetween(center, job)}
           note={lacksLicense(profile, job) ? licenseSentence(profile, job) : null}
         />
       )}
-      header={header}
+      header={header(answer)}
       empty={empty}
     />
   );

@@ -1,4 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
+import { NEAR_ME } from '@hjs/domain/schemas/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,15 +16,16 @@ import { FilterBar } from '../components/FilterBar';
 import { FilterSheet } from '../components/FilterSheet';
 import { SaveSearchSheet } from '../components/SaveSearchSheet';
 import { SearchResults } from '../components/SearchResults';
+import { SearchSummary } from '../components/SearchSummary';
 import { activeFilters, NO_FILTERS, withChanges } from '../filters';
 
-/** Search matches whole words, so it waits for one to be finished. */
-const TYPING_PAUSE_MS = 500;
+const TYPING_PAUSE_MS = 300;
 
 export function DiscoverScreen() {
   const openTab = useOpenTab();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const [myRole, setMyRole] = useState(true);
   const [sheet, setSheet] = useState<'filters' | 'save' | null>(null);
   const closeSheet = () => setSheet(null);
 
@@ -34,6 +36,7 @@ export function DiscoverScreen() {
   const startOver = () => {
     setText('');
     setFilters(NO_FILTERS);
+    setMyRole(false);
   };
 
   const openSaved = (
@@ -43,13 +46,13 @@ export function DiscoverScreen() {
     <EmptyState
       icon="search-outline"
       title="No jobs found"
-      message="Try whole words or fewer filters, or save this search to hear of new matches."
+      message="Try other words or fewer filters, or save this search to hear of new matches."
       action={{ label: 'Show all jobs', onPress: startOver }}
     />
   ) : (
     <EmptyState
       icon="briefcase-outline"
-      title="No open jobs yet"
+      title={myRole ? 'No open jobs in your role yet' : 'No open jobs yet'}
       message="Search for what you want and save the search, and we will tell you of new matches."
     />
   );
@@ -58,7 +61,7 @@ export function DiscoverScreen() {
     <Screen
       scroll={false}
       header={
-        <TabHeader icon="search" title="Discover" subtitle="Every open job" actions={openSaved} />
+        <TabHeader icon="search" title="Discover" subtitle="Search open jobs" actions={openSaved} />
       }
     >
       <View style={styles.search}>
@@ -73,11 +76,28 @@ export function DiscoverScreen() {
         <FilterBar
           filters={filters}
           onChange={setFilters}
+          asksNearMe={NEAR_ME.test(query.keyword)}
+          onMyRole={myRole ? undefined : () => setMyRole(true)}
           onSave={isNarrowed ? () => setSheet('save') : undefined}
         />
       </View>
       {/* Another search starts at the top of a list of its own. */}
-      <SearchResults key={JSON.stringify(query)} query={query} empty={empty} />
+      <SearchResults
+        key={JSON.stringify([query, myRole])}
+        query={query}
+        myRole={myRole}
+        header={(answer) =>
+          answer && (
+            <SearchSummary
+              keyword={query.keyword}
+              answer={answer}
+              onKeyword={setText}
+              onEveryRole={() => setMyRole(false)}
+            />
+          )
+        }
+        empty={empty}
+      />
       {sheet === 'filters' && (
         <FilterSheet filters={filters} onApply={setFilters} onClose={closeSheet} />
       )}

@@ -12,11 +12,16 @@ import type { ScreenProps } from '@/routes/routes';
 
 import { EditSearchSheet } from '../components/EditSearchSheet';
 import { SearchResults } from '../components/SearchResults';
+import { useNewJobs } from '../hooks/useNewJobs';
 
 export function SavedSearchScreen({ route }: ScreenProps<'SavedSearch'>) {
   const saved = useSavedSearch(route.params.id);
   const [editing, setEditing] = useState(false);
   const search = usableData(saved);
+  const newJobs = useNewJobs(
+    route.params.id,
+    saved.isFetchedAfterMount && saved.isSuccess ? saved.data.newJobs : undefined,
+  );
 
   if (!search) {
     return (
@@ -44,8 +49,9 @@ export function SavedSearchScreen({ route }: ScreenProps<'SavedSearch'>) {
     <Screen scroll={false} header={header}>
       <SearchResults
         query={search.query}
-        newJobs={search.newJobs}
-        header={<Banner quiet icon="search" message={describeSearch(search)} />}
+        myRole
+        newJobs={newJobs}
+        header={() => <Banner quiet icon="search" message={describeSearch(search)} />}
         empty={
           <EmptyState
             icon="search-outline"

@@ -1,41 +1,78 @@
 /**
  * The vocabulary of the search index. A plain word has only letters and digits, so it can neither
- * pass for one of the prefixed terms nor mean anything to PostgreSQL's query syntax.
+ * pass for one of the prefixed terms nor mean anything to PostgreSQL's query syntax. It stands for
+ * a word anywhere in a job's heading: its title, unit, role, facility, city or state.
  */
 
-export type Facet = 'role' | 'specialty' | 'shift' | 'type';
+type Field =
+  'role' | 'specialty' | 'shift' | 'type' | 'level' | 'state' | 'license' | 'town' | 'pay';
 
 /** The job's own field holds this id. */
-export const fieldTerm = (facet: Facet, id: string) => `${facet}_${id}`;
+export const fieldTerm = (field: Field, id: string) => `${field}_${id.toLowerCase()}`;
 
-/** Its title or unit names this id as well. */
-export const namedTerm = (facet: Facet, id: string) => `named_${facet}_${id}`;
+/** Its title or unit names this id. */
+export const namedTerm = (facet: Field | 'topic', id: string) => `named_${facet}_${id}`;
 
+/** Its description offers this topic. */
+export const mentionTerm = (topic: string) => `mention_${topic}`;
+
+/** It says "no weekends", or the like. */
+export const deniedTerm = (word: string) => `no_${word}`;
+
+/** A word of the title or unit, outside any name of a specialty: "manager", but not of cases. */
 export const titleTerm = (word: string) => `title_${word}`;
+
+/** Any other word of the title or unit. */
+export const nameTerm = (word: string) => `name_${word}`;
 
 /** A word of the facility's or the city's name. */
 export const placeTerm = (word: string) => `place_${word}`;
 
 // Latin letters and digits, or the letters of another script. PostgreSQL limits a term's length.
 const WORD = /[a-z\d]{1,60}|[^\P{L}a-z]{1,60}/gu;
+const WORD_OR_STOP = new RegExp(String.raw`${WORD.source}|[.!?;](?= )|\n(?!\n)`, 'gu');
 
-/** "ICU jobs in Oakland" asks no more than "ICU Oakland". */
-const FILLER = new Set('a an and at for in job near of on position that the to with'.split(' '));
+const STOP_WORDS = new Set(
+  `a about all also an and any are as at be been but by can do each for has have i if in into
+  is it its may more must my of on or other our such than that the their them these they this those
+  through to up us we what when where which while who will with within you your`.split(/\s+/),
+);
 
-/** Postings say "new grad" and "new graduate" about equally often. */
-const shortened = (word: string) => (word === 'graduate' ? 'grad' : word);
+const SPELLINGS = new Map([
+  ['graduate', 'grad'],
+  ['st', 'saint'],
+  ['mt', 'mount'],
+  ['wk', 'week'],
+  ['wks', 'week'],
+  ['hr', 'hour'],
+  ['hrs', 'hour'],
+  ['\n', '.'],
+  ['!', '.'],
+  ['?', '.'],
+  [';', '.'],
+]);
 
 const singular = (word: string) =>
-  word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
+  word.length > 3 && word.endsWith('s') && !'siu'.includes(word.charAt(word.length - 2))
+    ? word.slice(0, -1)
+    : word;
 
-/** Without case, accents or a final "s", so that "Mary's", "Marys" and "mary" are one word. */
-export function wordsOf(text: string) {
+function read(text: string, pattern: RegExp) {
   const plain = text
     .normalize('NFKD')
-    .replace(/\p{M}|['’]/gu, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
-  return (plain.match(WORD) ?? [])
-    .map(singular)
-    .map(shortened)
-    .filter((word) => !FILLER.has(word));
+  const words = [];
+  for (const found of plain.match(pattern) ?? []) {
+    if (STOP_WORDS.has(found)) continue;
+    const word = singular(found);
+    words.push(SPELLINGS.get(word) ?? word);
+  }
+  return words;
 }
+
+/** Without case, accents or a final "s", so that "Mary's", "Marys" and "mary" are one word. */
+export const wordsOf = (text: string) => read(text, WORD);
+
+/** The same words between spaces, with a "." after each sentence, which no phrase crosses. */
+export const proseOf = (text: string) => ` ${read(text, WORD_OR_STOP).join(' ')} `;

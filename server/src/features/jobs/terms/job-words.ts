@@ -1,0 +1,52 @@
+import type { Db } from '../../../db/database';
+import { prepared } from '../../../db/prepared';
+
+/**
+ * SQL for the ids of the jobs, open or not, whose text has each of these words. The subquery hides
+ * the words from the planner, which would read every text for a common one.
+ */
+export const jobsWithWords = (words: string) =>
+  `select job_id from job_words where string_to_array(words, ' ') @> (select ${words}::text[])`;
+
+const save = prepared<{ batch: string }>(
+  'save job words',
+  `insert into job_words (job_id, words)
+   select id, words from json_to_recordset(:batch::json) as given (id uuid, words text)
+   on conflict (job_id) do update set words = excluded.words
+   where job_words.words <> excluded.words`,
+);
+
+/** Stores the `words` of `searchTextOf`, in the transaction that writes the jobs. */
+export async function saveWords(db: Db, jobs: { id: string; words: string }[]) {
+  await save(db, { batch: JSON.stringify(jobs.map(({ id, words }) => ({ id, words }))) });
+}
+
+const findIds = prepared<{ words: string[] }, { ids: string | null }>(
+  'jobs with words',
+  `select string_agg(job_id::text, ' ') as ids from (${jobsWithWords(':words')}) as found`,
+);
+
+export const findJobsWithWords = async (db: Db, words: string[]) =>
+  (await findIds(db, { words }))[0]?.ids?.split(' ') ?? [];
+
+// The offset keeps the limit, too, from making a scan of the table look quick.
+const count = prepared<{ words: string[]; most: number }, { count: number }>(
+  'count jobs with a word',
+  `select count(*) from (
+     select from (${jobsWithWords(':words')} offset 0) as found limit :most
+   ) as first`,
+);
+
+export const countJobsWithWord = async (db: Db, word: string, most: number) =>
+  (await count(db, { words: [word], most }))[0]?.count ?? 0;
+
+const findPhrases = prepared<{ ids: string[]; patterns: string[] }, { jobId: string }>(
+  'jobs with phrases',
+  `select job_id from job_words where job_id = any(:ids::uuid[]) and words like all(:patterns::text[])`,
+);
+
+/** Those of these jobs whose text has each phrase, word after word. */
+export async function keepJobsWithPhrases(db: Db, ids: string[], phrases: string[][]) {
+  const patterns = phrases.map((words) => `% ${words.join(' ')} %`);
+  return (await findPhrases(db, { ids, patterns })).map(({ jobId }) => jobId);
+}
