@@ -12,7 +12,6 @@ import { endRevocableAccess } from './end-access';
 import type { Manifest } from './format';
 import { inspectArchive } from './inspect';
 import { createFileLoader, insertInto, loadRows, loadWork } from './load';
-import { NO_TIME_LIMITS } from './snapshot';
 
 /** The embedded engine writes rows and their indexes, and both again in its log. */
 const DISK_BYTES_PER_RECORD_BYTE = 5;
@@ -90,7 +89,7 @@ export async function restore(ctx: Context, path: string, options: RestoreOption
   }
 
   const leftOut = await withMigrator(ctx.db, async (trx, migrateTo) => {
-    await run(trx, [NO_TIME_LIMITS, 'lock table users']);
+    await run(trx, ['lock table users']);
     await requireEmpty(trx);
     try {
       const before = await readObjects(trx);

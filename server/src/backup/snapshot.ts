@@ -3,14 +3,12 @@ import { LIMITS } from '@hjs/domain/limits';
 import type { Installation } from '../installation';
 import type { Db } from '../db/database';
 import { createDiskGuard } from '../db/disk-space';
+import { NO_TIME_LIMITS } from '../db/sql';
 import type { Table } from './catalog';
 import type { TextRow } from './format';
 
 const BATCH_ROWS = 500;
 const AS_TEXT = { rowMode: 'array', types: { getTypeParser: () => String } };
-
-export const NO_TIME_LIMITS =
-  'set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0';
 
 type ReadBatches = (query: string) => AsyncIterable<TextRow[]>;
 

@@ -29,3 +29,12 @@ it('changes nothing when a migration fails, or when the database is from a newer
   await expect(migrate(knex, [first])).rejects.toThrow(/newer release \(it has a second\)/);
   expect(await notes(knex)).toEqual(['how?', 'why?']);
 });
+
+it("is not held to the database's time limit for a statement, which then applies again", async () => {
+  const [{ knex }] = await scratchProcesses(1);
+  await knex.raw(`SET statement_timeout = '30s'`);
+  const timeLimit = `current_setting('statement_timeout')`;
+  await migrate(knex, [{ name: 'long', sql: `CREATE TABLE seen AS SELECT ${timeLimit} AS during` }]);
+  const { rows } = await knex.raw(`SELECT during, ${timeLimit} AS afterwards FROM seen`);
+  expect(rows).toEqual([{ during: '0', afterwards: '30s' }]);
+});

@@ -1,7 +1,7 @@
 import type { Knex } from 'knex';
 import { tryLock } from './locks';
 import { SILENT_SERVER, type Opener } from './opener';
-import { runVerbatim } from './sql';
+import { NO_TIME_LIMITS, runVerbatim } from './sql';
 
 export interface Migration {
   name: string;
@@ -24,6 +24,7 @@ export function withMigrator<Result>(
   opener = SILENT_SERVER,
 ): Promise<Result> {
   return knex.withUserParams({}).transaction(async (trx) => {
+    await trx.raw(NO_TIME_LIMITS);
     while (!(await tryLock(trx, SCHEMA_LOCK, 'alone'))) {
       await opener.waitFor('a backup, restore or upgrade in another process to finish');
     }

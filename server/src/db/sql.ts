@@ -2,6 +2,10 @@ import type { Knex } from 'knex';
 import type { QueryResult } from 'pg';
 import { prepared, statementName } from './prepared';
 
+/** Hosted databases often limit these, and work on a whole table takes longer. */
+export const NO_TIME_LIMITS =
+  'set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0';
+
 /**
  * Hands SQL to the driver as written: `$1` binds a value and `?` is only a question mark.
  * With values it is kept prepared; without, it may hold several statements. Errors name it by `label`.
