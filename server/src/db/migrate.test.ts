@@ -34,7 +34,9 @@ it("is not held to the database's time limit for a statement, which then applies
   const [{ knex }] = await scratchProcesses(1);
   await knex.raw(`SET statement_timeout = '30s'`);
   const timeLimit = `current_setting('statement_timeout')`;
-  await migrate(knex, [{ name: 'long', sql: `CREATE TABLE seen AS SELECT ${timeLimit} AS during` }]);
+  await migrate(knex, [
+    { name: 'long', sql: `CREATE TABLE seen AS SELECT ${timeLimit} AS during` },
+  ]);
   const { rows } = await knex.raw(`SELECT during, ${timeLimit} AS afterwards FROM seen`);
   expect(rows).toEqual([{ during: '0', afterwards: '30s' }]);
 });

@@ -44,7 +44,7 @@ export async function cutOff(ctx: Context, trx: Db, between: Between) {
   ];
   await trx.raw(WITHDRAW_NOTICES, [JSON.stringify(notices)]);
   await trx.raw(REVOKE_SENT_LINKS, { now: ctx.clock.now(), conversationIds });
-  await deleteWorkMentioning(trx, conversationIds);
+  await deleteWorkMentioning(trx, [...conversationIds, ...applications.map(({ id }) => id)]);
 }
 
 /** Has open apps read what they show again, and briefs rebuilt when they are next read. */

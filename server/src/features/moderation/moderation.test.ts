@@ -73,6 +73,30 @@ describe.each([
     await applyTo(candidate, job.id);
   });
 
+  test('takes them out of nearby and hidden jobs, of counts and of all that is asked of a job', async () => {
+    await closeAllJobs();
+    const [candidate, recruiter] = [await server.candidate(), await server.recruiter()];
+    const post = (title) =>
+      server.postJob(recruiter, { title, requirements: { required: ['BLS'] } });
+    const [job, hidden, near] = [await post('MICU'), await post('SICU'), await post('Nurse')];
+    await candidate.put(`/hidden-jobs/${hidden.id}`).expect(204);
+    await server.ctx.db('jobs').where({ id: near.id }).update({ specialty: null, shifts: [] });
+    const counts = async () => [
+      (await read(candidate, '/feed')).matchCount,
+      (await read(candidate, '/feed/nearby')).items.length,
+      (await read(candidate, '/hidden-jobs')).items.length,
+      (await read(candidate, '/feed/rule-counts')).levels.staff,
+      (await read(candidate, '/credential-demand')).lacking.length,
+    ];
+    expect(await counts()).toEqual([1, 1, 1, 1, 1]);
+
+    await bar({ candidate, recruiter });
+    expect(await counts()).toEqual([0, 0, 0, 0, 0]);
+    for (const part of ['openings', 'fit', 'look-alike-applications']) {
+      await candidate.get(`/jobs/${job.id}/${part}`).expect(404);
+    }
+  });
+
   test('leaves their jobs out of the morning build and digest, and lets others fill the brief', async () => {
     await closeAllJobs();
     const { user: candidate, save, digests } = await createSubscriber(server);
@@ -119,6 +143,24 @@ describe.each([
       { partner: { id: recruiter.id }, unreadCount: 1 },
     ]);
     expect((await candidate.say(conversationId, 'No', 'late')).seq).toBe(2);
+  });
+
+  test('stops the email about a status that was on its way', async () => {
+    const [candidate, recruiter] = [await server.candidate(), await server.recruiter()];
+    const other = await server.recruiter();
+    for (const [sender, title] of [
+      [recruiter, 'Easy money'],
+      [other, 'ICU Nurse'],
+    ]) {
+      const { id } = await applyTo(candidate, (await server.postJob(sender, { title })).id);
+      await sender.patch(`/applications/${id}`, { status: 'offer' }).expect(200);
+    }
+
+    await bar({ candidate, recruiter });
+    await server.runDueWork();
+    expect(server.mails(candidate.email)).toMatchObject([
+      { text: expect.stringContaining('ICU Nurse') },
+    ]);
   });
 
   test('holds back invites that were already sent', async () => {
