@@ -21,3 +21,7 @@ export const SIGN_IN_RETURN_PATH = '/sign-in-return';
 
 /** The server's privacy page. */
 export const PRIVACY_PATH = '/privacy';
+
+/** "example.org", to show where a web link leads. Undefined for any other kind of address. */
+export const hostOf = (href: string) =>
+  /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i.exec(href)?.[1];

@@ -3,6 +3,9 @@ import type { Context } from './context';
 
 export const randomToken = (bits: 128 | 256) => randomBytes(bits / 8).toString('base64url');
 
+/** Whether `randomToken(128)` could have made it. */
+export const isLinkToken = (text: string) => /^[\w-]{22}$/.test(text);
+
 /** How a random token is stored. It cannot be guessed, so the hash needs no key. */
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 

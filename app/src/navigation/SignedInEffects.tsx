@@ -2,16 +2,20 @@ import type { Role } from '@hjs/domain/schemas/user';
 import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { applicationQuery } from '@/api/applications';
+import { applicationQuery, useApplications } from '@/api/applications';
 import { useUpcomingInterviews } from '@/api/interviews';
 import { refresher } from '@/api/refresher';
-import { ApplyHost } from '@/features/applications/components/ApplyHost';
+import { useApplyStore } from '@/features/applications/apply-store';
+import { ApplySheet } from '@/features/applications/components/ApplySheet';
+import { useApplyChoices } from '@/features/applications/hooks/useApplyChoices';
+import { useSheetFollowsRoute } from '@/features/applications/hooks/useSheetRoute';
 import { ChatConnection } from '@/features/conversations/components/ChatConnection';
 import { FewerLikeItSheet } from '@/features/feed/components/FewerLikeItSheet';
 import { LocalReminders } from '@/features/notifications/components/LocalReminders';
 import { NotificationsListener } from '@/features/notifications/components/NotificationsListener';
 import { PermissionSheet } from '@/features/notifications/components/PermissionSheet';
-import { useNotificationArrival } from '@/features/notifications/hooks/useNotificationArrival';
+import { useNotificationArrival } from '@/features/notifications/push-service';
+import { useResume } from '@/features/profile/hooks/useResume';
 
 /** What is mounted from the end of onboarding to sign-out, whichever screen is shown. */
 export function SignedInEffects({ role }: { role: Role }) {
@@ -43,4 +47,14 @@ function UpcomingInterviewsLoader() {
   const ids = new Set(useUpcomingInterviews().data?.map(({ applicationId }) => applicationId));
   useQueries({ queries: [...ids].map(applicationQuery) });
   return null;
+}
+
+/** Shows the one Apply sheet, and keeps all that it needs loaded, so that it opens with no wait. */
+function ApplyHost() {
+  const job = useApplyStore((state) => (state.isOpen ? state.job : null));
+  const offer = useApplyChoices();
+  const applications = useApplications().data;
+  useResume();
+  useSheetFollowsRoute();
+  return job && <ApplySheet key={job.id} job={job} offer={offer} applications={applications} />;
 }

@@ -6,22 +6,22 @@ import { secrets } from '@/device/secrets';
 import { openPath, usePendingPath } from './open-path';
 
 const INVITE_KEY = 'waiting-invite';
-const storage = new Mutex();
+const mutex = new Mutex();
 
-const inTurn = (work: () => Promise<void>) =>
-  void storage.runExclusive(work).catch(() => undefined);
+const withStorageLock = (work: () => Promise<void>) =>
+  void mutex.runExclusive(work).catch(() => undefined);
 
 /**
  * Opens each link that reaches the app. An invite that waits for sign-in is stored, since the system
  * may end the app while its user is fetching the emailed code.
  */
 export function followLinks() {
-  inTurn(async () => {
+  withStorageLock(async () => {
     const invite = await secrets.get(INVITE_KEY);
     if (invite !== null && usePendingPath.getState() === null) openPath(invite);
   });
   const stopStoring = usePendingPath.subscribe((path) =>
-    inTurn(() =>
+    withStorageLock(() =>
       path?.startsWith('/invite/') ? secrets.set(INVITE_KEY, path) : secrets.remove(INVITE_KEY),
     ),
   );

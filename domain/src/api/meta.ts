@@ -21,3 +21,11 @@ export const metaApi = {
     }),
   }),
 };
+
+export const openApiDocument = endpoint({
+  method: 'get',
+  path: '/openapi.json',
+  access: 'public',
+  summary: 'Describe every route, as OpenAPI 3.1',
+  answer: z.looseObject({ openapi: z.string() }),
+});

@@ -1,7 +1,7 @@
 import type { Role } from '@hjs/domain/schemas/user';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
-import type { EndCause } from '../db/tables/lost-answers';
+import type { EndCause } from '../db/tables/accounts';
 import { hashToken } from '../tokens';
 import { ApiError, forbidden, unauthenticated } from './api-error';
 import { resumeSession, type Session } from './session';

@@ -8,7 +8,7 @@ import { addQueueIndexes } from './queue-store';
 import { queueOptions, type AnyWorker } from './worker';
 
 /** Lends pg-boss a connection of our pool, or that of an open transaction. */
-export const lend = (db: Db): PgBoss.Db => ({
+export const toBossDb = (db: Db): PgBoss.Db => ({
   async executeSql(text, values?: unknown[]) {
     const client = db.client as {
       acquireConnection(): Promise<ClientBase>;
@@ -28,7 +28,7 @@ export const lend = (db: Db): PgBoss.Db => ({
 });
 
 /** Its supervisor stays off, because it archives: finished work can hold a user's text. */
-export const bossOn = (db: PgBoss.Db) => new PgBoss({ db, supervise: false, schedule: false });
+export const createBoss = (db: PgBoss.Db) => new PgBoss({ db, supervise: false, schedule: false });
 
 /** In the order sent, and with the count of tries. */
 export const FETCH_OPTIONS = { includeMetadata: true, priority: false } as const;
@@ -66,7 +66,7 @@ async function applyOptions(boss: PgBoss, options: PgBoss.Queue) {
 
 /** Installs pg-boss, and gives each worker a queue with the options that it now asks for. */
 export async function openBoss(db: Db, workers: readonly AnyWorker[]) {
-  const boss = await bossOn(lend(db)).start();
+  const boss = await createBoss(toBossDb(db)).start();
   const stored = await boss.getQueues();
   const outdated = workers.map(queueOptions).filter((wanted) => {
     const fields = Object.keys(wanted) as (keyof typeof wanted)[];
@@ -75,7 +75,7 @@ export async function openBoss(db: Db, workers: readonly AnyWorker[]) {
   if (outdated.length > 0) {
     await withLock(db, 'queue set-up', async (trx) => {
       await addQueueIndexes(trx);
-      for (const options of outdated) await applyOptions(bossOn(lend(trx)), options);
+      for (const options of outdated) await applyOptions(createBoss(toBossDb(trx)), options);
     });
   }
   return boss;

@@ -3,7 +3,7 @@ import type { Logger } from 'winston';
 import type { Context } from '../context';
 import type { Database, Db } from '../db/database';
 import { notifyChannel } from '../db/sql';
-import { FETCH_OPTIONS, lend, newJob, openBoss } from './boss';
+import { FETCH_OPTIONS, toBossDb, newJob, openBoss } from './boss';
 import { jobHandler, type Job } from './job-handler';
 import { reasonToWait } from './reason-to-wait';
 import { startWorkers } from './start-workers';
@@ -61,7 +61,7 @@ export async function createQueue(
       if (!names.has(queue)) throw new Error(`No worker is registered for the queue "${queue}".`);
       const jobs = (Array.isArray(data) ? data : [data]).map((item) => newJob(queue, item));
       if (jobs.length === 0) return;
-      await boss.insert(jobs, { db: lend(db) });
+      await boss.insert(jobs, { db: toBossDb(db) });
       await notifyChannel(db, CHANNEL, queue);
     },
     async start(ctx) {

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { describeError, type Log } from '../log';
 import { settlesWithin } from '../settles-within';
-import { bossOn, FETCH_OPTIONS, lend } from './boss';
+import { createBoss, FETCH_OPTIONS, toBossDb } from './boss';
 import { jobHandler, type Job } from './job-handler';
 import { reasonToWait } from './reason-to-wait';
 import type { AnyWorker } from './worker';
@@ -73,14 +73,14 @@ export function startWorkers(
   };
 
   const report = (error: unknown) => void log.error('The work queue failed', describeError(error));
-  const inTurn = pLimit(embedded ? STATEMENTS_AT_ONCE.embedded : STATEMENTS_AT_ONCE.server);
-  const db = lend(knex);
+  const limit = pLimit(embedded ? STATEMENTS_AT_ONCE.embedded : STATEMENTS_AT_ONCE.server);
+  const db = toBossDb(knex);
   // pg-boss does not wait for a job's outcome to be stored, so a rejection would end the process.
   // It reads no answer as no rows, and a job whose outcome is lost expires.
   const execute = async (text: string, values: unknown[]) =>
     reasonToWait(ctx) ? undefined : db.executeSql(text, values).catch(report);
-  const executeSql = (text: string, values: unknown[]) => track(inTurn(execute, text, values));
-  const boss = bossOn({ executeSql } as PgBoss.Db).on('error', report);
+  const executeSql = (text: string, values: unknown[]) => track(limit(execute, text, values));
+  const boss = createBoss({ executeSql } as PgBoss.Db).on('error', report);
 
   const queues = workers.map((worker) => {
     const handler = jobHandler(ctx, worker, boss, log);

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { QueuedModal } from '@/components/layout/QueuedModal';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { colors, radii, space } from '@/theme/tokens';
 
+import { CenteredMessage } from './CenteredMessage';
 import { useQuestion } from './confirm';
 
 /** Draws the question that `confirm` asked. */
@@ -16,14 +16,7 @@ export function ConfirmDialog() {
     <QueuedModal kind="dialog" label={title} onRequestClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
         <View style={styles.dialog}>
-          <Text heading={2} variant="h4" center>
-            {title}
-          </Text>
-          {message ? (
-            <Text color={colors.secondary} center>
-              {message}
-            </Text>
-          ) : null}
+          <CenteredMessage title={title} message={message} />
           {/* Reversed, so that focus starts on the harmless answer. */}
           <View style={styles.actions}>
             <Button label={cancelLabel} variant="secondary" onPress={() => answer(false)} />

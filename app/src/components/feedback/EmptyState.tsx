@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/theme/tokens';
+
+import { CenteredMessage } from './CenteredMessage';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,14 +17,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   return (
     <View style={styles.state}>
       <Icon name={icon} size={64} color={colors.muted} />
-      <Text heading={2} variant="h4" center>
-        {title}
-      </Text>
-      {message ? (
-        <Text color={colors.secondary} center>
-          {message}
-        </Text>
-      ) : null}
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

@@ -1,11 +1,9 @@
+import { hostOf } from '@hjs/domain/links';
 import { Linking } from 'react-native';
 
 import { toast } from '@/components/feedback/toast';
 
 import { Row } from './Row';
-
-/** "example.org", so that she sees where the link leads. */
-const hostOf = (url: string) => /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1];
 
 /** A row that opens a web page. It draws nothing for any other kind of address. */
 export function LinkRow({ title, url }: { title: string; url: string | null }) {

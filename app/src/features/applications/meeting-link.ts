@@ -1,11 +1,10 @@
+import { hostOf } from '@hjs/domain/links';
 import { find } from 'linkifyjs';
 
 const MEETING_HOST = /(^|\.)(zoom|zoomgov|teams|meet|webex|gotomeeting|whereby|doxy)\./i;
 
 /** Without a scheme or a path, "St.Mary.health" or "4.West" is more likely a place. */
 const SURELY_A_LINK = /^(https?:\/\/|www\.)|\/.|\.(com|org|net|edu|gov|us)$/i;
-
-const hostOf = (href: string) => /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i.exec(href)?.[1];
 
 const LONGEST_PLACE = 80;
 

@@ -1,4 +1,5 @@
 import { formatDate, formatDay } from '@hjs/domain/format/dates';
+import { joinWithDots } from '@hjs/domain/format/words';
 import { daysBetween } from '@hjs/domain/rules/calendar';
 import type { Conversation } from '@hjs/domain/schemas/conversation';
 
@@ -6,9 +7,7 @@ export const partnerName = ({ partner }: Conversation) => partner?.name ?? 'No l
 
 /** The job that it is about, or else the recruiter's organization. */
 export const subjectOf = ({ job, partner }: Conversation) =>
-  job
-    ? [job.title, job.facility].filter(Boolean).join(' · ')
-    : (partner?.organization ?? undefined);
+  job ? joinWithDots([job.title, job.facility]) : (partner?.organization ?? undefined);
 
 export function dayLabel(date: string, today: string) {
   const recent = ['Today', 'Yesterday'][daysBetween(date, today)];

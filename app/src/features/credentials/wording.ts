@@ -1,6 +1,6 @@
 import { CREDENTIAL_KIND_LABELS } from '@hjs/domain/format/credential';
 import { formatDate, formatDay } from '@hjs/domain/format/dates';
-import { countOf, formatNumber } from '@hjs/domain/format/words';
+import { countOf, formatNumber, joinWithDots } from '@hjs/domain/format/words';
 import { daysBetween, localDate } from '@hjs/domain/rules/calendar';
 import { nextReminderDate } from '@hjs/domain/rules/reminders';
 import type { Progress } from '@hjs/domain/rules/terms';
@@ -12,11 +12,9 @@ import type { WalletCredential } from '@/api/credentials';
 /** Further ahead than this, a date without its year could be misread. */
 const NEAR_DAYS = 300;
 
-const joined = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
-
 /** "1 expired · 1 expiring · 2 valid" */
 export const walletSummary = (credentials: WalletCredential[]) =>
-  joined(
+  joinWithDots(
     CREDENTIAL_STATUSES.map((status) => {
       const count = credentials.filter((one) => one.status === status).length;
       return count > 0 && `${count} ${status}`;
@@ -25,7 +23,7 @@ export const walletSummary = (credentials: WalletCredential[]) =>
 
 /** "••••5530 · American Heart Association" */
 export const identityLine = ({ maskedNumber, issuer }: WalletCredential) =>
-  joined([maskedNumber, issuer]);
+  joinWithDots([maskedNumber, issuer]);
 
 /** "Certification · expires Jan 31, 2027" */
 export const expiryLine = ({ kind, expiresOn, daysLeft }: WalletCredential) =>
@@ -46,7 +44,7 @@ function nextReminder(credential: WalletCredential, today: string) {
 
 /** "25 days left · next reminder Jan 24" */
 export const countdownLine = (credential: WalletCredential, today: string, isReminded: boolean) =>
-  joined([timeLeft(credential), isReminded && nextReminder(credential, today)]);
+  joinWithDots([timeLeft(credential), isReminded && nextReminder(credential, today)]);
 
 /** "Expires in 52 days", "Expired 3 days ago" */
 export function countdown({ daysLeft }: WalletCredential) {
@@ -57,7 +55,7 @@ export function countdown({ daysLeft }: WalletCredential) {
 
 /** "Feb 27, 2027 · next reminder Jan 28" */
 export const datesLine = (credential: WalletCredential, today: string, isReminded: boolean) =>
-  joined([formatDate(credential.expiresOn), isReminded && nextReminder(credential, today)]);
+  joinWithDots([formatDate(credential.expiresOn), isReminded && nextReminder(credential, today)]);
 
 /** "18 of 30 hours", or "18 hours" where she has entered no figure. */
 export const hoursLine = ({ ceHoursLogged, ceHoursRequired }: Progress) =>

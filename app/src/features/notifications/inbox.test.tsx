@@ -11,8 +11,8 @@ import { serveInbox } from '@/testing/fake-inbox';
 import { notificationCenter, runBackgroundTasks } from '@/testing/fake-notifications';
 import { relaunchApp, renderApp, settle } from '@/testing/render';
 
-import { useNotificationArrival } from './hooks/useNotificationArrival';
 import { drainInbox } from './inbox';
+import { useNotificationArrival } from './push-service';
 import { dismissNotifications } from './tray';
 
 const SETTINGS = '/profile/notifications';

@@ -1,5 +1,6 @@
 import type { Notice } from '@hjs/domain/schemas/notification';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useEffectEvent } from 'react';
 
 import { randomId } from '@/device/random-id';
 
@@ -39,4 +40,10 @@ export async function receive(notice: Notice) {
   await markSeen([notice]);
   announce(notice);
   return true;
+}
+
+/** Calls `listener` when news reaches the app, whether or not it may be shown. */
+export function useNotificationArrival(listener: (notice: Notice) => void) {
+  const hear = useEffectEvent(listener);
+  useEffect(() => pushService.onReceive((notice) => hear(notice)), []);
 }

@@ -18,13 +18,13 @@ async function syncFolder(path: string) {
 /** One file per key in `folder`, readable by the server's account alone. */
 export function createDiskStorage(folder: string): Storage {
   const pathOf = (key: string) => join(folder, requireStorageKey(key));
-  const inTurn = pLimit(WRITES_AT_ONCE);
+  const limit = pLimit(WRITES_AT_ONCE);
 
   return {
     async put(key, bytes) {
       const path = pathOf(key);
       if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(dirname(folder));
-      await inTurn(() => writeFile(path + UNFINISHED, bytes, { mode: 0o600, flush: true }));
+      await limit(() => writeFile(path + UNFINISHED, bytes, { mode: 0o600, flush: true }));
       await rename(path + UNFINISHED, path);
       await syncFolder(folder);
     },

@@ -33,10 +33,14 @@ export interface SignInCodeRow {
   lastWrongAt: Date | null;
 }
 
+/** Why a session was ended from elsewhere. Its device then clears the account's data. */
+export type EndCause = 'account_gone' | 'signed_out';
+
 declare module 'knex/types/tables' {
   interface Tables {
     users: UserRow & { applicantsEmailedAt: Date | null };
     sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Date };
+    orphanedSessions: { tokenHash: string; lastUsedAt: Date; cause: EndCause };
     signInCodes: SignInCodeRow;
     rateCounters: { key: string; hits: number; resetsAt: Date };
     secrets: { name: string; value: string };

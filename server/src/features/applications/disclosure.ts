@@ -1,4 +1,5 @@
 import { isCandidateOnly } from '@hjs/domain/rules/application-status';
+import { withoutRepeats } from '@hjs/domain/schemas/fields';
 import type { Visibility } from '@hjs/domain/schemas/profile';
 import type { Db } from '../../db/database';
 import type { ApplicationRow } from '../../db/tables/applications';
@@ -34,15 +35,13 @@ function allowedBy(sending: Sending, visibility: Visibility, paused: Set<string 
   };
 }
 
-const unique = (ids: string[]) => [...new Set(ids)];
-
 /**
  * The one decision on what a recruiter sees: the Applicants view, the Preview and file downloads
  * all start here. It takes five queries for any number of applications, and drops those of
  * deleted accounts.
  */
 export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
-  const userIds = unique(sendings.map(({ userId }) => userId));
+  const userIds = withoutRepeats(sendings.map(({ userId }) => userId));
   const profiles = await db('profiles')
     .join('users', 'users.id', 'profiles.userId')
     .whereIn('userId', userIds)
@@ -56,13 +55,15 @@ export async function disclose<One extends Sending>(db: Db, sendings: One[]) {
 
   const experiences = await experiencesOf(db, userIds);
   const credentials = await db('credentials')
-    .whereRaw('id = any(?)', [unique(allowed.flatMap(({ credentialIds }) => credentialIds))])
+    .whereRaw('id = any(?)', [
+      withoutRepeats(allowed.flatMap(({ credentialIds }) => credentialIds)),
+    ])
     .orderBy([{ column: 'kind', order: 'desc' }, 'name', 'id']);
   const fileIds = [
     ...allowed.flatMap(({ resumeFileId }) => resumeFileId ?? []),
     ...credentials.flatMap(({ fileId }) => fileId ?? []),
   ];
-  const files = await db('files').whereRaw('id = any(?)', [unique(fileIds)]);
+  const files = await db('files').whereRaw('id = any(?)', [withoutRepeats(fileIds)]);
   const filesById = new Map(files.map((file) => [file.id, file]));
   const fileOf = (id: string | null) => (id === null ? null : (filesById.get(id) ?? null));
 

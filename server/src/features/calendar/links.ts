@@ -1,11 +1,9 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { found } from '../../http/api-error';
-import { randomToken } from '../../tokens';
+import { isLinkToken, randomToken } from '../../tokens';
 import { pausedShares } from '../auth/paused-shares';
 import { findActiveUser } from '../auth/users';
-
-const TOKEN = /^[\w-]{22}$/;
 
 export async function findLink({ db, settings }: Context, userId: string) {
   const link = await db('calendarLinks').where({ userId }).first();
@@ -25,7 +23,7 @@ export async function revokeLink(db: Db, userId: string) {
 
 /** Whose calendar a token opens at this moment, if anyone's. */
 export async function findLinkOwner(db: Db, token: string) {
-  const link = TOKEN.test(token) ? await db('calendarLinks').where({ token }).first() : undefined;
+  const link = isLinkToken(token) ? await db('calendarLinks').where({ token }).first() : undefined;
   if (!link || (await pausedShares(db, [link.userId])).has(link.id)) return undefined;
   return findActiveUser(db, link.userId);
 }

@@ -1,6 +1,9 @@
-import { newsSentence } from '@hjs/domain/format/brief';
+import { formatPay, formatPlace } from '@hjs/domain/format/job';
+import { countOf } from '@hjs/domain/format/words';
 import { THIN_BRIEF_JOBS } from '@hjs/domain/rules/brief';
 import { newestFirst, type Listing, type Seeker } from '@hjs/domain/rules/matches';
+import { topPay, type Pay } from '@hjs/domain/rules/pay';
+import type { Job } from '@hjs/domain/schemas/job';
 import type { Db } from '../../db/database';
 import type { UserNotice } from '../notifications/notify';
 import { allMatches } from './match-lists';
@@ -29,6 +32,19 @@ export function newsFor(index: JobIndex, userId: string, seeker: Seeker, seen: S
   const news = newsAmong('matches', matches);
   if (news || matches.length >= THIN_BRIEF_JOBS) return news;
   return newsAmong('nearby', nearbyJobs(index, seeker));
+}
+
+type NamedJob = Pay & Pick<Job, 'title' | 'facility' | 'city' | 'state'>;
+
+/** "3 new matches. Best: ICU Nurse · Harbor General · Oakland, CA · $78–$96/hr" */
+function newsSentence(kind: 'matches' | 'nearby', count: number, best: NamedJob) {
+  const pay = topPay(best) === null ? [] : [formatPay(best)];
+  const name = [best.title, formatPlace(best), ...pay].join(' · ');
+  const [news, lead] =
+    kind === 'matches'
+      ? [countOf(count, 'new match', 'new matches'), 'Best']
+      : [`${countOf(count, 'new job')} near you`, 'Newest'];
+  return count === 1 ? `${news}: ${name}` : `${news}. ${lead}: ${name}`;
 }
 
 export async function readyNotices(db: Db, allNews: News[]): Promise<UserNotice[]> {

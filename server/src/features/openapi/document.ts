@@ -4,7 +4,7 @@ import {
   takesIdempotencyKey,
   type Endpoint,
 } from '@hjs/domain/api/endpoint';
-import { openApiDocument } from '@hjs/domain/api/openapi';
+import { openApiDocument } from '@hjs/domain/api/meta';
 import { errorAnswer } from '@hjs/domain/schemas/error';
 import { FILE_TYPES } from '@hjs/domain/schemas/file';
 import manifest from '../../../../package.json' with { type: 'json' };

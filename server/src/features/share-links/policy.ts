@@ -2,11 +2,10 @@ import type { ShareLink } from '@hjs/domain/schemas/share-link';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShareLinkRow } from '../../db/tables/share-links';
+import { isLinkToken } from '../../tokens';
 import { pausedShares } from '../auth/paused-shares';
 import { findActiveUser } from '../auth/users';
 import { credentialsOf } from '../credentials/policy';
-
-const TOKEN = /^[\w-]{22}$/;
 
 export const shareLinksOf = (db: Db, userId: string) =>
   db('shareLinks').where({ userId }).orderBy('createdAt', 'desc').orderBy('id');
@@ -28,7 +27,7 @@ export const isOpen = (status: ShareLink['status']) => status === 'active' || st
 
 /** What a token opens at this moment, or null. The caller cannot tell why it opens nothing. */
 export async function findShared({ db, clock }: Context, token: string) {
-  const link = TOKEN.test(token) ? await db('shareLinks').where({ token }).first() : undefined;
+  const link = isLinkToken(token) ? await db('shareLinks').where({ token }).first() : undefined;
   if (!link || (await statusReader(db, link.userId, clock.now()))(link) !== 'active') return null;
   const owner = await findActiveUser(db, link.userId);
   const credentials = await credentialsOf(db, link.userId).whereIn('id', link.credentialIds);

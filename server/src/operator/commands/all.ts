@@ -1,13 +1,13 @@
 import type { OperatorCommand } from '../command';
-import { addRecruiterCommand } from './add-recruiter';
 import { backupCommand, restoreCommand } from './backup';
 import { importJobsCommand } from './import-jobs';
 import {
+  addRecruiterCommand,
   listRecruitersCommand,
   listReportsCommand,
   reinstateRecruiterCommand,
   suspendRecruiterCommand,
-} from './oversight';
+} from './recruiters';
 
 export const operatorCommands: OperatorCommand[] = [
   addRecruiterCommand,

@@ -3,6 +3,7 @@ import {
   credentialTitle,
   formatExpiry,
 } from '@hjs/domain/format/credential';
+import { joinWithDots } from '@hjs/domain/format/words';
 import type { FitState } from '@hjs/domain/schemas/job-fit';
 
 import type { WalletCredential } from '@/api/credentials';
@@ -25,9 +26,10 @@ export function CredentialChoice({ credential, state, ...toggle }: CredentialCho
       icon="ribbon"
       tone={state ? FIT_LOOKS[state].tone : CREDENTIAL_STATUS_TONES[credential.status]}
       title={credentialTitle(credential)}
-      subtitle={[credential.maskedNumber, endsEarly ? `${expiry}, before the job ends` : expiry]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinWithDots([
+        credential.maskedNumber,
+        endsEarly ? `${expiry}, before the job ends` : expiry,
+      ])}
       {...toggle}
     />
   );

@@ -2,6 +2,7 @@ import { formatQualifications } from '@hjs/domain/format/application';
 import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/credential';
 import { formatDate } from '@hjs/domain/format/dates';
 import { formatPeriod, formatWorkplace } from '@hjs/domain/format/experience';
+import { joinWithDots } from '@hjs/domain/format/words';
 import type { Disclosure } from '@hjs/domain/schemas/applicant';
 import { View } from 'react-native';
 
@@ -72,7 +73,7 @@ export function Attachments({ coverNote, experience, resume, credentials }: Disc
 
 function SharedCredential(credential: Disclosure['credentials'][number]) {
   const { number, issuer, expiresOn, status, fileId } = credential;
-  const identity = [number && `No. ${number}`, issuer].filter(Boolean).join(' · ');
+  const identity = joinWithDots([number && `No. ${number}`, issuer]);
   const expiry = `${status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(expiresOn)}`;
   return (
     <>

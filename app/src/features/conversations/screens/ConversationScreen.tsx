@@ -1,3 +1,4 @@
+import { joinWithDots } from '@hjs/domain/format/words';
 import type { Conversation } from '@hjs/domain/schemas/conversation';
 import { useEffect } from 'react';
 
@@ -81,7 +82,7 @@ function Header({ conversation }: { conversation: Conversation }) {
   return (
     <DetailHeader
       title={partnerName(conversation)}
-      subtitle={[partner?.organization, job?.title].filter(Boolean).join(' · ')}
+      subtitle={joinWithDots([partner?.organization, job?.title])}
       actions={
         isCandidate &&
         partner && (

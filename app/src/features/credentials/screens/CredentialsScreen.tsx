@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCredentials } from '@/api/credentials';
+import { useShareLinks } from '@/api/share-links';
 import { QueryList } from '@/components/feedback/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -10,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { CalendarRow } from '@/features/calendar/components/CalendarRow';
 import { ExpiryAlertsBanner } from '@/features/notifications/components/ExpiryAlertsBanner';
 import { NotificationsOffBanner } from '@/features/notifications/components/NotificationsOffBanner';
-import { ShareLinksRow } from '@/features/share-links/components/ShareLinksRow';
 import { useToday } from '@/hooks/useToday';
+import { useOpenTab } from '@/routes/useOpenTab';
 import { colors } from '@/theme/tokens';
 
 import { CredentialCard } from '../components/CredentialCard';
@@ -80,5 +81,18 @@ export function CredentialsScreen() {
         }
       />
     </Screen>
+  );
+}
+
+function ShareLinksRow() {
+  const openTab = useOpenTab();
+  const active = useShareLinks().data?.filter(({ status }) => status === 'active').length ?? 0;
+  return (
+    <Row
+      icon="link"
+      title="Share links"
+      value={active > 0 ? `${active} active` : undefined}
+      onPress={() => openTab('ShareLinks')}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { JOB_FACT_LABELS } from '@hjs/domain/format/job-fit';
+import { withoutRepeats } from '@hjs/domain/schemas/fields';
 import type { Quote } from '@hjs/domain/schemas/job';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, space } from '@/theme/tokens';
 
-const unique = (texts: string[]) => [...new Set(texts)];
-
 /** Says which facts were read from the description, and shows the words that they came from. */
 export function FactSources({ quotes }: { quotes: Quote[] }) {
   const [open, setOpen] = useState(false);
   if (quotes.length === 0) return null;
-  const facts = unique(quotes.map(({ fact }) => JOB_FACT_LABELS[fact].toLowerCase())).join(', ');
+  const facts = withoutRepeats(quotes.map(({ fact }) => JOB_FACT_LABELS[fact].toLowerCase())).join(
+    ', ',
+  );
   const namesIn = (words: string) =>
     quotes.flatMap((one) => (one.words === words ? (one.name ?? JOB_FACT_LABELS[one.fact]) : []));
 
@@ -33,9 +34,9 @@ export function FactSources({ quotes }: { quotes: Quote[] }) {
         </Text>
       </Touchable>
       {open &&
-        unique(quotes.map(({ words }) => words)).map((words) => (
+        withoutRepeats(quotes.map(({ words }) => words)).map((words) => (
           <View key={words} style={styles.quote}>
-            <Text variant="pill">{unique(namesIn(words)).join(', ')}</Text>
+            <Text variant="pill">{withoutRepeats(namesIn(words)).join(', ')}</Text>
             <Text variant="detail" color={colors.secondary}>{`“${words}”`}</Text>
           </View>
         ))}

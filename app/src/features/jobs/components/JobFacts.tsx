@@ -2,6 +2,7 @@ import { specialtyLabel } from '@hjs/domain/catalog/specialties';
 import { isStateLicensed } from '@hjs/domain/catalog/professions';
 import { jobTypeLabel, levelLabel, type Shift } from '@hjs/domain/catalog/work';
 import { formatHours, formatPay, formatShifts, formatWeeks } from '@hjs/domain/format/job';
+import { joinWithDots } from '@hjs/domain/format/words';
 import { requiredLicense } from '@hjs/domain/rules/license';
 import type { Job, Quote } from '@hjs/domain/schemas/job';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,8 +30,6 @@ const SHIFT_ICONS: Record<Shift, IconName> = {
   weekend: 'calendar-clear',
 };
 
-const joined = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
-
 export function JobFacts({ job, quotes = [] }: { job: Job; quotes?: Quote[] }) {
   const dayOf = useDayOf();
   const { fontScale } = useWindowDimensions();
@@ -40,9 +39,9 @@ export function JobFacts({ job, quotes = [] }: { job: Job; quotes?: Quote[] }) {
     [
       shift ? SHIFT_ICONS[shift] : 'time',
       'Shift',
-      joined(formatShifts(job.shifts) ?? NOT_STATED, formatHours(job)),
+      joinWithDots([formatShifts(job.shifts) ?? NOT_STATED, formatHours(job)]),
     ],
-    ['briefcase', 'Type', joined(jobTypeLabel(job.jobType), formatWeeks(job))],
+    ['briefcase', 'Type', joinWithDots([jobTypeLabel(job.jobType), formatWeeks(job)])],
     unit === null && specialty !== null
       ? ['medkit', 'Specialty', specialtyLabel(specialty)]
       : ['medkit', 'Unit', unit],

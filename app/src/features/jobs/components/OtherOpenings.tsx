@@ -1,4 +1,5 @@
 import { formatAge, formatHours, formatPay } from '@hjs/domain/format/job';
+import { joinWithDots } from '@hjs/domain/format/words';
 import type { Job } from '@hjs/domain/schemas/job';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
@@ -29,7 +30,7 @@ export function OtherOpenings({ job }: { job: Job }) {
           key={other.id}
           icon="copy"
           title={`Posted ${formatAge(other, new Date())}`}
-          subtitle={[formatPay(other), formatHours(other)].filter(Boolean).join(' · ')}
+          subtitle={joinWithDots([formatPay(other), formatHours(other)])}
           onPress={() => navigation.dispatch(StackActions.replace('JobDetail', { id: other.id }))}
         />
       ))}

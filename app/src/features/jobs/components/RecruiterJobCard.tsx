@@ -1,6 +1,8 @@
 import { jobTypeLabel } from '@hjs/domain/catalog/work';
+import { formatDay } from '@hjs/domain/format/dates';
 import { formatPay, formatPlace, formatShifts } from '@hjs/domain/format/job';
-import { countOf } from '@hjs/domain/format/words';
+import { countOf, joinWithDots } from '@hjs/domain/format/words';
+import type { ClosedBy } from '@hjs/domain/schemas/job';
 import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +16,21 @@ import { Text } from '@/components/ui/Text';
 import { useOpenTab } from '@/routes/useOpenTab';
 import { colors, space } from '@/theme/tokens';
 
-import { closingReason, statusBadgeOf } from '../status-wording';
+function statusBadgeOf({ status, closesOn }: RecruiterJob) {
+  if (status === 'closed') return { label: 'Closed', tone: 'gray', icon: 'lock-closed' } as const;
+  if (closesOn)
+    return { label: `Closes ${formatDay(closesOn)}`, tone: 'amber', icon: 'time' } as const;
+  return { label: 'Open', tone: 'green', icon: 'checkmark-circle' } as const;
+}
+
+const REASONS: Record<ClosedBy, string> = {
+  person: 'You closed it.',
+  import: 'An import left it out or marked it closed.',
+  age: 'It went too long without being edited, imported or kept open.',
+  expiry: 'Its last day to apply has passed.',
+};
+
+const closingReason = ({ closedBy }: RecruiterJob) => closedBy && REASONS[closedBy];
 
 export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: () => void }) {
   const navigation = useNavigation();
@@ -49,7 +65,7 @@ export function RecruiterJobCard({ job, onMore }: { job: RecruiterJob; onMore: (
       <View style={[styles.row, styles.wrap]}>
         <Badge {...statusBadgeOf(job)} />
         <Text variant="detail" color={colors.secondary}>
-          {terms.filter(Boolean).join(' · ')}
+          {joinWithDots(terms)}
         </Text>
         <Text variant="detail" weight="600" color={colors.brand}>
           {formatPay(job)}

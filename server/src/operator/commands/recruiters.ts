@@ -1,11 +1,29 @@
 import { countOf } from '@hjs/domain/format/words';
 import { email } from '@hjs/domain/schemas/fields';
+import { newRecruiter } from '@hjs/domain/schemas/user';
 import type { Command } from 'commander';
 import { z } from 'zod';
+import { addRecruiter } from '../../features/auth/recruiters';
 import { listRecruiters, setSuspended } from '../../features/moderation/recruiters';
 import { latestReports, type ListedReport } from '../../features/moderation/reports';
 import { defineCommand } from '../command';
 import { printable } from '../printable';
+
+export const addRecruiterCommand = defineCommand({
+  name: 'add-recruiter',
+  description: 'create a recruiter account',
+  declare: (command) =>
+    command
+      .requiredOption('--email <address>', 'the address that they sign in with')
+      .requiredOption('--name <name>', 'their name, as candidates see it')
+      .option('--organization <name>', 'their employer or agency'),
+  mayCreate: true,
+  input: newRecruiter,
+  async run(input, { ctx }) {
+    const { id, email } = await addRecruiter(ctx, input);
+    return { text: `Added the recruiter ${email}.`, json: { id, email } };
+  },
+});
 
 export const listRecruitersCommand = defineCommand({
   name: 'list-recruiters',

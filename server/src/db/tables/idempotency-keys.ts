@@ -6,12 +6,9 @@ export interface IdempotencyKeyRow {
   answer: string | null;
 }
 
-/** Why a session was ended from elsewhere. Its device then clears the account's data. */
-export type EndCause = 'account_gone' | 'signed_out';
-
 declare module 'knex/types/tables' {
   interface Tables {
+    /** The idempotency keys, under the name that released backups have for them. */
     receipts: IdempotencyKeyRow;
-    orphanedSessions: { tokenHash: string; lastUsedAt: Date; cause: EndCause };
   }
 }
