@@ -1,5 +1,4 @@
-import { applicantsApi } from '@hjs/domain/api/applicants';
-import { applicationsApi } from '@hjs/domain/api/applications';
+import { applicantsApi, applicationsApi } from '@hjs/domain/api/applications';
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
 import { applicant, type ApplicantList, type ApplicantsQuery } from '@hjs/domain/schemas/applicant';
 import {

@@ -1,5 +1,5 @@
-import { coursesApi } from '@hjs/domain/api/courses';
-import type { Course, CourseChanges, CourseInput } from '@hjs/domain/schemas/course';
+import { coursesApi } from '@hjs/domain/api/credentials';
+import type { Course, CourseChanges, CourseInput } from '@hjs/domain/schemas/credential';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';

@@ -1,5 +1,5 @@
-import { experiencesApi } from '@hjs/domain/api/experiences';
-import type { ExperienceChanges, ExperienceInput } from '@hjs/domain/schemas/experience';
+import { experiencesApi } from '@hjs/domain/api/profile';
+import type { ExperienceChanges, ExperienceInput } from '@hjs/domain/schemas/profile';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';

@@ -1,6 +1,6 @@
-import { interviewsApi } from '@hjs/domain/api/interviews';
+import { interviewsApi } from '@hjs/domain/api/applications';
 import { LIMITS } from '@hjs/domain/limits';
-import type { InterviewChanges, InterviewInput } from '@hjs/domain/schemas/interview';
+import type { InterviewChanges, InterviewInput } from '@hjs/domain/schemas/application';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { call } from './client';

@@ -1,8 +1,7 @@
 import { jobsApi } from '@hjs/domain/api/jobs';
 import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
 import type { List } from '@hjs/domain/schemas/fields';
-import type { Job, JobChanges, JobInput } from '@hjs/domain/schemas/job';
-import type { JobList, RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import type { Job, JobChanges, JobInput, JobList, RecruiterJob } from '@hjs/domain/schemas/job';
 import {
   useInfiniteQuery,
   useMutation,

@@ -1,4 +1,4 @@
-import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
+import { savedSearchesApi } from '@hjs/domain/api/search';
 import type { SavedSearchChanges, SavedSearchInput } from '@hjs/domain/schemas/search';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 

@@ -1,7 +1,6 @@
 import { conversationsApi } from '@hjs/domain/api/conversations';
 import { LIMITS } from '@hjs/domain/limits';
-import { clientFrame, type ServerFrame } from '@hjs/domain/schemas/chat-frames';
-import type { Message } from '@hjs/domain/schemas/conversation';
+import { clientFrame, type Message, type ServerFrame } from '@hjs/domain/schemas/conversation';
 
 import { candidate, recruiter } from './accounts';
 import { fakeApi } from './fake-api';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { applicant, disclosure } from '../schemas/applicant';
+import { applicant, applicantList, applicantsQuery, disclosure } from '../schemas/applicant';
 import {
   application,
   applicationChanges,
@@ -8,7 +8,11 @@ import {
   applyInput,
   applyPreferences,
   externalInput,
+  interview,
+  interviewChanges,
+  interviewInput,
   lookAlikeApplication,
+  upcomingQuery,
 } from '../schemas/application';
 import { listOf } from '../schemas/fields';
 import { jobFit } from '../schemas/job-fit';
@@ -98,5 +102,58 @@ export const applicationsApi = {
     access: 'candidate',
     summary: 'Bring back a deleted application with the status that it had',
     answer: application,
+  }),
+};
+
+export const applicantsApi = {
+  latest: endpoint({
+    method: 'get',
+    path: '/applicants',
+    access: 'recruiter',
+    summary: 'List the applicants to all your jobs, the latest first',
+    query: applicantsQuery,
+    answer: applicantList,
+  }),
+  ofJob: endpoint({
+    method: 'get',
+    path: '/jobs/:id/applicants',
+    access: 'recruiter',
+    summary: 'List the applicants to one of your jobs, the latest first',
+    query: applicantsQuery,
+    answer: applicantList,
+  }),
+};
+
+export const interviewsApi = {
+  upcoming: endpoint({
+    method: 'get',
+    path: '/interviews/upcoming',
+    access: 'candidate',
+    summary: 'List your interviews of the next 14 days, or `days`, the soonest first',
+    query: upcomingQuery,
+    answer: listOf(interview),
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/applications/:id/interviews',
+    access: 'candidate',
+    summary: 'Log an interview; an application that was applied becomes interviewing',
+    body: interviewInput,
+    answer: interview,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/interviews/:id',
+    access: 'candidate',
+    summary: 'Edit an interview',
+    body: interviewChanges,
+    answer: interview,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/interviews/:id',
+    access: 'candidate',
+    summary: 'Delete an interview',
   }),
 };

@@ -1,5 +1,13 @@
-import { credential, credentialChanges, credentialInput } from '../schemas/credential';
-import { credentialDemand, credentialViewers } from '../schemas/credential-use';
+import {
+  course,
+  courseChanges,
+  courseInput,
+  credential,
+  credentialChanges,
+  credentialDemand,
+  credentialInput,
+  credentialViewers,
+} from '../schemas/credential';
 import { listOf } from '../schemas/fields';
 import { endpoint } from './endpoint';
 
@@ -54,5 +62,38 @@ export const credentialsApi = {
     access: 'candidate',
     summary: 'Count the matches and open applications that need each credential, held or not',
     answer: credentialDemand,
+  }),
+};
+
+export const coursesApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/courses',
+    access: 'candidate',
+    summary: 'List all your continuing education courses, newest first',
+    answer: listOf(course),
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/courses',
+    access: 'candidate',
+    summary: 'Log a course, and name the credentials that it counts for',
+    body: courseInput,
+    answer: course,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/courses/:id',
+    access: 'candidate',
+    summary: 'Edit a course',
+    body: courseChanges,
+    answer: course,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/courses/:id',
+    access: 'candidate',
+    summary: 'Delete a course',
   }),
 };

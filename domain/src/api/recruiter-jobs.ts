@@ -1,5 +1,5 @@
 import { listOf } from '../schemas/fields';
-import { jobCount, recruiterJob, recruiterJobParams } from '../schemas/recruiter-job';
+import { jobCount, recruiterJob, recruiterJobParams } from '../schemas/job';
 import { endpoint } from './endpoint';
 
 export const recruiterJobsApi = {

@@ -1,5 +1,5 @@
 import { daysBetween } from '../rules/calendar';
-import type { Experience } from '../schemas/experience';
+import type { Experience } from '../schemas/profile';
 import { formatMonth } from './dates';
 import { countOf } from './words';
 

@@ -1,6 +1,5 @@
 import type { StateCode } from '../catalog/states';
-import type { Credential } from '../schemas/credential';
-import type { CredentialDemand } from '../schemas/credential-use';
+import type { Credential, CredentialDemand } from '../schemas/credential';
 import { withoutRepeats } from '../schemas/fields';
 import { certificationFit, isCurrent } from './job-fit';
 import { licensesFor, type Compact, type License } from './license-backing';

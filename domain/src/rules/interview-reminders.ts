@@ -5,8 +5,7 @@ import {
 } from '../format/application';
 import { formatTime, formatWeekday } from '../format/dates';
 import { applicationPath } from '../links';
-import type { Application } from '../schemas/application';
-import type { Interview } from '../schemas/interview';
+import type { Application, Interview } from '../schemas/application';
 import type { Notice } from '../schemas/notification';
 import { DAY_MS, HOUR_MS, localDate } from './calendar';
 

@@ -1,6 +1,5 @@
 /** A credential's terms, and the courses that count for each. */
-import type { Course } from '../schemas/course';
-import type { Credential, EarlierTerm } from '../schemas/credential';
+import type { Course, Credential, EarlierTerm } from '../schemas/credential';
 import { daysBetween } from './calendar';
 
 /** Shorter than any term, and longer than most renewal windows. */

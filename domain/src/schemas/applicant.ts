@@ -3,11 +3,10 @@ import { STATES } from '../catalog/states';
 import { APPLICATION_STATUSES } from '../rules/application-status';
 import { application } from './application';
 import { credential } from './credential';
-import { experience } from './experience';
 import { flag, id, listOf, page } from './fields';
 import { storedFile } from './file';
 import { certificationFit } from './job-fit';
-import { profile } from './profile';
+import { experience, profile } from './profile';
 
 export const applicantProfile = profile.pick({
   displayName: true,

@@ -4,9 +4,42 @@ import { LIMITS } from '../limits';
 import { APPLICATION_STATUSES } from '../rules/application-status';
 import { credentialIds } from './credential';
 import { calendarDate, id, instant, optionalText, requiredText, text } from './fields';
-import { interview } from './interview';
 import { job } from './job';
 import { ROLES } from './user';
+
+export const INTERVIEW_TYPES = ['phone', 'video', 'onsite'] as const;
+export type InterviewType = (typeof INTERVIEW_TYPES)[number];
+
+export const interview = z.object({
+  id,
+  applicationId: id,
+  startsAt: instant,
+  type: z.enum(INTERVIEW_TYPES),
+  where: z.string().nullable(),
+  notes: z.string().nullable(),
+});
+export type Interview = z.infer<typeof interview>;
+
+export const interviewInput = z.object({
+  startsAt: instant,
+  type: z.enum(INTERVIEW_TYPES, 'Choose a type.'),
+  /** A place, a phone number or a link. */
+  where: optionalText(LIMITS.interviewPlaceLength),
+  notes: optionalText(LIMITS.notesLength),
+});
+export type InterviewInput = z.infer<typeof interviewInput>;
+
+export const interviewChanges = interviewInput.partial();
+export type InterviewChanges = z.infer<typeof interviewChanges>;
+
+export const upcomingQuery = z.object({
+  days: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(LIMITS.interviewDaysAhead)
+    .default(LIMITS.upcomingDays),
+});
 
 const applicationStatus = z.enum(APPLICATION_STATUSES, 'Choose a status.');
 
@@ -37,7 +70,7 @@ export const seenTerms = jobTerms.pick({ state: true, jobType: true, payUnit: tr
 });
 export type SeenTerms = z.infer<typeof seenTerms>;
 
-export const statusChange = z.object({ status: applicationStatus, by: z.enum(ROLES), at: instant });
+const statusChange = z.object({ status: applicationStatus, by: z.enum(ROLES), at: instant });
 export type StatusChange = z.infer<typeof statusChange>;
 
 /** As its candidate sees it. `jobId` and `terms` are null for an external application. */
@@ -78,7 +111,7 @@ export const applicationDetail = application.extend({
 export type ApplicationDetail = z.infer<typeof applicationDetail>;
 
 /** `status` is the one that restoring brings back. */
-export const deletedApplication = application
+const deletedApplication = application
   .pick({ id: true, status: true, appliedAt: true })
   .extend({ jobId: id, terms: jobTerms });
 export type DeletedApplication = z.infer<typeof deletedApplication>;

@@ -3,7 +3,15 @@ import { STATES } from '../catalog/states';
 import { formatDate } from '../format/dates';
 import { formatNumber } from '../format/words';
 import { LIMITS } from '../limits';
-import { calendarDate, id, optionalText, requiredText, text, withoutRepeats } from './fields';
+import {
+  calendarDate,
+  id,
+  instant,
+  optionalText,
+  requiredText,
+  text,
+  withoutRepeats,
+} from './fields';
 import { webUrl } from './job';
 
 export const CREDENTIAL_KINDS = ['license', 'certification'] as const;
@@ -22,7 +30,7 @@ const clearableText = (max: number) =>
 const HOURS_MESSAGE = 'Enter a number of hours, like 6 or 1.5.';
 
 /** Hours of continuing education. */
-export const ceHours = z
+const ceHours = z
   .number(HOURS_MESSAGE)
   .positive(HOURS_MESSAGE)
   .max(LIMITS.ceHours, `Enter at most ${formatNumber(LIMITS.ceHours)} hours.`)
@@ -32,7 +40,7 @@ export const ceHours = z
 const BARE_ADDRESS = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
 
 /** Each field's own rule. The rules between the dates are in `credentialInputOn`. */
-export const credentialFields = z.object({
+const credentialFields = z.object({
   kind: z.enum(CREDENTIAL_KINDS, 'Choose license or certification.'),
   name: requiredText(LIMITS.nameLength, 'Enter the name of the license or certification.'),
   number: clearableText(LIMITS.credentialNumberLength),
@@ -87,7 +95,7 @@ export const credentialChanges = credentialFields
 export type CredentialChanges = z.infer<typeof credentialChanges>;
 
 /** A term that a renewal has ended, as it stood then. */
-export const earlierTerm = z.object({
+const earlierTerm = z.object({
   issuedOn: calendarDate.nullable(),
   expiresOn: calendarDate,
   renewedOn: calendarDate,
@@ -127,3 +135,55 @@ export const credentialIds = z
   .array(id, 'Choose credentials.')
   .max(LIMITS.credentialsPerUser, `Choose at most ${LIMITS.credentialsPerUser} credentials.`)
   .overwrite(withoutRepeats);
+
+export const courseInput = z.object({
+  title: requiredText(LIMITS.titleLength, 'Enter the title of the course.'),
+  completedOn: z.string('Enter the day on which you finished it.').pipe(calendarDate),
+  hours: ceHours,
+  /** The credentials that it counts for, each in full. */
+  credentialIds,
+  /** Its certificate. */
+  fileId: id.nullish(),
+});
+export type CourseInput = z.infer<typeof courseInput>;
+
+/** Adds the rule that depends on the user's own date. */
+export const courseInputOn = (today: string, old?: Pick<CourseInput, 'completedOn'>) =>
+  courseInput.refine(
+    ({ completedOn }) => completedOn <= today || completedOn === old?.completedOn,
+    { path: ['completedOn'], error: 'Choose today or an earlier date.' },
+  );
+
+export const courseChanges = courseInput.partial();
+export type CourseChanges = z.infer<typeof courseChanges>;
+
+export const course = z.object({
+  id,
+  title: z.string(),
+  completedOn: calendarDate,
+  hours: z.number(),
+  credentialIds: z.array(id),
+  fileId: id.nullable(),
+});
+export type Course = z.infer<typeof course>;
+
+export const credentialDemand = z.object({
+  /** For each credential, how many of the holder's matches and open applications need it. */
+  items: z.array(z.object({ credentialId: id, matches: z.int(), applications: z.int() })),
+  /** What the most matches require and the wallet lacks. `credentialId` is an expired one. */
+  lacking: z.array(z.object({ name: z.string(), matches: z.int(), credentialId: id.nullable() })),
+});
+export type CredentialDemand = z.infer<typeof credentialDemand>;
+
+/** Who sees a credential now, and so sees each change to it. */
+export const credentialViewers = z.object({
+  links: z.array(z.object({ id, createdAt: instant })),
+  recruiters: z.array(
+    z.object({
+      name: z.string().nullable(),
+      organization: z.string().nullable(),
+      applications: z.array(z.object({ id, title: z.string() })),
+    }),
+  ),
+});
+export type CredentialViewers = z.infer<typeof credentialViewers>;

@@ -12,7 +12,7 @@ const marks = {
   openings: z.int(),
 };
 
-export const feedItem = z.object({
+const feedItem = z.object({
   job,
   score: z.int(),
   /** The points that each part earned: all of them, or 0. */
@@ -29,7 +29,7 @@ export type NearbyJob = z.infer<typeof nearbyJob>;
  * `no_jobs`: none is open for the role in the user's states. `set_aside`: every match was applied
  * to or is hidden. `preferences`: none scores enough.
  */
-export const EMPTY_CAUSES = ['no_jobs', 'set_aside', 'preferences'] as const;
+const EMPTY_CAUSES = ['no_jobs', 'set_aside', 'preferences'] as const;
 export type EmptyCause = (typeof EMPTY_CAUSES)[number];
 
 export const feed = z.object({
@@ -49,7 +49,7 @@ export const feed = z.object({
 });
 export type Feed = z.infer<typeof feed>;
 
-export const MATCH_SORTS = ['score', 'newest', 'pay'] as const;
+const MATCH_SORTS = ['score', 'newest', 'pay'] as const;
 export type MatchSort = (typeof MATCH_SORTS)[number];
 
 export const matchesQuery = z.object({

@@ -6,11 +6,13 @@ import { JOB_TYPES, LEVELS, PAY_UNITS, SHIFTS } from '../catalog/work';
 import { LIMITS } from '../limits';
 import {
   calendarDate,
+  flag,
   id,
   instant,
   latitude,
   longitude,
   optionalText,
+  page,
   payAmount,
   requiredText,
   someOf,
@@ -19,11 +21,11 @@ import {
 } from './fields';
 import { belongsToRole } from './profile';
 
-export const JOB_STATUSES = ['open', 'closed'] as const;
+const JOB_STATUSES = ['open', 'closed'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
 
 /** `age` is too long since it was last listed; `expiry` is its own last day. */
-export const CLOSED_BY = ['person', 'import', 'age', 'expiry'] as const;
+const CLOSED_BY = ['person', 'import', 'age', 'expiry'] as const;
 export type ClosedBy = (typeof CLOSED_BY)[number];
 
 /** Certifications go by their catalog names, such as "BLS". `later` ones are due after hire. */
@@ -217,3 +219,26 @@ export type JobDraft = z.infer<ReturnType<typeof jobDraft>>;
 
 export const jobChanges = jobFields.extend({ status: z.enum(JOB_STATUSES) }).partial();
 export type JobChanges = z.infer<typeof jobChanges>;
+
+export const recruiterJob = job.extend({
+  applicantCount: z.int(),
+  /** Null for an open job, and where the cause is not known. */
+  closedBy: z.enum(CLOSED_BY).nullable(),
+  /** Its last day, once it is about to close by itself. */
+  closesOn: calendarDate.nullable(),
+});
+export type RecruiterJob = z.infer<typeof recruiterJob>;
+
+/** `closing` is the open jobs that are about to close by themselves. */
+const JOB_LISTS = [...JOB_STATUSES, 'closing'] as const;
+export type JobList = (typeof JOB_LISTS)[number];
+
+export const recruiterJobParams = z.object({
+  status: z.enum(JOB_LISTS, 'Choose open, closed or closing.').default('open'),
+  keyword: text(LIMITS.keywordLength).default(''),
+  hasApplicants: flag,
+  page,
+});
+export type RecruiterJobParams = z.infer<typeof recruiterJobParams>;
+
+export const jobCount = z.object({ count: z.int() });

@@ -6,7 +6,7 @@ import { describeError, type Log } from '../log';
 const CHANNEL = 'events';
 const RESUMED = Symbol('resumed');
 
-export interface Topic<T> {
+interface Topic<T> {
   name: string;
   /** Never set: it only carries the type of the topic's events. */
   event?: T;

@@ -30,7 +30,7 @@ function webApp(webDir: string) {
   return router;
 }
 
-export interface AppParts {
+interface AppParts {
   routes: Route[];
   /** Public pages and files for browsers, outside the JSON API. */
   pages: ((ctx: Context) => Router)[];

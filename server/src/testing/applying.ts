@@ -1,8 +1,8 @@
 import type { Applicant } from '@hjs/domain/schemas/applicant';
 import type { Application, ApplyInput } from '@hjs/domain/schemas/application';
 import type { Credential, CredentialInput } from '@hjs/domain/schemas/credential';
-import type { ExperienceInput } from '@hjs/domain/schemas/experience';
 import type { List } from '@hjs/domain/schemas/fields';
+import type { ExperienceInput } from '@hjs/domain/schemas/profile';
 import type { Client } from './client';
 import { uploaded } from './files';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { CHAT_PATH, serverFrame, type ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import { CHAT_PATH, serverFrame, type ServerFrame } from '@hjs/domain/schemas/conversation';
 import { WebSocket } from 'ws';
 import type { TestServer, TestUser } from './test-server';
 

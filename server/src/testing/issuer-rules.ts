@@ -7,7 +7,7 @@ import { decodeProtectedHeader, jwtVerify } from 'jose';
 import type { ClientMetadata, Configuration, Provider } from 'oidc-provider';
 
 /** How a test issuer behaves, and what its operator would put in OIDC_ISSUERS. */
-export interface IssuerRules {
+interface IssuerRules {
   name: string;
   algorithm: 'ES256' | 'RS256';
   setting: object;

@@ -28,7 +28,7 @@ export interface TestServerOptions {
 
 export type TestUser = Client & { id: string; email: string; token: string };
 
-export interface PushLine {
+interface PushLine {
   token: string;
   payload: { kind: string; key: string; title: string; body: string; url: string };
 }

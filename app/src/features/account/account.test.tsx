@@ -1,7 +1,7 @@
 import { accountApi } from '@hjs/domain/api/account';
 import { authApi } from '@hjs/domain/api/auth';
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { experiencesApi } from '@hjs/domain/api/experiences';
+import { experiencesApi } from '@hjs/domain/api/profile';
 import { act, screen } from '@testing-library/react-native';
 
 import { call } from '@/api/client';

@@ -1,7 +1,6 @@
-import { applicationsApi } from '@hjs/domain/api/applications';
+import { applicationsApi, interviewsApi } from '@hjs/domain/api/applications';
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { experiencesApi } from '@hjs/domain/api/experiences';
-import { interviewsApi } from '@hjs/domain/api/interviews';
+import { experiencesApi } from '@hjs/domain/api/profile';
 import { FIRST_PREFERENCES } from '@hjs/domain/rules/apply-choices';
 import { screen } from '@testing-library/react-native';
 

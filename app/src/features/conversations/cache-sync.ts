@@ -1,6 +1,5 @@
 import { hasGap } from '@hjs/domain/rules/thread';
-import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
-import { message } from '@hjs/domain/schemas/conversation';
+import { message, type ServerFrame } from '@hjs/domain/schemas/conversation';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { addToThread } from '@/api/conversations';

@@ -1,4 +1,4 @@
-import { CHAT_PATH, type ClientFrame } from '@hjs/domain/schemas/chat-frames';
+import { CHAT_PATH, type ClientFrame } from '@hjs/domain/schemas/conversation';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 

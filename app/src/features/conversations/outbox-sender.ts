@@ -1,5 +1,4 @@
-import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
-
+import type { ServerFrame } from '@hjs/domain/schemas/conversation';
 import { toast } from '@/components/feedback/toast';
 
 import { loadOutbox, removeUnsent, setDelivery, useOutbox, type Unsent } from './outbox';

@@ -1,5 +1,4 @@
-import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
-
+import type { ServerFrame } from '@hjs/domain/schemas/conversation';
 import { createStoredTexts } from './stored-texts';
 import type { Transport } from './transport';
 

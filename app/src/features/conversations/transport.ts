@@ -3,7 +3,7 @@ import {
   serverFrame,
   type ClientFrame,
   type ServerFrame,
-} from '@hjs/domain/schemas/chat-frames';
+} from '@hjs/domain/schemas/conversation';
 
 export const HEARTBEAT_MS = 25_000;
 export const ANSWER_MS = 10_000;

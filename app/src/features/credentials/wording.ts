@@ -4,8 +4,11 @@ import { countOf, formatNumber, joinWithDots } from '@hjs/domain/format/words';
 import { daysBetween, localDate } from '@hjs/domain/rules/calendar';
 import { nextReminderDate } from '@hjs/domain/rules/reminders';
 import type { Progress } from '@hjs/domain/rules/terms';
-import { CREDENTIAL_STATUSES } from '@hjs/domain/schemas/credential';
-import type { CredentialDemand, CredentialViewers } from '@hjs/domain/schemas/credential-use';
+import {
+  CREDENTIAL_STATUSES,
+  type CredentialDemand,
+  type CredentialViewers,
+} from '@hjs/domain/schemas/credential';
 
 import type { WalletCredential } from '@/api/credentials';
 

@@ -8,7 +8,7 @@ import type { JobSummary } from '@hjs/domain/schemas/job';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/tokens';
 
-export interface JobChip {
+interface JobChip {
   label: string;
   /** Stands in for the label where the row is tight. */
   short?: string;

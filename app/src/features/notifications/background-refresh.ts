@@ -1,7 +1,6 @@
 import { accountApi } from '@hjs/domain/api/account';
-import { applicationsApi } from '@hjs/domain/api/applications';
+import { applicationsApi, interviewsApi } from '@hjs/domain/api/applications';
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { interviewsApi } from '@hjs/domain/api/interviews';
 import { notificationsApi } from '@hjs/domain/api/notifications';
 import { LIMITS } from '@hjs/domain/limits';
 

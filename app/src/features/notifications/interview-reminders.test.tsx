@@ -1,6 +1,5 @@
-import { applicationsApi } from '@hjs/domain/api/applications';
+import { applicationsApi, interviewsApi } from '@hjs/domain/api/applications';
 import { credentialsApi } from '@hjs/domain/api/credentials';
-import { interviewsApi } from '@hjs/domain/api/interviews';
 import { LIMITS } from '@hjs/domain/limits';
 import { act } from '@testing-library/react-native';
 

@@ -1,7 +1,11 @@
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
 import type { ApplicantProfile } from '@hjs/domain/schemas/applicant';
-import type { Application, ApplyPreferences, StatusChange } from '@hjs/domain/schemas/application';
-import type { Interview } from '@hjs/domain/schemas/interview';
+import type {
+  Application,
+  ApplyPreferences,
+  Interview,
+  StatusChange,
+} from '@hjs/domain/schemas/application';
 import type { Db } from '../database';
 import { notBarred } from './moderation';
 

@@ -1,6 +1,6 @@
 import type { Message } from '@hjs/domain/schemas/conversation';
 
-export interface ConversationRow {
+interface ConversationRow {
   id: string;
   candidateId: string;
   recruiterId: string;

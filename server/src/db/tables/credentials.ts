@@ -1,5 +1,4 @@
-import type { Course } from '@hjs/domain/schemas/course';
-import type { Credential } from '@hjs/domain/schemas/credential';
+import type { Course, Credential } from '@hjs/domain/schemas/credential';
 
 export type CredentialRow = Omit<Credential, 'status'>;
 

@@ -1,4 +1,4 @@
-import type { Experience } from '@hjs/domain/schemas/experience';
+import type { Experience } from '@hjs/domain/schemas/profile';
 
 export interface ExperienceRow extends Experience {
   userId: string;

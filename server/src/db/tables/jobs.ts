@@ -20,7 +20,7 @@ export interface ImportRecord {
   importDigests: Partial<Record<string, string>> | null;
 }
 
-export interface JobListingRow {
+interface JobListingRow {
   jobId: string;
   listedAt: Date;
   hasEnded: boolean;

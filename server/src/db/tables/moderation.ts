@@ -35,7 +35,7 @@ export const barredRecruiters = (candidate: string) => `array(
 export const notBarred = (candidate: string, recruiter = 'jobs.recruiter_id') =>
   `${recruiter} <> all(${barredRecruiters(candidate)})`;
 
-export async function barredRecruiterIds(db: Db, candidateId: string) {
+async function barredRecruiterIds(db: Db, candidateId: string) {
   const { rows } = await db.raw<{ rows: [{ ids: string[] }] }>(
     `select to_json(${barredRecruiters('?')}) as ids`,
     [candidateId],

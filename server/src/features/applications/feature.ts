@@ -1,6 +1,4 @@
-import { applicantsApi } from '@hjs/domain/api/applicants';
-import { applicationsApi } from '@hjs/domain/api/applications';
-import { interviewsApi } from '@hjs/domain/api/interviews';
+import { applicantsApi, applicationsApi, interviewsApi } from '@hjs/domain/api/applications';
 import { idempotencyKeyOf } from '../../http/idempotency';
 import { route } from '../../http/route';
 import { todayOf } from '../../today';

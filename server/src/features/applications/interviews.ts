@@ -1,7 +1,7 @@
 import { LIMITS } from '@hjs/domain/limits';
 import { ENDED_STATUSES, statusAfterInterview } from '@hjs/domain/rules/application-status';
 import { DAY_MS } from '@hjs/domain/rules/calendar';
-import type { Interview, InterviewChanges, InterviewInput } from '@hjs/domain/schemas/interview';
+import type { Interview, InterviewChanges, InterviewInput } from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
 import { hasChanges } from '../../db/changes';
 import type { Db } from '../../db/database';

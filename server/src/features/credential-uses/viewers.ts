@@ -1,5 +1,5 @@
 import { applicationTitle } from '@hjs/domain/format/application';
-import type { CredentialViewers } from '@hjs/domain/schemas/credential-use';
+import type { CredentialViewers } from '@hjs/domain/schemas/credential';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { liveApplications, type ApplicationRow } from '../../db/tables/applications';

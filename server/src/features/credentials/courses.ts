@@ -7,7 +7,7 @@ import {
   type Course,
   type CourseChanges,
   type CourseInput,
-} from '@hjs/domain/schemas/course';
+} from '@hjs/domain/schemas/credential';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { CourseRow, CredentialRow } from '../../db/tables/credentials';

@@ -1,5 +1,4 @@
-import { coursesApi } from '@hjs/domain/api/courses';
-import { credentialsApi } from '@hjs/domain/api/credentials';
+import { coursesApi, credentialsApi } from '@hjs/domain/api/credentials';
 import { route } from '../../http/route';
 import { todayOf } from '../../today';
 import type { Feature } from '../feature';

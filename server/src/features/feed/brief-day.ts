@@ -1,7 +1,7 @@
 import { BRIEF_HOUR } from '@hjs/domain/rules/brief';
 import { latestDateAtHour, localDate, MINUTE_MS } from '@hjs/domain/rules/calendar';
 
-export interface BriefDay {
+interface BriefDay {
   today: string;
   /** The latest date whose 06:00 has come: today from then on, yesterday before. */
   due: string;

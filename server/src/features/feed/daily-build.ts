@@ -13,7 +13,7 @@ import { buildBrief, saveBriefs, type Brief } from './save-briefs';
 import { SeenJobs, seenRowsOf, type SeenRow } from './seen-jobs';
 
 /** The candidates of a zone whose ids lie in `(after, through]`. */
-export interface Page {
+interface Page {
   after: string;
   through: string;
 }

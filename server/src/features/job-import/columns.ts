@@ -41,7 +41,7 @@ export const STORED_AS_WRITTEN: Column[] = [
 /** A row's trimmed cells. A column that the file lacks is absent, which is not the same as blank. */
 export type Cells = Partial<Record<Column, string>>;
 
-export interface Header {
+interface Header {
   positions: Map<Column, number>;
   ignored: string[];
   width: number;

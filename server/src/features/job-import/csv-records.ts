@@ -5,7 +5,7 @@ import { inMegabytes } from '@hjs/domain/schemas/file';
 import UntypedDecoderStream from 'autodetect-decoder-stream';
 import Papa from 'papaparse';
 
-export interface CsvRecord {
+interface CsvRecord {
   /** Where the record starts in the file, from 1. */
   line: number;
   record: string[];

@@ -26,7 +26,7 @@ export interface ImportTarget {
   today: string;
 }
 
-export type Outcome = 'created' | 'updated' | 'unchanged' | 'reopened' | 'closed';
+type Outcome = 'created' | 'updated' | 'unchanged' | 'reopened' | 'closed';
 
 type Listing = Pick<JobRow, 'status' | 'closedBy' | 'expiresOn'>;
 

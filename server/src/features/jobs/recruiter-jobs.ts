@@ -1,5 +1,5 @@
 import type { List } from '@hjs/domain/schemas/fields';
-import type { RecruiterJob, RecruiterJobParams } from '@hjs/domain/schemas/recruiter-job';
+import type { RecruiterJob, RecruiterJobParams } from '@hjs/domain/schemas/job';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';

@@ -117,7 +117,7 @@ function operationOf(endpoint: Endpoint, components: Components) {
   };
 }
 
-export function describeApi(endpoints: Endpoint[], publicUrl: string) {
+function describeApi(endpoints: Endpoint[], publicUrl: string) {
   const components = createComponents();
   const paths: Record<string, Record<string, object>> = {};
   for (const endpoint of endpoints) {

@@ -4,7 +4,7 @@ import {
   type Experience,
   type ExperienceChanges,
   type ExperienceInput,
-} from '@hjs/domain/schemas/experience';
+} from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { withLock } from '../../db/locks';

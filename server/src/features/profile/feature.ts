@@ -1,5 +1,4 @@
-import { experiencesApi } from '@hjs/domain/api/experiences';
-import { profileApi } from '@hjs/domain/api/profile';
+import { experiencesApi, profileApi } from '@hjs/domain/api/profile';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { disclosingRoute } from '../notifications/changes';

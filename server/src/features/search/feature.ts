@@ -1,5 +1,4 @@
-import { savedSearchesApi } from '@hjs/domain/api/saved-searches';
-import { searchApi } from '@hjs/domain/api/search';
+import { savedSearchesApi, searchApi } from '@hjs/domain/api/search';
 import { completeQuery } from '@hjs/domain/schemas/search';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';

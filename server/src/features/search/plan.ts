@@ -9,7 +9,7 @@ import type { IndexedJob, SearchIndex } from './search-index';
 import type { Searcher } from './searchers';
 import { correctSpelling } from './spelling';
 
-export interface Search {
+interface Search {
   searcher: Searcher;
   query: SearchQuery;
   /** Only the searcher's role, unless the keyword names one. */

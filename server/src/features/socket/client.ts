@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hjs/domain/limits';
-import type { ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import type { ServerFrame } from '@hjs/domain/schemas/conversation';
 import type { WebSocket } from 'ws';
 
 /** A socket that has signed in. */

@@ -1,6 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { clientFrame, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
-import { clientId } from '@hjs/domain/schemas/conversation';
+import { clientFrame, clientId, CLOSE_CODES } from '@hjs/domain/schemas/conversation';
 import type { MemoryStore } from 'express-rate-limit';
 import type { WebSocket } from 'ws';
 import { id } from '@hjs/domain/schemas/fields';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { LIMITS } from '@hjs/domain/limits';
-import { CHAT_PATH, CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
+import { CHAT_PATH, CLOSE_CODES } from '@hjs/domain/schemas/conversation';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { perMinuteCounter } from '../../http/rate-limits';
 import { limitPerKey } from '../../limit-per-key';

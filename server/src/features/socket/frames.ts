@@ -1,4 +1,4 @@
-import type { ClientFrame, ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import type { ClientFrame, ServerFrame } from '@hjs/domain/schemas/conversation';
 import type { Context } from '../../context';
 import { ApiError, diskFull } from '../../http/api-error';
 import { closeConversation, openConversation } from '../conversations/presence';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { CLOSE_CODES, type ServerFrame } from '@hjs/domain/schemas/chat-frames';
+import { CLOSE_CODES, type ServerFrame } from '@hjs/domain/schemas/conversation';
 import type { Context } from '../../context';
 import { found } from '../../http/api-error';
 import { limitPerKey } from '../../limit-per-key';

@@ -1,4 +1,4 @@
-import { CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
+import { CLOSE_CODES } from '@hjs/domain/schemas/conversation';
 import { afterAll, expect, test } from 'vitest';
 import { connectChat, startChat } from '../../testing/chat-socket';
 import { startTestServer } from '../../testing/test-server';

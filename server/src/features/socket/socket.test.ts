@@ -1,6 +1,6 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { CLOSE_CODES } from '@hjs/domain/schemas/chat-frames';
 import fc from 'fast-check';
+import { CLOSE_CODES } from '@hjs/domain/schemas/conversation';
 import { afterAll, expect, test, vi } from 'vitest';
 import { connectChat, openSocket, startChat } from '../../testing/chat-socket';
 import { startTestServer } from '../../testing/test-server';

@@ -1,11 +1,10 @@
 import { accountApi } from '@hjs/domain/api/account';
 import { authApi } from '@hjs/domain/api/auth';
 import { citiesApi } from '@hjs/domain/api/cities';
-import { experiencesApi } from '@hjs/domain/api/experiences';
 import { metaApi, openApiDocument } from '@hjs/domain/api/meta';
 import { moderationApi } from '@hjs/domain/api/moderation';
 import { notificationsApi } from '@hjs/domain/api/notifications';
-import { profileApi } from '@hjs/domain/api/profile';
+import { experiencesApi, profileApi } from '@hjs/domain/api/profile';
 import { uniqueEmail } from '../test-server';
 import { deleting, plain, sample } from './sample';
 import { createdId } from './world';

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { applicantsApi } from '@hjs/domain/api/applicants';
-import { applicationsApi } from '@hjs/domain/api/applications';
+import { applicantsApi, applicationsApi, interviewsApi } from '@hjs/domain/api/applications';
 import { conversationsApi } from '@hjs/domain/api/conversations';
-import { interviewsApi } from '@hjs/domain/api/interviews';
 import { invitesApi } from '@hjs/domain/api/invites';
 import { seenTerms, type ApplyInput } from '@hjs/domain/schemas/application';
 import type { CreatedInvite, ReceivedInvite } from '@hjs/domain/schemas/invite';

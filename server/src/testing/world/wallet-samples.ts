@@ -1,6 +1,5 @@
 import { calendarApi } from '@hjs/domain/api/calendar';
-import { coursesApi } from '@hjs/domain/api/courses';
-import { credentialsApi } from '@hjs/domain/api/credentials';
+import { coursesApi, credentialsApi } from '@hjs/domain/api/credentials';
 import { filesApi } from '@hjs/domain/api/files';
 import { shareLinksApi } from '@hjs/domain/api/share-links';
 import { addDays } from '@hjs/domain/rules/calendar';

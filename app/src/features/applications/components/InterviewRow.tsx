@@ -5,8 +5,7 @@ import {
 } from '@hjs/domain/format/application';
 import { dateParts, formatTime } from '@hjs/domain/format/dates';
 import { localDate } from '@hjs/domain/rules/calendar';
-import type { Application } from '@hjs/domain/schemas/application';
-import type { Interview } from '@hjs/domain/schemas/interview';
+import type { Application, Interview } from '@hjs/domain/schemas/application';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';

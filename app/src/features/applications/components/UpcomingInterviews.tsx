@@ -1,5 +1,4 @@
-import type { Application } from '@hjs/domain/schemas/application';
-import type { Interview } from '@hjs/domain/schemas/interview';
+import type { Application, Interview } from '@hjs/domain/schemas/application';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

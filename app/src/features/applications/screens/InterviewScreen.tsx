@@ -1,6 +1,9 @@
 import { applicationTitle, INTERVIEW_TYPE_LABELS } from '@hjs/domain/format/application';
-import type { ApplicationDetail } from '@hjs/domain/schemas/application';
-import { INTERVIEW_TYPES, interviewInput } from '@hjs/domain/schemas/interview';
+import {
+  INTERVIEW_TYPES,
+  interviewInput,
+  type ApplicationDetail,
+} from '@hjs/domain/schemas/application';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';

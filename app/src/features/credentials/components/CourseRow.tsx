@@ -1,6 +1,6 @@
 import { formatNearDate } from '@hjs/domain/format/dates';
 import { countOf } from '@hjs/domain/format/words';
-import type { Course } from '@hjs/domain/schemas/course';
+import type { Course } from '@hjs/domain/schemas/credential';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '@/components/ui/Row';

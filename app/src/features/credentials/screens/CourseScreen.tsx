@@ -1,7 +1,7 @@
 import { credentialTitle } from '@hjs/domain/format/credential';
 import { formatDate } from '@hjs/domain/format/dates';
 import { coursesByTerm } from '@hjs/domain/rules/terms';
-import { courseInputOn, type Course, type CourseInput } from '@hjs/domain/schemas/course';
+import { courseInputOn, type Course, type CourseInput } from '@hjs/domain/schemas/credential';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch, type DefaultValues } from 'react-hook-form';

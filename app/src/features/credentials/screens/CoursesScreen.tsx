@@ -1,7 +1,7 @@
 import { credentialTitle } from '@hjs/domain/format/credential';
 import { formatDate } from '@hjs/domain/format/dates';
 import { coursesByTerm, totalHours } from '@hjs/domain/rules/terms';
-import type { Course } from '@hjs/domain/schemas/course';
+import type { Course } from '@hjs/domain/schemas/credential';
 
 import { useCourses } from '@/api/courses';
 import { useCredentials, type WalletCredential } from '@/api/credentials';

@@ -2,8 +2,7 @@ import { jobTypeLabel } from '@hjs/domain/catalog/work';
 import { formatDay } from '@hjs/domain/format/dates';
 import { formatPay, formatPlace, formatShifts } from '@hjs/domain/format/job';
 import { countOf, joinWithDots } from '@hjs/domain/format/words';
-import type { ClosedBy } from '@hjs/domain/schemas/job';
-import type { RecruiterJob } from '@hjs/domain/schemas/recruiter-job';
+import type { ClosedBy, RecruiterJob } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import type { JobList } from '@hjs/domain/schemas/recruiter-job';
+import type { JobList } from '@hjs/domain/schemas/job';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

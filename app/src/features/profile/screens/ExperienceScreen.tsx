@@ -1,4 +1,4 @@
-import { experienceInputOn, type Experience } from '@hjs/domain/schemas/experience';
+import { experienceInputOn, type Experience } from '@hjs/domain/schemas/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 

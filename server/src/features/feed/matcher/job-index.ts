@@ -6,7 +6,7 @@ import type { Listing } from '@hjs/domain/rules/matches';
 import { emptyBox, stretch } from './boxes';
 import { JobGroup } from './job-group';
 
-export type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
+type GroupsBySpecialty = Map<Specialty | null, JobGroup>;
 
 /** One profession's jobs that require one state, or any. The score tells job types apart only this far. */
 export interface Region {

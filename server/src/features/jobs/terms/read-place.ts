@@ -8,7 +8,7 @@ import { townKey } from '../../cities/town-key';
 import { option, type Condition, type Option } from './conditions';
 import { fieldTerm, placeTerm, wordsOf } from './terms';
 
-export interface Place {
+interface Place {
   start: number;
   label: string;
   condition: Condition;

@@ -28,7 +28,7 @@ interface Span {
 }
 
 /** The tokens from `start` to before `end`, as they were understood. */
-export interface Part extends Span {
+interface Part extends Span {
   label: string;
   condition: Condition;
   /** Set where the part asks for a catalog id. */
@@ -39,7 +39,7 @@ export interface Part extends Span {
 }
 
 /** What settles the ambiguous: to a physician assistant, "PA" is no state. */
-export interface Reader {
+interface Reader {
   profession?: Profession | null;
   position?: Point | null;
 }
