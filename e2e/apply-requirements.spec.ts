@@ -11,7 +11,7 @@ import { choosePdf, openApplySheet, sendApplication } from './support/applying';
 import { expect, test } from './support/fixtures';
 import { button, chooseFile, heading, review, shown, textbox, toggle } from './support/screens';
 
-test.use({ serverOptions: { now: '2027-01-06T17:00:00Z' } });
+test.use({ permissions: ['notifications'], serverOptions: { now: '2027-01-06T17:00:00Z' } });
 
 const TRAVEL_JOB = {
   jobType: 'travel',

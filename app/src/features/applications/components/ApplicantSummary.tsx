@@ -2,7 +2,7 @@ import { professionShortLabel } from '@hjs/domain/catalog/professions';
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
 import { formatYears } from '@hjs/domain/format/experience';
 import type { Applicant } from '@hjs/domain/schemas/applicant';
-import type { FitState } from '@hjs/domain/schemas/job-fit';
+import { FIT_STATES, type FitState } from '@hjs/domain/schemas/job-fit';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -20,6 +20,8 @@ const FIT_WORDS: Record<FitState, string> = {
   missing: ' not shared',
 };
 
+const NOT_SHARED = { tone: 'gray', icon: 'remove' } as const;
+
 /** What a recruiter shortlists by, all of it from what the candidate disclosed. */
 export function ApplicantSummary({
   applicant,
@@ -29,6 +31,7 @@ export function ApplicantSummary({
   namesJob: boolean;
 }) {
   const { profile, status, fit, jobTitle } = applicant;
+  const required = fit.credentials.filter(({ need }) => need === 'required');
   const line = [
     professionShortLabel(profile.profession),
     profile.specialties.map(specialtyLabel).join(', '),
@@ -50,18 +53,13 @@ export function ApplicantSummary({
         {fit.coversState ? (
           <Badge {...FIT_LOOKS.held} label={`Covers ${fit.state}`} />
         ) : (
-          <Badge tone="amber" icon="close" label={`Does not cover ${fit.state}`} />
+          <Badge tone="amber" icon="close" label={`${fit.state} not covered`} />
         )}
-        {fit.credentials
-          .filter(({ need }) => need === 'required')
-          .map(({ name, state }) => (
-            <Badge
-              key={name}
-              {...FIT_LOOKS[state]}
-              {...(state === 'missing' && { icon: 'remove' })}
-              label={name + FIT_WORDS[state]}
-            />
-          ))}
+        {FIT_STATES.map((state) => {
+          const names = required.flatMap((one) => (one.state === state ? one.name : []));
+          const look = state === 'missing' ? NOT_SHARED : FIT_LOOKS[state];
+          return names.length > 0 && <Badge key={state} {...look} label={names.join(', ') + FIT_WORDS[state]} />;
+        })}
       </View>
     </View>
   );

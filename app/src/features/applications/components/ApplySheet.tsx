@@ -1,4 +1,4 @@
-import type { ApplicationList } from '@hjs/domain/schemas/application';
+import { applyInput, type ApplicationList } from '@hjs/domain/schemas/application';
 import type { JobSummary } from '@hjs/domain/schemas/job';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -50,6 +50,7 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
   }
 
   const { data } = offer;
+  const isNoteValid = applyInput.shape.coverNote.safeParse(data?.choices.coverNote).success;
   const hasChanged = changes.length > 0;
   const changeLines = changes.map(({ label, was, now }) => `${label}: was ${was}, now ${now}`);
   const note =
@@ -59,7 +60,7 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
         icon="lock-closed"
         message="Your account email and phone are not shared."
         action={
-          data && !uploading ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
+          data && !uploading && isNoteValid ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
         }
       />
     );
@@ -86,7 +87,7 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
         label={hasChanged ? 'Send with the new terms' : 'Send application'}
         size="large"
         loading={isPending}
-        disabled={!data || uploading}
+        disabled={!data || uploading || !isNoteValid}
         onPress={() => data && void send(data)}
       />
     </>
