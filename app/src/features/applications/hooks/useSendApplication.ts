@@ -36,7 +36,10 @@ export function useSendApplication(job: JobSummary) {
 
   function finish(id: string) {
     haptics.success();
-    if (!isStillShown()) return toast.success(`Application sent: ${job.title}`);
+    if (!isStillShown()) {
+      toast.success(`Application sent: ${job.title}`);
+      return;
+    }
     closeApplySheet();
     pointOut(id);
     openTab('Tracker');
