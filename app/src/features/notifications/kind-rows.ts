@@ -30,7 +30,12 @@ export const KIND_ROWS: Record<Role, KindRow[]> = {
       '60, 30 and 7 days before, and on the day it expires',
     ),
     row('message', 'chatbubbles', 'blue', 'When a recruiter replies'),
-    row('application', 'checkmark-done', 'green', 'When your status changes, and before interviews'),
+    row(
+      'application',
+      'checkmark-done',
+      'green',
+      'When your status changes, and before interviews',
+    ),
     row('saved_search', 'search', 'blue', 'When a saved search has new jobs'),
     row('brief', 'sparkles', 'blue', 'On mornings when your brief has something new'),
   ],

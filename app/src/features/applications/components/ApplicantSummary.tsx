@@ -58,7 +58,11 @@ export function ApplicantSummary({
         {FIT_STATES.map((state) => {
           const names = required.flatMap((one) => (one.state === state ? one.name : []));
           const look = state === 'missing' ? NOT_SHARED : FIT_LOOKS[state];
-          return names.length > 0 && <Badge key={state} {...look} label={names.join(', ') + FIT_WORDS[state]} />;
+          return (
+            names.length > 0 && (
+              <Badge key={state} {...look} label={names.join(', ') + FIT_WORDS[state]} />
+            )
+          );
         })}
       </View>
     </View>

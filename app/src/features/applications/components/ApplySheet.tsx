@@ -60,7 +60,9 @@ export function ApplySheet({ job, offer, applications }: ApplySheetProps) {
         icon="lock-closed"
         message="Your account email and phone are not shared."
         action={
-          data && !uploading && isNoteValid ? { label: 'Preview', onPress: () => setPreviewing(true) } : undefined
+          data && !uploading && isNoteValid
+            ? { label: 'Preview', onPress: () => setPreviewing(true) }
+            : undefined
         }
       />
     );

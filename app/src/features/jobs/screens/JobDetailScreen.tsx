@@ -44,7 +44,9 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
             <JobFacts job={job} quotes={job.quotes} />
             <MatchCard job={job} />
             <WhatItAsksFor job={job} quotes={job.quotes} />
-            {job.status === 'open' && <Recipient lead="Applications go to" recruiter={job.recruiter} />}
+            {job.status === 'open' && (
+              <Recipient lead="Applications go to" recruiter={job.recruiter} />
+            )}
             <MessageRecruiterButton job={job} />
             <Card>
               <Text heading={2} variant="title">
