@@ -94,7 +94,7 @@ test('a card keeps its chips on one row, and its look-alikes in the job', async 
   await expect(card(page, 'ICU Nurse')).toContainText(/ICU.*Nights.*5 mi.*Has BLS, ACLS/);
   await expect(shown(page, '2 hours ago · 36 hr/wk · 3 openings')).toBeVisible();
   await expect(card(page, 'Travel Labor Nurse')).toContainText('Needs');
-  await expect(shown(page, '2 hours ago · 13 weeks')).toBeVisible();
+  await expect(shown(page, '2 hours ago · 36 hr/wk · 13 weeks')).toBeVisible();
   await expect(card(page, 'Nurse Manager')).toContainText('Leadership role');
   const rowHeights = await page
     .getByTestId('chips')

@@ -90,7 +90,7 @@ test('cards show what fits and what does not, and a job explains its score', asy
       'Days, does not fit. 5 mi, fits',
   );
   await expect(card(page, 'Travel RN, Medical ICU')).toContainText(/90.*Travel/);
-  await expect(page.getByText('Posted 9 days ago')).toBeVisible();
+  await expect(page.getByText('9 days ago · 36 hr/wk')).toBeVisible();
   await expect(page.getByText('$2,850–$3,100/wk')).toBeVisible();
   await expect(button(page, 'Apply to Critical Care Nurse')).toBeInViewport({ ratio: 1 });
   await review(page, 'feed');

@@ -7,6 +7,7 @@ import { ApiError, diskFull, notFound, parseInput } from './api-error';
 import { authenticate, requireRole, requireSession, sessionOf } from './authenticate';
 import { createOnce } from './idempotency';
 import { anonymousLimit, callerLimit, signInLimit } from './rate-limits';
+import { sendJson } from './raw-json';
 import type { Route } from './route';
 
 const TOKEN = /^[\w-]{1,128}$/;
@@ -57,7 +58,7 @@ const respond =
           route.handle(request),
         )
       : route.handle(request));
-    if (answer) res.status(status).json(outcome);
+    if (answer) sendJson(res.status(status), outcome);
     else if (transfer !== 'download') res.status(204).end();
   };
 

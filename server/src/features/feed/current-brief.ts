@@ -6,6 +6,7 @@ import type { BriefRow } from '../../db/tables/briefs';
 import { profileRequired } from '../profile/service';
 import { briefDay } from './brief-day';
 import { CANDIDATE_COLUMNS, seekerOf, type CandidateRow } from './candidates';
+import { stampsOf, type Stamps } from './job-json';
 import type { JobIndex } from './matcher/job-index';
 import { currentIndex } from './matcher/live-index';
 import { buildBrief, saveBriefs } from './save-briefs';
@@ -13,6 +14,7 @@ import { SeenJobs, seenRowsOf, type SeenRow } from './seen-jobs';
 
 type StoredBrief = Pick<BriefRow, 'date' | 'isDaily' | 'matchVersion' | 'jobIds'> & {
   builtAt: string;
+  stamps: Stamps | null;
 };
 
 const findCandidate = prepared<
@@ -24,8 +26,10 @@ const findCandidate = prepared<
      select ${CANDIDATE_COLUMNS}, ${seenRowsOf(':userId')} as seen, (
        select json_build_object(
          'date', date, 'builtAt', built_at, 'isDaily', is_daily, 'matchVersion', match_version,
-         'jobIds', job_ids
-       ) from briefs where user_id = :userId and date <= :today order by date desc limit 1
+         'jobIds', job_ids, 'stamps', ${stampsOf('job_ids')}
+       ) from (
+         select * from briefs where user_id = :userId and date <= :today order by date desc limit 1
+       ) as latest
      ) as brief
      from profiles where user_id = :userId
    ) as own`,
@@ -36,6 +40,7 @@ export interface CurrentBrief extends Pick<BriefRow, 'userId' | 'date' | 'builtA
   index: JobIndex;
   seeker: Seeker;
   seen: SeenJobs;
+  stamps: Stamps;
 }
 
 /**
@@ -60,7 +65,7 @@ export async function currentBrief(
   const builtAt = stored ? new Date(stored.builtAt) : now;
   const seeker = seekerOf(index, candidate, builtAt);
   const seen = new SeenJobs(index, today, candidate.seen);
-  const current = { userId, date, builtAt, index, seeker, seen };
+  const current = { userId, date, builtAt, index, seeker, seen, stamps: stored?.stamps ?? {} };
 
   const isUpToDate =
     stored?.matchVersion === candidate.matchVersion && (stored.isDaily || !isDaily);

@@ -131,6 +131,24 @@ describe('a job that changes after the build', () => {
     ]);
   });
 
+  it('is sent as it now stands, also where only its listing or its recruiter has changed', async () => {
+    const { id, recruiterId } = await post({ description: 'Says "\\u0000" • twice.' });
+    const nurse = await board.server.candidate();
+    const { db } = board.server.ctx;
+    for (const change of [
+      () => read(nurse),
+      () => edit(id, { description: 'Rewritten.' }),
+      () => db('jobListings').where({ jobId: id }).update({ listedAt: new Date(0) }),
+      () => db('users').where({ id: recruiterId }).update({ organization: 'Elm Staffing' }),
+    ]) {
+      await change();
+      const { body } = await nurse.get(`/jobs/${id}`).expect(200);
+      const [first, second] = [await read(nurse), await read(nurse)];
+      expect({ ...first.items[0].job, quotes: body.quotes }).toEqual(body);
+      expect(second).toEqual(first);
+    }
+  });
+
   it('leaves once applied to, also after the application is deleted', async () => {
     const job = await post();
     const nurse = await board.server.candidate();

@@ -17,7 +17,7 @@ export const jobs: Feature = {
   routes: [
     route(jobsApi.get, async ({ ctx, user, params }) => {
       const row = await requireJob(ctx.db, user, params.id);
-      await markViewed(ctx, user, row.id);
+      if (!row.isViewed) await markViewed(ctx, user, row.id);
       return { ...presentJob(row), quotes: row.quotes };
     }),
     route(jobsApi.create, async ({ ctx, user, body }) =>

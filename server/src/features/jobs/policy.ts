@@ -17,11 +17,13 @@ export const jobsVisibleTo = (db: Db, user: Reader) =>
 
 const findJob = prepared<
   { id: string } & ReturnType<typeof bindingsOf>,
-  ShownJobRow & Pick<JobRow, 'quotes'>
+  ShownJobRow & Pick<JobRow, 'quotes'> & { isViewed: boolean }
 >(
   'job',
-  `select ${JOB_COLUMNS}, quotes from jobs
-   where id = :id and ${IS_VISIBLE}`,
+  `select ${JOB_COLUMNS}, quotes, exists (
+     select from seen_jobs where user_id = :userId and job_id = :id and viewed_at is not null
+   ) as is_viewed
+   from jobs where id = :id and ${IS_VISIBLE}`,
 );
 
 export async function requireJob(db: Db, user: Reader, id: string) {

@@ -2,13 +2,9 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import type { UserRow } from '../../db/tables/accounts';
 
-// The check keeps a second look at a job from being a write.
 const mark = prepared<{ userId: string; jobId: string; now: Date }>(
   'mark viewed',
-  `insert into seen_jobs (user_id, job_id, viewed_at)
-   select :userId, :jobId, :now where not exists (
-     select from seen_jobs where user_id = :userId and job_id = :jobId and viewed_at is not null
-   )
+  `insert into seen_jobs (user_id, job_id, viewed_at) values (:userId, :jobId, :now)
    on conflict (user_id, job_id) do update set viewed_at = excluded.viewed_at`,
 );
 
