@@ -77,7 +77,8 @@ test('both serve one service, and lose nothing to a crash or a database restart'
   await expect.poll(hints).toBeGreaterThan(0);
   await (await connectChat(third.url, recruiter)).say(conversationId, 'Still there?');
   expect(await phone.next('message.new')).toMatchObject({ text: 'Still there?' });
-  const { body: later } = await via(third.url, recruiter).post('/jobs', ICU_JOB).expect(201);
+  const another = { ...ICU_JOB, title: 'MICU Nurse' };
+  const { body: later } = await via(third.url, recruiter).post('/jobs', another).expect(201);
   expect(await matchesOf(nurse)).toEqual([later.id, job.id]);
 });
 

@@ -138,7 +138,10 @@ describe('a job that changes after the build', () => {
     for (const change of [
       () => read(nurse),
       () => edit(id, { description: 'Rewritten.' }),
-      () => db('jobListings').where({ jobId: id }).update({ listedAt: new Date(0) }),
+      () =>
+        db('jobListings')
+          .where({ jobId: id })
+          .update({ listedAt: new Date(0) }),
       () => db('users').where({ id: recruiterId }).update({ organization: 'Elm Staffing' }),
     ]) {
       await change();

@@ -10,7 +10,8 @@ import { presentJob } from '../jobs/presenter';
 /** The parts of a job that can change without a write to its row, which the index would follow. */
 const STAMP = `concat("listedAt", recruiter)`;
 
-const jobsAmong = (ids: string) => `(select ${JOB_COLUMNS} from jobs where id = any(${ids})) as job`;
+const jobsAmong = (ids: string) =>
+  `(select ${JOB_COLUMNS} from jobs where id = any(${ids})) as job`;
 
 /** By job id. */
 export type Stamps = Partial<Record<string, string>>;
