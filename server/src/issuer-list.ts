@@ -1,4 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
@@ -12,16 +12,21 @@ export const trustedUrl = z
 const text = z.string('is required').trim().min(1, 'is required');
 const SHAPE = 'must be JSON like [{"name":"…","issuer":"https://…","clientId":"…"}]';
 
-const signingKey = text.transform((file, context) => {
-  try {
-    const key = createPrivateKey(readFileSync(file));
-    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
-    context.addIssue('must hold a P-256 key');
-  } catch (error) {
-    context.addIssue(`must be the path of Apple's .p8 file (${(error as Error).message})`);
-  }
-  return z.NEVER;
-});
+const signingKey = text
+  .transform((file, context): unknown => {
+    try {
+      return createPrivateKey(readFileSync(file));
+    } catch (error) {
+      context.addIssue(`must be the path of Apple's .p8 file (${(error as Error).message})`);
+      return z.NEVER;
+    }
+  })
+  .pipe(
+    z.custom<KeyObject>(
+      (key) => (key as KeyObject).asymmetricKeyDetails?.namedCurve === 'prime256v1',
+      'must hold a P-256 key',
+    ),
+  );
 
 const fields = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.strictObject(shape, `must be JSON with only the fields ${Object.keys(shape).join(', ')}`);

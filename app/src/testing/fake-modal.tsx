@@ -4,24 +4,29 @@ import { Platform } from 'react-native';
 /** iOS presents and dismisses a view controller a few frames after it is asked to. */
 const TRANSITION_MS = 32;
 
-const app = { busyUntil: 0 };
-const Presenter = createContext(app);
+/** Until when the app, or a modal, cannot present one. */
+const busyUntil = new Map();
+const Presenter = createContext('app');
 
-export const resetModals = () => void (app.busyUntil = 0);
+export const resetModals = () => busyUntil.clear();
 
 /** As strict as iOS, where a refused modal stays unseen and blocks every touch. */
 export function FakeModal({ children, ...props }) {
   const presenter = useContext(Presenter);
-  const [self] = useState(() => ({ busyUntil: Date.now() + TRANSITION_MS }));
+  const [self] = useState(() => {
+    const id = Symbol();
+    busyUntil.set(id, Date.now() + TRANSITION_MS);
+    return id;
+  });
 
   useLayoutEffect(() => {
     if (Platform.OS !== 'ios') return props.onShow?.();
-    if (Date.now() < presenter.busyUntil) throw new Error(`iOS refuses "${props['aria-label']}".`);
-    presenter.busyUntil = Infinity;
+    if (Date.now() < busyUntil.get(presenter)) throw new Error(`iOS refuses "${props['aria-label']}".`);
+    busyUntil.set(presenter, Infinity);
     const shown = setTimeout(() => props.onShow?.(), TRANSITION_MS);
     return () => {
       clearTimeout(shown);
-      presenter.busyUntil = Date.now() + TRANSITION_MS;
+      busyUntil.set(presenter, Date.now() + TRANSITION_MS);
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- it is presented once.
   }, []);

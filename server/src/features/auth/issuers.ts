@@ -1,6 +1,6 @@
 import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
-import { allowInsecureRequests, discovery, type ServerMetadata } from 'openid-client';
+import { allowInsecureRequests, discovery, type Configuration, type ServerMetadata } from 'openid-client';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
@@ -11,8 +11,9 @@ import type { DueWork } from '../../scheduler/due-work';
 // For each request. With the 5 s that jose allows for the keys, still under the app's 15 s.
 export const ISSUER_TIMEOUT_SECONDS = 4;
 
-// eslint-disable-next-line @typescript-eslint/no-deprecated -- marked so only to stand out. `trustedUrl` allows http on this machine alone.
-export const allowLoopback = allowInsecureRequests;
+/** Lets a client use http, which `trustedUrl` confines to this machine. */
+// eslint-disable-next-line @typescript-eslint/no-deprecated -- marked so only to stand out.
+export const allowLoopback: (config: Configuration) => void = allowInsecureRequests;
 
 /** A secret stays on the server, so its client's sign-ins pass through the server. */
 export const goesViaServer = ({ clientSecret, appleKey, viaServer }: ClientSetting) =>
