@@ -11,9 +11,10 @@ const UNUSED = [
   /\/react-native-reanimated\/.*\/workletsVersion\./,
   /\/react-native-reanimated\/.*\/(default(Animations|Transitions)|screenTransition)\/(?!index)/,
   /\/react-native-reanimated\/.*\/(PerformanceMonitor|jestUtils)\b/,
-  /\/react-native-gesture-handler\/.*\/components\/(DrawerLayout|Swipeable)\./,
-  /\/bottom-sheet\/.*\/BottomSheet(Modal|ModalProvider|Backdrop)\./,
+  /\/react-native-gesture-handler\/.*\/components\/(DrawerLayout|Swipeable|Pressable\/Pressable)\./,
+  /\/bottom-sheet\/.*\/BottomSheet(Modal|ModalProvider|Backdrop|(Flash|Section|Virtualized)List)\./,
   /\/react-native-svg\/.*\/(xml\.|elements\/filters\/Fe)/,
+  /\/react-native-svg\/.*\/elements\/(ForeignObject|Marker|Mask|Pattern|TextPath|Use)\./,
 ];
 
 const INDEX = /[\\/](index|external|elements|ReactNativeSVG)(\.\w+)+$/;
