@@ -21,7 +21,8 @@ export function FakeModal({ children, ...props }) {
 
   useLayoutEffect(() => {
     if (Platform.OS !== 'ios') return props.onShow?.();
-    if (Date.now() < busyUntil.get(presenter)) throw new Error(`iOS refuses "${props['aria-label']}".`);
+    if (Date.now() < busyUntil.get(presenter))
+      throw new Error(`iOS refuses "${props['aria-label']}".`);
     busyUntil.set(presenter, Infinity);
     const shown = setTimeout(() => props.onShow?.(), TRANSITION_MS);
     return () => {

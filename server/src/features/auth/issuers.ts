@@ -1,6 +1,11 @@
 import type { Issuer } from '@hjs/domain/schemas/sign-in';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
-import { allowInsecureRequests, discovery, type Configuration, type ServerMetadata } from 'openid-client';
+import {
+  allowInsecureRequests,
+  discovery,
+  type Configuration,
+  type ServerMetadata,
+} from 'openid-client';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
