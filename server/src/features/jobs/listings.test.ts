@@ -109,6 +109,18 @@ test("a job is open through its last day in its recruiter's zone, unless it is k
   expect(await recruiter.list('open')).toMatchObject([{ expiresOn: null }]);
 });
 
+test('a job stays reopened when the edit repeats its last day, which has passed', async () => {
+  server.clock.set('2028-04-01T20:00:00Z');
+  const recruiter = await newRecruiter();
+  const job = await recruiter.post({ expiresOn: '2028-04-01' });
+  await pass(DAY_MS);
+  expect(await recruiter.list('closed')).toHaveLength(1);
+
+  await recruiter.edit(job, { status: 'open', expiresOn: job.expiresOn });
+  await pass(MINUTE_MS);
+  expect(await recruiter.list('open')).toMatchObject([{ expiresOn: null }]);
+});
+
 test('more jobs than one batch are all kept, and all closed', async () => {
   const recruiter = await newRecruiter();
   const { db, clock } = server.ctx;

@@ -84,10 +84,10 @@ function newPlace(old: JobRow, { city = old.city, state = old.state, zip = old.z
 }
 
 /** A job that is reopened after its last day has no last day any more. */
-function newStatus(old: JobRow, { status, expiresOn }: JobChanges, today: string) {
+function newStatus(old: JobRow, { status, expiresOn = old.expiresOn }: JobChanges, today: string) {
   if (status === undefined) return {};
   if (status === 'closed') return { closedBy: 'person' as const };
-  const hasExpired = expiresOn === undefined && (old.expiresOn ?? today) < today;
+  const hasExpired = expiresOn !== null && expiresOn < today;
   return { closedBy: null, ...(hasExpired && { expiresOn: null }) };
 }
 
