@@ -18,11 +18,11 @@ test('a nurse changes her notification settings', async ({ page, server, openAs 
 
   await toggle(page, /Daily brief/).click();
   await toggle(page, /Expiry reminders/).click();
-  await expect(toggle(page, /Expiry reminders.*still comes by email/)).not.toBeChecked();
+  await expect(toggle(page, /Expiry reminders.*still get reminders by email/)).not.toBeChecked();
   await screenshot(page, 'notification-settings-email-only');
   await toggle(page, /^Email/).click();
   await expect(page.getByText('No reminder can reach you')).toBeVisible();
-  await expect(page.getByText('still comes by email')).toHaveCount(0);
+  await expect(page.getByText('You still get')).toHaveCount(0);
   await page.getByRole('button', { name: /Reminder time.*5:00 PM/ }).click();
   await page.getByRole('radio', { name: '7:00 AM' }).click();
 

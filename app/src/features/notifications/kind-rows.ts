@@ -6,10 +6,18 @@ import type { IconName } from '@/components/ui/Icon';
 import type { RowContentProps } from '@/components/ui/Row';
 import type { Tone } from '@/theme/tokens';
 
-type KindRow = RowContentProps & { kind: NotificationKind; isEmailed: boolean };
+type KindRow = RowContentProps & { kind: NotificationKind };
 
-/** These also go by email, under the Email switch alone. */
-const EMAILED_KINDS: NotificationKind[] = ['credential_expiry', 'message', 'application'];
+/** What of each kind also goes by email, under the Email switch alone. */
+export const EMAILED: Record<Role, Partial<Record<NotificationKind, string>>> = {
+  candidate: {
+    credential_expiry: 'reminders',
+    message: 'unread replies',
+    application: 'status changes',
+    saved_search: 'new jobs of saved searches',
+  },
+  recruiter: { message: 'unread replies', application: 'new applicants and closing jobs' },
+};
 
 const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: string): KindRow => ({
   kind,
@@ -17,7 +25,6 @@ const row = (kind: NotificationKind, icon: IconName, tone: Tone, subtitle: strin
   tone,
   subtitle,
   title: NOTIFICATION_LABELS[kind],
-  isEmailed: EMAILED_KINDS.includes(kind),
 });
 
 /** The kinds of notification that each role gets, most important first. */

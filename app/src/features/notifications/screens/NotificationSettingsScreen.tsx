@@ -11,19 +11,13 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ExpiryAlertsBanner } from '../components/ExpiryAlertsBanner';
 import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
 import { ReminderHourRow } from '../components/ReminderHourRow';
-import { KIND_ROWS } from '../kind-rows';
-
-const STILL_EMAILED = 'No notification. It still comes by email, unless you turn that off below';
-
-const EMAILED = {
-  candidate: 'Reminders, status changes and unread replies',
-  recruiter: 'New applicants, closing jobs and unread replies',
-};
+import { EMAILED, KIND_ROWS } from '../kind-rows';
 
 export function NotificationSettingsScreen() {
   const { role, email: address } = useMe().user;
   const { query, change } = useEditableNotificationSettings(toast.error);
   const isCandidate = role === 'candidate';
+  const emailed = EMAILED[role];
 
   return (
     <Screen header={<DetailHeader title="Notifications" />}>
@@ -34,11 +28,15 @@ export function NotificationSettingsScreen() {
           <>
             <SectionLabel>Notify me about</SectionLabel>
             <Card>
-              {KIND_ROWS[role].map(({ kind, isEmailed, ...row }) => (
+              {KIND_ROWS[role].map(({ kind, ...row }) => (
                 <ToggleRow
                   key={kind}
                   {...row}
-                  subtitle={isEmailed && email && !kinds[kind] ? STILL_EMAILED : row.subtitle}
+                  subtitle={
+                    email && emailed[kind] && !kinds[kind]
+                      ? `You still get ${emailed[kind]} by email, unless you turn that off below`
+                      : row.subtitle
+                  }
                   value={kinds[kind]}
                   onChange={(on) => change({ kinds: { [kind]: on } })}
                 />
@@ -55,7 +53,7 @@ export function NotificationSettingsScreen() {
               <ToggleRow
                 icon="mail"
                 title="Email"
-                subtitle={`${EMAILED[role]}, to ${address}`}
+                subtitle={`To ${address}: ${Object.values(emailed).join(', ')}`}
                 value={email}
                 onChange={(on) => change({ email: on })}
               />
