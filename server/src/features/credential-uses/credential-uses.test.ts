@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { endRevocableAccess } from '../../backup/end-access';
 import { applyTo, giveCredential } from '../../testing/applying';
 import { startTestServer } from '../../testing/test-server';
 
@@ -85,4 +86,19 @@ test('the viewers are the links and recruiters that see a credential now', async
   const visibility = { experience: true, resume: true, credentials: false };
   await user.patch('/profile', { visibility }).expect(200);
   expect((await viewers()).recruiters).toEqual([]);
+});
+
+test('the viewers include those whom a restore has paused, who see it again on resuming', async () => {
+  const before = await server.candidate();
+  const id = await giveCredential(before);
+  const job = await server.postJob(await server.recruiter());
+  const application = await applyTo(before, job.id, { sharedCredentialIds: [id] });
+  const link = (await before.post('/share-links', { credentialIds: [id] })).body;
+  await endRevocableAccess(server.ctx.db, server.clock.now());
+
+  const user = await server.signIn(before.email);
+  expect((await user.get(`/credentials/${id}/viewers`).expect(200)).body).toMatchObject({
+    links: [{ id: link.id }],
+    recruiters: [{ applications: [{ id: application.id }] }],
+  });
 });

@@ -22,9 +22,11 @@ async function recruitersSeeing(db: Db, userId: string, credentialId: string) {
     .select<Sent[]>('applications.*', 'jobs.recruiterId', 'recruiters.name', 'organization');
 
   const recruiters = new Map<string, Recruiter>();
-  for (const { sending, credentials } of await disclose(db, sent)) {
+  // With no `id` none counts as paused: one tap resumes it, as it does a paused link.
+  const resumed = sent.map(({ id, ...application }) => ({ ...application, applicationId: id }));
+  for (const { sending, credentials } of await disclose(db, resumed)) {
     if (!credentials.some(({ id }) => id === credentialId)) continue;
-    const { id, recruiterId, name, organization } = sending;
+    const { applicationId: id, recruiterId, name, organization } = sending;
     const recruiter = recruiters.get(recruiterId) ?? { name, organization, applications: [] };
     recruiter.applications.push({ id, title: applicationTitle(sending) });
     recruiters.set(recruiterId, recruiter);
