@@ -78,19 +78,44 @@ test('a jump ahead is followed once it has lasted, and a step back or a small on
   expect([clock.now(), clock.isInDoubt()]).toEqual([machine.wall(), false]);
 });
 
-test('only a start long after the last run is in doubt, and for under a minute', () => {
-  const machine = fakeMachine();
-  const first = machine.startClock();
-  expect(first.isInDoubt()).toBe(false);
-  first.record();
-  machine.pass(5 * MINUTE_MS);
-  expect(machine.startClock().isInDoubt()).toBe(false);
+test.each([18, 400])(
+  'a start %i days ahead does its work at once, and loses nothing once the clock is right',
+  async (days) => {
+    const machine = fakeMachine();
+    const overrides = { clock: machine.startClock() };
+    const server = await startTestServer({ now: NOON_IN_LA, overrides });
+    onTestFinished(() => server.stop());
+    const dana = await credentialHolder(server);
+    const phone = await dana.client();
+    await phone.patch('/notification-settings', { kinds: { brief: true } }).expect(200);
+    await phone.post('/saved-searches', ICU_SEARCH).expect(201);
+    await dana.add('ACLS', 10);
+    const job = await server.postJob(await server.recruiter());
+    await server.runDueWork();
+    async function restartAfterJump(ms) {
+      machine.jump(ms);
+      await server.restart(() => Object.assign(overrides.clock, machine.startClock()));
+      await server.runDueWork();
+    }
 
-  machine.jump(18 * DAY_MS);
-  const later = machine.startClock();
-  expect([later.now(), later.isInDoubt()]).toEqual([machine.wall(), true]);
-  later.record();
-  expect(machine.startClock().isInDoubt()).toBe(true);
-  machine.pass(MINUTE_MS);
-  expect(later.isInDoubt()).toBe(false);
-});
+    await restartAfterJump(days * DAY_MS);
+    expect(dana.titles()).toContainEqual(expect.stringMatching(/^ACLS expired/));
+    await restartAfterJump(-days * DAY_MS);
+    expect(await server.ctx.db('jobs').where({ id: job.id }).pluck('status')).toEqual(['open']);
+
+    const before = server.pushes(dana.token).length;
+    await server.postJob(await server.recruiter(), { title: 'ICU Charge Nurse' });
+    for (const daysOn of [1, 2, 7]) {
+      machine.pass(daysOn * DAY_MS);
+      await server.runDueWork();
+    }
+    const later = server.pushes(dana.token).slice(before);
+    expect(later.map(({ payload }) => payload.kind)).toEqual(
+      expect.arrayContaining(['brief', 'saved_search']),
+    );
+    expect(dana.titles().filter((title) => title.startsWith('ACLS expires'))).toEqual([
+      'ACLS expires in 7 days',
+      'ACLS expires today',
+    ]);
+  },
+);

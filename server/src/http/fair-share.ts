@@ -12,7 +12,7 @@ const REQUESTS_AT_ONCE = { embedded: 1, server: 4 };
 const COSTLY_MS = 20;
 
 /** A request that waits for something else, such as a mail server, holds up its user no longer. */
-const LONGEST_TURN_MS = 1000;
+const LONGEST_HOLD_MS = 1000;
 
 /** Enough for a connection that arrived during a blocking query to be accepted and read. */
 const CATCH_UP_MS = 3;
@@ -22,33 +22,33 @@ const CATCH_UP_MS = 3;
  * a costly one their next waits while others need the database, for up to twice as long as it took.
  */
 export function withFairShare(database: Database, routes: Route[]): Route[] {
-  const inTurn = limitPerKey(REQUESTS_AT_ONCE[database.embedded ? 'embedded' : 'server']);
+  const limit = limitPerKey(REQUESTS_AT_ONCE[database.embedded ? 'embedded' : 'server']);
 
-  async function holdTurn(answer: Promise<unknown>, startedAt: number) {
-    await settlesWithin(LONGEST_TURN_MS, answer);
+  async function holdSlot(answer: Promise<unknown>, startedAt: number) {
+    await settlesWithin(LONGEST_HOLD_MS, answer);
     const took = performance.now() - startedAt;
     if (!database.embedded || took < COSTLY_MS) return;
     await sleep(CATCH_UP_MS);
     await yieldToRequests(database, 2 * took);
   }
 
-  const takeTurn = (userId: string, handle: () => unknown) =>
+  const enqueue = (userId: string, handle: () => unknown) =>
     new Promise((resolve) => {
-      void inTurn(userId, () => {
+      void limit(userId, () => {
         const startedAt = performance.now();
         const answer = Promise.resolve().then(handle);
         resolve(answer);
-        return holdTurn(answer, startedAt);
+        return holdSlot(answer, startedAt);
       });
     });
 
-  // A file's transfer mostly waits for the network, and uploads have turns of their own.
+  // A file's transfer mostly waits for the network, and uploads have limits of their own.
   return routes.map((route) =>
     route.endpoint.access === 'public' || route.endpoint.transfer
       ? route
       : {
           ...route,
-          handle: (request: Session) => takeTurn(request.user.id, () => route.handle(request)),
+          handle: (request: Session) => enqueue(request.user.id, () => route.handle(request)),
         },
   );
 }

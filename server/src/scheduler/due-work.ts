@@ -12,7 +12,21 @@ export interface DueWork {
   name: string;
   /** Work that can take minutes returns early once `stopping` is aborted. */
   run(ctx: Context, stopping?: AbortSignal): Promise<void>;
+  /** After the clock is set back: forgets what was done at a time that has not come yet. */
+  rewind?(ctx: Context): Promise<void>;
 }
+
+/** A start cannot tell a wrong clock from downtime, so its work is undone if the clock goes back. */
+const withClockCheck = (list: readonly DueWork[]): DueWork[] => [
+  {
+    name: 'clock check',
+    async run(ctx) {
+      if (ctx.clock.hasGoneBack?.()) for (const work of list) await work.rewind?.(ctx);
+      ctx.clock.record?.();
+    },
+  },
+  ...list,
+];
 
 async function runUnlessWaiting(
   ctx: Context,
@@ -26,19 +40,18 @@ async function runUnlessWaiting(
 
 /** Runs the list once, in order, and throws the first failure. */
 export async function runDueWork(ctx: Context, list: readonly DueWork[]): Promise<void> {
-  for (const work of list) await runUnlessWaiting(ctx, work);
+  for (const work of withClockCheck(list)) await runUnlessWaiting(ctx, work);
 }
 
 /** Runs each now and every minute, on its own: a slow or failing one holds up no other. */
 export function startDueWork(ctx: Context, list: readonly DueWork[]): { stop(): Promise<void> } {
   const stopping = new AbortController();
-  const tasks = list.map((work) => ({ work, limit: pLimit(1) }));
+  const tasks = withClockCheck(list).map((work) => ({ work, limit: pLimit(1) }));
   const run = (work: DueWork) =>
     runUnlessWaiting(ctx, work, stopping.signal).catch((error: unknown) =>
       ctx.log.error('Scheduled work failed', { work: work.name, ...describeError(error) }),
     );
   const triggerAll = () => {
-    ctx.clock.record?.();
     // Work that is still running runs once more when it ends.
     for (const { work, limit } of tasks) if (limit.pendingCount === 0) void limit(run, work);
   };

@@ -67,6 +67,11 @@ export const dailyBriefs: DueWork = {
       await queueZone(ctx, timeZone, due);
     }
   },
+  async rewind({ db, clock }) {
+    await db('briefs').where('builtAt', '>', clock.now()).delete();
+    // Each zone's build is queued again, and passes over those who still have their brief.
+    await db('briefRuns').delete();
+  },
 };
 
 /** So that no request waits for the first load, or for all the jobs of a large import. */

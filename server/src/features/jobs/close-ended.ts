@@ -48,4 +48,16 @@ export const closeEndedJobs: DueWork = {
     const listedBy = lastListingToEndBy(ctx, now);
     if (listedBy) await inBatches(ctx, () => closeAged(db, { listedBy }));
   },
+  async rewind(ctx) {
+    const now = ctx.clock.now();
+    await ctx.db.raw(
+      `with running as (
+         update job_listings set has_ended = false where has_ended and listed_at > :listedBy
+       )
+       update jobs set status = 'open', closed_by = null from job_listings
+       where job_id = id and closed_by in ('age', 'expiry') and listed_at > :listedBy
+         and (expires_on is null or expires_on >= :today)`,
+      { listedBy: lastListingToEndBy(ctx, now) ?? new Date(0), today: localDate(now, AHEAD_OF_ALL) },
+    );
+  },
 };

@@ -2,6 +2,7 @@ import { formatPlace } from '@hjs/domain/format/job';
 import { countOf, formatNumber } from '@hjs/domain/format/words';
 import { LIMITS } from '@hjs/domain/limits';
 import { savedSearchPath } from '@hjs/domain/links';
+import { addDays, localDate } from '@hjs/domain/rules/calendar';
 import { nextDigestAt } from '@hjs/domain/rules/digests';
 import type { FoundJob } from '@hjs/domain/schemas/search';
 import type { Context } from '../../context';
@@ -121,5 +122,13 @@ export const digests: DueWork = {
       while ((await runBatch(ctx, run)) > 0) await yieldToRequests(ctx.database);
     }
     await forgetHistory(ctx.db);
+  },
+  async rewind({ db, clock }) {
+    const now = clock.now();
+    // The next run works out each one's time from this date, in its owner's zone.
+    const servedOn = addDays(localDate(now, 'UTC'), -1);
+    await db('savedSearches')
+      .where('lastRunAt', '>', now)
+      .update({ servedOn, dueAt: now, lastRunAt: now });
   },
 };

@@ -67,4 +67,13 @@ export const dueReminders: DueWork = {
       await yieldToRequests(ctx.database);
     }
   },
+  async rewind({ db, clock }) {
+    await db.raw(
+      `with forgotten as (delete from sent_reminders where sent_at > ? returning credential_id)
+       insert into reminder_checks (user_id, due_at)
+       select distinct user_id, 'epoch'::timestamptz
+       from credentials join forgotten on credential_id = id`,
+      [clock.now()],
+    );
+  },
 };
