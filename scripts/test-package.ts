@@ -79,8 +79,10 @@ await describe('the package', () => {
       created: 1,
       updated: 0,
       unchanged: 0,
+      reopened: 0,
       closed: 0,
       skipped: [],
+      warnings: [],
     });
 
     assert.equal((await service.stop()).code, 0);
