@@ -103,6 +103,7 @@ test.each([18, 400])(
     await restartAfterJump(-days * DAY_MS);
     expect(await server.ctx.db('jobs').where({ id: job.id }).pluck('status')).toEqual(['open']);
 
+    machine.pass(MINUTE_MS);
     const before = server.pushes(dana.token).length;
     await server.postJob(await server.recruiter(), { title: 'ICU Charge Nurse' });
     for (const daysOn of [1, 2, 7]) {

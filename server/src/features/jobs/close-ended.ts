@@ -57,7 +57,10 @@ export const closeEndedJobs: DueWork = {
        update jobs set status = 'open', closed_by = null from job_listings
        where job_id = id and closed_by in ('age', 'expiry') and listed_at > :listedBy
          and (expires_on is null or expires_on >= :today)`,
-      { listedBy: lastListingToEndBy(ctx, now) ?? new Date(0), today: localDate(now, AHEAD_OF_ALL) },
+      {
+        listedBy: lastListingToEndBy(ctx, now) ?? new Date(0),
+        today: localDate(now, AHEAD_OF_ALL),
+      },
     );
   },
 };
