@@ -95,7 +95,7 @@ test('a card keeps its chips on one row, and its look-alikes in the job', async 
   await expect(shown(page, '2 hours ago · 36 hr/wk · 3 openings')).toBeVisible();
   await expect(card(page, 'Travel Labor Nurse')).toContainText('Needs');
   await expect(shown(page, '2 hours ago · 36 hr/wk · 13 weeks')).toBeVisible();
-  await expect(card(page, 'Nurse Manager')).toContainText('Leadership role');
+  await expect(card(page, 'Nurse Manager')).toContainText(/Leadership role.*Days \+2.*\d+ mi/);
   const rowHeights = await page
     .getByTestId('chips')
     .evaluateAll((rows) => rows.map((row) => row.clientHeight));

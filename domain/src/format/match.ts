@@ -16,11 +16,13 @@ import {
 import type { JobSummary } from '../schemas/job';
 import type { Profile } from '../schemas/profile';
 import { formatAge, formatShifts } from './job';
-import { formatNumber } from './words';
+import { firstAndCount, formatNumber } from './words';
 
 interface Wording {
   /** A word or two for a card: "Nights". */
   chip: string;
+  /** For a card that has no room for `chip`. */
+  short?: string;
   /** "Days; you chose nights" */
   sentence: string;
   /** The posting or the profile leaves it out, so it neither fits nor misses. */
@@ -47,10 +49,15 @@ function specialtyWording({ specialty }: JobSummary, hit: boolean): Wording {
 }
 
 function shiftWording({ shifts }: Preferences, job: JobSummary, hit: boolean): Wording {
-  const chip = formatShifts(job.shifts.filter((shift) => !hit || shifts.includes(shift)));
+  const named = job.shifts.filter((shift) => !hit || shifts.includes(shift));
+  const chip = formatShifts(named);
   if (chip === null) return notStated('Shift');
   const chosen = shifts.map(shiftLabel).join(', ').toLowerCase();
-  return { chip, sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}` };
+  return {
+    chip,
+    short: firstAndCount(named.map(shiftLabel)),
+    sentence: hit ? `${chip}, as you chose` : `${chip}; you chose ${chosen}`,
+  };
 }
 
 function distanceWording(preferences: Preferences, job: JobSummary, hit: boolean): Wording {

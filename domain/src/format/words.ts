@@ -8,3 +8,7 @@ export const countOf = (count: number, one: string, many = `${one}s`) =>
 /** "ICU · Nights", without the parts that are missing. */
 export const joinWithDots = (parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** "Days +2", where there is no room for all three. */
+export const firstAndCount = ([first = '', ...rest]: readonly string[]) =>
+  rest.length > 0 ? `${first} +${rest.length}` : first;

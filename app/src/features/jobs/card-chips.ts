@@ -1,7 +1,8 @@
 import { specialtyLabel, type Specialty } from '@hjs/domain/catalog/specialties';
-import { jobTypeLabel } from '@hjs/domain/catalog/work';
+import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
 import { formatShifts } from '@hjs/domain/format/job';
 import type { PartExplanation } from '@hjs/domain/format/match';
+import { firstAndCount } from '@hjs/domain/format/words';
 import type { certificationFit } from '@hjs/domain/rules/job-fit';
 import type { JobSummary } from '@hjs/domain/schemas/job';
 
@@ -42,10 +43,6 @@ const SHORT_SPECIALTIES: Partial<Record<Specialty, string>> = {
 const shortSpecialty = ({ specialty }: JobSummary) =>
   specialty ? SHORT_SPECIALTIES[specialty] : undefined;
 
-/** "Days +2" for "Days/Nights/Weekends". */
-const firstAndCount = ([first = '', ...rest]: string[]) =>
-  rest.length > 0 ? `${first} +${rest.length}` : first;
-
 /** For a job without a score: its specialty, its shift and its type. */
 export function termChips(job: JobSummary): JobChip[] {
   const shifts = formatShifts(job.shifts);
@@ -58,7 +55,7 @@ export function termChips(job: JobSummary): JobChip[] {
     },
     shifts === null
       ? { label: 'Shift not stated', tone: 'gray' }
-      : { label: shifts, short: firstAndCount(shifts.split('/')), tone: 'gray' },
+      : { label: shifts, short: firstAndCount(job.shifts.map(shiftLabel)), tone: 'gray' },
     { label: jobTypeLabel(job.jobType), tone: 'gray' },
   ];
   return chips.filter((chip) => typeof chip === 'object' && chip !== null);
@@ -68,9 +65,9 @@ export function termChips(job: JobSummary): JobChip[] {
 export const partChips = (job: JobSummary, parts: PartExplanation[]) =>
   parts
     .filter(({ part }) => part !== 'recency')
-    .map(({ part, title, chip: label, points, isUnknown }): JobChip => {
+    .map(({ part, title, chip: label, points, isUnknown, ...wording }): JobChip => {
       if (isUnknown) return { label, short: title, tone: 'gray', icon: 'help' };
-      const short = part === 'specialty' ? shortSpecialty(job) : firstAndCount(label.split('/'));
+      const short = part === 'specialty' ? shortSpecialty(job) : wording.short;
       return points > 0
         ? { label, short, tone: 'green', icon: 'checkmark', spoken: `${label}, fits` }
         : { label, short, tone: 'gray', icon: 'close', spoken: `${label}, does not fit` };
