@@ -1,6 +1,10 @@
 import { applicantsApi, applicationsApi } from '@hjs/domain/api/applications';
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
-import { applicant, type ApplicantList, type ApplicantsQuery } from '@hjs/domain/schemas/applicant';
+import {
+  applicant,
+  type ApplicantList,
+  type ApplicantsQuery,
+} from '@hjs/domain/schemas/application';
 import {
   keepPreviousData,
   useInfiniteQuery,

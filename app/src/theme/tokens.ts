@@ -62,6 +62,14 @@ export const shadows = {
   floating: '0 6px 16px rgba(23, 53, 88, 0.28)',
 } as const;
 
+/** A row with one part at each end. The second moves below the first when they do not fit. */
+export const splitRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+} as const;
+
 export const typography = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   h1: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

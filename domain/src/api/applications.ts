@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { applicant, applicantList, applicantsQuery, disclosure } from '../schemas/applicant';
 import {
+  applicant,
+  applicantList,
+  applicantsQuery,
   application,
   applicationChanges,
   applicationDetail,
   applicationList,
   applyInput,
   applyPreferences,
+  disclosure,
   externalInput,
   interview,
   interviewChanges,

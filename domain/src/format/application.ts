@@ -1,8 +1,13 @@
 import { professionShortLabel } from '../catalog/professions';
 import { specialtyLabel } from '../catalog/specialties';
 import { jobTypeLabel, shiftLabel } from '../catalog/work';
-import type { ApplicantProfile } from '../schemas/applicant';
-import type { Application, InterviewType, JobTerms, SeenTerms } from '../schemas/application';
+import type {
+  ApplicantProfile,
+  Application,
+  InterviewType,
+  JobTerms,
+  SeenTerms,
+} from '../schemas/application';
 import { formatPay, formatPlace, formatShifts } from './job';
 
 export const INTERVIEW_TYPE_LABELS: Record<InterviewType, string> = {

@@ -2,6 +2,7 @@ import { specialtyLabel } from '../catalog/specialties';
 import { jobTypeLabel, shiftLabel } from '../catalog/work';
 import type { DigestFrequency, SavedSearch, SearchQuery } from '../schemas/search';
 import { formatRate } from './job';
+import { joinWithDots } from './words';
 
 /** A query, with the name of its position. */
 export type PlacedQuery = Pick<SavedSearch, 'query' | 'place'>;
@@ -28,7 +29,7 @@ const termsOf = ({ query }: PlacedQuery) => [
   ...query.jobType.map(jobTypeLabel),
 ];
 
-const listed = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ') || 'All jobs';
+const listed = (parts: (string | null)[]) => joinWithDots(parts) || 'All jobs';
 
 /** “icu” · Nights · Within 25 mi of Oakland, CA */
 export const describeSearch = (search: PlacedQuery) =>

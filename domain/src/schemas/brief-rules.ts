@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { JOB_TYPES, LEVELS, PAY_UNITS } from '../catalog/work';
 import { LIMITS } from '../limits';
-import { payAmount, requiredText, withoutRepeats } from './fields';
-
-const anyOf = <const Id extends string>(ids: readonly Id[]) =>
-  z.array(z.enum(ids, 'Choose from the list.')).overwrite(withoutRepeats);
+import { anyOf, payAmount, requiredText, withoutRepeats } from './fields';
 
 const fields = {
   /** The least top pay, per unit. */

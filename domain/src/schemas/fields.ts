@@ -62,6 +62,10 @@ export const payAmount = z
 
 export const withoutRepeats = <Item>(items: Item[]) => [...new Set(items)];
 
+/** Any of a catalog's ids, or none; repeats are dropped. */
+export const anyOf = <const Id extends string>(ids: readonly Id[]) =>
+  z.array(z.enum(ids, 'Choose from the list.')).overwrite(withoutRepeats);
+
 /** One or more of a catalog's ids; repeats are dropped. */
 export const someOf = <const Id extends string>(ids: readonly Id[], missing: string) =>
   z.array(z.enum(ids, 'Choose from the list.'), missing).min(1, missing).overwrite(withoutRepeats);

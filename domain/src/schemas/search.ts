@@ -4,6 +4,7 @@ import { SPECIALTIES } from '../catalog/specialties';
 import { JOB_TYPES, PAY_UNITS, SHIFTS } from '../catalog/work';
 import { LIMITS } from '../limits';
 import {
+  anyOf,
   id,
   instant,
   latitude,
@@ -14,7 +15,6 @@ import {
   payAmount,
   requiredText,
   text,
-  withoutRepeats,
 } from './fields';
 import { jobSummary } from './job';
 
@@ -27,9 +27,6 @@ export const NEAR_ME = /\b(?:(?:near|around|close to) (?:me|home)|nearby|near by
 const days = z.int().min(1).max(LIMITS.postedWithinDays);
 const keyword = text(LIMITS.keywordLength);
 const radius = z.number().min(0).max(LIMITS.searchRadiusMiles);
-
-const anyOf = <const Id extends string>(ids: readonly Id[]) =>
-  z.array(z.enum(ids, 'Choose from the list.')).overwrite(withoutRepeats);
 
 const wholePosition = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => (lat == null) === (lng == null),

@@ -1,5 +1,4 @@
-import type { Applicant } from '@hjs/domain/schemas/applicant';
-import type { Application, ApplyInput } from '@hjs/domain/schemas/application';
+import type { Applicant, Application, ApplyInput } from '@hjs/domain/schemas/application';
 import type { Credential, CredentialInput } from '@hjs/domain/schemas/credential';
 import type { List } from '@hjs/domain/schemas/fields';
 import type { ExperienceInput } from '@hjs/domain/schemas/profile';

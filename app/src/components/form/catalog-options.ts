@@ -11,6 +11,7 @@ import { STATES, stateName } from '@hjs/domain/catalog/states';
 import {
   JOB_TYPES,
   jobTypeLabel,
+  PAY_UNITS,
   SHIFTS,
   shiftLabel,
   TRAVEL_PREFS,
@@ -33,6 +34,7 @@ export const PROFESSION_OPTIONS = optionsOf(PROFESSIONS, professionLabel, (id) =
 export const STATE_OPTIONS = optionsOf(STATES, stateName, (code) => code);
 export const SHIFT_OPTIONS = optionsOf(SHIFTS, shiftLabel);
 export const JOB_TYPE_OPTIONS = optionsOf(JOB_TYPES, jobTypeLabel);
+export const PAY_UNIT_OPTIONS = optionsOf(PAY_UNITS, (unit) => `Per ${unit}`);
 export const TRAVEL_OPTIONS = optionsOf(TRAVEL_PREFS, travelPrefLabel);
 
 /** Pass `specialtiesFor(profession)`. */

@@ -1,6 +1,6 @@
 import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
-import type { ApplicantProfile } from '@hjs/domain/schemas/applicant';
 import type {
+  ApplicantProfile,
   Application,
   ApplyPreferences,
   Interview,

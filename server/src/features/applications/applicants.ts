@@ -1,7 +1,10 @@
 import { COMPACT_STATES } from '@hjs/domain/catalog/compact';
 import { isCandidateOnly, type ApplicationStatus } from '@hjs/domain/rules/application-status';
-import type { ApplicantList, ApplicantsQuery } from '@hjs/domain/schemas/applicant';
-import type { ApplicationChanges } from '@hjs/domain/schemas/application';
+import type {
+  ApplicantList,
+  ApplicantsQuery,
+  ApplicationChanges,
+} from '@hjs/domain/schemas/application';
 import type { Context } from '../../context';
 import { hasChanges } from '../../db/changes';
 import type { Db } from '../../db/database';

@@ -1,6 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
-import { applicantProfile } from '@hjs/domain/schemas/applicant';
-import type { StatusChange } from '@hjs/domain/schemas/application';
+import { applicantProfile, type StatusChange } from '@hjs/domain/schemas/application';
 import type { Role } from '@hjs/domain/schemas/user';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';

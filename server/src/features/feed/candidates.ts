@@ -1,8 +1,6 @@
-import { compactStatesFor } from '@hjs/domain/catalog/compact';
-import type { Preferences } from '@hjs/domain/rules/match';
 import type { Seeker } from '@hjs/domain/rules/matches';
 import { barredRecruiters } from '../../db/tables/moderation';
-import type { ProfileRow } from '../../db/tables/profiles';
+import { preferencesOf, type PreferencesRow } from '../profile/service';
 import type { JobIndex } from './matcher/job-index';
 import { LOOK_ALIKE_KEY } from './matcher/listing-rows';
 
@@ -24,25 +22,12 @@ export const CANDIDATE_COLUMNS = `
   ) as dismissed,
   ${barredRecruiters('profiles.user_id')} as "barredRecruiters"`;
 
-export interface CandidateRow
-  extends Omit<Preferences, 'compactStates'>, Pick<ProfileRow, 'userId' | 'multistateFrom'> {
+export interface CandidateRow extends PreferencesRow {
+  userId: string;
   matchVersion: number;
   dismissed: string[];
   barredRecruiters: string[];
 }
-
-export const preferencesOf = (row: CandidateRow): Preferences => ({
-  profession: row.profession,
-  licenseStates: row.licenseStates,
-  compactStates: compactStatesFor(row.profession, row.multistateFrom),
-  specialties: row.specialties,
-  shifts: row.shifts,
-  travelPref: row.travelPref,
-  maxCommuteMiles: row.maxCommuteMiles,
-  homeLat: row.homeLat,
-  homeLng: row.homeLng,
-  briefRules: row.briefRules,
-});
 
 const NONE: ReadonlySet<never> = new Set();
 const setOf = <Id>(ids: Id[]) => (ids.length === 0 ? NONE : new Set(ids));

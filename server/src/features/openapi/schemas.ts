@@ -1,5 +1,10 @@
-import { applicant, disclosure } from '@hjs/domain/schemas/applicant';
-import { application, applicationDetail, interview } from '@hjs/domain/schemas/application';
+import {
+  applicant,
+  application,
+  applicationDetail,
+  disclosure,
+  interview,
+} from '@hjs/domain/schemas/application';
 import { city } from '@hjs/domain/schemas/city';
 import { conversation, message } from '@hjs/domain/schemas/conversation';
 import { course, credential } from '@hjs/domain/schemas/credential';

@@ -1,5 +1,6 @@
 import { canHoldMultistate, compactStatesFor } from '@hjs/domain/catalog/compact';
 import { withRuleChanges } from '@hjs/domain/rules/brief-rules';
+import type { Preferences } from '@hjs/domain/rules/match';
 import { RESUME_NOT_PDF } from '@hjs/domain/schemas/file';
 import { profileInput, type Profile, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
@@ -9,13 +10,13 @@ import type { ProfileRow } from '../../db/tables/profiles';
 import { ApiError, invalidField, parseInput } from '../../http/api-error';
 import { requireOwnFile } from '../files/policy';
 
-/** For the profile's owner alone: it holds the home position. */
-const presentProfile = (row: ProfileRow): Profile => ({
-  userId: row.userId,
-  displayName: row.displayName,
+export type PreferencesRow = Omit<Preferences, 'compactStates'> &
+  Pick<ProfileRow, 'multistateFrom'>;
+
+/** The part of a profile that jobs are matched against. */
+export const preferencesOf = (row: PreferencesRow): Preferences => ({
   profession: row.profession,
   licenseStates: row.licenseStates,
-  multistateFrom: row.multistateFrom,
   compactStates: compactStatesFor(row.profession, row.multistateFrom),
   specialties: row.specialties,
   shifts: row.shifts,
@@ -23,10 +24,18 @@ const presentProfile = (row: ProfileRow): Profile => ({
   maxCommuteMiles: row.maxCommuteMiles,
   homeLat: row.homeLat,
   homeLng: row.homeLng,
+  briefRules: row.briefRules,
+});
+
+/** For the profile's owner alone: it holds the home position. */
+const presentProfile = (row: ProfileRow): Profile => ({
+  userId: row.userId,
+  displayName: row.displayName,
+  ...preferencesOf(row),
+  multistateFrom: row.multistateFrom,
   homeCity: row.homeCity,
   resumeFileId: row.resumeFileId,
   visibility: row.visibility,
-  briefRules: row.briefRules,
 });
 
 const ALL_VISIBLE = { experience: true, credentials: true, resume: true };

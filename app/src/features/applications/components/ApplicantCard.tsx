@@ -1,6 +1,6 @@
 import { formatQualifications } from '@hjs/domain/format/application';
 import { formatDate } from '@hjs/domain/format/dates';
-import type { Applicant } from '@hjs/domain/schemas/applicant';
+import type { Applicant } from '@hjs/domain/schemas/application';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';

@@ -1,6 +1,6 @@
 import { formatNumber } from '@hjs/domain/format/words';
 import { APPLICATION_STATUSES, applicationStatusLabel } from '@hjs/domain/rules/application-status';
-import type { ApplicantList } from '@hjs/domain/schemas/applicant';
+import type { ApplicantList } from '@hjs/domain/schemas/application';
 import { StyleSheet, View } from 'react-native';
 
 import type { ApplicantFilter } from '@/api/applicants';

@@ -1,14 +1,15 @@
 import { professionShortLabel } from '@hjs/domain/catalog/professions';
 import { specialtyLabel } from '@hjs/domain/catalog/specialties';
 import { formatYears } from '@hjs/domain/format/experience';
-import type { Applicant } from '@hjs/domain/schemas/applicant';
+import { joinWithDots } from '@hjs/domain/format/words';
+import type { Applicant } from '@hjs/domain/schemas/application';
 import { FIT_STATES, type FitState } from '@hjs/domain/schemas/job-fit';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { wrapAtDots } from '@/components/ui/wrap-at-dots';
-import { colors, space } from '@/theme/tokens';
+import { colors, space, splitRow } from '@/theme/tokens';
 
 import { FIT_LOOKS } from './FitRow';
 import { StatusBadge } from './StatusBadge';
@@ -47,7 +48,7 @@ export function ApplicantSummary({
         <StatusBadge status={status} />
       </View>
       <Text variant="detail" color={colors.secondary}>
-        {wrapAtDots(line.filter(Boolean).join(' · '))}
+        {wrapAtDots(joinWithDots(line))}
       </Text>
       <View style={styles.badges}>
         {fit.coversState ? (
@@ -71,13 +72,7 @@ export function ApplicantSummary({
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: space.xs / 2 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  top: { ...splitRow, columnGap: space.sm },
   name: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs / 2 },
 });

@@ -3,7 +3,7 @@ import { CREDENTIAL_STATUS_TONES, credentialTitle } from '@hjs/domain/format/cre
 import { formatDate } from '@hjs/domain/format/dates';
 import { formatPeriod, formatWorkplace } from '@hjs/domain/format/experience';
 import { joinWithDots } from '@hjs/domain/format/words';
-import type { Disclosure } from '@hjs/domain/schemas/applicant';
+import type { Disclosure } from '@hjs/domain/schemas/application';
 import { View } from 'react-native';
 
 import { Identity } from '@/components/ui/Identity';

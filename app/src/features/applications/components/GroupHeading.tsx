@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { splitRow } from '@/theme/tokens';
 
 interface GroupHeadingProps {
   name: string;
@@ -32,10 +33,5 @@ export function GroupHeading({ name, count, foldedSize, isOpen, onToggle }: Grou
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  row: splitRow,
 });

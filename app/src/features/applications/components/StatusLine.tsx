@@ -3,7 +3,7 @@ import type { Application } from '@hjs/domain/schemas/application';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/theme/tokens';
+import { colors, space, splitRow } from '@/theme/tokens';
 
 import { StatusBadge } from './StatusBadge';
 
@@ -21,12 +21,6 @@ export function StatusLine({ status, appliedAt, source }: StatusLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
+  line: { ...splitRow, gap: space.sm },
   date: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WalletCredential } from '@/api/credentials';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/theme/tokens';
+import { colors, space, splitRow } from '@/theme/tokens';
 
 import { StatusBadge } from './StatusBadge';
 
@@ -37,12 +37,6 @@ export function CredentialHeading({ credential, detail }: CredentialHeadingProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1, gap: 2 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  titleRow: { ...splitRow, columnGap: space.sm },
   title: { maxWidth: '100%' },
 });

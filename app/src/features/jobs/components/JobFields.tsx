@@ -1,13 +1,12 @@
 import { specialtiesFor } from '@hjs/domain/catalog/specialties';
 import { stateName } from '@hjs/domain/catalog/states';
-import { PAY_UNITS } from '@hjs/domain/catalog/work';
 import type { JobDraft } from '@hjs/domain/schemas/job';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import {
   JOB_TYPE_OPTIONS,
-  optionsOf,
+  PAY_UNIT_OPTIONS,
   PROFESSION_OPTIONS,
   SHIFT_OPTIONS,
   specialtyOptions,
@@ -25,8 +24,6 @@ import { space } from '@/theme/tokens';
 
 import type { useJobForm } from '../hooks/useJobForm';
 import { OptionalJobFields } from './OptionalJobFields';
-
-const PAY_UNIT_OPTIONS = optionsOf(PAY_UNITS, (unit) => `Per ${unit}`);
 
 export function JobFields({ form }: { form: ReturnType<typeof useJobForm> }) {
   const { control } = form;

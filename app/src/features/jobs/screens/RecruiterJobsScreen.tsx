@@ -13,7 +13,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { ScreenProps } from '@/routes/routes';
-import { space } from '@/theme/tokens';
+import { space, splitRow } from '@/theme/tokens';
 
 import { ClosingBanner } from '../components/ClosingBanner';
 import { RecruiterJobList } from '../components/RecruiterJobList';
@@ -128,11 +128,5 @@ const NoJobs = ({ status, onPost }: { status: JobList; onPost: () => void }) =>
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  row: { ...splitRow, columnGap: space.sm },
 });

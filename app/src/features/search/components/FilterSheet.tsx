@@ -1,5 +1,5 @@
 import { SPECIALTIES, specialtiesFor, type Specialty } from '@hjs/domain/catalog/specialties';
-import { PAY_UNITS, type JobType, type Shift } from '@hjs/domain/catalog/work';
+import { type JobType, type Shift } from '@hjs/domain/catalog/work';
 import { MY_STATES_LABEL, postedLabel, type PlacedQuery } from '@hjs/domain/format/search';
 import { countOf } from '@hjs/domain/format/words';
 import { searchQuery, type SearchQuery } from '@hjs/domain/schemas/search';
@@ -11,6 +11,7 @@ import { useProfile } from '@/api/profile';
 import {
   JOB_TYPE_OPTIONS,
   optionsOf,
+  PAY_UNIT_OPTIONS,
   SHIFT_OPTIONS,
   specialtyOptions,
 } from '@/components/form/catalog-options';
@@ -31,7 +32,6 @@ const ANY_TIME = 0;
 const POSTED_OPTIONS = optionsOf([ANY_TIME, 1, 3, 7, 30], (days) =>
   days === ANY_TIME ? 'Any time' : postedLabel(days),
 );
-const PAY_UNIT_OPTIONS = optionsOf(PAY_UNITS, (unit) => `Per ${unit}`);
 const PAY_FIELDS = searchQuery.pick({ minPay: true, payUnit: true });
 
 interface FilterSheetProps {
