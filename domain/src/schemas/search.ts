@@ -101,6 +101,7 @@ const listParam = <const Id extends string>(ids: readonly Id[]) =>
 const flagParam = z
   .enum(['true', 'false'], 'Give true or false.')
   .transform((flag) => flag === 'true')
+  .pipe(z.boolean())
   .optional();
 
 export const searchParams = z
