@@ -1,5 +1,4 @@
-import { jobsApi } from '@hjs/domain/api/jobs';
-import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
+import { jobsApi, recruiterJobsApi } from '@hjs/domain/api/jobs';
 import type { List } from '@hjs/domain/schemas/fields';
 import type { Job, JobChanges, JobInput, JobList, RecruiterJob } from '@hjs/domain/schemas/job';
 import {

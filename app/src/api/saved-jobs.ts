@@ -1,4 +1,4 @@
-import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import { savedJobsApi } from '@hjs/domain/api/jobs';
 import {
   queryOptions,
   useInfiniteQuery,

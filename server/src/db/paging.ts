@@ -1,6 +1,9 @@
 import { LIMITS } from '@hjs/domain/limits';
 import type { List } from '@hjs/domain/schemas/fields';
 
+/** Sorts before every id, so a walk in the order of ids starts from it. */
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
 interface Pageable<Row> {
   limit(count: number): { offset(count: number): PromiseLike<Row[]> };
 }

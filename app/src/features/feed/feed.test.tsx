@@ -1,6 +1,5 @@
 import { feedApi, hiddenJobsApi } from '@hjs/domain/api/feed';
-import { jobsApi } from '@hjs/domain/api/jobs';
-import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import { jobsApi, savedJobsApi } from '@hjs/domain/api/jobs';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 

@@ -1,5 +1,4 @@
-import { jobsApi } from '@hjs/domain/api/jobs';
-import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
+import { jobsApi, recruiterJobsApi } from '@hjs/domain/api/jobs';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { recruiter } from '@/testing/accounts';

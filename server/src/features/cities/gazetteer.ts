@@ -7,6 +7,9 @@ import { NICKNAMES } from './nicknames';
 import { splitPlace } from './place-text';
 import { abbreviatedKey, plainKey, townKey } from './town-key';
 
+/** A ZIP code may go by a neighborhood's name, so it need only be this near to its city. */
+export const SAME_AREA_MILES = 50;
+
 interface Entry {
   city: City;
   key: string;

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { FIRST_ID } from '../../db/paging';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import type { DueWork } from '../../scheduler/due-work';
 import { briefDay } from './brief-day';
@@ -10,7 +11,6 @@ import { currentIndex } from './matcher/live-index';
 const PAGE_SIZE = { embedded: 100, server: 500 };
 const PAGES_PER_BATCH = 40;
 
-const BEFORE_ALL_IDS = '00000000-0000-0000-0000-000000000000';
 const LAST_POSSIBLE_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const CANDIDATES = `users where role = 'candidate' and deleted_at is null`;
@@ -34,7 +34,7 @@ const PAGE_ENDS = `
 async function planBatches(trx: Db, timeZone: string, date: string, pageSize: number) {
   const { rows } = await trx.raw<{ rows: { id: string }[] }>(PAGE_ENDS, [timeZone, pageSize]);
   const ends = [...rows.map(({ id }) => id), LAST_POSSIBLE_ID];
-  const pages = ends.map((through, at) => ({ after: ends[at - 1] ?? BEFORE_ALL_IDS, through }));
+  const pages = ends.map((through, at) => ({ after: ends[at - 1] ?? FIRST_ID, through }));
   const batches: BriefBatch[] = [];
   while (pages.length > 0)
     batches.push({ timeZone, date, pages: pages.splice(0, PAGES_PER_BATCH) });

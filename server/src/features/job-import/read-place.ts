@@ -1,7 +1,7 @@
 import { readState } from '@hjs/domain/catalog/read-state';
 import { milesBetween } from '@hjs/domain/rules/distance';
 import type { City } from '@hjs/domain/schemas/city';
-import { findCity, searchCities } from '../cities/gazetteer';
+import { findCity, SAME_AREA_MILES, searchCities } from '../cities/gazetteer';
 import { splitPlace } from '../cities/place-text';
 import type { Cells } from './columns';
 import { RowProblem, type Warn } from './row-problem';
@@ -42,8 +42,6 @@ function placeInTitle(title: string) {
   const { city, state } = splitPlace(text);
   return text.includes(',') && state ? findCity({ city, state }) : null;
 }
-
-const SAME_AREA_MILES = 50;
 
 export function readPlace(cells: Cells, warn: Warn): City | RowProblem {
   if (cells.state && !readState(cells.state)) return new RowProblem('Unknown state', cells.state);

@@ -1,6 +1,7 @@
 import { READER_VERSION } from '@hjs/domain/reader/version';
 import type { Db } from '../../db/database';
 import { keepLogShort } from '../../db/embedded/maintenance';
+import { FIRST_ID } from '../../db/paging';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import type { DueWork } from '../../scheduler/due-work';
 import { SEARCH_TERMS_VERSION } from '../jobs/terms/job-terms';
@@ -8,7 +9,6 @@ import { readAgain, upgraded } from './read-again';
 import { lockJobs, updateJobs, WRITE_BATCH } from './write-jobs';
 
 const VERSION = `${READER_VERSION}.${SEARCH_TERMS_VERSION}`;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Whether some stored jobs still have an older release's facts and search terms. */
 export async function isReadingStoredJobs(db: Db) {

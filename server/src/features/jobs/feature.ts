@@ -1,6 +1,4 @@
-import { jobsApi } from '@hjs/domain/api/jobs';
-import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
-import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import { jobsApi, recruiterJobsApi, savedJobsApi } from '@hjs/domain/api/jobs';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { closeEndedJobs } from './close-ended';

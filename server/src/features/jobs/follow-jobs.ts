@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
+import { FIRST_ID } from '../../db/paging';
 import { yieldToRequests } from '../../db/yield-to-requests';
 import { prepared } from '../../db/prepared';
 import { found } from '../../http/api-error';
@@ -7,8 +8,6 @@ import { perContext } from '../../per-context';
 
 /** A query on the embedded engine blocks every request, so there they are kept short. */
 const ROWS_PER_QUERY = { embedded: 2000, server: 10_000 };
-
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 // Transactions below the horizon have all ended, so only those from it on can still show changes.
 const readChangeState = prepared<object, { snapshot: string; horizon: string; removals: number }>(

@@ -1,4 +1,4 @@
-import type { SavedJob } from '@hjs/domain/api/saved-jobs';
+import type { SavedJob } from '@hjs/domain/api/jobs';
 import type { List } from '@hjs/domain/schemas/fields';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';

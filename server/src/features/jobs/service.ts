@@ -6,7 +6,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { JobRow } from '../../db/tables/jobs';
 import { found, invalidField, parseInput } from '../../http/api-error';
 import { todayOf } from '../../today';
-import { findCity, searchCities } from '../cities/gazetteer';
+import { findCity, SAME_AREA_MILES, searchCities } from '../cities/gazetteer';
 import { splitPlace } from '../cities/place-text';
 import { factsEdited, factsGiven, NO_FACTS, withChanges } from './entered-facts';
 import { markListed } from './listings';
@@ -18,9 +18,6 @@ import { saveWords } from './terms/job-words';
 export type Posting = Omit<JobRow, 'id' | 'quotes' | 'lookAlikeKey'>;
 
 const consistentPosting = z.custom<Posting>().check(consistentTerms);
-
-/** A ZIP code may go by a neighborhood's name, so it need only be near the city. */
-const SAME_AREA_MILES = 50;
 
 /** `city` may itself be a ZIP code, or end in one. */
 function locate({ city, state, zip: given }: Pick<JobInput, 'city' | 'state' | 'zip'>) {

@@ -1,7 +1,5 @@
 import { feedApi, hiddenJobsApi } from '@hjs/domain/api/feed';
-import { jobsApi } from '@hjs/domain/api/jobs';
-import { recruiterJobsApi } from '@hjs/domain/api/recruiter-jobs';
-import { savedJobsApi } from '@hjs/domain/api/saved-jobs';
+import { jobsApi, recruiterJobsApi, savedJobsApi } from '@hjs/domain/api/jobs';
 import { savedSearchesApi, searchApi } from '@hjs/domain/api/search';
 import type { JobInput } from '@hjs/domain/schemas/job';
 import type { SavedSearchInput } from '@hjs/domain/schemas/search';
