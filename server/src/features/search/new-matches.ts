@@ -3,7 +3,7 @@ import type { Db } from '../../db/database';
 import type { SavedSearchRow } from '../../db/tables/search';
 import { editedSince } from './list-versions';
 import { planSearch } from './plan';
-import { findTextMatches, onePerCard, rankJobs, type Hit } from './rank';
+import { onePerCard, Ranking, type Hit } from './rank';
 import type { IndexedJob, SearchIndex } from './search-index';
 import { loadDismissed, loadSearcher } from './searchers';
 
@@ -18,10 +18,11 @@ async function runnerOf(db: Db, live: SearchIndex, { userId, query }: SavedSearc
     now,
   });
   return async (index: SearchIndex, isWanted: (job: IndexedJob) => boolean = () => true) => {
-    if (index.jobs.length === 0) return [];
     const accepts = (job: IndexedJob) =>
       isWanted(job) && plan.accepts(job) && !dismissed.has(job.lookAlikeKey);
-    return [...rankJobs(index, { ...plan, accepts }, await findTextMatches(db, index, plan))];
+    const ranking = new Ranking(index, { ...plan, accepts });
+    await ranking.addTextMatches(db);
+    return [...ranking.hits()];
   };
 }
 

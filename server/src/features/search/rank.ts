@@ -1,8 +1,8 @@
 import type { Db } from '../../db/database';
-import type { Condition } from '../jobs/terms/conditions';
-import { findJobsWithWords } from '../jobs/terms/job-words';
+import { findJobsWithWords, keepJobsWithPhrases } from '../jobs/terms/job-words';
 import type { Plan } from './plan';
 import type { IndexedJob, SearchIndex } from './search-index';
+import { tallyConditions, WORST_RANK } from './tally';
 
 export interface Hit {
   job: IndexedJob;
@@ -10,76 +10,91 @@ export interface Hit {
   rank: number;
 }
 
-/** Ranks count half tiers. Jobs found by their heading have the ranks up to this one. */
-const WORST_BY_HEADING = 79;
-export const BY_PHRASE = 80;
-export const BY_WORDS = 160;
+/** What is added to the rank of a job that only its text puts in the list. */
+const BY_PHRASE = WORST_RANK + 1;
+export const BY_WORDS = 2 * BY_PHRASE;
 
-/** Per slot: `BY_PHRASE` or `BY_WORDS` where the job's text has the plan's words, else 0. */
-export type TextMatches = Uint8Array;
+/** Reading this many texts costs about as much as asking the index of words. */
+const FEW_TEXTS = 100;
+const TEXTS_PER_QUERY = 600;
 
-export function markText(index: SearchIndex, matches: TextMatches, ids: string[], rank: number) {
-  for (const id of ids) matches[index.slotById.get(id) ?? matches.length] = rank;
-  return matches;
+/** Looking for a phrase reads each text, so only so many of the best are looked at. */
+const PHRASE_TEXTS = 500;
+
+function nextIds(hits: Iterator<Hit, void>, most: number) {
+  const ids: string[] = [];
+  for (let hit = hits.next(); !hit.done; hit = hits.next()) {
+    if (ids.push(hit.value.job.id) === most) break;
+  }
+  return ids;
 }
 
-export async function findTextMatches(db: Db, index: SearchIndex, { phrases }: Plan) {
-  const ids = phrases.length === 0 ? [] : await findJobsWithWords(db, phrases.flat());
-  return markText(index, new Uint8Array(index.jobs.length), ids, BY_WORDS);
-}
+/** The jobs that a plan finds. At first it knows those that their heading puts in the list. */
+export class Ranking {
+  private readonly tally: ReturnType<typeof tallyConditions>;
+  /** Per slot: `BY_PHRASE`, `BY_WORDS`, or 0 where the text is not known to have the words. */
+  private readonly byText: Uint8Array;
 
-/** Per slot: how many of the conditions it met before failing one, and the ranks that those cost. */
-class Tally {
-  readonly met: Uint16Array;
-  readonly ranks: Uint8Array;
-  asked = 0;
-
-  constructor(private readonly index: SearchIndex) {
-    this.met = new Uint16Array(index.jobs.length);
-    this.ranks = new Uint8Array(index.jobs.length);
+  constructor(
+    private readonly index: SearchIndex,
+    private readonly plan: Plan,
+  ) {
+    this.tally = tallyConditions(index, plan.conditions);
+    this.byText = new Uint8Array(plan.phrases.length > 0 ? index.jobs.length : 0);
   }
 
-  ask({ anyOf, noneOf = [] }: Condition) {
-    const { index, met, ranks } = this;
-    const before = this.asked++;
-    for (const option of [...anyOf].sort((one, other) => one.tier - other.tier)) {
-      const cost = 2 * option.tier;
-      for (const slot of index.slotsWith(option)) {
-        if (met[slot] !== before) continue;
-        met[slot] = before + 1;
-        ranks[slot] = Math.min(WORST_BY_HEADING, (ranks[slot] ?? 0) + cost);
-      }
-    }
-    for (const term of noneOf) {
-      for (const slot of index.slotsWith({ terms: [term] })) {
-        if (met[slot] === before + 1) met[slot] = before;
-      }
+  get hasUnsure() {
+    return this.tally.unsure.length > 0;
+  }
+
+  /** Best rank first, and newest first within a rank. */
+  *hits() {
+    yield* this.among(this.tally.sure, 0);
+    yield* this.among(this.tally.unsure, BY_PHRASE);
+    yield* this.among(this.tally.unsure, BY_WORDS);
+  }
+
+  private *among(slots: Uint32Array, mark: number): Generator<Hit, void> {
+    const { index, plan, byText, tally } = this;
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at] as number;
+      const job = mark === 0 || byText[slot] === mark ? index.jobs[slot] : undefined;
+      if (job && plan.accepts(job)) yield { job, rank: mark + tally.rankOf(slot) };
     }
   }
-}
 
-/** Every job that the plan finds: best rank first, and newest first within a rank. */
-export function* rankJobs(index: SearchIndex, plan: Plan, text?: TextMatches): Generator<Hit> {
-  const tally = new Tally(index);
-  for (const condition of plan.conditions) if (!condition.words) tally.ask(condition);
-  const required = tally.asked;
-  const ranksBeforeWords = text && tally.ranks.slice();
-  for (const condition of plan.conditions) if (condition.words) tally.ask(condition);
+  private mark(ids: string[], mark: number) {
+    for (const id of ids) {
+      const slot = this.index.slotById.get(id);
+      if (slot !== undefined) this.byText[slot] = mark;
+    }
+    return ids.length;
+  }
 
-  const { met, ranks, asked } = tally;
-  const byRank = Array.from({ length: BY_WORDS + WORST_BY_HEADING + 1 }, (): number[] => []);
-  for (const slot of index.newestFirst()) {
-    const count = met[slot] ?? 0;
-    if (count === asked) byRank[ranks[slot] ?? 0]?.push(slot);
-    else if (count >= required && text?.[slot]) {
-      byRank[text[slot] + (ranksBeforeWords?.[slot] ?? 0)]?.push(slot);
+  /**
+   * Adds the jobs whose text has the words. Where few jobs are in question, or the words are so
+   * common that listing them is slow, it reads the texts in order until it `hasEnough`.
+   */
+  async addTextMatches(db: Db, hasEnough = () => false) {
+    const words = this.plan.phrases.flat();
+    const unsure = this.among(this.tally.unsure, 0);
+    let ids = nextIds(unsure, FEW_TEXTS);
+    const listed = ids.length === FEW_TEXTS && (await findJobsWithWords(db, words));
+    if (listed) return void this.mark(listed, BY_WORDS);
+
+    const eachWord = words.map((word) => [word]);
+    for (let found = 0; ids.length > 0; ids = nextIds(unsure, TEXTS_PER_QUERY)) {
+      found += this.mark(await keepJobsWithPhrases(db, ids, eachWord), BY_WORDS);
+      if (found >= PHRASE_TEXTS && hasEnough()) return;
     }
   }
-  for (const [rank, slots] of byRank.entries()) {
-    for (const slot of slots) {
-      const job = index.jobs[slot];
-      if (job && plan.accepts(job)) yield { job, rank };
-    }
+
+  /** Moves up the text matches that have the words one after another. */
+  async preferPhrases(db: Db) {
+    const phrases = this.plan.phrases.filter((words) => words.length > 1);
+    if (phrases.length === 0) return;
+    const ids = nextIds(this.among(this.tally.unsure, BY_WORDS), PHRASE_TEXTS);
+    this.mark(await keepJobsWithPhrases(db, ids, phrases), BY_PHRASE);
   }
 }
 
@@ -87,6 +102,8 @@ export function* rankJobs(index: SearchIndex, plan: Plan, text?: TextMatches): G
 export function* onePerCard(hits: Iterable<Hit>) {
   const shown = new Set<string>();
   for (const hit of hits) {
-    if (shown.size < shown.add(hit.job.lookAlikeKey).size) yield hit;
+    if (shown.has(hit.job.lookAlikeKey)) continue;
+    shown.add(hit.job.lookAlikeKey);
+    yield hit;
   }
 }

@@ -4,7 +4,7 @@ import type { JobStatus } from '@hjs/domain/schemas/job';
 import { entryOf } from '../feed/matcher/job-index';
 import { LOOK_ALIKE_KEY } from '../feed/matcher/listing-rows';
 import { followJobs } from '../jobs/follow-jobs';
-import type { Option } from '../jobs/terms/conditions';
+import type { Area } from '../jobs/terms/conditions';
 
 export interface IndexedJob extends Pay {
   id: string;
@@ -56,10 +56,12 @@ const NO_SLOTS = new Uint32Array();
 
 function intersect(few: Uint32Array, many: Uint32Array) {
   const both = new Uint32Array(few.length);
-  let [size, at] = [0, 0];
-  for (const slot of few) {
-    while (at < many.length && (many[at] ?? 0) < slot) at++;
-    if (many[at] === slot) both[size++] = slot;
+  let size = 0;
+  for (let one = 0, other = 0; one < few.length && other < many.length;) {
+    const ahead = (few[one] as number) - (many[other] as number);
+    if (ahead === 0) both[size++] = few[one] as number;
+    if (ahead <= 0) one++;
+    if (ahead >= 0) other++;
   }
   return both.subarray(0, size);
 }
@@ -72,6 +74,7 @@ export class SearchIndex {
   readonly jobs: (IndexedJob | undefined)[] = [];
   readonly slotById = new Map<string, number>();
   readonly postings = new Map<string, Postings>();
+  private readonly everySlot = new Postings();
   private readonly lats: number[] = [];
   private readonly lngs: number[] = [];
   private readonly stamps: number[] = [];
@@ -105,6 +108,7 @@ export class SearchIndex {
       payUnit,
     });
     this.slotById.set(id, slot);
+    this.everySlot.add(slot);
     this.lats.push(row.lat);
     this.lngs.push(row.lng);
     this.stamps.push(writtenIn);
@@ -122,25 +126,23 @@ export class SearchIndex {
     return this.postings.get(term)?.size ?? 0;
   }
 
-  /** The slots that have all of the terms, within the area; with neither, all. Some may be empty. */
-  slotsWith({ terms, area }: Pick<Option, 'terms' | 'area'>): Uint32Array {
-    const [fewest = this.newestFirst(), ...others] = terms
+  /** The slots that have all of the terms, and with none, all. Some may be empty. */
+  slotsWith(terms: string[]) {
+    const [fewest = this.everySlot.slots, ...others] = terms
       .map((term) => this.postings.get(term)?.slots ?? NO_SLOTS)
       .sort((one, other) => one.length - other.length);
-    const slots = others.reduce(intersect, fewest);
-    if (!area) return slots;
+    return others.reduce(intersect, fewest);
+  }
 
+  areaTest(area: Area) {
+    const { lats, lngs } = this;
     const { south, north, west, east } = boxAround(area, area.miles);
-    const inside = [];
-    for (const slot of slots) {
-      const lat = this.lats[slot] ?? 0;
-      if (lat < south || lat > north) continue;
-      const lng = this.lngs[slot] ?? 0;
-      if (lng >= west && lng <= east && milesBetween(area, { lat, lng }) <= area.miles) {
-        inside.push(slot);
-      }
-    }
-    return Uint32Array.from(inside);
+    return (slot: number) => {
+      const lat = lats[slot] as number;
+      if (lat < south || lat > north) return false;
+      const lng = lngs[slot] as number;
+      return lng >= west && lng <= east && milesBetween(area, { lat, lng }) <= area.miles;
+    };
   }
 
   /** Every slot that has a job, in the order of `byDate`, and some that no longer have. */

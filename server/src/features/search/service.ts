@@ -7,20 +7,10 @@ import { prepared } from '../../db/prepared';
 import { jobColumns, type ShownJobRow } from '../../db/tables/jobs';
 import { perContext } from '../../per-context';
 import { presentJobSummary } from '../jobs/presenter';
-import { keepJobsWithPhrases } from '../jobs/terms/job-words';
 import { withoutPart } from '../jobs/terms/read-search';
-import { planSearch, type Plan } from './plan';
-import {
-  BY_PHRASE,
-  BY_WORDS,
-  findTextMatches,
-  markText,
-  onePerCard,
-  rankJobs,
-  type Hit,
-  type TextMatches,
-} from './rank';
-import { byDate, currentSearchIndex, type SearchIndex } from './search-index';
+import { planSearch } from './plan';
+import { BY_WORDS, onePerCard, Ranking, type Hit } from './rank';
+import { byDate, currentSearchIndex } from './search-index';
 import { loadSearcher } from './searchers';
 
 const findCards = prepared<
@@ -71,35 +61,22 @@ function takePage(hits: Iterable<Hit>, isAfterStart: ReturnType<typeof startOf>)
   return { taken, total, isFull: false };
 }
 
-/** Looking for a phrase reads each text, so only so many of the best are looked at. */
-const TEXTS_READ = 500;
-
-function firstByWords(hits: Iterable<Hit>) {
-  const ids = [];
-  for (const { job, rank } of hits) {
-    if (rank >= BY_WORDS && ids.push(job.id) === TEXTS_READ) break;
-  }
-  return ids;
-}
-
 /** Each step asks the database for more, and is left out where it could not change the answer. */
 async function findPage(
   db: Db,
-  index: SearchIndex,
-  plan: Plan,
+  ranking: Ranking,
   take: (hits: Iterable<Hit>) => ReturnType<typeof takePage>,
 ) {
-  const hitsWith = (text?: TextMatches) => rankJobs(index, plan, text);
-  const byHeading = take(hitsWith());
-  if (byHeading.isFull || plan.phrases.length === 0) return byHeading;
+  const pageSoFar = () => take(ranking.hits());
+  const byHeading = pageSoFar();
+  if (byHeading.isFull || !ranking.hasUnsure) return byHeading;
 
-  const text = await findTextMatches(db, index, plan);
-  const byWords = take(hitsWith(text));
-  const phrases = plan.phrases.filter((words) => words.length > 1);
-  if (phrases.length === 0 || (byWords.taken.at(-1)?.rank ?? 0) < BY_WORDS) return byWords;
+  await ranking.addTextMatches(db, () => pageSoFar().isFull);
+  const byWords = pageSoFar();
+  if ((byWords.taken.at(-1)?.rank ?? 0) < BY_WORDS) return byWords;
 
-  const withPhrases = await keepJobsWithPhrases(db, firstByWords(hitsWith(text)), phrases);
-  return take(hitsWith(markText(index, text, withPhrases, BY_PHRASE)));
+  await ranking.preferPhrases(db);
+  return pageSoFar();
 }
 
 /** Where each user's latest pages ended, for callers who send `page` without `after`. */
@@ -122,7 +99,7 @@ export async function searchJobs(
   const plan = await planSearch(db, index, { searcher, query, myRole, now: ctx.clock.now() });
   const keyOf = (number: number) => JSON.stringify([userId, query, myRole, number]);
   const start = startOf(page, after ?? pageEnds(ctx).get(keyOf(page - 1)));
-  const { taken, total } = await findPage(db, index, plan, (hits) =>
+  const { taken, total } = await findPage(db, new Ranking(index, plan), (hits) =>
     // A recruiter manages each of their openings.
     takePage(searcher.role === 'recruiter' ? hits : onePerCard(hits), start),
   );

@@ -6,12 +6,14 @@ import type { Point } from '@hjs/domain/rules/distance';
 import { deniedTerm, fieldTerm, mentionTerm, namedTerm, placeTerm, titleTerm } from './terms';
 import { TOPICS } from './topics';
 
+export type Area = Point & { miles: number };
+
 /** One way to meet a condition: with all of these terms, and within the area if there is one. */
 export interface Option {
   /** The lower the better. A job's tiers are added up over the conditions of a search. */
   tier: number;
   terms: string[];
-  area?: Point & { miles: number };
+  area?: Area;
 }
 
 /** One thing that a search asks of a job. */

@@ -21,24 +21,29 @@ export async function saveWords(db: Db, jobs: { id: string; words: string }[]) {
   await save(db, { batch: JSON.stringify(jobs.map(({ id, words }) => ({ id, words }))) });
 }
 
-const findIds = prepared<{ words: string[] }, { ids: string | null }>(
-  'jobs with words',
-  `select string_agg(job_id::text, ' ') as ids from (${jobsWithWords(':words')}) as found`,
-);
-
-export const findJobsWithWords = async (db: Db, words: string[]) =>
-  (await findIds(db, { words }))[0]?.ids?.split(' ') ?? [];
-
 // The offset keeps the limit, too, from making a scan of the table look quick.
+const FIRST_FOUND = `
+  select job_id from (${jobsWithWords(':words')} offset 0) as found limit :most`;
+
 const count = prepared<{ words: string[]; most: number }, { count: number }>(
   'count jobs with a word',
-  `select count(*) from (
-     select from (${jobsWithWords(':words')} offset 0) as found limit :most
-   ) as first`,
+  `select count(*) from (${FIRST_FOUND}) as first`,
 );
 
 export const countJobsWithWord = async (db: Db, word: string, most: number) =>
   (await count(db, { words: [word], most }))[0]?.count ?? 0;
+
+const findIds = prepared<{ words: string[]; most: number }, { ids: string }>(
+  'jobs with words',
+  `select coalesce(string_agg(job_id::text, ' '), '') as ids from (${FIRST_FOUND}) as first
+   having count(*) < :most`,
+);
+
+const TOO_MANY_TO_LIST = 70_000;
+
+/** Undefined where they are too many. */
+export const findJobsWithWords = async (db: Db, words: string[]) =>
+  (await findIds(db, { words, most: TOO_MANY_TO_LIST }))[0]?.ids.split(' ');
 
 const findPhrases = prepared<{ ids: string[]; patterns: string[] }, { jobId: string }>(
   'jobs with phrases',
