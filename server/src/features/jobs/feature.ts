@@ -3,13 +3,12 @@ import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { closeEndedJobs } from './close-ended';
 import { closingNotices, countClosingSoon, keepClosingSoon } from './closing-soon';
-import { addToList } from './job-lists';
+import { addToList, markViewed } from './job-lists';
 import { requireJob } from './policy';
 import { presentJob } from './presenter';
 import { listRecruiterJobs } from './recruiter-jobs';
 import { listSavedJobs, savedJobIds, unsaveJob } from './saved-jobs';
 import { editJob, postJob } from './service';
-import { markViewed } from './viewed-jobs';
 
 export const jobs: Feature = {
   routes: [

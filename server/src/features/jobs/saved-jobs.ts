@@ -19,7 +19,7 @@ export async function listSavedJobs(db: Db, userId: string, page: number): Promi
   };
 }
 
-export const savedJobIds = (db: Db, userId: string) =>
+export const savedJobIds = (db: Db, userId: string): Promise<string[]> =>
   db('savedJobs')
     .join('jobs', 'jobs.id', 'jobId')
     .where({ userId })
