@@ -93,8 +93,10 @@ export function matchingJobs(index: JobIndex, seeker: Seeker) {
   const jobs: Ranked[] = [];
   for (const { tier, cursors } of tiersOf(index, seeker)) {
     for (const cursor of cursors) {
-      for (; cursor.job; cursor.advance())
+      while (cursor.job) {
         if (isWanted(cursor.job)) jobs.push({ job: cursor.job, tier });
+        cursor.advance();
+      }
     }
   }
   return jobs;
