@@ -111,8 +111,10 @@ export function explainParts(
 }
 
 /** "Specialty, shift and distance fit" */
-export function fitSummary(parts: MatchParts) {
-  const fitting = (['specialty', 'shift', 'distance'] as const).filter((part) => parts[part] > 0);
+export function fitSummary(preferences: Preferences, job: JobSummary, parts: MatchParts) {
+  const fitting = (['specialty', 'shift', 'distance'] as const)
+    .filter((part) => parts[part] > 0)
+    .map((part) => (part === 'distance' && ignoresDistance(preferences, job) ? 'travel' : part));
   const last = fitting.pop();
   if (!last) return 'No points for specialty, shift or distance';
   const words = fitting.length > 0 ? `${fitting.join(', ')} and ${last} fit` : `${last} fits`;

@@ -206,8 +206,11 @@ describe('the explanation', () => {
   it.each([
     [{}, 'Specialty, shift and distance fit'],
     [{ shifts: ['day'], ...SAN_DIEGO }, 'Specialty fits'],
+    [{ jobType: 'travel', ...SAN_DIEGO }, 'Specialty, shift and travel fit'],
   ])('sums up a job with %o', (posting, summary) => {
-    expect(fitSummary(matchJob(nurse(), job(posting), NOW)!.parts)).toBe(summary);
+    const traveler = nurse({ travelPref: 'open_to_travel' });
+    const { parts } = matchJob(traveler, job(posting), NOW)!;
+    expect(fitSummary(traveler, job(posting), parts)).toBe(summary);
   });
 });
 

@@ -59,7 +59,8 @@ export function MatchCard({ job }: { job: Job }) {
 }
 
 function Scored({ job, match }: { job: Job; match: Match }) {
-  const lapse = lapseWarning(job, useProfile(), useCredentials().data ?? [], useToday());
+  const profile = useProfile();
+  const lapse = lapseWarning(job, profile, useCredentials().data ?? [], useToday());
   const [isOpen, setOpen] = useState(false);
   const title = match.score >= LOWEST_MATCH_SCORE ? 'Why this matches' : 'How this scores';
   return (
@@ -67,7 +68,7 @@ function Scored({ job, match }: { job: Job; match: Match }) {
       <Touchable feedback="dim" aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
         <Heading
           title={title}
-          sentence={fitSummary(match.parts)}
+          sentence={fitSummary(profile, job, match.parts)}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.caption} />}
         >
           <ScoreRing score={match.score} size={48} />
