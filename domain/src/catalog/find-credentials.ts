@@ -35,7 +35,8 @@ export function suggestCredentials(role: Profession, typed: string): KnownCreden
     .map(({ known }) => known);
 }
 
-const MOST_USUAL = 4;
+/** Further down a role's list come those of one specialty, such as NRP. */
+const MOST_USUAL = 2;
 
 /** What a new wallet offers: a license for each of the profile's states, then the role's usual ones. */
 export function firstCredentials(profile: Pick<Profile, 'profession' | 'licenseStates'>) {
