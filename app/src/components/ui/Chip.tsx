@@ -11,12 +11,15 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** The label is still its name for screen readers. */
+  iconOnly?: boolean;
   /** A `remove` chip shows a cross and is named "Remove …". */
   kind?: 'button' | 'checkbox' | 'radio' | 'remove';
 }
 
 /** A pill that can be tapped. For one that only shows something, use `Badge`. */
-export function Chip({ label, onPress, selected = false, icon, kind = 'button' }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const { label, onPress, selected = false, icon, iconOnly, kind = 'button' } = props;
   const solid = selected || kind === 'remove';
   const color = solid ? colors.onBrand : colors.secondary;
   const isChoice = kind === 'checkbox' || kind === 'radio';
@@ -30,9 +33,11 @@ export function Chip({ label, onPress, selected = false, icon, kind = 'button' }
     >
       <View style={[styles.pill, solid && styles.solid]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="detail" weight="600" color={color} style={styles.label}>
-          {label}
-        </Text>
+        {!iconOnly && (
+          <Text variant="detail" weight="600" color={color} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {kind === 'remove' && <Icon name="close" size={15} color={color} />}
       </View>
     </Touchable>

@@ -24,4 +24,6 @@ export function ApplicationLink({ id, jobId, jobTitle }: NonNullable<Conversatio
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: space.lg, marginTop: space.sm } });
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.lg, marginVertical: space.sm },
+});

@@ -16,7 +16,7 @@ import { CredentialGone } from '../components/CredentialGone';
 import { ExpiryField } from '../components/ExpiryField';
 import { ScanField } from '../components/ScanField';
 
-const NEW_COUNT = ' Your education hours start again, and this term keeps its courses.';
+const NEW_COUNT = ' Your education hours restart at zero; past courses are kept.';
 
 function RenewForm({ old }: { old: Credential }) {
   const today = useToday();

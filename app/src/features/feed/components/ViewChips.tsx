@@ -1,7 +1,8 @@
 import { formatNumber } from '@hjs/domain/format/words';
+import { countRules } from '@hjs/domain/rules/brief-rules';
 import type { Feed } from '@hjs/domain/schemas/feed';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useProfile } from '@/api/profile';
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +11,9 @@ import { space } from '@/theme/tokens';
 import { rulesLabel } from '../wording';
 
 export type FeedView = 'today' | 'new' | 'all';
+
+/** On a narrower screen, the rules chip drops its words to stay in the row. */
+const WIDTH_FOR_WORDS = 360;
 
 interface ViewChipsProps {
   feed: Feed;
@@ -20,6 +24,7 @@ interface ViewChipsProps {
 export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
   const navigation = useNavigation();
   const { briefRules } = useProfile();
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_WORDS;
   const views: [FeedView, string][] = [
     ['today', `Today’s ${feed.items.length}`],
     ['new', `${formatNumber(feed.newCount)} new`],
@@ -40,6 +45,8 @@ export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
       </View>
       <Chip
         icon="options-outline"
+        iconOnly={isNarrow}
+        selected={isNarrow && countRules(briefRules) > 0}
         label={rulesLabel(briefRules)}
         onPress={() => navigation.navigate('BriefRules')}
       />
