@@ -39,7 +39,7 @@ async function tour(page: Page) {
   const feed = await capture(page, 'matches');
   await page
     .getByRole('button', { name: /Match score/ })
-    .nth(2)
+    .nth(1)
     .click();
   const job = await capture(page, 'Why this matches');
   await page.getByRole('button', { name: /^Apply to/ }).click();
@@ -47,7 +47,9 @@ async function tour(page: Page) {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: /Credentials/ }).click();
-  return [feed, job, apply, await capture(page, 'Next 12 months')];
+  const wallet = await capture(page, 'Next 12 months');
+  await page.getByRole('button', { name: /^RN license/ }).click();
+  return [feed, job, apply, wallet, await capture(page, 'Log a course')];
 }
 
 async function compose(shots: Buffer[]) {
