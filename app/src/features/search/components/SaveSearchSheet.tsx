@@ -18,7 +18,7 @@ export function SaveSearchSheet({ search, onClose }: { search: PlacedQuery; onCl
   const queryClient = useQueryClient();
 
   async function isWanted() {
-    const saved = await queryClient.fetchQuery({ ...savedSearchesQuery, staleTime: 0 });
+    const saved = await queryClient.query({ ...savedSearchesQuery, staleTime: 0 });
     const same = saved.find(({ query }) => isSameSearch(query, search.query));
     if (!same) return true;
     return confirm({
