@@ -130,7 +130,9 @@ test('Discover says how it read the words, and a saved search keeps the new filt
 
   for (const name of ['First', 'Second']) {
     await button(page, 'Save search').click();
-    await expect(page.getByText(/nights”.+\$60\/hr\sor\smore.+Last\s3\sdays.+My\slicense/)).toBeVisible();
+    await expect(
+      page.getByText(/nights”.+\$60\/hr\sor\smore.+Last\s3\sdays.+My\slicense/),
+    ).toBeVisible();
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
     await button(page, 'Save').click();
     await expect(
