@@ -219,8 +219,9 @@ test('an import, and the pages of its jobs', async () => {
   writeFileSync(file, [header, ...rows, '99,Pharmacist,Mercy,,,'].join('\n'));
   const args = ['import-jobs', file, '--recruiter', 'sam@example.com', '--close-missing', '--json'];
   expect(JSON.parse((await runCli(args, { env })).stdout)).toEqual({
-    ...{ created: 21, updated: 0, unchanged: 0, closed: 0 },
+    ...{ created: 21, updated: 0, unchanged: 0, reopened: 0, closed: 0 },
     skipped: [{ line: 23, reason: TEXT }],
+    warnings: [],
   });
 
   const first = await recruiter('GET /jobs?keyword=pharmacist', 200);

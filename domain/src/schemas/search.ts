@@ -129,7 +129,7 @@ export const searchParams = z
   .check(wholePosition);
 
 /** One card: the best of its look-alikes, which `openings` counts. */
-const foundJob = jobSummary.extend({ openings: z.int() });
+export const foundJob = jobSummary.extend({ openings: z.int() });
 export type FoundJob = z.infer<typeof foundJob>;
 
 export const searchResults = listOf(foundJob).extend({

@@ -50,7 +50,7 @@ test('gives a body its rules, and an answer and an error their names', () => {
   expect(components.responses[400].content['application/json'].schema).toEqual(
     schemaRef('ErrorAnswer'),
   );
-  expect(components.schemas.GetJobsAnswer.properties.items.items).toEqual(schemaRef('Job'));
+  expect(components.schemas.GetJobsAnswer.properties.items.items).toEqual(schemaRef('FoundJob'));
 });
 
 test('describes query parameters as what they are read as', () => {

@@ -14,7 +14,7 @@ import { storedFile } from '@hjs/domain/schemas/file';
 import { job, jobDetail, recruiterJob } from '@hjs/domain/schemas/job';
 import { inboxItem, notificationSettings } from '@hjs/domain/schemas/notification';
 import { experience, profile } from '@hjs/domain/schemas/profile';
-import { savedSearch, savedSearchDetail } from '@hjs/domain/schemas/search';
+import { foundJob, savedSearch, savedSearchDetail } from '@hjs/domain/schemas/search';
 import { shareLink } from '@hjs/domain/schemas/share-link';
 import { signedIn } from '@hjs/domain/schemas/sign-in';
 import { user } from '@hjs/domain/schemas/user';
@@ -32,6 +32,7 @@ const NAMED = {
   errorAnswer,
   experience,
   feed,
+  foundJob,
   inboxItem,
   interview,
   job,

@@ -47,6 +47,10 @@ export const accountSamples = [
     as: w.candidate,
     body: { conversationId: w.conversationId, reason: w.marks.private },
   })),
+  sample(moderationApi.report, (w) => ({
+    as: w.candidate,
+    body: { jobId: w.jobId, reason: w.marks.private },
+  })),
 
   plain(accountApi.me),
   sample(accountApi.update, (w) => ({

@@ -77,6 +77,13 @@ export const jobSamples = [
       ...{ type: 'staff', specialty: 'icu', shift: 'night' },
     },
   })),
+  sample(searchApi.jobs, (w) => ({
+    as: w.candidate,
+    query: {
+      ...{ minPay: 40, payUnit: 'hour', postedWithinDays: 7, myStates: 'true', myRole: 'true' },
+      after: `0_0_${w.jobId}`,
+    },
+  })),
   plain(savedSearchesApi.list),
   sample(savedSearchesApi.get, (w) => ({ as: w.candidate, params: { id: w.savedSearchId } })),
   sample(
