@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { pipeline, type Transform } from 'node:stream';
 import { LIMITS } from '@hjs/domain/limits';
@@ -14,17 +15,29 @@ interface CsvRecord {
 }
 
 // A less certain guess takes Windows-1252 for a Central European encoding.
-const DECODING = { defaultEncoding: 'win1252', minConfidence: 0.96, consumeSize: 1024 * 1024 };
+const DECODING = { defaultEncoding: 'win1252', minConfidence: 0.96, consumeSize: 256 * 1024 };
 
 const DecoderStream = UntypedDecoderStream as new (options: typeof DECODING) => Transform;
 
+/** The decoder judges by its first bytes, and ASCII tells it nothing, so it starts where that ends. */
+async function* decoded(path: string, end: number) {
+  let start = 0;
+  for await (const chunk of createReadStream(path, { end }) as AsyncIterable<Buffer>) {
+    if (!isAscii(chunk)) {
+      const rest = createReadStream(path, { start, end });
+      // A failure anywhere in the pipeline reaches the caller through the decoder.
+      yield* pipeline(rest, new DecoderStream(DECODING), () => undefined) as AsyncIterable<string>;
+      return;
+    }
+    start += chunk.length;
+    yield chunk.toString();
+  }
+}
+
 /** The file's text, or that of its first `bytes`, with "\n" for every line break. */
 export async function* textOf(path: string, bytes = Infinity) {
-  const file = createReadStream(path, { end: bytes - 1 });
-  // A failure anywhere in the pipeline reaches the loop through the decoder.
-  const decoder = pipeline(file, new DecoderStream(DECODING), () => undefined);
   let followsReturn = false;
-  for await (const chunk of decoder as AsyncIterable<string>) {
+  for await (const chunk of decoded(path, bytes - 1)) {
     const text = followsReturn ? chunk.replace(/^\n/, '') : chunk;
     followsReturn = chunk.endsWith('\r');
     yield text.replace(/\r\n?/g, '\n').replace(/[\0\u200b\ufeff]/g, '');

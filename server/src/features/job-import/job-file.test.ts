@@ -51,7 +51,8 @@ it.each([
 
 it.each(['utf8', 'latin1'])('reads %s whose first accent comes late', async (encoding) => {
   const { load, jobs } = await createImporter(server);
-  await load(Buffer.from(`${MANY}z,RN,Peña,"Reno, NV"\n`, encoding));
+  const blankRows = `${' '.repeat(999)}\n`.repeat(2000);
+  await load(Buffer.from(`${MANY}${blankRows}z,RN,Peña,"Reno, NV"\n`, encoding));
   expect((await jobs()).at(-1).facility).toBe('Peña');
 });
 

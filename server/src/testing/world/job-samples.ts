@@ -80,9 +80,13 @@ export const jobSamples = [
   sample(searchApi.jobs, (w) => ({
     as: w.candidate,
     query: {
-      ...{ minPay: 40, payUnit: 'hour', postedWithinDays: 7, myStates: 'true', myRole: 'true' },
+      minPay: 40,
+      payUnit: 'hour',
+      postedWithinDays: 7,
+      myStates: 'true',
+      myRole: 'true',
       after: `0_0_${w.jobId}`,
-    },
+    } as const,
   })),
   plain(savedSearchesApi.list),
   sample(savedSearchesApi.get, (w) => ({ as: w.candidate, params: { id: w.savedSearchId } })),
