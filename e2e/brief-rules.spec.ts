@@ -30,7 +30,9 @@ test('"Fewer like it" sets rules by their true counts, and Undo takes all back',
   await button(page, 'Fewer like it').click();
 
   await expect(heading(page, 'Hidden from your briefs')).toBeVisible();
-  await expect(toggle(page, 'Too far')).toContainText('Only within my 30 miles · hides 1');
+  await expect(toggle(page, 'Too far')).toContainText(
+    'Only within my 30 miles, or travel jobs · hides 1',
+  );
   await expect(toggle(page, 'This employer')).toContainText('Ivermont General Hospital · hides 1');
   await toggle(page, 'This employer').click();
   await review(page, 'fewer-like-it');

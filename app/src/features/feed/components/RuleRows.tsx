@@ -41,9 +41,10 @@ export function PayRule({ unit, title, counts }: Counted & { unit: PayUnit; titl
 }
 
 export function CommuteRule({ title, counts }: Counted & { title: string }) {
-  const { homeLat, maxCommuteMiles } = useProfile();
+  const { homeLat, maxCommuteMiles, travelPref } = useProfile();
   const { rules, change } = useBriefRules(toast.error);
-  const words = `Only within my ${maxCommuteMiles} miles`;
+  const travel = travelPref === 'local_only' ? '' : ', or travel jobs';
+  const words = `Only within my ${maxCommuteMiles} miles${travel}`;
   return (
     <ToggleRow
       icon="navigate"

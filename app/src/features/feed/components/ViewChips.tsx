@@ -2,7 +2,7 @@ import { formatNumber } from '@hjs/domain/format/words';
 import { countRules } from '@hjs/domain/rules/brief-rules';
 import type { Feed } from '@hjs/domain/schemas/feed';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useProfile } from '@/api/profile';
 import { Chip } from '@/components/ui/Chip';
@@ -12,7 +12,7 @@ import { rulesLabel } from '../wording';
 
 export type FeedView = 'today' | 'new' | 'all';
 
-/** On a narrower screen, the rules chip drops its words to stay in the row. */
+/** Narrower than this, at the usual text size, the rules chip drops its words to make room. */
 const WIDTH_FOR_WORDS = 360;
 
 interface ViewChipsProps {
@@ -24,7 +24,8 @@ interface ViewChipsProps {
 export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
   const navigation = useNavigation();
   const { briefRules } = useProfile();
-  const isNarrow = useWindowDimensions().width < WIDTH_FOR_WORDS;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < WIDTH_FOR_WORDS;
   const views: [FeedView, string][] = [
     ['today', `Today’s ${feed.items.length}`],
     ['new', `${formatNumber(feed.newCount)} new`],
@@ -32,17 +33,19 @@ export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
   ];
   return (
     <View style={styles.bar}>
-      <View role="radiogroup" aria-label="Matches to show" style={styles.views}>
-        {views.map(([value, label]) => (
-          <Chip
-            key={value}
-            kind="radio"
-            label={label}
-            selected={view === value}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label="Matches to show" style={styles.views}>
+          {views.map(([value, label]) => (
+            <Chip
+              key={value}
+              kind="radio"
+              label={label}
+              selected={view === value}
+              onPress={() => onChange(value)}
+            />
+          ))}
+        </View>
+      </ScrollView>
       <Chip
         icon="options-outline"
         iconOnly={isNarrow}
@@ -54,9 +57,7 @@ export function ViewChips({ feed, view, onChange }: ViewChipsProps) {
   );
 }
 
-const row = { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs } as const;
-
 const styles = StyleSheet.create({
-  bar: { ...row, justifyContent: 'space-between', paddingHorizontal: space.lg, paddingTop: 6 },
-  views: { ...row, flexShrink: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: space.lg, paddingTop: 6 },
+  views: { flexDirection: 'row', columnGap: space.xs },
 });
