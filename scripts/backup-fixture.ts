@@ -76,16 +76,19 @@ try {
   const proof = await issuer.proof({ email: STORY.nurse }, server.clock.now());
   await server.anonymous.post('/auth/platform', proof).expect(200);
   const session = await leaveWorkQueued(server);
+  const empty = [];
+  for (const { name } of await readTables(server.ctx.db)) {
+    if (!(await server.ctx.db(name).first())) empty.push(name);
+  }
+  if (empty.length > 0) {
+    throw new Error(`Add rows to ${empty.join(', ')} in server/src/testing/every-table.ts.`);
+  }
 
   await mkdir(folder);
   await writeFile(join(folder, 'tokens.json'), `${JSON.stringify({ session, invite }, null, 2)}\n`);
   const { dataDir } = server.ctx.settings;
   const tar = ['-c', '--exclude=./*.log', '--owner=0', '--group=0', '-C', dataDir, '.'];
   await server.restart(() => saveOutput('data-folder.tar.br', 'tar', tar));
-  for (const { name } of await readTables(server.ctx.db)) {
-    if (await server.ctx.db(name).first()) continue;
-    throw new Error(`${name} has no rows. Add some in server/src/testing/every-table.ts.`);
-  }
   const { records, files } = await backUp(server.ctx, archive);
   await chmod(archive, 0o644);
   await savePostgres(dataDir);

@@ -63,7 +63,7 @@ async function expectRecordsServed(server, nurse) {
 }
 
 /** What was queued is done once, what had been sent is not sent again, and the rest follows. */
-async function expectWorkCarriesOn(server, nurse) {
+async function expectWorkCarriesOn(server, nurse, release) {
   async function sentBy(work) {
     const [pushes, mails] = [server.pushes(STORY.phone).length, server.mails().length];
     await work();
@@ -80,8 +80,10 @@ async function expectWorkCarriesOn(server, nurse) {
   expect(await sentBy(() => server.ctx.queue.drain(server.ctx))).toEqual(
     like(/^brief/, /^cred.*BLS/, /^mail.*BLS/, /^mail: New message/, /^mail.*invit/, /^message/),
   );
+  // Release 0.1.0 owed recruiters no email about their applicants.
+  const owed = release === '0.1.0' ? [] : [/^mail: 1 new applicant$/];
   expect(await sentBy(server.runDueWork)).toEqual(
-    like(/^mail: 2 new/, /^saved_search: 2 new .*ICU Charge Nurse/),
+    like(...owed, /^mail: 2 new/, /^saved_search: 2 new .*ICU Charge Nurse/),
   );
   expect(await server.ctx.db('users').whereNotNull('deletedAt')).toEqual([]);
   const titles = (await itemsOf(nurse, '/feed')).map(({ job }) => job.title);
@@ -97,7 +99,7 @@ async function expectWhole(server, release) {
   const nurse = createClient(() => server.url, session);
   await expectRecordsServed(server, nurse);
   await (await server.sessionFor(STORY.invitee)).post(`/invites/${invite}/accept`).expect(200);
-  await expectWorkCarriesOn(server, nurse);
+  await expectWorkCarriesOn(server, nurse, release);
 }
 
 describe.each(RELEASES)(

@@ -70,7 +70,7 @@ export async function fillEveryTable(server: TestServer) {
   await server.runDueWork();
 
   await post(STORY.unannouncedJob);
-  await recruiter.patch(`/jobs/${hidden.id}`, { status: 'closed' }).expect(200);
+  await recruiter.patch(`/jobs/${hidden.id}`, { status: 'closed', payMax: 120 }).expect(200);
   const invite = await recruiter
     .post('/invites', { email: STORY.invitee, sendEmail: false })
     .set('Idempotency-Key', randomUUID());
