@@ -168,7 +168,8 @@ test.describe('lost responses', () => {
     await button(page, new RegExp(`${TITLE}.*Applied`)).click();
     await button(page, 'Delete application').click();
     await button(page, 'Delete').click();
-    await expect(heading(page, 'No applications yet')).toBeVisible();
+    await expect(heading(page, 'Deleted · 1')).toBeVisible();
+    await expect(button(page, new RegExp(`${TITLE}.*Applied`))).toBeHidden();
 
     const { token } = (await recruiter.post('/invites', { email: nurse.email })).body;
     await page.goto(`/app/invite/${token}`);

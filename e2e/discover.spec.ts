@@ -138,7 +138,6 @@ test('Discover says how it read the words, and a saved search keeps the new filt
     await expect(
       page.getByText(name === 'First' ? 'Search saved' : /already saved it as “First”/),
     ).toBeVisible();
-    if (name === 'First') await button(page, 'Not now').click();
   }
   await button(page, 'Cancel').click();
   await card(page, 'MICU Nurse').click();

@@ -64,6 +64,7 @@ test('permission is explained when the first credential is saved', async ({
 }) => {
   const notifications = await watchNotifications(page);
   await openAs(page, await server.candidate(), '/credentials');
+  await page.evaluate(() => localStorage.removeItem('notifications-explained'));
   await page.getByRole('button', { name: 'Add credential' }).click();
   await page.getByLabel('Name').fill('Wound care');
   await page.getByRole('radio', { name: 'Certification' }).click();

@@ -24,6 +24,8 @@ export async function openSignedIn(page: Page, server: TestServer, user: TestUse
       localStorage.clear();
       localStorage.setItem('owner', session.userId);
       localStorage.setItem('secret:session', JSON.stringify(session));
+      // Or the sheet that explains notifications could cover the screen after any save.
+      localStorage.setItem('notifications-explained', 'yes');
     },
     { token: user.token, userId: user.id, role },
   );

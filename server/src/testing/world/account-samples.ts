@@ -49,7 +49,7 @@ export const accountSamples = [
   })),
   sample(moderationApi.report, (w) => ({
     as: w.candidate,
-    body: { jobId: w.jobId, reason: w.marks.private },
+    body: { jobId: w.hiddenJobId, reason: w.marks.private },
   })),
 
   plain(accountApi.me),
