@@ -14,9 +14,6 @@ import type { AnyWorker } from './worker';
 const POLL_MS = 10_000;
 const STOP_GRACE_MS = 5000;
 
-/** The workers take turns at the database, or a backlog would put dozens ahead of each request. */
-const STATEMENTS_AT_ONCE = { embedded: 1, server: 4 };
-
 /** One poll wakes one worker of each queue, so they need not all poll by themselves. */
 const WORK_OPTIONS = { ...FETCH_OPTIONS, pollingIntervalSeconds: 24 * 60 * 60 };
 
@@ -60,7 +57,7 @@ function workerPool(boss: PgBoss, worker: AnyWorker, handle: (job: Job) => Promi
 export function startWorkers(
   ctx: Context,
   workers: readonly AnyWorker[],
-  { knex, embedded }: Database,
+  { knex }: Database,
   log: Log,
 ) {
   const pending = new Set<Promise<unknown>>();
@@ -73,7 +70,9 @@ export function startWorkers(
   };
 
   const report = (error: unknown) => void log.error('The work queue failed', describeError(error));
-  const limit = pLimit(embedded ? STATEMENTS_AT_ONCE.embedded : STATEMENTS_AT_ONCE.server);
+  // One statement at a time: two fetches at once could hand over jobs out of order, and a backlog
+  // would put dozens of statements ahead of each request.
+  const limit = pLimit(1);
   const db = toBossDb(knex);
   // pg-boss does not wait for a job's outcome to be stored, so a rejection would end the process.
   // It reads no answer as no rows, and a job whose outcome is lost expires.
