@@ -64,6 +64,7 @@ export async function startSeaweed() {
         await sleep(200);
       }
     }
+    await client.fetch(`${url}/ready.txt`, { method: 'DELETE' });
     return {
       S3_URL: url,
       S3_ACCESS_KEY_ID: keys.accessKeyId,

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS } from '@hjs/domain/rules/calendar';
 import { AwsClient } from 'aws4fetch';
 import { afterAll, expect, test } from 'vitest';
 import { backUp } from '../../backup/back-up';
@@ -46,7 +47,7 @@ test('a server keeps uploads in the bucket, and a backup moves them in and out',
 
   const env = await store.createBucket();
   const server = await scratchServer({ env });
-  await restore(server.ctx, path);
+  await restore(server.ctx, path, { resumeSharing: true });
   const user = via(server.url, owner);
   const later = await uploaded(user, pdfOf(3_000_000));
   await user.get(`/files/${earlier.id}`).expect(200, pdfOf(300));
@@ -57,10 +58,10 @@ test('a server keeps uploads in the bucket, and a backup moves them in and out',
 
   await backUp(server.ctx, path);
   const backOnDisk = await scratchServer();
-  await restore(backOnDisk.ctx, path);
+  await restore(backOnDisk.ctx, path, { resumeSharing: true });
   expect(await contentsOf(backOnDisk.ctx)).toEqual(await contentsOf(server.ctx));
 
-  server.clock.set('2027-01-09T00:00:00Z');
+  server.clock.advance(3 * DAY_MS);
   await server.runDueWork();
   expect(await keysInBucket(env)).toEqual([]);
 });
