@@ -40,6 +40,20 @@ export const countRules = (rules: BriefRules) =>
 const withoutNulls = (values: object) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value != null));
 
+type ListChange<Item> = Item[] | { add?: Item[]; remove?: Item[] } | null;
+
+function changedList(
+  list: string[] | undefined,
+  change: ListChange<string> | undefined,
+  keyOf = (item: string) => item,
+) {
+  if (change === undefined) return list;
+  if (change === null || Array.isArray(change)) return change;
+  const { add = [], remove = [] } = change;
+  const named = new Set([...add, ...remove].map(keyOf));
+  return [...(list ?? []).filter((item) => !named.has(keyOf(item))), ...add];
+}
+
 export function withRuleChanges(rules: BriefRules, changes?: BriefRuleChanges | null): BriefRules {
   if (changes === null) return {};
   const { minPay } = { ...rules, ...changes };
@@ -47,20 +61,26 @@ export function withRuleChanges(rules: BriefRules, changes?: BriefRuleChanges | 
     ...rules,
     ...changes,
     minPay: minPay && withoutNulls({ ...rules.minPay, ...minPay }),
+    hiddenJobTypes: changedList(rules.hiddenJobTypes, changes?.hiddenJobTypes),
+    hiddenLevels: changedList(rules.hiddenLevels, changes?.hiddenLevels),
+    hiddenEmployers: changedList(rules.hiddenEmployers, changes?.hiddenEmployers, employerKey),
   });
 }
 
-/** The changes that bring back exactly these rules. */
-export const restoring = (rules: BriefRules): BriefRuleChanges => ({
-  minPay: Object.fromEntries(PAY_UNITS.map((unit) => [unit, rules.minPay?.[unit] ?? null])),
-  withinCommute: rules.withinCommute ?? null,
-  hiddenJobTypes: rules.hiddenJobTypes ?? null,
-  hiddenLevels: rules.hiddenLevels ?? null,
-  hiddenEmployers: rules.hiddenEmployers ?? null,
+/** The change to a list that hides one thing, or shows it again. */
+export const hiding = <Item>(item: Item, isHidden: boolean) =>
+  isHidden ? { add: [item] } : { remove: [item] };
+
+const backTo = <Item>(before: Item[] = [], now: Item[] = []) => ({
+  add: before.filter((item) => !now.includes(item)),
+  remove: now.filter((item) => !before.includes(item)),
 });
 
-/** A list of hidden things with one of them hidden or not. */
-export const withHidden = <Item>(hidden: readonly Item[] = [], item: Item, isHidden: boolean) => [
-  ...hidden.filter((other) => other !== item),
-  ...(isHidden ? [item] : []),
-];
+/** The changes that lead from the rules as they are `now` back to those `before`. */
+export const restoring = (before: BriefRules, now: BriefRules): BriefRuleChanges => ({
+  minPay: Object.fromEntries(PAY_UNITS.map((unit) => [unit, before.minPay?.[unit] ?? null])),
+  withinCommute: before.withinCommute ?? null,
+  hiddenJobTypes: backTo(before.hiddenJobTypes, now.hiddenJobTypes),
+  hiddenLevels: backTo(before.hiddenLevels, now.hiddenLevels),
+  hiddenEmployers: backTo(before.hiddenEmployers, now.hiddenEmployers),
+});

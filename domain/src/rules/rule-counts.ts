@@ -1,6 +1,6 @@
 import { JOB_TYPES, LEVELS, PAY_UNITS } from '../catalog/work';
 import type { BriefRuleChanges, RuleCounts } from '../schemas/brief-rules';
-import { employerKey, ruleFilter, withHidden, withRuleChanges } from './brief-rules';
+import { employerKey, hiding, ruleFilter, withRuleChanges } from './brief-rules';
 import type { Preferences } from './match';
 import type { Listing } from './matches';
 
@@ -22,7 +22,7 @@ export function countByRule(
   const difference = (changes: BriefRuleChanges) => Math.abs(matchCount(changes) - present);
   const countEach = <Id extends string>(ids: readonly Id[], change: (id: Id) => BriefRuleChanges) =>
     Object.fromEntries(ids.map((id) => [id, difference(change(id))])) as Record<Id, number>;
-  const flipped = <Id>(hidden: Id[] = [], id: Id) => withHidden(hidden, id, !hidden.includes(id));
+  const flipped = <Id>(hidden: Id[] = [], id: Id) => hiding(id, !hidden.includes(id));
 
   const jobsOf = new Map(employers.map(({ employer }) => [employerKey(employer), [] as Listing[]]));
   for (const job of jobs) jobsOf.get(job.employerKey)?.push(job);

@@ -21,13 +21,17 @@ const fields = {
 export const briefRules = z.object(fields).partial();
 export type BriefRules = z.infer<typeof briefRules>;
 
+/** A whole list, or entries to add and remove, which keeps those that another device added. */
+const listChange = <List extends z.ZodArray>(list: List) =>
+  z.union([list, z.strictObject({ add: list.optional(), remove: list.optional() })]).nullish();
+
 /** A rule or a pay unit that is left out keeps its value, and null turns it off. */
 export const briefRuleChanges = z.object({
   minPay: z.partialRecord(z.enum(PAY_UNITS), payAmount.nullable()).nullish(),
   withinCommute: fields.withinCommute.nullish(),
-  hiddenJobTypes: fields.hiddenJobTypes.nullish(),
-  hiddenLevels: fields.hiddenLevels.nullish(),
-  hiddenEmployers: fields.hiddenEmployers.nullish(),
+  hiddenJobTypes: listChange(fields.hiddenJobTypes),
+  hiddenLevels: listChange(fields.hiddenLevels),
+  hiddenEmployers: listChange(fields.hiddenEmployers),
 });
 export type BriefRuleChanges = z.infer<typeof briefRuleChanges>;
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@hjs/domain/limits';
 import { expect, it } from 'vitest';
 import { ids, read, useJobBoard } from '../../testing/feed';
 import { ICU_NURSE } from '../../testing/samples';
@@ -83,4 +84,18 @@ it('keep what a change leaves out, and lose what it sets to null', async () => {
     withinCommute: true,
   });
   await nurse.patch('/profile', { briefRules: { minPay: { month: 1 } } }).expect(400);
+});
+
+it("add to a list and remove from it without losing another device's entry", async () => {
+  const nurse = await board.server.candidate();
+  const change = async (hiddenEmployers) =>
+    (await setRules(nurse, { hiddenEmployers })).hiddenEmployers;
+  await change({ add: ['Elm Clinic'] });
+  expect(await change({ add: ['Oak Care'] })).toEqual(['Elm Clinic', 'Oak Care']);
+  expect(await change({ add: ['Oak Care'], remove: ['elm  CLINIC'] })).toEqual(['Oak Care']);
+
+  const add = Array.from({ length: LIMITS.hiddenEmployers }, (_, at) => `Clinic ${at}`);
+  const refused = await nurse.patch('/profile', { briefRules: { hiddenEmployers: { add } } });
+  expect(refused.body.error.message).toContain('You can hide up to');
+  expect(await change({})).toEqual(['Oak Care']);
 });

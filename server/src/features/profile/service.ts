@@ -1,6 +1,7 @@
 import { canHoldMultistate, compactStatesFor } from '@hjs/domain/catalog/compact';
 import { withRuleChanges } from '@hjs/domain/rules/brief-rules';
 import type { Preferences } from '@hjs/domain/rules/match';
+import { briefRules } from '@hjs/domain/schemas/brief-rules';
 import { RESUME_NOT_PDF } from '@hjs/domain/schemas/file';
 import { profileInput, type Profile, type ProfileChanges } from '@hjs/domain/schemas/profile';
 import type { Context } from '../../context';
@@ -85,7 +86,7 @@ function applyChanges(userId: string, old: ProfileRow | undefined, changes: Prof
     multistateFrom: keepsMultistate ? multistateFrom : null,
     resumeFileId: merged.resumeFileId ?? null,
     visibility: { ...ALL_VISIBLE, ...old?.visibility, ...changes.visibility },
-    briefRules: withRuleChanges(old?.briefRules ?? {}, changes.briefRules),
+    briefRules: parseInput(briefRules, withRuleChanges(old?.briefRules ?? {}, changes.briefRules)),
   } satisfies ProfileRow;
 }
 

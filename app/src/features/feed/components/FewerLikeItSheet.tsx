@@ -40,7 +40,7 @@ function OpenSheet({ job }: { job: Job }) {
   const { mutateAsync: setHidden } = useSetHidden(job.id);
   const undo = useMutation({
     mutationFn: async () => {
-      await update({ briefRules: restoring(rulesBefore) });
+      await update({ briefRules: restoring(rulesBefore, briefRules) });
       await setHidden(false);
     },
     onSuccess: close,

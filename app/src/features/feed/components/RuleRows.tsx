@@ -1,7 +1,7 @@
 import { jobTypeLabel, type JobType, type Level, type PayUnit } from '@hjs/domain/catalog/work';
 import { formatRate } from '@hjs/domain/format/job';
 import { formatNumber } from '@hjs/domain/format/words';
-import { employerKey, withHidden } from '@hjs/domain/rules/brief-rules';
+import { employerKey, hiding } from '@hjs/domain/rules/brief-rules';
 import type { RuleCounts } from '@hjs/domain/schemas/brief-rules';
 import { useState } from 'react';
 
@@ -65,7 +65,7 @@ export function JobTypeRule({ jobType, counts }: Counted & { jobType: JobType })
       title={`${jobTypeLabel(jobType)} jobs`}
       subtitle={withCount(null, counts?.jobTypes[jobType])}
       value={rules.hiddenJobTypes?.includes(jobType) ?? false}
-      onChange={(on) => change({ hiddenJobTypes: withHidden(rules.hiddenJobTypes, jobType, on) })}
+      onChange={(on) => change({ hiddenJobTypes: hiding(jobType, on) })}
     />
   );
 }
@@ -86,7 +86,7 @@ export function LevelRule({ level, counts }: Counted & { level: Level }) {
       title={title}
       subtitle={withCount(about, counts?.levels[level])}
       value={rules.hiddenLevels?.includes(level) ?? false}
-      onChange={(on) => change({ hiddenLevels: withHidden(rules.hiddenLevels, level, on) })}
+      onChange={(on) => change({ hiddenLevels: hiding(level, on) })}
     />
   );
 }
@@ -95,10 +95,9 @@ export function LevelRule({ level, counts }: Counted & { level: Level }) {
 export function useEmployerRule(employer: string, counts: RuleCounts | undefined) {
   const { rules, change } = useBriefRules(toast.error);
   const isSame = (other: string) => employerKey(other) === employerKey(employer);
-  const others = rules.hiddenEmployers?.filter((other) => !isSame(other));
   return {
     counted: counts?.employers.find((one) => isSame(one.employer)),
     isHidden: rules.hiddenEmployers?.some(isSame) ?? false,
-    setHidden: (on: boolean) => change({ hiddenEmployers: withHidden(others, employer, on) }),
+    setHidden: (on: boolean) => change({ hiddenEmployers: hiding(employer, on) }),
   };
 }
