@@ -1,6 +1,7 @@
 import { account } from './account/feature';
 import { applications } from './applications/feature';
 import { applicantFiles } from './applications/policy';
+import { withRecruiterRefresh } from './applications/recruiter-refresh';
 import { auth } from './auth/feature';
 import { calendar } from './calendar/feature';
 import { cities } from './cities/feature';
@@ -45,7 +46,9 @@ const features: Feature[] = [
   socket,
 ];
 
-export const routes = withOpenApi(features.flatMap((feature) => feature.routes ?? []));
+export const routes = withOpenApi(
+  features.flatMap((feature) => feature.routes ?? []).map(withRecruiterRefresh),
+);
 export const pages = features.flatMap((feature) => feature.pages ?? []);
 export const workers = features.flatMap((feature) => feature.workers ?? []);
 export const dueWork = features.flatMap((feature) => feature.dueWork ?? []);

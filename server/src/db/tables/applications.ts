@@ -1,4 +1,8 @@
-import type { ApplicationStatus } from '@hjs/domain/rules/application-status';
+import {
+  APPLICATION_STATUSES,
+  isCandidateOnly,
+  type ApplicationStatus,
+} from '@hjs/domain/rules/application-status';
 import type {
   ApplicantProfile,
   Application,
@@ -48,3 +52,10 @@ export const liveApplications = (db: Db) =>
     .join('jobs', 'jobs.id', 'applications.jobId')
     .whereNotExists(db('users').whereRaw('id = applications.user_id').whereNotNull('deletedAt'))
     .whereRaw(notBarred('applications.user_id'));
+
+/** Those of one candidate that still follow changes to the profile, experience and credentials. */
+export const sharedApplicationsOf = (db: Db, candidateId: string) =>
+  liveApplications(db)
+    .where('applications.userId', candidateId)
+    .whereNull('hiddenFromStatus')
+    .whereNotIn('applications.status', APPLICATION_STATUSES.filter(isCandidateOnly));

@@ -2,10 +2,11 @@ import { endOfLog } from '../../adapters/json-lines';
 import { mailLogPath } from '../../adapters/mail';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
+import { sharedApplicationsOf } from '../../db/tables/applications';
 import { keyedHash } from '../../tokens';
 import { endSessions } from '../auth/sessions';
 import { hashAddress } from '../invites/policy';
-import { refreshRecruiters } from '../notifications/changes';
+import { refreshApps } from '../notifications/changes';
 import { closeSomeJobs } from './leftover-jobs';
 import { forgetMentions } from './mentions';
 
@@ -17,7 +18,8 @@ export async function deleteAccount(ctx: Context, { id: userId, email }: UserRow
   const codesHash = await keyedHash(ctx, 'email', email);
   const invitesHash = await hashAddress(ctx, email);
   await ctx.db.transaction(async (trx) => {
-    await refreshRecruiters(ctx, trx, userId);
+    const recruiters = sharedApplicationsOf(trx, userId).groupBy('jobs.recruiterId');
+    await refreshApps(ctx, trx, await recruiters.pluck<string[]>('jobs.recruiterId'));
     const active = trx('users').where({ id: userId, deletedAt: null });
     if ((await active.update({ deletedAt: ctx.clock.now() })) === 0) return;
     await endSessions(ctx, trx, { userId }, 'account_gone');

@@ -10,6 +10,7 @@ import {
 } from '../../testing/applying';
 import { startTestServer } from '../../testing/test-server';
 import { applicantCounts } from '../jobs/recruiter-jobs';
+import { recordsChanged, refreshApps } from '../notifications/changes';
 
 const server = await startTestServer({ now: '2027-01-06T17:00:00Z' });
 afterAll(() => server.stop());
@@ -190,4 +191,31 @@ test('applicants come in pages, at a number of queries that does not grow', asyn
   expect([first.nextPage, second.nextPage]).toEqual([2, undefined]);
   expect([first.counts, second.counts]).toEqual([{ applied: ids.length }, undefined]);
   expect(first.queries).toBe(second.queries + 1);
+});
+
+test("a recruiter's app is told of a change only when it shows", async () => {
+  const [{ user, credential }, recruiter] = [await fullCandidate(), await server.recruiter()];
+  const job = await server.postJob(recruiter);
+  await applyTo(user, job.id, { sharedCredentialIds: [credential], includeExperience: false });
+  const unshared = await giveCredential(user, { name: 'ACLS' });
+
+  const { ctx } = server;
+  let told = [];
+  ctx.events.subscribe(recordsChanged, ({ userId }) => told.push(userId));
+  async function isToldOf(request) {
+    told = [];
+    expect((await request).ok).toBe(true);
+    // Events arrive in order, so the last shows that all have.
+    await refreshApps(ctx, ctx.db, ['last']);
+    await expect.poll(() => told.at(-1)).toBe('last');
+    return told.includes(recruiter.id);
+  }
+
+  expect(await isToldOf(user.patch(`/credentials/${unshared}`, { number: '1' }))).toBe(false);
+  expect(await isToldOf(user.patch(`/credentials/${credential}`, { notes: 'Own' }))).toBe(false);
+  expect(await isToldOf(user.patch('/profile', { travelPref: 'travel_only' }))).toBe(false);
+  expect(await isToldOf(user.post('/experiences', ICU_POSITION))).toBe(false);
+  expect(await isToldOf(user.patch(`/credentials/${credential}`, { number: '2' }))).toBe(true);
+  expect(await isToldOf(user.patch('/profile', { displayName: 'New Name' }))).toBe(true);
+  expect(await isToldOf(user.delete(`/credentials/${credential}`))).toBe(true);
 });

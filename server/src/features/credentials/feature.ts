@@ -2,7 +2,6 @@ import { coursesApi, credentialsApi } from '@hjs/domain/api/credentials';
 import { route } from '../../http/route';
 import { todayOf } from '../../today';
 import type { Feature } from '../feature';
-import { disclosingRoute } from '../notifications/changes';
 import { addCourse, coursesOf, deleteCourse, editCourse, presentCourse } from './courses';
 import { credentialsOf, requireCredential } from './policy';
 import { reminderMailWorker } from './reminders/mail';
@@ -22,10 +21,10 @@ export const credentials: Feature = {
     route(credentialsApi.create, async ({ ctx, user, body }) =>
       presentCredential(await addCredential(ctx, user, body), todayOf(ctx, user)),
     ),
-    disclosingRoute(credentialsApi.update, async ({ ctx, user, params, body }) =>
+    route(credentialsApi.update, async ({ ctx, user, params, body }) =>
       presentCredential(await editCredential(ctx, user, params.id, body), todayOf(ctx, user)),
     ),
-    disclosingRoute(credentialsApi.remove, ({ ctx, user, params }) =>
+    route(credentialsApi.remove, ({ ctx, user, params }) =>
       deleteCredential(ctx, user.id, params.id),
     ),
 

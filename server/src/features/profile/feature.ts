@@ -1,7 +1,6 @@
 import { experiencesApi, profileApi } from '@hjs/domain/api/profile';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { disclosingRoute } from '../notifications/changes';
 import {
   addExperience,
   deleteExperience,
@@ -14,7 +13,7 @@ import { saveProfile } from './service';
 export const profile: Feature = {
   routes: [
     ...[profileApi.save, profileApi.update].map((endpoint) =>
-      disclosingRoute(endpoint, async ({ ctx, user, body }) => {
+      route(endpoint, async ({ ctx, user, body }) => {
         const saved = await saveProfile(ctx, user.id, body);
         await ctx.onProfileSaved?.(ctx, saved);
         return saved;
@@ -23,13 +22,13 @@ export const profile: Feature = {
     route(experiencesApi.list, async ({ ctx, user }) => ({
       items: (await experiencesOf(ctx.db, [user.id])).map(presentExperience),
     })),
-    disclosingRoute(experiencesApi.create, async ({ ctx, user, body }) =>
+    route(experiencesApi.create, async ({ ctx, user, body }) =>
       presentExperience(await addExperience(ctx, user, body)),
     ),
-    disclosingRoute(experiencesApi.update, async ({ ctx, user, params, body }) =>
+    route(experiencesApi.update, async ({ ctx, user, params, body }) =>
       presentExperience(await editExperience(ctx, user, params.id, body)),
     ),
-    disclosingRoute(experiencesApi.remove, ({ ctx, user, params }) =>
+    route(experiencesApi.remove, ({ ctx, user, params }) =>
       deleteExperience(ctx.db, user.id, params.id),
     ),
   ],
