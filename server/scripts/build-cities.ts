@@ -6,7 +6,7 @@ import { renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { STATES } from '@hjs/domain/catalog/states';
-import { townKey } from '../src/features/cities/town-key';
+import { abbreviatedKey, townKey } from '../src/features/cities/town-key';
 
 interface Point {
   lat: number;
@@ -125,7 +125,10 @@ const lineById = new Map(towns.map(({ name, state }, line) => [idOf(name, state)
 // Two texts instead of 75,000 JSON rows keep the type check, the bundler and start-up quick.
 const list = {
   towns: towns
-    .map(({ name, state, lat, lng }) => [name, state, +lat.toFixed(4), +lng.toFixed(4)].join('|'))
+    .map(({ name, state, lat, lng }) => {
+      const keys = new Set([townKey(name), abbreviatedKey(name)]);
+      return [name, state, +lat.toFixed(4), +lng.toFixed(4), ...keys].join('|');
+    })
     .join('\n'),
   zips: zips
     .map(({ zip, city, state, latitude, longitude }) =>

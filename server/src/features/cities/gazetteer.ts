@@ -5,7 +5,7 @@ import type { City } from '@hjs/domain/schemas/city';
 import list from './cities.generated.json' with { type: 'json' };
 import { NICKNAMES } from './nicknames';
 import { splitPlace } from './place-text';
-import { abbreviatedKey, plainKey, townKey } from './town-key';
+import { plainKey, townKey } from './town-key';
 
 /** A ZIP code may go by a neighborhood's name, so it need only be this near to its city. */
 export const SAME_AREA_MILES = 50;
@@ -30,9 +30,9 @@ const rowsOf = (text: string) => text.split('\n').map((line) => line.split('|'))
 
 /** Largest first, which is the order of suggestions. */
 const entries = once(() =>
-  rowsOf(list.towns).map(([name = '', state, lat, lng]): Entry => {
+  rowsOf(list.towns).map(([name = '', state, lat, lng, key = '', abbreviated = key]): Entry => {
     const city = { name, state: state as StateCode, lat: Number(lat), lng: Number(lng) };
-    return { city, key: townKey(name), abbreviated: abbreviatedKey(name) };
+    return { city, key, abbreviated };
   }),
 );
 
