@@ -9,7 +9,11 @@ import { REPOSITORY, runCli, startServerProcess } from '../testing/server-proces
 const ADD_PAT = ['add-recruiter', '--email', 'Pat@Example.com', '--name', 'Pat Lee'];
 
 async function installation(options?) {
-  const { dataDir, databaseUrl = '', remove } = await createTestDatabase(options);
+  const {
+    dataDir,
+    databaseUrl = '',
+    remove,
+  } = await createTestDatabase({ installed: true, ...options });
   onTestFinished(remove);
   return { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
 }
@@ -42,7 +46,7 @@ function expectOneErrorLine({ code, stdout, stderr }, message) {
 
 describe('start', () => {
   test('serves without sample data, takes operator commands and stops cleanly', async () => {
-    const env = await installation();
+    const env = await installation({ installed: false });
     const server = await serve({ env });
     expect(await (await fetch(`${server.url}/meta`)).json()).toMatchObject({ sampleData: false });
 

@@ -25,7 +25,7 @@ export async function scratchServer(options: TestServerOptions = {}) {
 
 /** The settings of an embedded installation, also when the tests run on PostgreSQL. */
 export async function embeddedSettings() {
-  const database = await createTestDatabase({ clusterUrl: undefined });
+  const database = await createTestDatabase({ clusterUrl: undefined, installed: true });
   onTestFinished(() => database.remove());
   return { DATA_DIR: database.dataDir, DATABASE_URL: '' };
 }

@@ -7,13 +7,15 @@ import { dirname, join } from 'node:path';
 import pg from 'pg';
 import lockfile from 'proper-lockfile';
 import manifest from '../../package.json' with { type: 'json' };
-import { openDatabase } from '../db/database';
+import { closeContext, openContext } from '../context';
 import { createDatabaseFolder, databaseFolder } from '../db/embedded/engine';
-import { migrate } from '../db/migrate';
 import { migrations } from '../db/migrations/all';
-import { createLog } from '../log';
+import { workers } from '../features/all';
+import { queueOptions } from '../scheduler/worker';
+import { readSettings } from '../settings';
 
 const ENGINE = '@electric-sql/pglite';
+const INSTALLED = 'installed';
 
 export interface TestDatabase {
   dataDir: string;
@@ -28,31 +30,47 @@ const copy = (from: string, to: string) =>
 const remove = (folder: string) =>
   Promise.resolve(rmSync(folder, { recursive: true, force: true }));
 
-/** A fresh data folder with an empty database on the given cluster, or else a copy of `template`. */
-export async function createTestDatabase(
-  { clusterUrl } = { clusterUrl: process.env.TEST_DATABASE_URL },
-  template = emptyTemplate,
-): Promise<TestDatabase> {
+interface Options {
+  /** The default is the cluster of `test:postgres`. Without one the database is embedded. */
+  clusterUrl?: string;
+  /** With the tables and queues that a first start makes, instead of empty. */
+  installed?: boolean;
+}
+
+/** A fresh data folder and database. */
+export async function createTestDatabase(options: Options = {}): Promise<TestDatabase> {
+  const { clusterUrl, installed } = { clusterUrl: process.env.TEST_DATABASE_URL, ...options };
   const dataDir = await mkdtemp(join(tmpdir(), 'hjs-test-'));
   const removeFolder = () => remove(dataDir);
 
   if (!clusterUrl) {
-    copy(await template(), databaseFolder(dataDir));
+    copy(await (installed ? installedFolder() : emptyFolder()), databaseFolder(dataDir));
     return { dataDir, databaseUrl: undefined, remove: removeFolder };
   }
 
   const name = `test_${randomBytes(8).toString('hex')}`;
-  await administer(clusterUrl, `CREATE DATABASE ${name}`);
-  const url = new URL(clusterUrl);
-  url.pathname = name;
+  const template = installed ? INSTALLED : 'template0';
+  await administer(clusterUrl, `CREATE DATABASE ${name} TEMPLATE ${template}`);
   return {
     dataDir,
-    databaseUrl: url.href,
+    databaseUrl: new URL(name, clusterUrl).href,
     async remove() {
       await administer(clusterUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
       await removeFolder();
     },
   };
+}
+
+async function install(env: Record<string, string>) {
+  await closeContext(await openContext(readSettings({ ...env, LOG_LEVEL: 'error' }), workers));
+}
+
+/** Gives a cluster the database that `installed` copies. */
+export async function addInstalledTemplate(clusterUrl: string) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'hjs-test-'));
+  await administer(clusterUrl, `CREATE DATABASE ${INSTALLED}`);
+  await install({ DATA_DIR: dataDir, DATABASE_URL: new URL(INSTALLED, clusterUrl).href });
+  await remove(dataDir);
 }
 
 async function administer(connectionString: string, sql: string): Promise<void> {
@@ -85,13 +103,16 @@ async function cached(kind: string, source: unknown, create: (folder: string) =>
   }
 }
 
-const emptyTemplate = () => cached('empty', null, createDatabaseFolder);
+const emptyFolder = () => cached('empty', null, createDatabaseFolder);
 
-export const migratedTemplate = () =>
-  cached('migrated', migrations, async (folder) => {
-    const dataDir = join(dirname(folder), 'new');
-    copy(await emptyTemplate(), databaseFolder(dataDir));
-    const database = await openDatabase({ dataDir, log: createLog('error') });
-    await migrate(database.knex, migrations).finally(() => database.close());
-    await rename(databaseFolder(dataDir), folder);
-  });
+const installedFolder = () =>
+  cached(
+    INSTALLED,
+    [migrations, manifest.dependencies['pg-boss'], workers.map(queueOptions)],
+    async (folder) => {
+      const dataDir = join(dirname(folder), 'new');
+      copy(await emptyFolder(), databaseFolder(dataDir));
+      await install({ DATA_DIR: dataDir });
+      await rename(databaseFolder(dataDir), folder);
+    },
+  );

@@ -12,7 +12,7 @@ import { runDueWork } from '../scheduler/due-work';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { createClient, type Client } from './client';
-import { createTestDatabase, migratedTemplate } from './database';
+import { createTestDatabase } from './database';
 import { lastCodeIn, mailsIn, readJsonLines, signInByCode } from './mail-log';
 import { ICU_JOB, ICU_NURSE } from './samples';
 import { createTestClock } from './test-clock';
@@ -38,7 +38,7 @@ export const uniqueEmail = (name = 'user') => `${name}-${randomUUID().slice(0, 8
 /** The real server on a free port and a fresh database, with its mail and pushes in local logs. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { env, now, background = false, overrides } = options;
-  const database = await createTestDatabase(undefined, migratedTemplate);
+  const database = await createTestDatabase({ installed: true });
   const clock = createTestClock(now);
   const start = (port: string) =>
     startServer(
@@ -53,7 +53,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     );
   let running = await start('0');
   // Copies of the template would share a key, which no two installations do.
-  if (running.ctx.settings.dataDir === database.dataDir && running.ctx.database.embedded) {
+  if (running.ctx.settings.dataDir === database.dataDir) {
     await running.ctx.db('secrets').where({ name: 'hash_key' }).update({ value: randomUUID() });
   }
 
