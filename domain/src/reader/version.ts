@@ -2,4 +2,4 @@
  * A digest of the reader's rules and aliases. Stored jobs are read again when it changes, and its
  * test gives the new value after each edit.
  */
-export const READER_VERSION = '5a52093732f6';
+export const READER_VERSION = 'f2ec9acf80d9';

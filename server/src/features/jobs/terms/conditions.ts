@@ -3,7 +3,15 @@ import type { Keyword } from '@hjs/domain/catalog/read-keywords';
 import { specialtyLabel, type Specialty } from '@hjs/domain/catalog/specialties';
 import { jobTypeLabel, shiftLabel } from '@hjs/domain/catalog/work';
 import type { Point } from '@hjs/domain/rules/distance';
-import { deniedTerm, fieldTerm, mentionTerm, namedTerm, placeTerm, titleTerm } from './terms';
+import {
+  deniedTerm,
+  fieldTerm,
+  mentionTerm,
+  namedTerm,
+  pairTerms,
+  placeTerm,
+  titleTerm,
+} from './terms';
 import { TOPICS } from './topics';
 
 export type Area = Point & { miles: number };
@@ -80,12 +88,14 @@ export function keywordCondition({ facet, id, isHint }: Keyword, words: string[]
   const mayNameFacility = facet === 'specialty' && words.join('').length > 4;
   return {
     anyOf: [
-      option(0, named, ...words),
+      option(0, named, ...words, ...pairTerms(words)),
       option(1, named, ...words.slice(0, 1)),
       option(2, named),
       option(2, field, ...words),
       option(3, field),
-      ...kinds.map((kind) => option(3, fieldTerm(facet, kind))),
+      ...kinds.flatMap((kind) =>
+        [fieldTerm, namedTerm].map((term) => option(3, term(facet, kind))),
+      ),
       ...(mayNameFacility ? [option(4, ...words.map(placeTerm))] : []),
     ],
   };

@@ -11,6 +11,7 @@ import {
   mentionTerm,
   namedTerm,
   nameTerm,
+  pairTerms,
   placeTerm,
   proseOf,
   titleTerm,
@@ -25,7 +26,7 @@ type Searchable = Pick<
   Partial<Pick<Job, 'unit' | 'description' | 'level' | 'licenseStateRequired' | 'payUnit'>>;
 
 /** Raise it when `searchTextOf` would give a stored job another result: all are then written again. */
-export const SEARCH_TERMS_VERSION = 2;
+export const SEARCH_TERMS_VERSION = 3;
 
 function fieldTerms(job: Searchable) {
   return [
@@ -82,6 +83,7 @@ export function searchTextOf(job: Searchable) {
     ...topicsOffered(words).map(mentionTerm),
     ...denied.map(deniedTerm),
     ...wordsOf(title).map((word) => (own.includes(word) ? titleTerm(word) : nameTerm(word))),
+    ...pairTerms(wordsOf(title)),
     ...wordsOf(place).map(placeTerm),
     ...wordsOf(heading),
   ]);

@@ -21,6 +21,9 @@ const SUBURB_MILES = 22;
 const AREA_MILES = 35;
 const NEAR_ME_MILES = 50;
 
+/** Large cities too, but in a search for work they mean something else unless a state follows. */
+const ORDINARY_WORDS = new Set(['union', 'mobile', 'mentor']);
+
 const within = (tier: number, { lat, lng }: Point, miles: number, ...terms: string[]): Option => ({
   ...option(tier, ...terms),
   area: { lat, lng, miles },
@@ -68,7 +71,7 @@ function endingAt<Found>(tokens: Token[], end: number, find: (name: string) => F
 const stateNamed = (name: string) => (/\d/.test(name) ? null : readState(name));
 
 /** "Erie PA", "Portland, Oregon". Sutter is also an employer in the state that has the town. */
-export function readTownAndState(tokens: Token[], end: number): Place | undefined {
+function readTownAndState(tokens: Token[], end: number): Place | undefined {
   const state = endingAt(tokens, end, stateNamed);
   if (!state) return undefined;
   const town = endingAt(tokens, state.start, (city) => findCity({ city, state: state.found }));
@@ -97,7 +100,7 @@ export function readPlace(tokens: Token[], end: number): Place | undefined {
   // "New York" and "Washington" are states, and "LA" and "DC" are cities.
   const isState = state && (!city || (state.start <= city.start && city.words.join('').length > 2));
   if (isState) return inState(state.start, state.found);
-  if (!city) return undefined;
+  if (!city || ORDINARY_WORDS.has(city.words.join(' '))) return undefined;
   // Providence is an employer too, and there are two large Portlands.
   const named = wordsOf(city.words.join(' '));
   const isNickname = townKey(city.words.join(' ')) !== townKey(city.found.name);

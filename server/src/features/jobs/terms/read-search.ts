@@ -13,13 +13,14 @@ import {
   keywordDenial,
   keywordLabel,
   option,
+  preferring,
   topicCondition,
   wordDenial,
   wordsCondition,
   type Condition,
 } from './conditions';
-import { nearPosition, readPlace, readTownAndState } from './read-place';
-import { fieldTerm, wordsOf } from './terms';
+import { nearPosition, readPlace } from './read-place';
+import { fieldTerm, pairTerms, titleTerm, wordsOf } from './terms';
 import { findTopics, TOPICS } from './topics';
 
 interface Span {
@@ -111,15 +112,18 @@ function mayBeState(tokens: Token[], names: Part[], { profession }: Reader) {
 
 /** A place is read only where no plain word follows it: "Houston Methodist" is an employer. */
 function findPlace(tokens: Token[], names: Part[], reader: Reader): Part[] {
-  const last = tokens.length;
-  const read = mayBeState(tokens, names, reader) ? readPlace : readTownAndState;
-  const atEnd = read(tokens, last);
-  if (atEnd) return [{ ...atEnd, end: last }];
-
-  let end = last;
-  while (end > 0 && (covering(names, end - 1) ?? isFiller(tokens, names, end - 1))) end--;
-  const place = readPlace(tokens, end);
-  return place ? [{ ...place, end }] : [];
+  for (let end = tokens.length; end > 0; end--) {
+    const isLast = end === tokens.length;
+    const isPlain = !covering(names, end - 1) && !isFiller(tokens, names, end - 1);
+    const place = readPlace(tokens, end);
+    // "Erie PA" and "Bay Area" end in a word that means something else when it is alone.
+    const isLonger = place && place.start < end - 1 && (isLast || tokens[end - 1]?.word !== 'or');
+    if (place && (isLonger || (isLast ? mayBeState(tokens, names, reader) : isPlain))) {
+      return [{ ...place, end }];
+    }
+    if (isPlain) break;
+  }
+  return [];
 }
 
 function findNearMe(tokens: Token[], { position }: Reader): Part[] {
@@ -187,13 +191,27 @@ function conditionsOf(tokens: Token[], parts: Part[]): Condition[] {
   const asksFor = (some: Part[], id: string) => some.some(({ keyword }) => keyword?.id === id);
   // A pediatric ICU is a PICU, whatever its title says.
   const combined = COMBINED_SPECIALTIES.filter(([a, b]) => asksFor(parts, a) && asksFor(parts, b));
-  return groups.map((group) => {
+  return groups.flatMap((group) => {
     const together = combined
       .filter(([a, b]) => asksFor(group, a) || asksFor(group, b))
       .map(([, , id]) => option(0, fieldTerm('specialty', id)));
     const anyOf = [...group.flatMap(({ condition }) => condition.anyOf), ...together];
-    return group.length > 1 ? { anyOf } : { ...group[0].condition, anyOf };
+    if (group.length === 1) return { ...group[0].condition, anyOf };
+    // "Med surg tele" wants a unit that is both before one that is either.
+    const each = group.map(({ condition }) => ({ anyOf: [...condition.anyOf, option(4)] }));
+    return [{ anyOf }, ...each];
   });
+}
+
+/** Titles come first that have plain words as they were typed, and then those that have some. */
+function titlePreferences(tokens: Token[], parts: Part[]): Condition[] {
+  const terms = parts.flatMap(({ start, end, isPlain }) => {
+    if (!isPlain) return [];
+    const words = wordsOf(textOf(tokens, { start, end }));
+    const withNeighbors = wordsOf(textOf(tokens, { start: Math.max(0, start - 1), end: end + 1 }));
+    return [...pairTerms(withNeighbors), ...(words.length > 1 ? words.map(titleTerm) : [])];
+  });
+  return [...new Set(terms)].map((term) => preferring(term, 1));
 }
 
 /** Words of other scripts, which the alias tables' tokens leave out. */
@@ -214,7 +232,10 @@ export function readSearch(keyword: string, reader: Reader = {}) {
   const parts = [...known, ...plainParts(tokens, known)].sort((a, b) => a.start - b.start);
   // Text with no word in it finds nothing.
   const isNonsense = tokens.length === 0 && keyword.trim() !== '';
-  return { tokens, parts, conditions: isNonsense ? [{ anyOf: [] }] : conditionsOf(tokens, parts) };
+  const conditions: Condition[] = isNonsense
+    ? [{ anyOf: [] }]
+    : [...conditionsOf(tokens, parts), ...titlePreferences(tokens, parts)];
+  return { tokens, parts, conditions };
 }
 
 export type Reading = ReturnType<typeof readSearch>;

@@ -28,6 +28,10 @@ export const nameTerm = (word: string) => `name_${word}`;
 /** A word of the facility's or the city's name. */
 export const placeTerm = (word: string) => `place_${word}`;
 
+/** Each two of these words follow one another in the title or unit. */
+export const pairTerms = (words: string[]) =>
+  words.slice(1).map((word, at) => `pair_${words[at] ?? ''}_${word}`);
+
 // Latin letters and digits, or the letters of another script. PostgreSQL limits a term's length.
 const WORD = /[a-z\d]{1,60}|[^\P{L}a-z]{1,60}/gu;
 const WORD_OR_STOP = new RegExp(String.raw`${WORD.source}|[.!?;](?= )|\n(?!\n)`, 'gu');
@@ -38,19 +42,17 @@ const STOP_WORDS = new Set(
   through to up us we what when where which while who will with within you your`.split(/\s+/),
 );
 
-const SPELLINGS = new Map([
-  ['graduate', 'grad'],
-  ['st', 'saint'],
-  ['mt', 'mount'],
-  ['wk', 'week'],
-  ['wks', 'week'],
-  ['hr', 'hour'],
-  ['hrs', 'hour'],
-  ['\n', '.'],
-  ['!', '.'],
-  ['?', '.'],
-  [';', '.'],
-]);
+/** One spelling for each, in jobs and in searches. A change needs a new SEARCH_TERMS_VERSION. */
+const SPELLINGS = new Map(
+  `graduate grad, st saint, mt mount, wk week, wks week, hr hour, hrs hour, mgr manager,
+  asst assistant, coord coordinator, outpt outpatient, inpt inpatient, occ occupational,
+  geri geriatric, micu medical icu, sicu surgical icu, ir interventional radiology,
+  ep electrophysiology, bmt bone marrow transplant, adon assistant director nursing,
+  preventionist prevention, ! ., ? ., ; .`
+    .split(/,\s+/)
+    .map((entry) => entry.split(' '))
+    .map(([short, ...words]) => [short, words]),
+).set('\n', ['.']);
 
 const singular = (word: string) =>
   word.length > 3 && word.endsWith('s') && !'siu'.includes(word.charAt(word.length - 2))
@@ -66,7 +68,9 @@ function read(text: string, pattern: RegExp) {
   for (const found of plain.match(pattern) ?? []) {
     if (STOP_WORDS.has(found)) continue;
     const word = singular(found);
-    words.push(SPELLINGS.get(word) ?? word);
+    const spelled = SPELLINGS.get(word);
+    if (spelled) words.push(...spelled);
+    else words.push(word);
   }
   return words;
 }

@@ -75,6 +75,16 @@ export const TOPICS: Record<string, Topic> = {
     names: '12 hour, 12 hours, 12 hr, 12s, 3x12, 3x12s, 3 12s, three 12s',
     mention: / (12 hour (\w+ )?shift|12hr|3x12|12s) /,
   },
+  tens: {
+    label: '10-hour shifts',
+    names: '10 hour, 10 hours, 10 hr, 10s, 4x10, 4x10s, 4 10s, four 10s',
+    mention: / (10 hour (\w+ )?(shift|day)|10hr|4x10|4 10s) /,
+  },
+  training: {
+    label: 'Training provided',
+    names: 'will train, paid training, training offered, training included, willing to train',
+    mention: / (paid training|training (provided|offered|included)|willing train) /,
+  },
   manager: {
     label: 'Manager',
     names: 'managers, mgr, management',
@@ -103,6 +113,19 @@ export const TOPICS: Record<string, Topic> = {
     label: 'Telehealth',
     names: 'telemedicine, tele health, virtual care, telephonic, telephone triage, phone triage',
   },
+  infection: {
+    label: 'Infection prevention',
+    names: 'infection control, infection preventionist',
+    inTitles: 'infection',
+  },
+  occupational_health: {
+    label: 'Occupational health',
+    names: 'occ health, employee health, occupational medicine',
+    inTitles: 'caregiver health, associate health, workers comp, workers compensation',
+  },
+  private_duty: { label: 'Private duty', names: 'pdn', inTitles: 'private nurse, shift care' },
+  forensic: { label: 'Forensic', names: 'sane, sexual assault' },
+  lactation: { label: 'Lactation', names: 'ibclc, breastfeeding' },
   fertility: { label: 'Fertility', names: 'ivf, infertility, reproductive' },
   vascular_access: { label: 'Vascular access', names: 'picc, iv team' },
   iv_therapy: { label: 'IV therapy', names: 'iv hydration, iv infusion', inTitles: 'infusion' },
