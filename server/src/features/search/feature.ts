@@ -55,7 +55,7 @@ export const search: Feature = {
     // So that the first search after a start or an import does not wait for it.
     {
       name: 'search index',
-      run: async (ctx) => void (await currentSearchIndex(ctx)).newestFirst(),
+      run: async (ctx) => void (await currentSearchIndex(ctx)).dateOrder(),
     },
   ],
 };

@@ -19,7 +19,7 @@ async function runnerOf(db: Db, live: SearchIndex, { userId, query }: SavedSearc
   });
   return async (index: SearchIndex, isWanted: (job: IndexedJob) => boolean = () => true) => {
     const accepts = (job: IndexedJob) =>
-      isWanted(job) && plan.accepts(job) && !dismissed.has(job.lookAlikeKey);
+      isWanted(job) && (plan.accepts?.(job) ?? true) && !dismissed.has(job.lookAlikeKey);
     const ranking = new Ranking(index, { ...plan, accepts });
     await ranking.addTextMatches(db);
     return [...ranking.hits()];

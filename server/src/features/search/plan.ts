@@ -20,6 +20,14 @@ interface Search {
 /** Less than any step in how well a job fits the keyword. */
 const OTHER_ROLE_TIER = 0.5;
 
+/** A recruiter finds their own jobs, and a candidate all but those of the barred. */
+function recruiterCondition({ id, role, barred }: Searcher): Condition {
+  const termOf = (recruiterId: string) => fieldTerm('recruiter', recruiterId);
+  return role === 'recruiter'
+    ? { anyOf: [option(0, termOf(id))] }
+    : { anyOf: [option(0)], noneOf: barred.map(termOf) };
+}
+
 function filterConditions({ searcher, query }: Search): Condition[] {
   const { lat, lng, radiusMiles: miles } = query;
   const lists = [
@@ -34,21 +42,18 @@ function filterConditions({ searcher, query }: Search): Condition[] {
   if (lat !== null && lng !== null && miles !== null) {
     conditions.push({ anyOf: [{ ...option(0), area: { lat, lng, miles } }] });
   }
+  conditions.push(recruiterCondition(searcher));
   if (query.minPay !== null) conditions.push(preferring(fieldTerm('pay', query.payUnit)));
   return conditions;
 }
 
-/** The tests that no term can make. */
-function jobTest({ searcher, query: { minPay, payUnit, postedWithinDays }, now }: Search) {
-  const barred = new Set(searcher.barred);
+/** The tests that no term can make, if the search has any. */
+function jobTest({ query: { minPay, payUnit, postedWithinDays }, now }: Search) {
+  if (minPay === null && postedWithinDays === null) return undefined;
   const since = postedWithinDays === null ? -Infinity : now.getTime() - postedWithinDays * DAY_MS;
   const minimums = minPay === null ? null : { [payUnit]: minPay };
   return (job: IndexedJob) =>
-    job.postedMs >= since &&
-    (searcher.role === 'recruiter'
-      ? job.recruiterId === searcher.id
-      : !barred.has(job.recruiterId)) &&
-    (!minimums || meetsMinimumPay(job, minimums));
+    job.postedMs >= since && (!minimums || meetsMinimumPay(job, minimums));
 }
 
 /** All that decides which jobs a search finds, for Discover and for digests alike. */
@@ -69,7 +74,7 @@ export async function planSearch(db: Db, index: SearchIndex, search: Search) {
       named?.facet === 'role' && !(named.isHint && named.id === 'rn' && profession === 'lpn'),
   );
   const role = search.myRole && !namesRole ? profession : null;
-  const conditions = [...reading.conditions, ...filterConditions(search)];
+  const conditions = [...filterConditions(search), ...reading.conditions];
   if (role) {
     conditions.push({
       anyOf: [option(0, fieldTerm('role', role)), option(0, namedTerm('role', role))],
@@ -82,6 +87,8 @@ export async function planSearch(db: Db, index: SearchIndex, search: Search) {
     ...{ reading, correctedTo, role, conditions },
     center: center && { lat: center.lat, lng: center.lng },
     accepts: jobTest(search),
+    // A recruiter manages each of their openings.
+    joinsLookAlikes: searcher.role !== 'recruiter',
     /** What a job's text must have where its heading does not: each list is a phrase. */
     phrases: conditions.flatMap(({ words }) => (words ? [words] : [])),
   };

@@ -1,8 +1,11 @@
+import type { TypedFastBitSet as BitSet } from 'typedfastbitset';
 import type { Db } from '../../db/database';
 import { findJobsWithWords, keepJobsWithPhrases } from '../jobs/terms/job-words';
+import type { DateOrder } from './date-order';
 import type { Plan } from './plan';
+import { emptyLike } from './postings';
+import { meeting, WORST_RANK, type Ranked } from './rank-groups';
 import type { IndexedJob, SearchIndex } from './search-index';
-import { tallyConditions, WORST_RANK } from './tally';
 
 export interface Hit {
   job: IndexedJob;
@@ -14,61 +17,95 @@ export interface Hit {
 const BY_PHRASE = WORST_RANK + 1;
 export const BY_WORDS = 2 * BY_PHRASE;
 
-/** Reading this many texts costs about as much as asking the index of words. */
-const FEW_TEXTS = 100;
-const TEXTS_PER_QUERY = 600;
+/** Reading one text costs about as much as having the index of words list this many jobs. */
+const LISTED_PER_TEXT = 20;
+const MOST_LISTED = 70_000;
+const FEW_TEXTS = 50;
+const MOST_TEXTS_PER_QUERY = 1000;
 
 /** Looking for a phrase reads each text, so only so many of the best are looked at. */
 const PHRASE_TEXTS = 500;
 
-function nextIds(hits: Iterator<Hit, void>, most: number) {
-  const ids: string[] = [];
-  for (let hit = hits.next(); !hit.done; hit = hits.next()) {
-    if (ids.push(hit.value.job.id) === most) break;
+/** The ids of the first `most` hits, in lists that begin short and grow. */
+function* inBatches(hits: Iterable<Hit>, most = Infinity) {
+  let [ids, size, count] = [[] as string[], FEW_TEXTS, 0];
+  for (const { job } of hits) {
+    if (ids.push(job.id) === size) {
+      yield ids;
+      [ids, size] = [[], Math.min(3 * size, MOST_TEXTS_PER_QUERY)];
+    }
+    if (++count === most) break;
   }
-  return ids;
+  if (ids.length > 0) yield ids;
 }
 
 /** The jobs that a plan finds. At first it knows those that their heading puts in the list. */
 export class Ranking {
-  private readonly tally: ReturnType<typeof tallyConditions>;
-  /** Per slot: `BY_PHRASE`, `BY_WORDS`, or 0 where the text is not known to have the words. */
-  private readonly byText: Uint8Array;
+  private readonly order: DateOrder;
+  /** The jobs whose terms meet every condition. */
+  private readonly sure: Ranked;
+  /** Those that miss, at most, conditions which their text may meet. */
+  private readonly possible: Ranked;
+  /** The possible ones that are not sure. */
+  private readonly unsure: BitSet;
+  private readonly withWords: BitSet;
+  private readonly withPhrase: BitSet;
 
   constructor(
     private readonly index: SearchIndex,
     private readonly plan: Plan,
   ) {
-    this.tally = tallyConditions(index, plan.conditions);
-    this.byText = new Uint8Array(plan.phrases.length > 0 ? index.jobs.length : 0);
+    const slots = index.openSlots();
+    const byTerms = plan.conditions.filter(({ words }) => !words);
+    const byText = plan.conditions.filter(({ words }) => words);
+    this.order = index.dateOrder();
+    this.possible = meeting(index, { slots, groups: new Map([[0, slots]]) }, byTerms);
+    this.sure = meeting(index, this.possible, byText);
+    this.unsure = this.possible.slots.new_difference(this.sure.slots);
+    this.withWords = emptyLike(slots);
+    this.withPhrase = emptyLike(slots);
   }
 
   get hasUnsure() {
-    return this.tally.unsure.length > 0;
+    return !this.unsure.isEmpty();
   }
 
   /** Best rank first, and newest first within a rank. */
   *hits() {
-    yield* this.among(this.tally.sure, 0);
-    yield* this.among(this.tally.unsure, BY_PHRASE);
-    yield* this.among(this.tally.unsure, BY_WORDS);
+    yield* this.ranked(this.sure);
+    yield* this.ranked(this.possible, this.withPhrase, BY_PHRASE);
+    yield* this.ranked(this.possible, this.withWords.new_difference(this.withPhrase), BY_WORDS);
   }
 
-  private *among(slots: Uint32Array, mark: number): Generator<Hit, void> {
-    const { index, plan, byText, tally } = this;
-    for (let at = 0; at < slots.length; at++) {
-      const slot = slots[at] as number;
-      const job = mark === 0 || byText[slot] === mark ? index.jobs[slot] : undefined;
-      if (job && plan.accepts(job)) yield { job, rank: mark + tally.rankOf(slot) };
+  /** How many cards the hits make, up to `most`. */
+  count(most: number) {
+    const { jobs, cards } = this.index;
+    const { accepts, joinsLookAlikes } = this.plan;
+    const counted = new Set<number | undefined>();
+    for (const slot of this.sure.slots.new_union(this.withWords)) {
+      const job = jobs[slot];
+      if (!job || (accepts && !accepts(job))) continue;
+      if (counted.add(joinsLookAlikes ? cards[slot] : slot).size === most) break;
+    }
+    return counted.size;
+  }
+
+  private *ranked({ groups }: Ranked, only?: BitSet, added = 0): Generator<Hit, void> {
+    const { index, plan, order } = this;
+    for (const [rank, group] of [...groups].sort(([one], [other]) => one - other)) {
+      if (only && !only.intersects(group)) continue;
+      for (const slot of order.sort(only?.new_intersection(group) ?? group)) {
+        const job = index.jobs[slot];
+        if (job && (plan.accepts?.(job) ?? true)) yield { job, rank: added + rank };
+      }
     }
   }
 
-  private mark(ids: string[], mark: number) {
+  private mark(ids: string[], set: BitSet) {
     for (const id of ids) {
       const slot = this.index.slotById.get(id);
-      if (slot !== undefined) this.byText[slot] = mark;
+      if (slot !== undefined && this.unsure.has(slot)) set.add(slot);
     }
-    return ids.length;
   }
 
   /**
@@ -76,25 +113,28 @@ export class Ranking {
    * common that listing them is slow, it reads the texts in order until it `hasEnough`.
    */
   async addTextMatches(db: Db, hasEnough = () => false) {
+    const { possible, unsure, withWords } = this;
     const words = this.plan.phrases.flat();
-    const unsure = this.among(this.tally.unsure, 0);
-    let ids = nextIds(unsure, FEW_TEXTS);
-    const listed = ids.length === FEW_TEXTS && (await findJobsWithWords(db, words));
-    if (listed) return void this.mark(listed, BY_WORDS);
+    const most = Math.min(MOST_LISTED, LISTED_PER_TEXT * unsure.size());
+    const [first = []] = inBatches(this.ranked(possible, unsure));
+    const listed = first.length === FEW_TEXTS && (await findJobsWithWords(db, words, most));
+    if (listed) return this.mark(listed, withWords);
 
     const eachWord = words.map((word) => [word]);
-    for (let found = 0; ids.length > 0; ids = nextIds(unsure, TEXTS_PER_QUERY)) {
-      found += this.mark(await keepJobsWithPhrases(db, ids, eachWord), BY_WORDS);
-      if (found >= PHRASE_TEXTS && hasEnough()) return;
+    for (const ids of inBatches(this.ranked(possible, unsure))) {
+      this.mark(await keepJobsWithPhrases(db, ids, eachWord), withWords);
+      if (withWords.size() >= PHRASE_TEXTS && hasEnough()) return;
     }
   }
 
-  /** Moves up the text matches that have the words one after another. */
-  async preferPhrases(db: Db) {
+  /** Moves up the text matches that have the words one after another, until it `hasEnough`. */
+  async preferPhrases(db: Db, hasEnough: () => boolean) {
     const phrases = this.plan.phrases.filter((words) => words.length > 1);
     if (phrases.length === 0) return;
-    const ids = nextIds(this.among(this.tally.unsure, BY_WORDS), PHRASE_TEXTS);
-    this.mark(await keepJobsWithPhrases(db, ids, phrases), BY_PHRASE);
+    for (const ids of inBatches(this.ranked(this.possible, this.withWords), PHRASE_TEXTS)) {
+      this.mark(await keepJobsWithPhrases(db, ids, phrases), this.withPhrase);
+      if (hasEnough()) return;
+    }
   }
 }
 

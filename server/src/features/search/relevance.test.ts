@@ -1,3 +1,4 @@
+import { addDays } from '@hjs/domain/rules/calendar';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { csvText } from '../../testing/csv';
 import { createImporter } from '../../testing/job-import';
@@ -33,6 +34,13 @@ const JOBS = {
   hospice: ['Hospice RN', { company: 'Example Hospital' }],
   pediatric: ['Pediatric RN', { company: 'BrightHealth', description: 'We teach an intern.' }],
   internal: ['Internal Medicine RN', { location: 'St. Louis, MO' }],
+  marrow: ['Bone Marrow Transplant RN', { location: 'Mobile, AL' }],
+  bmt: ['BMT Clinic RN', { description: 'Chart progress daily. This is a union job.' }],
+  unitLead: ['Unit Coordinator RN', { location: 'Pittsburgh, PA' }],
+  leadOfUnit: ['RN Coord, Burn Unit'],
+  floor: ['RN Med Surg / Tele', { location: 'Boise, ID' }],
+  medSurg: ['RN Med Surg', { location: 'Boise, ID' }],
+  progressive: ['Progressive Care RN'],
 };
 
 let server, nurse, recruiter;
@@ -41,7 +49,7 @@ beforeAll(async () => {
   const importer = await createImporter(server);
   const rows = Object.values(JOBS).map(([title, more], at) => ({
     ...{ title, company: 'Harbor General', location: 'Oakland, CA', description: '' },
-    posted: `2027-02-${String(at + 1).padStart(2, '0')}`,
+    posted: addDays('2027-01-25', at),
     ...more,
   }));
   expect((await importer.load(csvText(rows))).skipped).toEqual([]);
@@ -72,6 +80,13 @@ it.each([
   ['infusion', ['infusion']],
   ['manager', ['manager', 'caseManager']],
   ['bright health', ['pediatric']],
+  ['bmt', ['bmt', 'marrow', 'oncology']],
+  ['outpatient hem/onc bay area', ['bmt']],
+  ['unit coordinator', ['unitLead', 'leadOfUnit']],
+  ['med surg tele boise', ['floor', 'medSurg']],
+  ['ms/tele boise', ['floor']],
+  ['pittsburgh pa nurse', ['unitLead']],
+  ['union', ['bmt']],
 ])('ranks the jobs for %s', async (keyword, expected) => {
   expect(namesOf(await search(keyword))).toEqual(expected);
 });
@@ -80,8 +95,10 @@ it.each([
   ['pedia', 'pediatric', ['pediatric']],
   ['hospi', 'hospice', ['hospice']],
   ['case man', 'case manager', ['caseManager']],
-  ['telemetery nruse', 'telemetry nurse', ['manager']],
+  ['telemetery nruse', 'telemetry nurse', ['manager', 'floor']],
   ['rn hartfrod', 'rn hartford', ['hartford']],
+  ['progress', 'progressive', ['progressive']],
+  ['chart progress', null, ['bmt']],
   ['intern', null, ['pediatric']],
 ])('spells %s as %s', async (keyword, correctedTo, expected) => {
   const answer = await search(keyword);

@@ -1,14 +1,18 @@
-import { boxAround, milesBetween } from '@hjs/domain/rules/distance';
+import { PAY_UNITS } from '@hjs/domain/catalog/work';
 import type { Pay } from '@hjs/domain/rules/pay';
 import type { JobStatus } from '@hjs/domain/schemas/job';
+import { TypedFastBitSet as BitSet } from 'typedfastbitset';
 import { entryOf } from '../feed/matcher/job-index';
 import { LOOK_ALIKE_KEY } from '../feed/matcher/listing-rows';
 import { followJobs } from '../jobs/follow-jobs';
-import type { Area } from '../jobs/terms/conditions';
+import type { Option } from '../jobs/terms/conditions';
+import { fieldTerm } from '../jobs/terms/terms';
+import { DateOrder } from './date-order';
+import { Positions } from './positions';
+import { Postings } from './postings';
 
 export interface IndexedJob extends Pay {
   id: string;
-  recruiterId: string;
   lookAlikeKey: string;
   postedMs: number;
   listVersion: number;
@@ -16,6 +20,7 @@ export interface IndexedJob extends Pay {
 
 export interface IndexRow extends IndexedJob {
   status: JobStatus;
+  recruiterId: string;
   lat: number;
   lng: number;
   /** With spaces between them. */
@@ -29,58 +34,22 @@ export const indexColumns = (source: 'jobs' | 'job_history') => `
   ${source}.lat, ${source}.lng, ${source}.pay_min, ${source}.pay_max,
   array_to_string(tsvector_to_array(${source}.search_terms), ' ') as terms`;
 
-/** Newest first, then by id. */
-export const byDate = (one: Pick<IndexedJob, 'id' | 'postedMs'>, other: typeof one) =>
-  other.postedMs - one.postedMs || Number(one.id > other.id) - Number(one.id < other.id);
-
-/** The slots of the jobs that have a term, ascending. */
-class Postings {
-  private buffer = new Uint32Array(2);
-  size = 0;
-
-  add(slot: number) {
-    if (this.size === this.buffer.length) {
-      const larger = new Uint32Array(Math.ceil(this.size * 1.5));
-      larger.set(this.buffer);
-      this.buffer = larger;
-    }
-    this.buffer[this.size++] = slot;
-  }
-
-  get slots() {
-    return this.buffer.subarray(0, this.size);
-  }
-}
-
-const NO_SLOTS = new Uint32Array();
-
-function intersect(few: Uint32Array, many: Uint32Array) {
-  const both = new Uint32Array(few.length);
-  let size = 0;
-  for (let one = 0, other = 0; one < few.length && other < many.length;) {
-    const ahead = (few[one] as number) - (many[other] as number);
-    if (ahead === 0) both[size++] = few[one] as number;
-    if (ahead <= 0) one++;
-    if (ahead >= 0) other++;
-  }
-  return both.subarray(0, size);
-}
-
 /**
  * An inverted index of the open jobs' terms. Each state of a job takes the next slot, and leaves an
- * empty one behind when it is edited or closed, so the lists of slots only ever grow at their end.
+ * empty one behind when it is edited or closed, so nothing is ever taken out of the postings.
  */
 export class SearchIndex {
   readonly jobs: (IndexedJob | undefined)[] = [];
   readonly slotById = new Map<string, number>();
-  readonly postings = new Map<string, Postings>();
-  private readonly everySlot = new Postings();
-  private readonly lats: number[] = [];
-  private readonly lngs: number[] = [];
+  /** Per slot, a number that look-alikes share. Counting by it need not fetch each job. */
+  readonly cards: number[] = [];
+  private readonly cardByKey = new Map<string, number>();
+  private readonly open = new BitSet();
+  private readonly postings = new Map<string, Postings>();
+  private readonly wordsByInitial = new Map<string, string[]>();
+  private readonly positions = new Positions();
   private readonly stamps: number[] = [];
-  private readonly shared = new Map<string | null, string | null>();
-  private order = NO_SLOTS;
-  private orderedSlots = 0;
+  private order = new DateOrder();
 
   /** Makes the row the job's one state. Given the same write again, it does nothing. */
   replace(row: IndexRow, writtenIn: number) {
@@ -88,6 +57,7 @@ export class SearchIndex {
     if (old !== undefined) {
       if (this.stamps[old] === writtenIn) return;
       this.jobs[old] = undefined;
+      this.open.remove(old);
       this.slotById.delete(row.id);
     }
     if (row.status === 'open') this.add(row, writtenIn);
@@ -95,30 +65,31 @@ export class SearchIndex {
 
   add(row: IndexRow, writtenIn = 0) {
     const { id, lookAlikeKey, postedMs, listVersion, payMin, payMax } = row;
-    const [recruiterId, payUnit] = [this.oneCopy(row.recruiterId), this.oneCopy(row.payUnit)];
+    // The catalog's copy of the text, which all jobs share.
+    const payUnit = PAY_UNITS.find((unit) => unit === row.payUnit) ?? null;
     const slot = this.jobs.length;
-    this.jobs.push({
-      id,
-      recruiterId,
-      lookAlikeKey,
-      postedMs,
-      listVersion,
-      payMin,
-      payMax,
-      payUnit,
-    });
+    this.jobs.push({ id, lookAlikeKey, postedMs, listVersion, payMin, payMax, payUnit });
     this.slotById.set(id, slot);
-    this.everySlot.add(slot);
-    this.lats.push(row.lat);
-    this.lngs.push(row.lng);
+    this.cards.push(entryOf(this.cardByKey, lookAlikeKey, () => slot));
+    this.open.add(slot);
+    this.positions.add(row, slot);
     this.stamps.push(writtenIn);
-    for (const term of row.terms.split(' ')) {
-      entryOf(this.postings, term, () => new Postings()).add(slot);
-    }
+    this.postingsOf(fieldTerm('recruiter', row.recruiterId)).add(slot);
+    for (const term of row.terms.split(' ')) this.postingsOf(term).add(slot);
   }
 
-  private oneCopy<Value extends string | null>(value: Value) {
-    return entryOf(this.shared, value, () => value) as Value;
+  private postingsOf(term: string) {
+    return entryOf(this.postings, term, this.newPostings);
+  }
+
+  private readonly newPostings = (term: string) => {
+    if (!term.includes('_')) entryOf(this.wordsByInitial, term.charAt(0), () => []).push(term);
+    return new Postings();
+  };
+
+  /** The words of the jobs' headings that begin with this letter. */
+  wordsWithInitial(letter: string) {
+    return this.wordsByInitial.get(letter) ?? [];
   }
 
   /** About how many jobs have the term. */
@@ -126,36 +97,23 @@ export class SearchIndex {
     return this.postings.get(term)?.size ?? 0;
   }
 
-  /** The slots that have all of the terms, and with none, all. Some may be empty. */
-  slotsWith(terms: string[]) {
-    const [fewest = this.everySlot.slots, ...others] = terms
-      .map((term) => this.postings.get(term)?.slots ?? NO_SLOTS)
-      .sort((one, other) => one.length - other.length);
-    return others.reduce(intersect, fewest);
+  /** A new set of the slots that have a job. */
+  openSlots() {
+    return BitSet.fromWords(this.open.words.slice(0, Math.ceil(this.jobs.length / 32)));
   }
 
-  areaTest(area: Area) {
-    const { lats, lngs } = this;
-    const { south, north, west, east } = boxAround(area, area.miles);
-    return (slot: number) => {
-      const lat = lats[slot] as number;
-      if (lat < south || lat > north) return false;
-      const lng = lngs[slot] as number;
-      return lng >= west && lng <= east && milesBetween(area, { lat, lng }) <= area.miles;
-    };
+  /** A new set of those of `among` that have all of the terms, and are in the area if there is one. */
+  having(among: BitSet, { terms, area }: Pick<Option, 'terms' | 'area'>) {
+    const lists = terms.flatMap((term) => this.postings.get(term) ?? []);
+    if (lists.length < terms.length) return new BitSet();
+    const slots = lists.reduce((found, list) => list.within(found), among);
+    if (area) return this.positions.within(slots, area);
+    return slots === among ? among.clone() : slots;
   }
 
-  /** Every slot that has a job, in the order of `byDate`, and some that no longer have. */
-  newestFirst() {
-    const { jobs } = this;
-    if (this.orderedSlots === jobs.length) return this.order;
-    const slots = Array.from(this.order);
-    while (this.orderedSlots < jobs.length) slots.push(this.orderedSlots++);
-    // Most are in order already, which the sort makes use of.
-    const ordered = slots
-      .filter((slot) => jobs[slot])
-      .sort((one, other) => byDate(jobs[one] as IndexedJob, jobs[other] as IndexedJob));
-    return (this.order = Uint32Array.from(ordered));
+  dateOrder() {
+    const { jobs, open, order } = this;
+    return order.slotCount === jobs.length ? order : (this.order = order.updated(jobs, open));
   }
 }
 

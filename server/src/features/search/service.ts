@@ -8,9 +8,10 @@ import { jobColumns, type ShownJobRow } from '../../db/tables/jobs';
 import { perContext } from '../../per-context';
 import { presentJobSummary } from '../jobs/presenter';
 import { withoutPart } from '../jobs/terms/read-search';
+import { byDate } from './date-order';
 import { planSearch } from './plan';
 import { BY_WORDS, onePerCard, Ranking, type Hit } from './rank';
-import { byDate, currentSearchIndex } from './search-index';
+import { currentSearchIndex } from './search-index';
 import { loadSearcher } from './searchers';
 
 const findCards = prepared<
@@ -47,36 +48,26 @@ function startOf(page: number, cursor: string | undefined) {
   return (hit: Hit) => (hit.rank - Number(rank) || byDate(hit.job, last)) > 0;
 }
 
-/** A page and one hit more, and the count of all up to one over its limit. */
+/** A page and one hit more. */
 function takePage(hits: Iterable<Hit>, isAfterStart: ReturnType<typeof startOf>) {
   const taken: Hit[] = [];
-  let total = 0;
+  let at = 0;
   for (const hit of hits) {
-    if (taken.length <= LIMITS.pageSize && isAfterStart(hit, total)) taken.push(hit);
-    total++;
-    if (total > LIMITS.searchCount && taken.length > LIMITS.pageSize) {
-      return { taken, total, isFull: true };
-    }
+    if (isAfterStart(hit, at++) && taken.push(hit) > LIMITS.pageSize) break;
   }
-  return { taken, total, isFull: false };
+  return taken;
 }
 
 /** Each step asks the database for more, and is left out where it could not change the answer. */
-async function findPage(
-  db: Db,
-  ranking: Ranking,
-  take: (hits: Iterable<Hit>) => ReturnType<typeof takePage>,
-) {
-  const pageSoFar = () => take(ranking.hits());
-  const byHeading = pageSoFar();
-  if (byHeading.isFull || !ranking.hasUnsure) return byHeading;
-
-  await ranking.addTextMatches(db, () => pageSoFar().isFull);
-  const byWords = pageSoFar();
-  if ((byWords.taken.at(-1)?.rank ?? 0) < BY_WORDS) return byWords;
-
-  await ranking.preferPhrases(db);
-  return pageSoFar();
+async function findPage(db: Db, ranking: Ranking, take: () => Hit[]) {
+  const count = () => ranking.count(LIMITS.searchCount + 1);
+  const isFull = () => count() > LIMITS.searchCount && take().length > LIMITS.pageSize;
+  const isByPhrase = () => take().every(({ rank }) => rank < BY_WORDS);
+  if (ranking.hasUnsure && !isFull()) {
+    await ranking.addTextMatches(db, isFull);
+    if (!isByPhrase()) await ranking.preferPhrases(db, isByPhrase);
+  }
+  return { taken: take(), total: count() };
 }
 
 /** Where each user's latest pages ended, for callers who send `page` without `after`. */
@@ -99,9 +90,9 @@ export async function searchJobs(
   const plan = await planSearch(db, index, { searcher, query, myRole, now: ctx.clock.now() });
   const keyOf = (number: number) => JSON.stringify([userId, query, myRole, number]);
   const start = startOf(page, after ?? pageEnds(ctx).get(keyOf(page - 1)));
-  const { taken, total } = await findPage(db, new Ranking(index, plan), (hits) =>
-    // A recruiter manages each of their openings.
-    takePage(searcher.role === 'recruiter' ? hits : onePerCard(hits), start),
+  const ranking = new Ranking(index, plan);
+  const { taken, total } = await findPage(db, ranking, () =>
+    takePage(plan.joinsLookAlikes ? onePerCard(ranking.hits()) : ranking.hits(), start),
   );
 
   const hits = taken.slice(0, LIMITS.pageSize);

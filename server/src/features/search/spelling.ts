@@ -9,7 +9,7 @@ import type { Db } from '../../db/database';
 import { isTownName } from '../cities/gazetteer';
 import { countJobsWithWord } from '../jobs/terms/job-words';
 import { writeTokens, type Reading } from '../jobs/terms/read-search';
-import { placeTerm, wordsOf } from '../jobs/terms/terms';
+import { placeTerm, SHORTEST_BEGINNING, wordsOf } from '../jobs/terms/terms';
 import { TOPICS } from '../jobs/terms/topics';
 import type { SearchIndex } from './search-index';
 
@@ -34,7 +34,6 @@ const NAMES = [...PROFESSIONS.map(professionLabel), ...ALIASES].map((name) =>
 const NAME_WORDS = new Set(NAMES.flat());
 const ONE_WORD_NAMES = new Set(NAMES.filter((name) => name.length === 1).flat());
 
-const SHORTEST_BEGINNING = 3;
 const MOST_WORDS_CHECKED = 6;
 
 /** A typed word stands unless the word that it resembles is this many times as common. */
@@ -75,7 +74,7 @@ function slipsTo(word: string, typed: string, isUnfinished: boolean) {
 function likeliestWord(index: SearchIndex, typed: string, isUnfinished: boolean) {
   let best = { word: '', count: 0, score: 0 };
   const consider = (word: string) => {
-    if (word[0] !== typed[0] || word === typed || word.includes('_')) return;
+    if (word[0] !== typed[0] || word === typed) return;
     const slips = slipsTo(word, typed, isUnfinished);
     if (slips === Infinity) return;
     const [term = word] = wordsOf(word);
@@ -86,15 +85,24 @@ function likeliestWord(index: SearchIndex, typed: string, isUnfinished: boolean)
     if (score > best.score) best = { word, count, score };
   };
   NAME_WORDS.forEach(consider);
-  for (const term of index.postings.keys()) consider(term);
+  index.wordsWithInitial(typed.charAt(0)).forEach(consider);
   return best;
 }
 
-async function respell(db: Db, index: SearchIndex, typed: string, isUnfinished: boolean) {
+async function respell(
+  db: Db,
+  index: SearchIndex,
+  typed: string,
+  { isUnfinished, isAlone }: { isUnfinished: boolean; isAlone: boolean },
+) {
   const [term] = wordsOf(typed);
   if (!term || /\d/.test(typed) || (!isUnfinished && NAME_WORDS.has(typed))) return typed;
   const { word, count } = likeliestWord(index, typed, isUnfinished);
-  if (!word || wordsOf(word)[0] === term || isTownName(typed)) return typed;
+  if (!word || wordsOf(word)[0] === term) return typed;
+  // Many descriptions have "progress", but who types it alone is on the way to "progressive".
+  const beginsName = ONE_WORD_NAMES.has(word) && word.startsWith(typed) && !NAME_WORDS.has(typed);
+  if (isAlone && beginsName && count > index.countOf(term)) return word;
+  if (isTownName(typed)) return typed;
   // Postings have their slips too, so one use does not make it a word.
   const enough = Math.floor(count / TIMES_AS_COMMON) + 1;
   const isWord =
@@ -111,7 +119,9 @@ export async function correctSpelling(db: Db, index: SearchIndex, reading: Readi
     .slice(0, MOST_WORDS_CHECKED);
   for (const [at, token] of tokens.entries()) {
     if (!plain.includes(token)) continue;
-    const word = await respell(db, index, token.word, at === tokens.length - 1);
+    const isUnfinished = at === tokens.length - 1;
+    const isAlone = isUnfinished && plain.length === 1;
+    const word = await respell(db, index, token.word, { isUnfinished, isAlone });
     if (word !== token.word) tokens[at] = { ...token, word };
   }
   const corrected = writeTokens(tokens);

@@ -83,6 +83,8 @@ export function searchTextOf(job: Searchable) {
     ...topicsOffered(words).map(mentionTerm),
     ...denied.map(deniedTerm),
     ...wordsOf(title).map((word) => (own.includes(word) ? titleTerm(word) : nameTerm(word))),
+    // "MICU" is stored as "medical ICU", and a recruiter's list also finds it by its beginning.
+    ...tokens.flatMap(({ word }) => (wordsOf(word).length > 1 ? nameTerm(word) : [])),
     ...pairTerms(wordsOf(title)),
     ...wordsOf(place).map(placeTerm),
     ...wordsOf(heading),

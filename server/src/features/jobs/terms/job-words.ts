@@ -39,11 +39,9 @@ const findIds = prepared<{ words: string[]; most: number }, { ids: string }>(
    having count(*) < :most`,
 );
 
-const TOO_MANY_TO_LIST = 70_000;
-
-/** Undefined where they are too many. */
-export const findJobsWithWords = async (db: Db, words: string[]) =>
-  (await findIds(db, { words, most: TOO_MANY_TO_LIST }))[0]?.ids.split(' ');
+/** Undefined where they are `most` or more. */
+export const findJobsWithWords = async (db: Db, words: string[], most: number) =>
+  (await findIds(db, { words, most }))[0]?.ids.split(' ');
 
 const findPhrases = prepared<{ ids: string[]; patterns: string[] }, { jobId: string }>(
   'jobs with phrases',

@@ -2,10 +2,7 @@ import type { Db } from '../../../db/database';
 import type { Condition } from './conditions';
 import { jobsWithWords } from './job-words';
 import { readSearch } from './read-search';
-import { nameTerm, placeTerm, titleTerm, wordsOf } from './terms';
-
-/** Anything shorter is likely an abbreviation: "OR" is not the start of "orthopedic". */
-const SHORTEST_BEGINNING = 3;
+import { nameTerm, placeTerm, SHORTEST_BEGINNING, titleTerm, wordsOf } from './terms';
 
 const hasAll = (db: Db, terms: string[]) =>
   terms.length === 0 || db.raw('search_terms @@ ?::tsquery', [terms.join(' & ')]);

@@ -20,7 +20,7 @@ import {
   type Condition,
 } from './conditions';
 import { nearPosition, readPlace } from './read-place';
-import { fieldTerm, pairTerms, titleTerm, wordsOf } from './terms';
+import { fieldTerm, pairTerms, wordsOf } from './terms';
 import { findTopics, TOPICS } from './topics';
 
 interface Span {
@@ -203,15 +203,13 @@ function conditionsOf(tokens: Token[], parts: Part[]): Condition[] {
   });
 }
 
-/** Titles come first that have plain words as they were typed, and then those that have some. */
-function titlePreferences(tokens: Token[], parts: Part[]): Condition[] {
-  const terms = parts.flatMap(({ start, end, isPlain }) => {
-    if (!isPlain) return [];
-    const words = wordsOf(textOf(tokens, { start, end }));
-    const withNeighbors = wordsOf(textOf(tokens, { start: Math.max(0, start - 1), end: end + 1 }));
-    return [...pairTerms(withNeighbors), ...(words.length > 1 ? words.map(titleTerm) : [])];
-  });
-  return [...new Set(terms)].map((term) => preferring(term, 1));
+/** Titles come first that have plain words next to the same words as the search has. */
+function wordOrderConditions(tokens: Token[], parts: Part[]): Condition[] {
+  return parts
+    .filter(({ isPlain }) => isPlain)
+    .map(({ start, end }) => textOf(tokens, { start: Math.max(0, start - 1), end: end + 1 }))
+    .flatMap((text) => pairTerms(wordsOf(text)))
+    .map((term) => preferring(term, 1));
 }
 
 /** Words of other scripts, which the alias tables' tokens leave out. */
@@ -234,7 +232,7 @@ export function readSearch(keyword: string, reader: Reader = {}) {
   const isNonsense = tokens.length === 0 && keyword.trim() !== '';
   const conditions: Condition[] = isNonsense
     ? [{ anyOf: [] }]
-    : [...conditionsOf(tokens, parts), ...titlePreferences(tokens, parts)];
+    : [...conditionsOf(tokens, parts), ...wordOrderConditions(tokens, parts)];
   return { tokens, parts, conditions };
 }
 

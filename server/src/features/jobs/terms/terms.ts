@@ -5,7 +5,16 @@
  */
 
 type Field =
-  'role' | 'specialty' | 'shift' | 'type' | 'level' | 'state' | 'license' | 'town' | 'pay';
+  | 'role'
+  | 'specialty'
+  | 'shift'
+  | 'type'
+  | 'level'
+  | 'state'
+  | 'license'
+  | 'town'
+  | 'pay'
+  | 'recruiter';
 
 /** The job's own field holds this id. */
 export const fieldTerm = (field: Field, id: string) => `${field}_${id.toLowerCase()}`;
@@ -31,6 +40,9 @@ export const placeTerm = (word: string) => `place_${word}`;
 /** Each two of these words follow one another in the title or unit. */
 export const pairTerms = (words: string[]) =>
   words.slice(1).map((word, at) => `pair_${words[at] ?? ''}_${word}`);
+
+/** Anything shorter is likely an abbreviation: "OR" is not the start of "orthopedic". */
+export const SHORTEST_BEGINNING = 3;
 
 // Latin letters and digits, or the letters of another script. PostgreSQL limits a term's length.
 const WORD = /[a-z\d]{1,60}|[^\P{L}a-z]{1,60}/gu;

@@ -77,10 +77,10 @@ export const TOPICS: Record<string, Topic> = {
   },
   tens: {
     label: '10-hour shifts',
-    names: '10 hour, 10 hours, 10 hr, 10s, 4x10, 4x10s, 4 10s, four 10s',
+    names: '10 hour, 10 hours, 10s, 4x10, 4x10s, 4 10s, four 10s',
     mention: / (10 hour (\w+ )?(shift|day)|10hr|4x10|4 10s) /,
   },
-  training: {
+  training_provided: {
     label: 'Training provided',
     names: 'will train, paid training, training offered, training included, willing to train',
     mention: / (paid training|training (provided|offered|included)|willing train) /,
