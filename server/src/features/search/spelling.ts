@@ -51,7 +51,8 @@ function completeName({ tokens, parts }: Reading) {
   if (isNamed(last) && isNamed(last - 1)) return undefined;
   for (let start = Math.max(0, last - 3); start < last; start++) {
     const typed = words.slice(start);
-    const begun = NAMES.filter((name) => name.join(' ').startsWith(typed.join(' ')));
+    const text = typed.join(' ');
+    const begun = NAMES.filter((name) => name[0] === typed[0] && name.join(' ').startsWith(text));
     if (begun.some((name) => name[typed.length - 1] === words[last])) return undefined;
     if (begun[0]) return [...tokens.slice(0, start), ...begun[0].map(plainToken)];
   }
