@@ -6,8 +6,9 @@ export default defineConfig({
   testDir: 'e2e',
   retries: 0,
   forbidOnly: true,
-  // A worker is a server and a browser, which keep about two cores busy.
-  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  // A worker's server and browser mostly take turns, so each keeps about one core busy.
+  workers: Math.min(availableParallelism(), 6),
+  fullyParallel: true,
   // These only catch a hang: no test may depend on the speed of the machine.
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { constants, cpSync, existsSync, rmSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename } from 'node:fs/promises';
+import { appendFile, mkdir, mkdtemp, readdir, rename } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -103,12 +103,19 @@ async function cached(kind: string, source: unknown, create: (folder: string) =>
   }
 }
 
-const emptyFolder = () => cached('empty', null, createDatabaseFolder);
+/** Clearing the usual 128 MB of buffers takes a third of a start. */
+const SMALL_BUFFERS = 'shared_buffers = 16MB\n';
+
+const emptyFolder = () =>
+  cached('empty', SMALL_BUFFERS, async (folder) => {
+    await createDatabaseFolder(folder);
+    await appendFile(join(folder, 'postgresql.auto.conf'), SMALL_BUFFERS);
+  });
 
 const installedFolder = () =>
   cached(
     INSTALLED,
-    [migrations, manifest.dependencies['pg-boss'], workers.map(queueOptions)],
+    [SMALL_BUFFERS, migrations, manifest.dependencies['pg-boss'], workers.map(queueOptions)],
     async (folder) => {
       const dataDir = join(dirname(folder), 'new');
       copy(await emptyFolder(), databaseFolder(dataDir));
