@@ -118,7 +118,10 @@ export class Ranking {
     const most = Math.min(MOST_LISTED, LISTED_PER_TEXT * unsure.size());
     const [first = []] = inBatches(this.ranked(possible, unsure));
     const listed = first.length === FEW_TEXTS && (await findJobsWithWords(db, words, most));
-    if (listed) return this.mark(listed, withWords);
+    if (listed) {
+      this.mark(listed, withWords);
+      return;
+    }
 
     const eachWord = words.map((word) => [word]);
     for (const ids of inBatches(this.ranked(possible, unsure))) {
