@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
 import { useCalendarLink, useSetCalendarLink } from '@/api/calendar';
 import { errorMessage } from '@/api/errors';
 import { Banner } from '@/components/feedback/Banner';
 import { confirm } from '@/components/feedback/confirm';
+import { copyLink } from '@/components/feedback/copy-link';
 import { QueryView } from '@/components/feedback/QueryView';
 import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
@@ -17,11 +17,6 @@ const subscribe = (url: string) =>
   void Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
     toast.error('No calendar opened. Copy the link and add it there.'),
   );
-
-async function copy(url: string) {
-  if (await setStringAsync(url).catch(() => false)) toast.success('Link copied');
-  else toast.error('The link could not be copied. Select it instead.');
-}
 
 /** Creates, offers and revokes the link that a calendar subscribes to. */
 export function CalendarSheet({ onClose }: { onClose: () => void }) {
@@ -49,7 +44,7 @@ export function CalendarSheet({ onClose }: { onClose: () => void }) {
       {Platform.OS !== 'android' && (
         <Button label="Open in my calendar" size="large" onPress={() => subscribe(link.url)} />
       )}
-      <Button label="Copy link" variant="secondary" onPress={() => void copy(link.url)} />
+      <Button label="Copy link" variant="secondary" onPress={() => void copyLink(link.url)} />
     </>
   ) : (
     link === null && (

@@ -2,10 +2,9 @@ import { formatDate } from '@hjs/domain/format/dates';
 import { localDate } from '@hjs/domain/rules/calendar';
 import type { CreatedInvite } from '@hjs/domain/schemas/invite';
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 
 import { Banner } from '@/components/feedback/Banner';
-import { toast } from '@/components/feedback/toast';
+import { copyLink } from '@/components/feedback/copy-link';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -18,11 +17,6 @@ interface InviteLinkProps {
   invite: CreatedInvite;
   email: string;
   wantedEmail: boolean;
-}
-
-async function copy(url: string) {
-  if (await setStringAsync(url).catch(() => false)) toast.success('Link copied');
-  else toast.error('The link could not be copied. Select it and copy it by hand.');
 }
 
 /** The one sight of a new invite's link: the server keeps only its hash. */
@@ -52,7 +46,7 @@ export function InviteLink({ invite, email, wantedEmail }: InviteLinkProps) {
           label="Copy link"
           icon="copy-outline"
           variant="secondary"
-          onPress={() => void copy(invite.url)}
+          onPress={() => void copyLink(invite.url)}
         />
       </Card>
     </Screen>
