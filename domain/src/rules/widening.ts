@@ -1,5 +1,6 @@
 import { specialtiesFor, specialtyLabel } from '../catalog/specialties';
 import { SHIFTS } from '../catalog/work';
+import { LIMITS } from '../limits';
 import type { Suggestion } from '../schemas/feed';
 import type { Preferences } from './match';
 
@@ -41,6 +42,7 @@ export function suggestWidening(
   briefSize: (preferences: Preferences) => number,
 ): Suggestion[] {
   const present = briefSize(preferences);
+  if (present >= LIMITS.briefJobs) return [];
   const counted = (change: Change) => ({
     ...change,
     count: briefSize({ ...preferences, ...change.changes }) - present,
