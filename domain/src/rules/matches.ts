@@ -62,7 +62,9 @@ export interface Ranked {
 
 export const scoreOf = ({ tier }: Ranked) => Math.floor(tier / 4);
 
-export const newestFirst = (one: Listing, other: Listing) =>
+export type Dated = Pick<Listing, 'id' | 'postedMs'>;
+
+export const newestFirst = (one: Dated, other: Dated) =>
   other.postedMs - one.postedMs || Number(one.id > other.id) - Number(one.id < other.id);
 
 export const byRank = (one: Ranked, other: Ranked) =>

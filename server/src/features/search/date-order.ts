@@ -1,13 +1,5 @@
+import { newestFirst, type Dated } from '@hjs/domain/rules/matches';
 import { TypedFastBitSet as BitSet } from 'typedfastbitset';
-
-interface Dated {
-  id: string;
-  postedMs: number;
-}
-
-/** Newest first, then by id. */
-export const byDate = (one: Dated, other: Dated) =>
-  other.postedMs - one.postedMs || Number(one.id > other.id) - Number(one.id < other.id);
 
 /** The order by date of an index's first `slotCount` slots. It never changes. */
 export class DateOrder {
@@ -24,7 +16,7 @@ export class DateOrder {
   /** With the slots that `jobs` has gained, and without those that are no longer `open`. */
   updated(jobs: (Dated | undefined)[], open: BitSet) {
     const compare = (one: number, other: number) =>
-      byDate(jobs[one] as Dated, jobs[other] as Dated);
+      newestFirst(jobs[one] as Dated, jobs[other] as Dated);
     const kept = this.slots.filter((slot) => open.has(slot));
     const added = [];
     for (let slot = this.slotCount; slot < jobs.length; slot++) if (jobs[slot]) added.push(slot);

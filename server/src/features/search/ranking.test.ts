@@ -1,7 +1,7 @@
 import { milesBetween } from '@hjs/domain/rules/distance';
+import { newestFirst } from '@hjs/domain/rules/matches';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { byDate } from './date-order';
 import { Ranking } from './rank';
 import { SearchIndex } from './search-index';
 
@@ -59,7 +59,7 @@ it('finds, orders and counts as a scan of the jobs does, through edits and closi
         const expected = [...jobs.values()]
           .map((job) => ({ job, rank: rankOf(job, conditions) }))
           .filter(({ job, rank }) => job.status === 'open' && rank < Infinity)
-          .sort((one, other) => one.rank - other.rank || byDate(one.job, other.job));
+          .sort((one, other) => one.rank - other.rank || newestFirst(one.job, other.job));
 
         const ranking = new Ranking(index, { conditions, phrases: [], joinsLookAlikes: true });
         const listed = (hits) => hits.map(({ job, rank }) => `${rank} ${job.id}`).join();

@@ -1,4 +1,5 @@
 import { LIMITS } from '@hjs/domain/limits';
+import { newestFirst } from '@hjs/domain/rules/matches';
 import type { FoundJob, SearchQuery, SearchResults } from '@hjs/domain/schemas/search';
 import QuickLRU from 'quick-lru';
 import type { Context } from '../../context';
@@ -8,7 +9,6 @@ import { jobColumns, type ShownJobRow } from '../../db/tables/jobs';
 import { perContext } from '../../per-context';
 import { presentJobSummary } from '../jobs/presenter';
 import { withoutPart } from '../jobs/terms/read-search';
-import { byDate } from './date-order';
 import { planSearch } from './plan';
 import { BY_WORDS, onePerCard, Ranking, type Hit } from './rank';
 import { currentSearchIndex } from './search-index';
@@ -45,7 +45,7 @@ function startOf(page: number, cursor: string | undefined) {
   if (cursor === undefined) return (_: Hit, at: number) => at >= (page - 1) * LIMITS.pageSize;
   const [rank, postedMs, id = ''] = cursor.split('_');
   const last = { postedMs: Number(postedMs), id };
-  return (hit: Hit) => (hit.rank - Number(rank) || byDate(hit.job, last)) > 0;
+  return (hit: Hit) => (hit.rank - Number(rank) || newestFirst(hit.job, last)) > 0;
 }
 
 /** A page and one hit more. */
