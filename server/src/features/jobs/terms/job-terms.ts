@@ -8,6 +8,7 @@ import { townKey } from '../../cities/town-key';
 import {
   deniedTerm,
   fieldTerm,
+  isSpelledOut,
   mentionTerm,
   namedTerm,
   nameTerm,
@@ -84,7 +85,7 @@ export function searchTextOf(job: Searchable) {
     ...denied.map(deniedTerm),
     ...wordsOf(title).map((word) => (own.includes(word) ? titleTerm(word) : nameTerm(word))),
     // "MICU" is stored as "medical ICU", and a recruiter's list also finds it by its beginning.
-    ...tokens.flatMap(({ word }) => (wordsOf(word).length > 1 ? nameTerm(word) : [])),
+    ...tokens.flatMap(({ word }) => (isSpelledOut(word) ? nameTerm(word) : [])),
     ...pairTerms(wordsOf(title)),
     ...wordsOf(place).map(placeTerm),
     ...wordsOf(heading),

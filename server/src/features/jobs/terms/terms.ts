@@ -66,6 +66,9 @@ const SPELLINGS = new Map(
     .map(([short, ...words]) => [short, words]),
 ).set('\n', ['.']);
 
+/** Whether `wordsOf` gives several words for this one. */
+export const isSpelledOut = (word: string) => (SPELLINGS.get(word)?.length ?? 0) > 1;
+
 const singular = (word: string) =>
   word.length > 3 && word.endsWith('s') && !'siu'.includes(word.charAt(word.length - 2))
     ? word.slice(0, -1)
