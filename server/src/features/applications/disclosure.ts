@@ -8,7 +8,7 @@ import { pausedShares } from '../auth/paused-shares';
 import { experiencesOf } from '../profile/experiences';
 
 /** The part of an application, stored or only previewed, that decides what a recruiter gets. */
-type Sending = Pick<
+export type Sending = Pick<
   ApplicationRow,
   | 'userId'
   | 'status'

@@ -3,11 +3,11 @@ import type { Endpoint } from '@hjs/domain/api/endpoint';
 import { experiencesApi, profileApi } from '@hjs/domain/api/profile';
 import { withoutRepeats } from '@hjs/domain/schemas/fields';
 import type { Context } from '../../context';
-import { sharedApplicationsOf, type ApplicationRow } from '../../db/tables/applications';
+import { sharedApplicationsOf } from '../../db/tables/applications';
 import type { Route } from '../../http/route';
 import type { Session } from '../../http/session';
 import { refreshApps } from '../notifications/changes';
-import { disclose } from './disclosure';
+import { disclose, type Sending } from './disclosure';
 import { presentDisclosure } from './presenter';
 
 /** What can change the things that a candidate's applications show. */
@@ -21,13 +21,24 @@ const DISCLOSING: Endpoint[] = [
   credentialsApi.remove,
 ];
 
-type Sent = ApplicationRow & { recruiterId: string };
+type Sent = Sending & { recruiterId: string };
 
+// The cover note is left out, since none of these routes changes it.
+const SENT_COLUMNS = `applications.id, applications.user_id, applications.status, hidden_from_status,
+  include_experience, resume_file_id, shared_credential_ids, last_shared_profile,
+  null as cover_note, jobs.recruiter_id`;
+
+/** What each application shows, as text. Most show the same records, which are presented once. */
 async function viewsOf({ db }: Context, sent: Sent[], now: Date) {
-  const disclosed = sent.length > 0 ? await disclose(db, sent) : [];
-  return new Map(
-    disclosed.map((one) => [one.sending, JSON.stringify(presentDisclosure(one, now))]),
-  );
+  const byRecords = new Map<string, string>();
+  const views = new Map<Sent, string>();
+  for (const one of sent.length > 0 ? await disclose(db, sent) : []) {
+    const records = [one.resume ?? [], one.experience, one.credentials].flat();
+    const key = records.map(({ id }) => id).join();
+    if (!byRecords.has(key)) byRecords.set(key, JSON.stringify(presentDisclosure(one, now)));
+    views.set(one.sending, byRecords.get(key) ?? '');
+  }
+  return views;
 }
 
 /**
@@ -40,8 +51,7 @@ export function withRecruiterRefresh(route: Route): Route {
     const { ctx, user } = request;
     const now = ctx.clock.now();
     const sent = await sharedApplicationsOf(ctx.db, user.id).select<Sent[]>(
-      'applications.*',
-      'jobs.recruiterId',
+      ctx.db.raw(SENT_COLUMNS),
     );
     const before = await viewsOf(ctx, sent, now);
     const outcome = await route.handle(request);
