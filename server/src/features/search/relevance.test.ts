@@ -40,6 +40,7 @@ const JOBS = {
   leadOfUnit: ['RN Coord, Burn Unit'],
   floor: ['RN Med Surg / Tele', { location: 'Boise, ID' }],
   medSurg: ['RN Med Surg', { location: 'Boise, ID' }],
+  interventional: ['Interventional Radiology RN'],
   progressive: ['Progressive Care RN'],
 };
 
@@ -87,6 +88,7 @@ it.each([
   ['ms/tele boise', ['floor']],
   ['pittsburgh pa nurse', ['unitLead']],
   ['union', ['bmt']],
+  ['radiology nurse', ['interventional']],
 ])('ranks the jobs for %s', async (keyword, expected) => {
   expect(namesOf(await search(keyword))).toEqual(expected);
 });

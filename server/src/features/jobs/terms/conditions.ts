@@ -8,6 +8,7 @@ import {
   fieldTerm,
   mentionTerm,
   namedTerm,
+  nameTerm,
   pairTerms,
   placeTerm,
   titleTerm,
@@ -68,6 +69,7 @@ const KINDS_OF: Partial<Record<string, Specialty[]>> = {
   pediatrics: ['picu'],
   surgery: ['operating_room', 'ambulatory_surgery'],
   outpatient: ['clinic'],
+  primary_care: ['clinic'],
   womens_health: ['labor_delivery', 'postpartum'],
 };
 
@@ -86,6 +88,8 @@ export function keywordCondition({ facet, id, isHint }: Keyword, words: string[]
   }
   const kinds = (facet === 'specialty' && KINDS_OF[id]) || [];
   const mayNameFacility = facet === 'specialty' && words.join('').length > 4;
+  // "Radiology" finds "Interventional Radiology", but a children's ICU is another trade.
+  const mayBeInLongerName = facet === 'specialty' && id !== 'icu' && words.length > 0;
   return {
     anyOf: [
       option(0, named, ...words, ...pairTerms(words)),
@@ -96,6 +100,7 @@ export function keywordCondition({ facet, id, isHint }: Keyword, words: string[]
       ...kinds.flatMap((kind) =>
         [fieldTerm, namedTerm].map((term) => option(3, term(facet, kind))),
       ),
+      ...(mayBeInLongerName ? [option(3, ...words.map(nameTerm), ...pairTerms(words))] : []),
       ...(mayNameFacility ? [option(4, ...words.map(placeTerm))] : []),
     ],
   };

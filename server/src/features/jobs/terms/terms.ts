@@ -60,7 +60,8 @@ const SPELLINGS = new Map(
   asst assistant, coord coordinator, outpt outpatient, inpt inpatient, occ occupational,
   geri geriatric, micu medical icu, sicu surgical icu, ir interventional radiology,
   ep electrophysiology, bmt bone marrow transplant, adon assistant director nursing,
-  preventionist prevention, ! ., ? ., ; .`
+  cno chief nursing officer, anm assistant nurse manager, ur utilization review,
+  cdi clinical documentation, obs observation, preventionist prevention, ! ., ? ., ; .`
     .split(/,\s+/)
     .map((entry) => entry.split(' '))
     .map(([short, ...words]) => [short, words]),

@@ -50,6 +50,11 @@ export const TOPICS: Record<string, Topic> = {
     names: 'relocation assistance, relocation bonus, relocation package, relo',
     mention: / relocation (assistance|bonus|package|available|reimbursement|allowance|support) /,
   },
+  childcare: {
+    label: 'Child care',
+    names: 'daycare',
+    mention: / (childcare|child care|daycare) /,
+  },
   part_time: {
     label: 'Part time',
     names: 'parttime',
@@ -161,7 +166,7 @@ export const findTopics = termFinder(
     hints: column(({ inTitles = '' }) => inTitles),
     falseFriends: `case manager, care manager, case mgr, case management, care management,
       utilization management, pain management, medication management, weight management,
-      sacred heart`,
+      sacred heart, teaching hospital, continuing education`,
   },
   (id) => TOPICS[id]?.label ?? '',
 );
