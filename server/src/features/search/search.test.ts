@@ -233,6 +233,17 @@ describe('pages', () => {
     expect([first.total, second.total, second.items.length]).toEqual([25, 24, 5]);
   });
 
+  it('lists every description with the phrase before those with only its words', async () => {
+    const texts = ['We have a zephyr ladder.', 'A ladder. Also a zephyr.', 'Only a ladder.'];
+    const recruiter = await recruiterWith(
+      Array.from({ length: 210 }, (_, at) => ({ title: `RN ${at}`, description: texts[at % 3] })),
+    );
+    const found = (await walk(recruiter, { keyword: 'zephyr ladder' })).flat();
+    const kinds = found.map(({ title }) => Number(title.slice(3)) % 3);
+    expect(kinds).toEqual([...Array(70).fill(0), ...Array(70).fill(1)]);
+    expect(new Set(found.map(({ id }) => id)).size).toBe(140);
+  });
+
   it('shows look-alikes as one card without its description, and stops counting', async () => {
     await recruiterWith([
       ...Array(3).fill({ title: 'Flight RN', company: 'Manyfold', description: 'Wings.' }),
