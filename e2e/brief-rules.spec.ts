@@ -55,6 +55,23 @@ test('"Fewer like it" sets rules by their true counts, and Undo takes all back',
   await expect(button(page, 'Rules')).toBeVisible();
 });
 
+test('Undo also takes back a rule that is still being saved', async ({ page, server, openAs }) => {
+  const [job, nurse] = [await postJobs(server), await server.candidate()];
+  await openAs(page, nurse, `/jobs/${job.id}`);
+  await button(page, 'Not for me').click();
+  await button(page, 'Fewer like it').click();
+
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/profile', (route) => held.then(() => route.continue()));
+  await toggle(page, 'This employer').click();
+  await button(page, 'Undo').click();
+  release();
+
+  await expect(heading(page, 'Hidden from your briefs')).toBeHidden();
+  expect((await nurse.get('/me')).body.profile.briefRules.hiddenEmployers).toEqual([]);
+});
+
 test('one screen lists all that is hidden, and restores it', async ({ page, server, openAs }) => {
   const job = await postJobs(server);
   const nurse = await server.candidate({

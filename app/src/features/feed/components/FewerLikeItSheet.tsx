@@ -5,8 +5,9 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuleCounts, useSetHidden } from '@/api/feed';
-import { useProfile, useUpdateProfile } from '@/api/profile';
+import { useBriefRules, useProfile, useUpdateProfile } from '@/api/profile';
 import { ErrorBanner } from '@/components/feedback/ErrorBanner';
+import { toast } from '@/components/feedback/toast';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToggleRow } from '@/components/ui/ToggleRow';
@@ -32,15 +33,16 @@ export function FewerLikeItSheet() {
 }
 
 function OpenSheet({ job }: { job: Job }) {
-  const { briefRules, homeLat, travelPref } = useProfile();
-  const [rulesBefore] = useState(briefRules);
+  const { homeLat, travelPref } = useProfile();
+  const { rules } = useBriefRules(toast.error);
+  const [rulesBefore] = useState(rules);
   const counts = useRuleCounts(job.id).data;
   const employer = useEmployerRule(employerOf(job), counts);
   const { mutateAsync: update } = useUpdateProfile();
   const { mutateAsync: setHidden } = useSetHidden(job.id);
   const undo = useMutation({
     mutationFn: async () => {
-      await update({ briefRules: restoring(rulesBefore, briefRules) });
+      await update({ briefRules: restoring(rulesBefore, rules) });
       await setHidden(false);
     },
     onSuccess: close,
